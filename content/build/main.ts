@@ -1,0 +1,17 @@
+import path from 'node:path';
+
+import { type BuildContext, ContentError } from './files';
+
+/** Each step validates its sources and writes its JSON. */
+const BUILD_STEPS: ((context: BuildContext) => void)[] = [];
+
+const sourceDirectory = path.resolve(import.meta.dirname, '..');
+const context = { sourceDirectory, outputDirectory: path.join(sourceDirectory, 'dist') };
+
+try {
+  for (const runStep of BUILD_STEPS) runStep(context);
+} catch (error) {
+  if (!(error instanceof ContentError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

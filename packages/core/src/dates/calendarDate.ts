@@ -1,0 +1,39 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** `YYYY-MM-DD`. It has no time zone, and two of them compare correctly as strings. */
+export type CalendarDate = string;
+
+/** `HH:mm` on the 24-hour clock. */
+export type TimeOfDay = string;
+
+/** A wall-clock reading. Functions that depend on the current time take one as `now`. */
+export interface LocalDateTime {
+  date: CalendarDate;
+  time: TimeOfDay;
+}
+
+export function toCalendarDate(instant: Date): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+export function toLocalDateTime(instant: Date): LocalDateTime {
+  return { date: toCalendarDate(instant), time: lightFormat(instant, 'HH:mm') };
+}
+
+/** The instant in the device's zone. Noon is the default because no daylight-saving gap covers it. */
+export function toInstant(date: CalendarDate, time: TimeOfDay = '12:00'): Date {
+  return parseISO(`${date}T${time}`);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(toInstant(date), dayCount));
+}
+
+/** Negative when `end` precedes `start`. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return differenceInCalendarDays(toInstant(end), toInstant(start));
+}
