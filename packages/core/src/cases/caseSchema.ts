@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
+import { LANGUAGES } from '../language';
+import { APPEAL_GROUNDS } from '../letters/appealGrounds';
+import { LETTER_KINDS } from '../letters/letterKinds';
+import { reminderSchema } from '../reminders/reminderSchema';
+import { calendarDateSchema, caseEventSchema } from './eventSchema';
+import { FEE_MODES, PAYMENT_MODES } from './feeModes';
+
+// These schemas check structure only, so that text which breaks a form rule is still stored.
+
+export const CASE_SCHEMA_VERSION = 1;
+
+const timestampSchema = z.iso.datetime();
+const languageSchema = z.enum(LANGUAGES);
+const letterKindSchema = z.enum(LETTER_KINDS);
+
+const questionSchema = z.object({ id: z.string(), text: z.string() });
+
+/** The request. In an incoming case, the applicant is the person who sent it. */
+const draftSchema = z.object({
+  step: z.literal([1, 2, 3, 4]),
+  pioDesignation: z.string(),
+  officeAddress: z.string(),
+  questions: z.array(questionSchema),
+  lifeOrLibertyReason: z.string(),
+  applicantName: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  /** The town printed beside the signature. */
+  place: z.string(),
+  bpl: z.boolean(),
+  feeMode: z.enum(FEE_MODES).optional(),
+  feeInstrumentNumber: z.string(),
+  language: languageSchema,
+});
+
+const firstAppealFormSchema = z.object({
+  language: languageSchema,
+  officerDesignation: z.string(),
+  /** When empty, the letter uses the address of the office that holds the request. */
+  officeAddress: z.string(),
+  /** Absent until the user chooses; the grounds then follow the timeline. */
+  grounds: z.array(z.enum(APPEAL_GROUNDS)).optional(),
+  additionalGrounds: z.string(),
+  additionalRelief: z.string(),
+  /** One enclosure a line. */
+  additionalEnclosures: z.string(),
+  requestsHearing: z.boolean(),
+  delayReason: z.string(),
+  feeMode: z.enum(PAYMENT_MODES).optional(),
+  feeInstrumentNumber: z.string(),
+});
+
+const letterEditSchema = z.object({
+  text: z.string(),
+  language: languageSchema,
+  /** The undated generated text that was edited. A different one means that the inputs changed. */
+  sourceText: z.string(),
+});
+
+/** A letter as it was sent, tied to the event that records the sending. */
+const filedLetterSchema = z.object({
+  eventId: z.string(),
+  kind: letterKindSchema,
+  language: languageSchema,
+  text: z.string(),
+});
+
+const noteSchema = z.object({ id: z.string(), text: z.string(), createdAt: timestampSchema });
+
+export const caseSchema = z.object({
+  schemaVersion: z.literal(CASE_SCHEMA_VERSION),
+  id: z.string(),
+  parentCaseId: z.string().optional(),
+  direction: z.enum(['outgoing', 'incoming']),
+  title: z.string(),
+  authorityName: z.string(),
+  level: z.enum(['central', 'state']),
+  /** ISO 3166-2:IN code without the prefix, such as `MH`. Read it with `getJurisdictionCode`. */
+  stateCode: z.string().optional(),
+  viaApio: z.boolean(),
+  lifeOrLiberty: z.boolean(),
+  thirdParty: z.boolean(),
+  draft: draftSchema,
+  /** In order of entry, which carries no meaning. */
+  events: z.array(caseEventSchema),
+  deadlineOverrides: z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema),
+  firstAppealForm: firstAppealFormSchema.optional(),
+  letterEdits: z.partialRecord(letterKindSchema, letterEditSchema),
+  filedLetters: z.array(filedLetterSchema),
+  notes: z.array(noteSchema),
+  /** The text in the note field that has not been added as a note yet. */
+  pendingNoteText: z.string(),
+  reminders: z.array(reminderSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+/** Immutable: derived values are cached by object identity. */
+export type CaseRecord = z.infer<typeof caseSchema>;
+export type CaseDirection = CaseRecord['direction'];
+export type AuthorityLevel = CaseRecord['level'];
+export type Draft = z.infer<typeof draftSchema>;
+export type DraftStep = Draft['step'];
+export type Question = z.infer<typeof questionSchema>;
+export type FirstAppealForm = z.infer<typeof firstAppealFormSchema>;
+export type FiledLetter = z.infer<typeof filedLetterSchema>;
+export type Note = z.infer<typeof noteSchema>;

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+export const calendarDateSchema = z.iso.date();
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
+export const FILING_METHODS = ['post', 'byHand', 'online'] as const;
+export const REPLY_OUTCOMES = ['supplied', 'partlySupplied', 'refused', 'returned'] as const;
+export const ORDER_OUTCOMES = ['allowed', 'partlyAllowed', 'dismissed'] as const;
+
+export type FilingMethod = (typeof FILING_METHODS)[number];
+export type ReplyOutcome = (typeof REPLY_OUTCOMES)[number];
+export type OrderOutcome = (typeof ORDER_OUTCOMES)[number];
+
+const commonFields = {
+  id: z.string(),
+  /** For a letter that the user received, the date of receipt. */
+  date: calendarDateSchema,
+  referenceNumber: z.string().optional(),
+  remarks: z.string().optional(),
+};
+
+/** Events that can start the reply clock. `time` matters only to the 48-hour period. */
+const clockStartFields = { ...commonFields, time: timeOfDaySchema.optional() };
+
+/** `letterDate` is the date printed on the letter; when absent, `date` serves as both. */
+const letterFields = { ...commonFields, letterDate: calendarDateSchema.optional() };
+
+const amountInr = z.number().optional();
+
+export const caseEventSchema = z.discriminatedUnion('type', [
+  z.object({
+    ...clockStartFields,
+    type: z.literal('filed'),
+    method: z.enum(FILING_METHODS).optional(),
+  }),
+  z.object({ ...clockStartFields, type: z.literal('received') }),
+  z.object({
+    ...clockStartFields,
+    type: z.literal('transferred'),
+    officeName: z.string().optional(),
+    officeAddress: z.string().optional(),
+    /** Only some questions moved, so the clock of this case keeps running. */
+    isPartial: z.boolean().optional(),
+  }),
+  z.object({ ...letterFields, type: z.literal('feeDemanded'), amountInr }),
+  z.object({ ...commonFields, type: z.literal('feePaid'), amountInr }),
+  z.object({ ...letterFields, type: z.literal('interimReplied') }),
+  z.object({
+    ...letterFields,
+    type: z.literal('replied'),
+    outcome: z.enum(REPLY_OUTCOMES).optional(),
+  }),
+  z.object({
+    ...letterFields,
+    type: z.literal(['firstAppealDecided', 'secondAppealDecided']),
+    outcome: z.enum(ORDER_OUTCOMES).optional(),
+    complianceDate: calendarDateSchema.optional(),
+  }),
+  z.object({
+    ...commonFields,
+    type: z.literal(['thirdPartyNoticeSent', 'assistanceRequested']),
+    recipientName: z.string().optional(),
+  }),
+  z.object({
+    ...commonFields,
+    type: z.literal('hearingScheduled'),
+    /** `date` and `time` are those of the hearing, not of its notice. */
+    time: timeOfDaySchema.optional(),
+  }),
+  z.object({
+    ...commonFields,
+    type: z.literal([
+      'thirdPartyNoticeReceived',
+      'representationReceived',
+      'firstAppealFiled',
+      'firstAppealExtended',
+      'secondAppealFiled',
+      'secondAppealReturned',
+      'complaintFiled',
+      'closed',
+    ]),
+  }),
+]);
+
+export type CaseEvent = z.infer<typeof caseEventSchema>;
+export type EventType = CaseEvent['type'];
+export type EventOf<Type extends EventType> = CaseEvent & { type: Type };

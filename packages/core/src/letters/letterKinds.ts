@@ -1,0 +1,21 @@
+export const APPLICANT_LETTER_KINDS = [
+  'request',
+  'firstAppeal',
+  'secondAppeal',
+  'complaint',
+  'nonCompliance',
+] as const;
+
+export const OFFICER_LETTER_KINDS = [
+  'reply',
+  'refusal',
+  'partialSupply',
+  'feeNotice',
+  'transfer',
+  'thirdPartyNotice',
+  'assistanceRequest',
+] as const;
+
+export const LETTER_KINDS = [...APPLICANT_LETTER_KINDS, ...OFFICER_LETTER_KINDS] as const;
+
+export type LetterKind = (typeof LETTER_KINDS)[number];
