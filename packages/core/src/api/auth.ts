@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_WRONG_CODE_COUNT = 5;
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((code) =>
+    code.replace(/[\s-]/g, '').replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit))),
+  )
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
+
+/** `POST /auth/request-code` */
+export const requestCodeRequestSchema = z.object({ email: emailSchema });
+
+/** `POST /auth/verify` */
+export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+export const sessionSchema = z.object({ token: z.string(), userId: z.string() });
+
+export type RequestCodeRequest = z.infer<typeof requestCodeRequestSchema>;
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,26 @@
+/** Crockford's Base32 omits I, L, O and U, which are misread as other symbols. */
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** Symbols in a code. Each carries 5 random bits. */
+export const VERIFY_CODE_LENGTH = 12;
+
+const SYMBOLS_PATTERN = new RegExp(`^[${ALPHABET}]{${VERIFY_CODE_LENGTH}}$`);
+
+function groupSymbols(symbols: string): string {
+  return symbols.replace(/.{4}(?=.)/g, '$&-');
+}
+
+/** Builds a code such as `7K2M-9QXD-41TB` from `VERIFY_CODE_LENGTH` random bytes. */
+export function createVerifyCode(randomBytes: Uint8Array): string {
+  return groupSymbols(Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join(''));
+}
+
+/** The canonical form of a code typed in any letter case and grouping, or null if it is not one. */
+export function parseVerifyCode(input: string): string | null {
+  const symbols = input
+    .toUpperCase()
+    .replace(/[\s\p{Pd}]/gu, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+  return SYMBOLS_PATTERN.test(symbols) ? groupSymbols(symbols) : null;
+}
