@@ -1,9 +1,10 @@
 import path from 'node:path';
 
+import { buildJurisdictions } from './drafting/jurisdictions';
 import { type BuildContext, ContentError } from './files';
 
 /** Each step validates its sources and writes its JSON. */
-const BUILD_STEPS: ((context: BuildContext) => void)[] = [];
+const BUILD_STEPS: ((context: BuildContext) => void)[] = [buildJurisdictions];
 
 const sourceDirectory = path.resolve(import.meta.dirname, '..');
 const context = { sourceDirectory, outputDirectory: path.join(sourceDirectory, 'dist') };

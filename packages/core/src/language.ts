@@ -13,3 +13,7 @@ export const LANGUAGE_NAMES: Localized = { en: 'English', hi: 'हिन्द�
 export function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
+
+export function mapLanguages<Value>(getValue: (language: Language) => Value): Localized<Value> {
+  return { en: getValue('en'), hi: getValue('hi') };
+}
