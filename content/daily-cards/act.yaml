@@ -80,7 +80,7 @@
   section: "10(1)"
   text:
     en: "One exempt page need not close a whole file. Ask for the rest."
-    hi: "एक पन्ने पर छूट हो तो पूरी फाइल रोकना जरूरी नहीं। बाकी हिस्सा मांगें।"
+    hi: "एक पन्ने पर छूट हो तो पूरी फाइल रोकना ज़रूरी नहीं। बाकी हिस्सा मांगें।"
 
 - articleId: section-11
   section: "11(1)"
@@ -110,7 +110,7 @@
   section: "26(2)"
   text:
     en: "Your government must publish an easy guide to using the Act."
-    hi: "अधिनियम के इस्तेमाल की आसान मार्गदर्शिका निकालना सरकार की जिम्मेदारी है।"
+    hi: "अधिनियम के इस्तेमाल की आसान मार्गदर्शिका निकालना सरकार की ज़िम्मेदारी है।"
 
 - articleId: public-interest-override
   section: "8(2)"

@@ -25,7 +25,7 @@
   section: "19(1)"
   text:
     en: "A reminder is not an appeal. Your time to appeal keeps running while you wait."
-    hi: "स्मरण-पत्र अपील नहीं है। इंतजार के दौरान अपील का समय बीतता रहता है।"
+    hi: "स्मरण-पत्र अपील नहीं है। इंतज़ार के दौरान अपील का समय बीतता रहता है।"
 
 - articleId: second-appeal
   section: "19(3)"
@@ -36,7 +36,7 @@
 - articleId: second-appeal
   text:
     en: "A second appeal to the Central Commission needs an index of the papers you enclose."
-    hi: "केंद्रीय सूचना आयोग में द्वितीय अपील के साथ संलग्न कागजों की सूची भी लगानी होती है।"
+    hi: "केंद्रीय सूचना आयोग में द्वितीय अपील के साथ संलग्न कागज़ों की सूची भी लगानी होती है।"
 
 - articleId: complaint
   section: "18(1)"
@@ -76,7 +76,7 @@
   section: "20(1)"
   text:
     en: "Delay without reasonable cause can cost the officer ₹250 a day, up to ₹25,000."
-    hi: "बिना उचित कारण देरी पर अधिकारी को रोज ₹250, अधिकतम ₹25,000 जुर्माना लग सकता है।"
+    hi: "बिना उचित कारण देरी पर अधिकारी को रोज़ ₹250, अधिकतम ₹25,000 जुर्माना लग सकता है।"
 
 - articleId: penalty
   section: "20(1)"
@@ -94,13 +94,13 @@
   section: "19(8)"
   text:
     en: "A penalty is not paid to you. If you suffered a loss, ask for compensation."
-    hi: "जुर्माने की रकम आपको नहीं मिलती। नुकसान हुआ है तो मुआवजा मांगें।"
+    hi: "जुर्माने की रकम आपको नहीं मिलती। नुकसान हुआ है तो मुआवज़ा मांगें।"
 
 - articleId: compensation
   section: "19(8)"
   text:
     en: "The Act sets no upper limit on compensation. Keep the bills that prove your loss."
-    hi: "अधिनियम में मुआवजे की कोई ऊपरी सीमा नहीं है। नुकसान साबित करने वाले बिल संभालकर रखें।"
+    hi: "अधिनियम में मुआवज़े की कोई ऊपरी सीमा नहीं है। नुकसान साबित करने वाले बिल संभालकर रखें।"
 
 - articleId: order-not-complied-with
   section: "19(7)"
@@ -129,13 +129,13 @@
   section: "7(9)"
   text:
     en: "\"Too much work\" may change the form you get a record in. It is not an exemption."
-    hi: "\"काम बहुत ज्यादा है\" से सूचना देने का रूप बदल सकता है। यह कोई छूट नहीं है।"
+    hi: "\"काम बहुत ज़्यादा है\" से सूचना देने का रूप बदल सकता है। यह कोई छूट नहीं है।"
 
 - articleId: challenging-a-fee
   section: "7(3)"
   text:
     en: "A demand for more fees must show how the amount was worked out."
-    hi: "अतिरिक्त शुल्क की मांग में यह दिखाना जरूरी है कि रकम का हिसाब कैसे लगा।"
+    hi: "अतिरिक्त शुल्क की मांग में यह दिखाना ज़रूरी है कि रकम का हिसाब कैसे लगा।"
 
 - articleId: challenging-a-fee
   text:

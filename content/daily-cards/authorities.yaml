@@ -14,7 +14,7 @@
   section: "2(a)"
   text:
     en: "Central or State? It depends on who runs or funds the office, not on where it stands."
-    hi: "दफ्तर केंद्र का है या राज्य का, यह उसे चलाने या धन देने वाली सरकार से तय होता है, जगह से नहीं।"
+    hi: "दफ्तर केंद्र का है या राज्य का? जगह नहीं, यह देखें कि उसे कौन चलाता या धन देता है।"
 
 - articleId: finding-the-pio
   section: "4(1)(b)"
@@ -80,7 +80,7 @@
   section: "5(5)"
   text:
     en: "An officer who is asked to help with a request can be held liable for a default too."
-    hi: "आवेदन पर जिस अधिकारी से मदद मांगी गई हो, चूक होने पर वह भी जिम्मेदार ठहर सकता है।"
+    hi: "आवेदन पर जिस अधिकारी से मदद मांगी गई हो, चूक होने पर वह भी ज़िम्मेदार ठहर सकता है।"
 
 - articleId: pio-duties
   section: "7(1)"
@@ -92,13 +92,13 @@
   section: "19(6)"
   text:
     en: "An appellate officer who takes more than 30 days must record why in writing."
-    hi: "30 दिन से ज्यादा समय लेने पर प्रथम अपीलीय प्राधिकारी को कारण लिखना होता है।"
+    hi: "30 दिन से ज़्यादा समय लेने पर प्रथम अपीलीय प्राधिकारी को कारण लिखना होता है।"
 
 - articleId: writing-a-refusal
   section: "7(8)"
   text:
     en: "A refusal must tell you three things: why, how long you have to appeal, and to whom."
-    hi: "इनकार में तीन बातें जरूरी हैं: कारण, अपील की अवधि और अपील किसके पास होगी।"
+    hi: "इनकार में तीन बातें ज़रूरी हैं: कारण, अपील की अवधि और अपील किसके पास होगी।"
 
 - articleId: proactive-disclosure-duties
   section: "4(1)(b)"

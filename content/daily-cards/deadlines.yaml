@@ -44,7 +44,7 @@
   section: "5(2)"
   text:
     en: "Applying through an Assistant Public Information Officer adds five days."
-    hi: "सहायक लोक सूचना अधिकारी के जरिए आवेदन देने पर पांच दिन और जुड़ते हैं।"
+    hi: "सहायक लोक सूचना अधिकारी के ज़रिए आवेदन देने पर पांच दिन और जुड़ते हैं।"
 
 - articleId: third-party-deadline
   section: "11(3)"

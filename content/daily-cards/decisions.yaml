@@ -14,7 +14,7 @@
   section: "7(5)"
   text:
     en: "The Supreme Court says an application fee should normally not be more than ₹50."
-    hi: "उच्चतम न्यायालय के अनुसार आवेदन शुल्क आम तौर पर ₹50 से ज्यादा नहीं होना चाहिए।"
+    hi: "उच्चतम न्यायालय के अनुसार आवेदन शुल्क आम तौर पर ₹50 से ज़्यादा नहीं होना चाहिए।"
 
 - articleId: cpio-supreme-court-v-subhash-chandra-agarwal
   section: "2(h)"
@@ -25,7 +25,7 @@
 - articleId: state-of-up-v-raj-narain
   text:
     en: "In 1975, a Supreme Court judge traced the right to know to freedom of speech."
-    hi: "1975 में उच्चतम न्यायालय के एक न्यायाधीश ने जानने के हक को बोलने की आजादी से जोड़ा था।"
+    hi: "1975 में उच्चतम न्यायालय के एक न्यायाधीश ने जानने के हक को बोलने की आज़ादी से जोड़ा था।"
 
 - articleId: kishan-chand-jain-v-union-of-india-hybrid-hearings
   text:
@@ -65,19 +65,19 @@
   section: "5(4)"
   text:
     en: "Forwarding your request to a colleague does not end the information officer's duty."
-    hi: "आवेदन सहकर्मी को भेज देने से लोक सूचना अधिकारी की जिम्मेदारी खत्म नहीं होती।"
+    hi: "आवेदन सहकर्मी को भेज देने से लोक सूचना अधिकारी की ज़िम्मेदारी खत्म नहीं होती।"
 
 - articleId: state-of-jharkhand-v-navin-kumar-sinha
   section: "8(1)(d)"
   text:
     en: "Once a tender is decided, you can ask for the papers on which bidders qualified."
-    hi: "टेंडर तय होने के बाद आप वे कागज मांग सकते हैं जिनसे बोलीदाता पात्र माने गए।"
+    hi: "टेंडर तय होने के बाद आप वे कागज़ मांग सकते हैं जिनसे बोलीदाता पात्र माने गए।"
 
 - articleId: treesa-irish-v-cpio
   section: "6(2)"
   text:
     en: "You need not show any public interest unless the information is exempt."
-    hi: "सूचना पर कोई छूट लागू न हो, तो आपको लोक हित दिखाने की जरूरत नहीं।"
+    hi: "सूचना पर कोई छूट लागू न हो, तो आपको लोक हित दिखाने की ज़रूरत नहीं।"
 
 - articleId: ramesh-chand-jain-v-dtc
   text:

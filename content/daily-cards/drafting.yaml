@@ -1,7 +1,7 @@
 - articleId: first-request
   text:
     en: "Plain paper is enough for a request to a Central office. You need no form."
-    hi: "केंद्र के दफ्तर में आवेदन के लिए सादा कागज काफी है। किसी फॉर्म की जरूरत नहीं।"
+    hi: "केंद्र के दफ्तर में आवेदन के लिए सादा कागज़ काफी है। किसी फॉर्म की ज़रूरत नहीं।"
 
 - articleId: first-request
   text:
@@ -12,7 +12,7 @@
   section: "2(f)"
   text:
     en: "Don't ask \"why?\" Ask for the paper on which the reason is written."
-    hi: "\"क्यों?\" न पूछें। वह कागज मांगें जिस पर कारण लिखा है।"
+    hi: "\"क्यों?\" न पूछें। वह कागज़ मांगें जिस पर कारण लिखा है।"
 
 - articleId: ask-for-records
   section: "2(f)"
@@ -39,7 +39,7 @@
 - articleId: request-not-grievance
   text:
     en: "RTI cannot order your work done, but it can show whose desk the file is on."
-    hi: "आरटीआई काम करने का आदेश नहीं दिलाती, पर बता सकती है कि फाइल किसकी मेज पर है।"
+    hi: "आरटीआई काम करने का आदेश नहीं दिलाती, पर बता सकती है कि फाइल किसकी मेज़ पर है।"
 
 - articleId: request-not-grievance
   text:
@@ -107,7 +107,7 @@
   section: "2(j)"
   text:
     en: "You can inspect a public work itself, not just the papers about it."
-    hi: "आप सरकारी काम के कागजों का ही नहीं, खुद उस काम का भी निरीक्षण कर सकते हैं।"
+    hi: "आप सरकारी काम के कागज़ों का ही नहीं, खुद उस काम का भी निरीक्षण कर सकते हैं।"
 
 - articleId: file-notings
   section: "2(f)"
@@ -125,7 +125,7 @@
   section: "6(1)"
   text:
     en: "You may apply in Hindi, English or the official language of the area."
-    hi: "आप हिंदी, अंग्रेजी या उस क्षेत्र की राजभाषा में आवेदन कर सकते हैं।"
+    hi: "आप हिंदी, अंग्रेज़ी या उस क्षेत्र की राजभाषा में आवेदन कर सकते हैं।"
 
 - articleId: section-6
   section: "6(1)"
@@ -143,7 +143,7 @@
   section: "6(2)"
   text:
     en: "The Act asks for no personal details beyond those needed to contact you."
-    hi: "अधिनियम आपसे संपर्क के लिए जरूरी ब्योरे के सिवा कोई निजी जानकारी नहीं मांगता।"
+    hi: "अधिनियम आपसे संपर्क के लिए ज़रूरी ब्योरे के सिवा कोई निजी जानकारी नहीं मांगता।"
 
 - articleId: asking-about-another-person
   section: "8(1)(j)"
