@@ -58,7 +58,7 @@
     en: "An exempt agency has 45 days to answer on an alleged human rights violation."
     hi: "मानव अधिकार उल्लंघन के आरोप पर जवाब के लिए छूट प्राप्त एजेंसी के पास 45 दिन होते हैं।"
 
-- articleId: central-information-commission
+- articleId: section-12
   section: "12(3)"
   text:
     en: "The Leader of Opposition helps to choose the Central Information Commissioners."

@@ -10,7 +10,7 @@
     en: "The 30 days run from when the office gets your request, not from when you post it."
     hi: "30 दिन दफ्तर को आवेदन मिलने से गिने जाते हैं, डाक में डालने से नहीं।"
 
-- articleId: officer-reply-timelines
+- articleId: section-7
   section: "7(1)"
   text:
     en: "Thirty days is the outer limit. The Act says to reply as quickly as possible."

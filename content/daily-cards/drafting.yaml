@@ -1,4 +1,4 @@
-- articleId: first-request
+- articleId: language-and-format
   text:
     en: "Plain paper is enough for a request to a Central office. You need no form."
     hi: "केंद्र के दफ्तर में आवेदन के लिए सादा कागज़ काफी है। किसी फॉर्म की ज़रूरत नहीं।"
@@ -14,7 +14,7 @@
     en: "Don't ask \"why?\" Ask for the paper on which the reason is written."
     hi: "\"क्यों?\" न पूछें। वह कागज़ मांगें जिस पर कारण लिखा है।"
 
-- articleId: ask-for-records
+- articleId: what-is-information
   section: "2(f)"
   text:
     en: "The Act gets you records that exist. An office need not create new ones for you."
@@ -31,7 +31,7 @@
     en: "Aim for 500 words, but a Central office cannot reject a request for length alone."
     hi: "आवेदन 500 शब्दों में रखें, पर केंद्र का दफ्तर केवल लंबाई के कारण उसे खारिज नहीं कर सकता।"
 
-- articleId: keep-it-specific
+- articleId: first-request
   text:
     en: "Number your points. Then you can show exactly which ones went unanswered."
     hi: "हर बिंदु पर नंबर डालें। तब आप ठीक-ठीक दिखा सकेंगे कि किसका जवाब नहीं मिला।"
@@ -133,7 +133,7 @@
     en: "If you cannot write, the officer must help to put your spoken request on paper."
     hi: "आप लिख नहीं सकते, तो आपकी कही बात को आवेदन में लिखने में अधिकारी को मदद करनी होगी।"
 
-- articleId: language-and-format
+- articleId: section-2
   section: "2(j)"
   text:
     en: "If a record is kept on a computer, you can ask for an electronic copy."
