@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** `YYYY-MM-DD`. It has no time zone, and two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -26,7 +25,8 @@ export function toLocalDateTime(instant: Date): LocalDateTime {
 
 /** The instant in the device's zone. Noon is the default because no daylight-saving gap covers it. */
 export function toInstant(date: CalendarDate, time: TimeOfDay = '12:00'): Date {
-  return parseISO(`${date}T${time}`);
+  // ECMAScript reads a date-time without an offset as local time, and faster than parseISO.
+  return new Date(`${date}T${time}`);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -36,4 +36,9 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 /** Negative when `end` precedes `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return differenceInCalendarDays(toInstant(end), toInstant(start));
+}
+
+/** Sort comparator for two ISO 8601 values of one format: dates, times or UTC timestamps. */
+export function compareDates(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
 }

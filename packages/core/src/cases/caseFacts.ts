@@ -1,0 +1,97 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { CaseRecord, Question } from './caseSchema';
+import type { EventOf } from './eventSchema';
+import { memoizeByCase } from './memoizeByCase';
+import { filterEvents, findFirstEvent } from './timeline';
+
+export const CASE_STATUSES = [
+  'draft',
+  'filed',
+  'replied',
+  'firstAppeal',
+  'secondAppeal',
+  'closed',
+] as const;
+
+export type CaseStatus = (typeof CASE_STATUSES)[number];
+
+export interface CaseFacts {
+  status: CaseStatus;
+  filedOn?: CalendarDate;
+  replyOn?: CalendarDate;
+  appealFiledOn?: CalendarDate;
+}
+
+export interface Office {
+  name: string;
+  address: string;
+  referenceNumber?: string;
+}
+
+/** Without `filed`, the first `received` counts as filing. */
+export function findFiling(record: CaseRecord): EventOf<'filed' | 'received'> | undefined {
+  return findFirstEvent(record, 'filed') ?? findFirstEvent(record, 'received');
+}
+
+export function getWholeTransfers(record: CaseRecord): EventOf<'transferred'>[] {
+  return filterEvents(record, 'transferred').filter((transfer) => !transfer.isPartial);
+}
+
+/** Whether a second appeal is filed and not returned. On one date, the counts decide. */
+function isSecondAppealFiled(record: CaseRecord): boolean {
+  const filings = filterEvents(record, 'secondAppealFiled');
+  const filedOn = filings.at(-1)?.date;
+  if (!filedOn) return false;
+  const returns = filterEvents(record, 'secondAppealReturned');
+  const returnedOn = returns.at(-1)?.date ?? '';
+  return filedOn === returnedOn ? filings.length > returns.length : filedOn > returnedOn;
+}
+
+function deriveStatus(record: CaseRecord, dates: Omit<CaseFacts, 'status'>): CaseStatus {
+  if (findFirstEvent(record, 'closed')) return 'closed';
+  if (isSecondAppealFiled(record)) return 'secondAppeal';
+  if (dates.appealFiledOn) return 'firstAppeal';
+  if (dates.replyOn) return 'replied';
+  return dates.filedOn ? 'filed' : 'draft';
+}
+
+export const getCaseFacts = memoizeByCase((record): CaseFacts => {
+  const dates = {
+    filedOn: findFiling(record)?.date,
+    replyOn: findFirstEvent(record, 'replied')?.date,
+    appealFiledOn: findFirstEvent(record, 'firstAppealFiled')?.date,
+  };
+  return { status: deriveStatus(record, dates), ...dates };
+});
+
+export function getStatus(record: CaseRecord): CaseStatus {
+  return getCaseFacts(record).status;
+}
+
+/** `IN` for a central authority. Undefined, never `IN`, for a state case with no state chosen. */
+export function getJurisdictionCode(
+  record: Pick<CaseRecord, 'level' | 'stateCode'>,
+): string | undefined {
+  return record.level === 'central' ? 'IN' : record.stateCode;
+}
+
+/** The questions that have text; an empty field in the form is not a question. */
+export function getQuestions(record: Pick<CaseRecord, 'draft'>): Question[] {
+  return record.draft.questions.filter((question) => question.text.trim());
+}
+
+/** The office that holds the request after any transfers, with the number that it assigned. */
+export function getCurrentOffice(record: CaseRecord): Office {
+  const transfer = record.direction === 'outgoing' ? getWholeTransfers(record).at(-1) : undefined;
+  const arrival = transfer ?? findFiling(record);
+  const receipts = filterEvents(record, 'received').filter(
+    (receipt) => arrival && receipt.date >= arrival.date,
+  );
+  return {
+    name: transfer ? (transfer.officeName ?? '') : record.authorityName,
+    address: transfer ? (transfer.officeAddress ?? '') : record.draft.officeAddress,
+    referenceNumber: [arrival, ...receipts]
+      .map((event) => event?.referenceNumber?.trim())
+      .findLast(Boolean),
+  };
+}

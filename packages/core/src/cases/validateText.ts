@@ -1,0 +1,60 @@
+import { getQuestions } from './caseFacts';
+import type { CaseRecord, DraftStep } from './caseSchema';
+import {
+  countCharacters,
+  MAX_NOTE_LENGTH,
+  MAX_QUESTION_COUNT,
+  MAX_QUESTION_LENGTH,
+} from './limits';
+
+interface LimitExcess {
+  count: number;
+  limit: number;
+}
+
+/** `step` is the wizard step that holds the field. */
+export type DraftFault = { step: DraftStep } & (
+  | { code: 'authorityRequired' | 'questionRequired' | 'applicantNameRequired' | 'addressRequired' }
+  | ({ code: 'tooManyQuestions' } & LimitExcess)
+  | ({ code: 'questionTooLong'; questionId: string } & LimitExcess)
+);
+
+export type NoteFault = { code: 'noteRequired' } | ({ code: 'noteTooLong' } & LimitExcess);
+
+type DraftFields = Pick<CaseRecord, 'authorityName' | 'draft'>;
+
+/** The faults that stop the wizard from advancing past their step. */
+export function validateDraft(record: DraftFields): DraftFault[] {
+  const faults: DraftFault[] = [];
+  const questions = getQuestions(record);
+  if (!record.authorityName.trim()) faults.push({ step: 1, code: 'authorityRequired' });
+  if (questions.length === 0) faults.push({ step: 2, code: 'questionRequired' });
+  if (questions.length > MAX_QUESTION_COUNT) {
+    const limit = MAX_QUESTION_COUNT;
+    faults.push({ step: 2, code: 'tooManyQuestions', count: questions.length, limit });
+  }
+  for (const { id: questionId, text } of questions) {
+    const count = countCharacters(text);
+    const limit = MAX_QUESTION_LENGTH;
+    if (count > limit) faults.push({ step: 2, code: 'questionTooLong', questionId, count, limit });
+  }
+  return faults;
+}
+
+/** The name and address are needed only to export a letter. */
+export function validateApplicant({ draft }: Pick<CaseRecord, 'draft'>): DraftFault[] {
+  const faults: DraftFault[] = [];
+  if (!draft.applicantName.trim()) faults.push({ step: 3, code: 'applicantNameRequired' });
+  if (!draft.address.trim()) faults.push({ step: 3, code: 'addressRequired' });
+  return faults;
+}
+
+export function validateRequestExport(record: DraftFields): DraftFault[] {
+  return [...validateDraft(record), ...validateApplicant(record)];
+}
+
+export function validateNote(text: string): NoteFault[] {
+  if (!text.trim()) return [{ code: 'noteRequired' }];
+  const count = countCharacters(text);
+  return count > MAX_NOTE_LENGTH ? [{ code: 'noteTooLong', count, limit: MAX_NOTE_LENGTH }] : [];
+}

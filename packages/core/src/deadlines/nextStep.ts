@@ -1,0 +1,35 @@
+import type { CaseRecord } from '../cases/caseSchema';
+import { findLastEvent } from '../cases/timeline';
+import type { LocalDateTime } from '../dates/calendarDate';
+import { getApplicantNextStep } from './applicantNextStep';
+import { NEXT_STEP_ACTIONS, type NextStepAction, type NextStepFacts } from './nextStepActions';
+import { getOfficerNextStep } from './officerNextStep';
+import { findCurrentDeadline } from './openDeadlines';
+
+export interface NextStep extends NextStepFacts {
+  actions: readonly NextStepAction[];
+}
+
+/** A coming hearing is the next step, unless the user must act by an earlier deadline. */
+function applyHearing(record: CaseRecord, step: NextStepFacts, now: LocalDateTime): NextStepFacts {
+  const hearing = findCurrentDeadline(record, 'hearing', now);
+  if (!hearing?.date) return step;
+  const actionDate = step.deadline?.kind === 'firstAppealDecision' ? null : step.deadline?.date;
+  if (actionDate && actionDate < hearing.date) return step;
+  const proceeding = findLastEvent(
+    record,
+    'firstAppealFiled',
+    'firstAppealDecided',
+    'secondAppealFiled',
+    'complaintFiled',
+  );
+  const kind =
+    proceeding?.type === 'firstAppealFiled' ? 'attendHearing' : 'attendCommissionHearing';
+  return { kind, deadline: hearing };
+}
+
+export function getNextStep(record: CaseRecord, now: LocalDateTime): NextStep {
+  const getStep = record.direction === 'outgoing' ? getApplicantNextStep : getOfficerNextStep;
+  const step = applyHearing(record, getStep(record, now), now);
+  return { ...step, actions: NEXT_STEP_ACTIONS[step.kind] };
+}

@@ -1,0 +1,48 @@
+import { getStatus } from '../cases/caseFacts';
+import type { CaseRecord } from '../cases/caseSchema';
+import type { EventOf } from '../cases/eventSchema';
+import { filterEvents, findLastEvent, getDispatchDate } from '../cases/timeline';
+import { createDeadline, createStart, type DatedDeadline } from './deadline';
+
+export type Order = EventOf<'firstAppealDecided' | 'secondAppealDecided'>;
+
+function findLatestOrder(record: CaseRecord): Order | undefined {
+  return findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
+}
+
+/** An order is complied with by a reply, on or after its date, that withholds nothing. */
+export function isCompliedWith(record: CaseRecord, order: Order): boolean {
+  return filterEvents(record, 'replied').some(
+    ({ date, outcome = 'supplied' }) => date >= getDispatchDate(order) && outcome === 'supplied',
+  );
+}
+
+/** Hearings after the latest order, and that order's compliance date until it is met. */
+export function getHearingAndComplianceDates(record: CaseRecord): DatedDeadline[] {
+  const order = findLatestOrder(record);
+  const dates: DatedDeadline[] = filterEvents(record, 'hearingScheduled')
+    .filter((hearing) => !order || hearing.date > order.date)
+    .map((hearing) => ({
+      ...createDeadline(record, 'hearing', createStart(hearing), []),
+      time: hearing.time,
+      isOptional: true,
+    }));
+  if (order?.complianceDate && !isCompliedWith(record, order)) {
+    const start = { ...createStart(order), date: order.complianceDate };
+    dates.push({
+      ...createDeadline(record, 'compliance', start, []),
+      // Once the default is before the Commission, the first order's date needs no more action.
+      isOptional:
+        order.type === 'firstAppealDecided' &&
+        record.direction === 'outgoing' &&
+        getStatus(record) === 'secondAppeal',
+    });
+  }
+  return dates;
+}
+
+/** The Commission's order on the second appeal. An earlier order decided a complaint. */
+export function findCommissionOrder(record: CaseRecord): Order | undefined {
+  const event = findLastEvent(record, 'secondAppealFiled', 'secondAppealDecided');
+  return event?.type === 'secondAppealDecided' ? event : undefined;
+}
