@@ -1,5 +1,3 @@
-import type { CalendarDate } from '../dates/calendarDate';
-
 export const TOPICS = [
   'act',
   'drafting',
@@ -38,9 +36,10 @@ export interface Decision {
   forum: Forum;
   court: string;
   caseName: string;
-  decidedOn: CalendarDate;
-  /** The case number where the decision is unreported. */
-  citation: string;
+  /** `YYYY-MM-DD`, or `YYYY` where only the year is confirmed. */
+  decidedOn: string;
+  /** The case number where the decision is unreported; absent where neither is known. */
+  citation?: string;
 }
 
 /** What a list needs of an article, in one language. Every entry is bundled. */

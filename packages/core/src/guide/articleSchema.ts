@@ -17,8 +17,8 @@ export const decisionSchema = z.object({
   forum: z.enum(FORUMS),
   court: z.string().min(1),
   caseName: z.string().min(1),
-  decidedOn: z.iso.date(),
-  citation: z.string().min(1),
+  decidedOn: z.iso.date().or(z.string().regex(/^\d{4}$/)),
+  citation: z.string().min(1).optional(),
 });
 
 export const articleSchema = z.object({

@@ -12,6 +12,7 @@ const LATIN_BY_LETTER = parseLetterTable(
 
 /** Applied in order. Upper-case C stands for च, so that the rules for Latin c leave it alone. */
 const SPELLING_RULES: [RegExp, string][] = [
+  [/^n(?:a?hin|ai)$/, 'nahi'],
   [/c+h+/g, 'C'],
   [/c(?=[eiy])/g, 's'],
   [/[cq]/g, 'k'],

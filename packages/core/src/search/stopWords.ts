@@ -22,7 +22,7 @@ export const HINDI_STOP_WORDS: ReadonlySet<string> = new Set(
     gya gye gyi h hai hain ham hame he hi ho hoga hogi hona hone honi hota hote hoti hu hua hue hui
     hum hume hun is iska iske iski isme ja jab jata jati jaye ji jo k ka kab kaha kahan kaise kar
     kare karen karein karke karna karne karni karta karte karti karu kaun ke kese ki kis kisi kiya ko
-    koi kon kr kre krna krne kuch kya kyon kyu kyun lekin liye mai main maine me mein mera mere meri
+    koi kon kr kre krna krne krni krta krte kuch kya kyon kyu kyun lekin liye mai main maine me mein mera mere meri
     mujhe na nahi nahin nai ne nhi par pe phir pr raha rahe rahi rha rhe rhi sa sakta sakte sakti se
     si skta skte skti tab tak tha the thi to toh us uska uske uski vo wala wale wali walo wo ya ye yeh`),
 );

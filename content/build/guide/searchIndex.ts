@@ -1,0 +1,112 @@
+import { SECTIONS } from '@arzi/core/guide/article';
+import { LANGUAGES } from '@arzi/core/language';
+import {
+  buildSearchIndex,
+  type ConceptDefinition,
+  type SearchDocument,
+} from '@arzi/core/search/buildSearchIndex';
+import type { SearchIndex, SearchRule } from '@arzi/core/search/searchIndex';
+import { z } from 'zod';
+
+import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
+import { type ArticleSource, getArticleIds } from './articles';
+import { removeLinkTargets, validateArticleIds } from './markdown';
+
+const commaListSchema = z.string().transform((text) => text.trim().split(/\s*,\s*/));
+
+const conceptsSchema = z.record(
+  z.string().regex(/^[a-z][A-Za-z]*$/),
+  z.strictObject({
+    en: commaListSchema,
+    hi: commaListSchema,
+    broader: commaListSchema.default([]),
+  }),
+);
+const rulesSchema = z.record(
+  z.string(),
+  z.strictObject({ strong: commaListSchema.default([]), weak: commaListSchema.default([]) }),
+);
+const provisionsSchema = z.record(z.string().regex(/^\d+(\(\w+\))+$/), z.array(z.string()));
+const suggestionsSchema = z.record(z.enum(LANGUAGES), z.array(z.string()).min(1));
+
+function validateConceptIds(
+  sourcePath: string,
+  ids: string[],
+  concepts: ConceptDefinition[],
+): void {
+  const unknownId = ids.find((id) => !concepts.some((concept) => concept.id === id));
+  if (unknownId !== undefined) throw new ContentError(sourcePath, `Unknown concept "${unknownId}"`);
+}
+
+function readConcepts(context: BuildContext): ConceptDefinition[] {
+  const concepts = listSources(context, 'search/concepts', '.yaml').flatMap((sourcePath) =>
+    Object.entries(readYamlSource(context, sourcePath, conceptsSchema)).map(
+      ([id, { broader, ...phrases }]) => ({ id, broaderIds: broader, phrases, sourcePath }),
+    ),
+  );
+  for (const concept of concepts) {
+    validateConceptIds(concept.sourcePath, concept.broaderIds, concepts);
+    if (concepts.find(({ id }) => id === concept.id) !== concept) {
+      throw new ContentError(concept.sourcePath, `Duplicate concept "${concept.id}"`);
+    }
+  }
+  return concepts;
+}
+
+function readRules(
+  context: BuildContext,
+  articleIds: ReadonlySet<string>,
+  concepts: ConceptDefinition[],
+): SearchRule[] {
+  return listSources(context, 'search/rules', '.yaml').flatMap((sourcePath) => {
+    const rulesByArticle = readYamlSource(context, sourcePath, rulesSchema);
+    validateArticleIds(sourcePath, Object.keys(rulesByArticle), articleIds);
+    return Object.entries(rulesByArticle).flatMap(([articleId, rules]) =>
+      (['strong', 'weak'] as const).flatMap((strength) =>
+        rules[strength].map((rule) => {
+          const conditions = rule.split(/\s*\+\s*/).map((condition) => condition.split('|'));
+          validateConceptIds(sourcePath, conditions.flat(), concepts);
+          return { articleId, isStrong: strength === 'strong', conditions };
+        }),
+      ),
+    );
+  });
+}
+
+function readProvisions(
+  context: BuildContext,
+  articleIds: ReadonlySet<string>,
+): Record<string, string[]> {
+  const sourcePath = 'search/provisions.yaml';
+  const provisions = {
+    ...Object.fromEntries(SECTIONS.map((section) => [section, [`section-${section}`]])),
+    ...readYamlSource(context, sourcePath, provisionsSchema),
+  };
+  validateArticleIds(sourcePath, Object.values(provisions).flat(), articleIds);
+  return provisions;
+}
+
+export function toSearchDocument({ translations, keywords }: ArticleSource): SearchDocument {
+  const { id, decision } = translations.en;
+  const versions = Object.values(translations);
+  return {
+    id,
+    isDecision: Boolean(decision),
+    title: versions.map(({ title }) => title).join('\n'),
+    summary: versions.map(({ summary }) => summary).join('\n'),
+    keywords: keywords.join('\n'),
+    citation: [decision?.caseName, decision?.citation].join('\n'),
+    body: versions.map(({ body }) => removeLinkTargets(body)).join('\n'),
+  };
+}
+
+export function compileSearchIndex(context: BuildContext, articles: ArticleSource[]): SearchIndex {
+  const articleIds = getArticleIds(articles);
+  const concepts = readConcepts(context);
+  return buildSearchIndex(articles.map(toSearchDocument), {
+    concepts,
+    rules: readRules(context, articleIds, concepts),
+    provisions: readProvisions(context, articleIds),
+    suggestions: readYamlSource(context, 'search/suggestions.yaml', suggestionsSchema),
+  });
+}
