@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { type Action, TextButton } from './TextButton';
+
+interface InlineNoticeProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  actions?: Action[];
+  children?: ReactNode;
+}
+
+export function InlineNotice({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  actions,
+  children,
+}: InlineNoticeProps): ReactElement {
+  const { tint } = useTheme().tones[tone];
+  const isWarning = tone === 'red' || tone === 'amber';
+  return (
+    <Column
+      gap="sm"
+      role={isWarning ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tint }]}
+    >
+      <Row align="flex-start">
+        <Icon
+          name={icon ?? (isWarning ? 'alert-circle' : 'information-circle')}
+          size={18}
+          tone={tone}
+        />
+        <Column grow>
+          {title ? (
+            <AppText variant="label" tone={tone}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="secondary" tone={tone}>
+              {message}
+            </AppText>
+          ) : null}
+          {actions && (
+            <Row wrap style={styles.actions}>
+              {actions.map((action) => (
+                <TextButton key={action.label} tone={tone} {...action} />
+              ))}
+            </Row>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, borderRadius: RADII.button },
+  actions: { columnGap: SPACING.xl, rowGap: 0, marginBottom: -SPACING.sm },
+});

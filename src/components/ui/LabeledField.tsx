@@ -1,0 +1,84 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useTextStyle } from '@/hooks/useTextStyle';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { FieldFrame, type FieldProps, useFieldStyles } from './FieldFrame';
+
+/** `maxLength` is omitted because it truncates pasted text silently. Use `characterLimit`. */
+export interface LabeledFieldProps extends FieldProps, Omit<TextInputProps, 'maxLength'> {
+  value: string;
+  /** Shows a counter. The form's validation reports text that is over the limit. */
+  characterLimit?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function LabeledField({
+  label,
+  hint,
+  error,
+  accessory,
+  characterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: LabeledFieldProps): ReactElement {
+  const { value, multiline } = inputProps;
+  const { colors, scheme } = useTheme();
+  const styles = useFieldStyles();
+  // iOS misaligns a single-line input that has a line height.
+  const { lineHeight, ...textStyle } = useTextStyle('input', value);
+  const [isFocused, setIsFocused] = useState(false);
+  const counter = characterLimit !== undefined && (
+    <AppText
+      variant="caption"
+      color="onSurfaceMuted"
+      tone={value.length > characterLimit ? 'red' : undefined}
+    >
+      {`${value.length}/${characterLimit}`}
+    </AppText>
+  );
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      accessory={
+        <>
+          {counter}
+          {accessory}
+        </>
+      }
+    >
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={colors.onSurfaceMuted}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        textAlignVertical={multiline ? 'top' : 'center'}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.box,
+          textStyle,
+          { color: colors.onSurface },
+          multiline && { lineHeight, minHeight: 68 },
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}

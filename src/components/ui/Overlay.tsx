@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+interface OverlayProps {
+  label: string;
+  placement: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer over a scrim. A tap on the scrim and Android's back button both close it. */
+export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, justifyContent: placement, backgroundColor: colors.scrim }}
+      >
+        {children}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useTextStyle } from '@/hooks/useTextStyle';
+import { createStylesHook, useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import type { Action } from './TextButton';
+import { Touchable } from './Touchable';
+
+interface QueryFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (query: string) => void;
+  autoFocus?: boolean;
+}
+
+export function QueryField({ label, ...inputProps }: QueryFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const { lineHeight, ...textStyle } = useTextStyle('body', inputProps.value);
+  return (
+    <View style={styles.field}>
+      <Icon name="search-outline" size={18} color="onSurfaceMuted" />
+      <TextInput
+        {...inputProps}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.onSurfaceMuted}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[textStyle, styles.input]}
+      />
+      {inputProps.value !== '' && (
+        <IconButton
+          plain
+          icon="close-circle"
+          label={t('action.clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Looks like a `QueryField`, and opens the screen that has one. */
+export function QueryButton({ label, onPress }: Action): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.field}>
+      <Icon name="search-outline" size={18} color="onSurfaceMuted" />
+      <AppText grow color="onSurfaceMuted">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  field: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, padding: 0, color: colors.onSurface },
+}));

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Autosave } from '@/hooks/useAutosave';
+import { useSaveErrorMessage } from '@/hooks/useReportedSave';
+
+import { InlineNotice } from './InlineNotice';
+import { StatusTag } from './StatusTag';
+
+type AutosaveState = Pick<Autosave<never>, 'status' | 'error' | 'flush'>;
+
+/** The header tag of a form that saves as the user types. */
+export function SaveIndicator({ status }: Pick<AutosaveState, 'status'>): ReactElement | null {
+  const { t } = useTranslation();
+  if (status === 'idle') return null;
+  const icon = ({ saving: 'sync', saved: 'checkmark-circle', failed: 'alert-circle' } as const)[
+    status
+  ];
+  return (
+    <StatusTag
+      label={t(`save.${status}`)}
+      tone={status === 'failed' ? 'red' : 'primary'}
+      icon={icon}
+    />
+  );
+}
+
+/** Names the cause while the latest text is not stored. */
+export function SaveFailureNotice({ autosave }: { autosave: AutosaveState }): ReactElement | null {
+  const { t } = useTranslation();
+  const getErrorMessage = useSaveErrorMessage();
+  if (autosave.status !== 'failed') return null;
+  return (
+    <InlineNotice
+      tone="red"
+      message={getErrorMessage(autosave.error)}
+      actions={[{ label: t('action.retry'), onPress: () => void autosave.flush() }]}
+    />
+  );
+}

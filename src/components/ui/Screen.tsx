@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/theme';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { createStylesHook } from '@/hooks/useTheme';
+
+import { Row } from './Layout';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** A tab's root: no back button, and room for the floating tab bar. */
+  isTabRoot?: boolean;
+  /** Omits the header; the content starts under the status bar's inset. */
+  headerless?: boolean;
+  /** False when the child is a virtualised list, which then sets its own padding. */
+  scrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Buttons that stay above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, scrolling content with the gutter, and an optional footer. */
+export function Screen({
+  isTabRoot,
+  headerless,
+  scrollable = true,
+  scrollRef,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const paddingBottom = isTabRoot ? clearance : SPACING.lg + (footer ? 0 : insets.bottom);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, headerless && { paddingTop: insets.top }]}
+    >
+      {!headerless && <ScreenHeader leading={isTabRoot ? 'none' : 'back'} {...headerProps} />}
+      {scrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.screen}>{children}</View>
+      )}
+      {footer ? (
+        <Row gap="md" wrap style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+          {footer}
+        </Row>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame, type FieldProps, PickerBox } from './FieldFrame';
+import { type SelectProps, SelectSheet } from './SelectSheet';
+import { Touchable } from './Touchable';
+
+export function SelectField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...frameProps
+}: FieldProps & SelectProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, error } = frameProps;
+  const text = options.find((option) => option.value === value)?.label;
+  return (
+    <FieldFrame {...frameProps}>
+      <Touchable aria-label={text ? `${label}: ${text}` : label} onPress={() => setIsOpen(true)}>
+        <PickerBox
+          text={text}
+          placeholder={t('picker.option')}
+          icon="chevron-down"
+          hasError={!!error}
+        />
+      </Touchable>
+      {isOpen && (
+        <SelectSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useTheme';
+import type { ToastProps } from '@/services/toast';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { TextButton } from './TextButton';
+
+function ToastBanner({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<ToastProps>): ReactElement | null {
+  const styles = useStyles();
+  const isError = type === 'error';
+  // The library only moves a hidden toast off screen, where a screen reader would still reach it.
+  if (!isVisible) return null;
+  return (
+    <Row role="alert" gap="md" style={styles.banner}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={22}
+        tone={isError ? 'red' : 'green'}
+      />
+      <AppText grow style={styles.message}>
+        {text1}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+function renderBanner(parameters: ToastConfigParams<ToastProps | undefined>): ReactElement {
+  return <ToastBanner {...parameters} props={parameters.props ?? {}} />;
+}
+
+const TOAST_CONFIG: ToastConfig = { success: renderBanner, error: renderBanner };
+
+/** Clears the screen header, so that a toast never covers the back button. */
+const TOP_OFFSET = 64;
+
+export function ToastHost(): ReactElement {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: {
+    alignSelf: 'stretch',
+    minHeight: 56,
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,40 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface UnsavedChangesGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Runs when the user leaves; true lets them go without a question. Pass an autosave's `flush`. */
+  canLeave?: () => boolean | Promise<boolean>;
+}
+
+/** Asks before a screen is left with text that is not stored. */
+export function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  canLeave,
+}: UnsavedChangesGuardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    void Promise.resolve(canLeave?.()).then((isAllowed) =>
+      isAllowed ? navigation.dispatch(action) : setBlockedAction(action),
+    );
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      icon="alert-circle-outline"
+      title={t('unsaved.title')}
+      message={t('unsaved.message')}
+      cancelLabel={t('unsaved.stay')}
+      confirmLabel={t('unsaved.discard')}
+      onClose={() => setBlockedAction(undefined)}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+    />
+  );
+}
