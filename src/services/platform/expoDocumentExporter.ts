@@ -1,0 +1,38 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { DocumentExporter, PdfDocument } from './services';
+
+/** A4 in points. iOS takes its margins from here; Android takes them from the HTML's `@page`. */
+const PAGE_LAYOUT = {
+  width: 595,
+  height: 842,
+  margins: { top: 57, right: 57, bottom: 57, left: 57 },
+};
+
+async function createPdfFile({ html, fileName }: PdfDocument): Promise<File> {
+  const printedFile = new File((await printToFileAsync({ html, ...PAGE_LAYOUT })).uri);
+  const namedFile = new File(printedFile.parentDirectory, fileName);
+  await printedFile.move(namedFile, { overwrite: true });
+  return namedFile;
+}
+
+export const expoDocumentExporter: DocumentExporter = {
+  async sharePdf(pdfDocument) {
+    // The receiving app may read the file after this resolves, so `clearCache` deletes it later.
+    const { uri } = await createPdfFile(pdfDocument);
+    await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async printPdf(pdfDocument) {
+    const { uri } = await createPdfFile(pdfDocument);
+    await printAsync({ uri }).catch((error: Error & { code?: string }) => {
+      // iOS rejects when the user closes the dialog without printing.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    });
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

@@ -1,0 +1,47 @@
+import type { Services } from '@/services/platform/services';
+
+export type StoreFactory<Store> = (registry: StoreRegistry) => Store;
+
+/** Builds each store from the services on first use, so unused features cost nothing at launch. */
+export interface StoreRegistry {
+  services: Services;
+  resolve: <Store>(factory: StoreFactory<Store>) => Store;
+  /** Drops every later write, so that a pending save cannot bring deleted data back. */
+  close: () => void;
+}
+
+export function createStoreRegistry(services: Services): StoreRegistry {
+  const { keyValueStore, fileStore, secretStore } = services;
+  const stores = new Map<StoreFactory<unknown>, unknown>();
+  let isClosed = false;
+
+  async function runIfOpen(write: () => Promise<void>): Promise<void> {
+    if (!isClosed) await write();
+  }
+
+  const registry: StoreRegistry = {
+    services: {
+      ...services,
+      keyValueStore: {
+        ...keyValueStore,
+        setItem: (key, value) => runIfOpen(() => keyValueStore.setItem(key, value)),
+      },
+      fileStore: {
+        ...fileStore,
+        writeFile: (path, bytes) => runIfOpen(() => fileStore.writeFile(path, bytes)),
+      },
+      secretStore: {
+        ...secretStore,
+        setSecret: (name, value) => runIfOpen(() => secretStore.setSecret(name, value)),
+      },
+    },
+    resolve<Store>(factory: StoreFactory<Store>) {
+      if (!stores.has(factory)) stores.set(factory, factory(registry));
+      return stores.get(factory) as Store;
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+  return registry;
+}

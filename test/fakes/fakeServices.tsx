@@ -1,0 +1,28 @@
+import { TextInput, View } from 'react-native';
+
+import { createFakeFileStore, createFakeKeyValueStore, createFakeSecretStore } from './fakeStorage';
+
+/** Set a value with `fireEvent.changeText(screen.getByLabelText(label), '2026-03-01')`. */
+function FakeDatePicker({ label, value, onChange, children }) {
+  return (
+    <View>
+      {children}
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    </View>
+  );
+}
+
+export function createFakeServices() {
+  return {
+    keyValueStore: createFakeKeyValueStore(),
+    fileStore: createFakeFileStore(),
+    secretStore: createFakeSecretStore(),
+    documentExporter: {
+      sharePdf: jest.fn(async () => {}),
+      printPdf: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
+    DatePicker: FakeDatePicker,
+    openSystemSettings: jest.fn(async () => {}),
+  };
+}
