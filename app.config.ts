@@ -1,0 +1,51 @@
+// Lets Expo load the TypeScript plugins in plugins/.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.arzi.rti';
+const BRAND_COLOR = '#346556';
+
+const config: ExpoConfig = {
+  name: 'Arzi',
+  slug: 'arzi',
+  scheme: 'arzi',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    './plugins/withBackupExclusion.ts',
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon-foreground.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#204036' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,7 @@
+module.exports = {
+  name: 'Arzi',
+  slug: 'arzi-preview',
+  version: require('../package.json').version,
+  platforms: ['web'],
+  web: { favicon: '../assets/icon.png' },
+};

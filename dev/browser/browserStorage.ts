@@ -1,0 +1,35 @@
+import { clear, createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+
+import type { FileStore, KeyValueStore, SecretStore } from '@/services/platform/services';
+
+// IndexedDB, because localStorage holds only about 5 MB.
+const records = createStore('arzi-records', 'entries');
+const files = createStore('arzi-files', 'entries');
+const secrets = createStore('arzi-secrets', 'entries');
+
+export const browserKeyValueStore: KeyValueStore = {
+  getItem: async (key) => (await get<string>(key, records)) ?? null,
+  async multiGet(requestedKeys) {
+    const values = await getMany<string>([...requestedKeys], records);
+    return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+  },
+  getAllKeys: () => keys<string>(records),
+  setItem: (key, value) => set(key, value, records),
+  removeItem: (key) => del(key, records),
+  multiRemove: (removedKeys) => delMany([...removedKeys], records),
+};
+
+export const browserFileStore: FileStore = {
+  readFile: async (path) => (await get<Uint8Array<ArrayBuffer>>(path, files)) ?? null,
+  writeFile: (path, bytes) => set(path, bytes, files),
+  deleteFile: (path) => del(path, files),
+  deleteAllFiles: () => clear(files),
+  // Picked and recorded files are blobs, which the browser releases with the page.
+  clearCache: () => Promise.resolve(),
+};
+
+export const browserSecretStore: SecretStore = {
+  getSecret: async (name) => (await get<string>(name, secrets)) ?? null,
+  setSecret: (name, value) => set(name, value, secrets),
+  deleteSecret: (name) => del(name, secrets),
+};

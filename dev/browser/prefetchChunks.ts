@@ -1,0 +1,26 @@
+/// <reference types="expo/types/metro-require" />
+
+import { STACK_ROUTES } from '@/navigation/routes';
+import { TAB_ROUTES } from '@/navigation/routes/tabs';
+
+async function prefetchChunks(): Promise<void> {
+  const content = require.context('../../content/dist', true, /^\.\/(?!packs\/).*\.json$/, 'lazy');
+  await Promise.all([
+    ...Object.values({ ...TAB_ROUTES, ...STACK_ROUTES }).map((route) => route.load()),
+    ...content.keys().map((key) => content<Promise<unknown>>(key)),
+  ]);
+  document.documentElement.dataset.prefetched = 'true';
+}
+
+/**
+ * A phone has the whole bundle, whereas the web export fetches each `import()` separately. Fetching
+ * them all after launch lets the preview work offline too.
+ */
+export function prefetchChunksAfterLaunch(): void {
+  const observer = new MutationObserver(() => {
+    if (!document.querySelector('[role="button"]')) return;
+    observer.disconnect();
+    setTimeout(() => void prefetchChunks(), 500);
+  });
+  observer.observe(document.body, { childList: true, subtree: true });
+}

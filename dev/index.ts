@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import type { Services } from '@/services/platform/services';
+
+import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { browserDocumentExporter } from './browser/browserDocumentExporter';
+import {
+  browserFileStore,
+  browserKeyValueStore,
+  browserSecretStore,
+} from './browser/browserStorage';
+import { prefetchChunksAfterLaunch } from './browser/prefetchChunks';
+
+const services: Services = {
+  keyValueStore: browserKeyValueStore,
+  fileStore: browserFileStore,
+  secretStore: browserSecretStore,
+  documentExporter: browserDocumentExporter,
+  DatePicker: BrowserDatePicker,
+  openSystemSettings: () =>
+    Promise.resolve(
+      alert(
+        'On a phone this opens the settings for Arzi. Here, use the site settings in the address bar.',
+      ),
+    ),
+};
+
+registerRootComponent(() => createElement(App, { services }));
+prefetchChunksAfterLaunch();

@@ -1,0 +1,66 @@
+import { test as base, expect } from '@playwright/test';
+
+import { buildStoredEntries } from '../../test/fixtures/storedData';
+
+export { expect };
+
+/** Fails a test during which the page threw an uncaught error. */
+export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Writes key-value entries into the preview's IndexedDB store, before the app has loaded. */
+export async function storeEntries(page, entries) {
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    (storedEntries) =>
+      new Promise((resolve, reject) => {
+        const request = indexedDB.open('arzi-records');
+        request.onupgradeneeded = () => request.result.createObjectStore('entries');
+        request.onerror = () => reject(request.error);
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('entries', 'readwrite');
+          for (const [key, value] of storedEntries)
+            transaction.objectStore('entries').put(value, key);
+          transaction.oncomplete = () => resolve(undefined);
+        };
+      }),
+    entries,
+  );
+}
+
+/** Opens the app at `path` on the given stored data. The clock runs on from `now`, Indian time. */
+export async function openApp(page, { path = '', now = '2026-04-19T10:00', ...storedData } = {}) {
+  await page.clock.install({ time: new Date(`${now}+05:30`) });
+  await storeEntries(page, buildStoredEntries(storedData));
+  await page.goto(`/${path}`);
+  await page.getByRole('button').first().waitFor();
+}
+
+export async function goOffline(page) {
+  await page.locator('html[data-prefetched]').waitFor();
+  await page.context().setOffline(true);
+}
+
+export function press(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export function enterText(page, label, text) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+/** Earlier screens of the stack stay in the page, hidden. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+/** The HTML of the document that was last exported as a PDF. */
+export function getExportedHtml(page) {
+  return page.locator('#print-frame').getAttribute('srcdoc');
+}

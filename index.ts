@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { openSettings } from 'expo-linking';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
+import { expoDocumentExporter } from '@/services/platform/expoDocumentExporter';
+import { expoFileStore } from '@/services/platform/expoFileStore';
+import { expoSecretStore } from '@/services/platform/expoSecretStore';
+import type { Services } from '@/services/platform/services';
+
+const services: Services = {
+  keyValueStore: AsyncStorage,
+  fileStore: expoFileStore,
+  secretStore: expoSecretStore,
+  documentExporter: expoDocumentExporter,
+  DatePicker: NativeDatePicker,
+  openSystemSettings: openSettings,
+};
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,24 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@noble',
+  '@shopify/flash-list',
+  'react-error-boundary',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['android', 'ios'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test', '<rootDir>/src'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+    ],
+  })),
+};

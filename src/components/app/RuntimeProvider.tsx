@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+
+import { type AppRuntime, AppRuntimeContext } from '@/hooks/useStores';
+import type { Services } from '@/services/platform/services';
+import { deleteLocalData } from '@/services/storage/deleteLocalData';
+import { createCaseStore } from '@/stores/caseStore';
+import { createProfileStore } from '@/stores/profileStore';
+import { createStoreRegistry, type StoreRegistry } from '@/stores/storeRegistry';
+
+/** Starts the reads that Home needs, so that they overlap the first render. */
+function startStores(services: Services): StoreRegistry {
+  const registry = createStoreRegistry(services);
+  registry.resolve(createProfileStore);
+  registry.resolve(createCaseStore);
+  // After a failure the files stay in the private cache until the next launch.
+  services.fileStore.clearCache().catch(() => undefined);
+  return registry;
+}
+
+export function RuntimeProvider({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactElement {
+  const [{ registry, resetCount }, setStores] = useState(() => ({
+    registry: startStores(services),
+    resetCount: 0,
+  }));
+  const runtime = useMemo<AppRuntime>(
+    () => ({
+      registry,
+      async resetApp() {
+        registry.close();
+        try {
+          await deleteLocalData(services);
+        } finally {
+          setStores({ registry: startStores(services), resetCount: resetCount + 1 });
+        }
+      },
+    }),
+    [registry, resetCount, services],
+  );
+  return (
+    <AppRuntimeContext key={resetCount} value={runtime}>
+      {children}
+    </AppRuntimeContext>
+  );
+}

@@ -1,0 +1,36 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { useCase, useCaseActions, useCaseLoadStatus } from '@/hooks/useCase';
+
+interface CaseLoaderProps {
+  caseId: string;
+  children: (record: CaseRecord) => ReactElement;
+}
+
+/** Renders a screen about one case, or the loading, failed or deleted state in its place. */
+export function CaseLoader({ caseId, children }: CaseLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const record = useCase(caseId);
+  const status = useCaseLoadStatus();
+  const { reload } = useCaseActions();
+  if (record) return children(record);
+  return (
+    <Screen>
+      {status === 'loading' && <SkeletonCards />}
+      {status === 'failed' && <LoadFailure onRetry={() => void reload()} />}
+      {status === 'ready' && (
+        <EmptyPlaceholder
+          icon="folder-open-outline"
+          title={t('missingCase.title')}
+          message={t('missingCase.message')}
+        />
+      )}
+    </Screen>
+  );
+}

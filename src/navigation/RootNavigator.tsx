@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+
+import { useProfile } from '@/hooks/useProfile';
+import { useTheme } from '@/hooks/useTheme';
+import HomeScreen from '@/screens/home/HomeScreen';
+import OnboardingScreen from '@/screens/onboarding/OnboardingScreen';
+
+import { LazyScreen } from './LazyScreen';
+import { LINKING } from './linking';
+import { PillTabBar } from './PillTabBar';
+import { STACK_ROUTES } from './routes';
+import { TAB_ROUTES } from './routes/tabs';
+import type { RouteDefinition } from './routeTable';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={(tabBarProps) => <PillTabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      {Object.entries<RouteDefinition>(TAB_ROUTES).map(([name, { load }]) => (
+        <Tabs.Screen key={name} name={name}>
+          {() => <LazyScreen isTabRoot load={load} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { profile } = useProfile();
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={LINKING}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {profile.disclaimerAcceptedAt ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(STACK_ROUTES).map(([name, { load, slidesUp }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                options={{ animation: slidesUp ? 'slide_from_bottom' : 'default' }}
+              >
+                {() => <LazyScreen load={load} />}
+              </Stack.Screen>
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { RouteTable } from '@/navigation/routeTable';
+
+import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
+import type { TabParamList } from './tabs';
+
+type StackParamList = SettingsParamList;
+
+export type RootParamList = StackParamList & {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+/** The screens pushed over the tabs. */
+export const STACK_ROUTES: RouteTable<StackParamList> = {
+  ...SETTINGS_ROUTES,
+};

@@ -1,0 +1,8 @@
+import type { RouteTable } from '@/navigation/routeTable';
+
+export type TabParamList = {
+  Home: undefined;
+};
+
+/** The tabs after Home, which loads at launch, in the order of the tab bar. */
+export const TAB_ROUTES: RouteTable<Omit<TabParamList, 'Home'>> = {};

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { RowGroup } from '@/components/ui/SurfaceCard';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export default function MoreScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('more.title')} leading="close">
+      <RowGroup>
+        <ListRow
+          icon="settings-outline"
+          title={t('title')}
+          caption={t('more.settingsCaption')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
