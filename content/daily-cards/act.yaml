@@ -1,8 +1,8 @@
 - articleId: section-6
   section: "6(2)"
   text:
-    en: "You never have to say why you want the information."
-    hi: "आपको यह कभी नहीं बताना पड़ता कि सूचना क्यों चाहिए।"
+    en: "The Act does not require you to say why you want the information."
+    hi: "अधिनियम के तहत आपको यह नहीं बताना पड़ता कि सूचना क्यों चाहिए।"
 
 - articleId: section-3
   section: "3"
@@ -157,8 +157,8 @@
 - articleId: exemption-security-and-safety
   section: "8(1)(g)"
   text:
-    en: "The Act protects the identity of people who help the police in confidence."
-    hi: "पुलिस की गोपनीय रूप से मदद करने वालों की पहचान को अधिनियम सुरक्षित रखता है।"
+    en: "An office can withhold the identity of people who help the police in confidence."
+    hi: "पुलिस की गोपनीय रूप से मदद करने वालों की पहचान बताने से दफ्तर मना कर सकता है।"
 
 - articleId: exemption-courts-and-legislatures
   section: "8(1)(b)"

@@ -27,7 +27,7 @@
     en: "A reminder is not an appeal. Your time to appeal keeps running while you wait."
     hi: "स्मरण-पत्र अपील नहीं है। इंतज़ार के दौरान अपील का समय बीतता रहता है।"
 
-- articleId: second-appeal
+- articleId: section-19
   section: "19(3)"
   text:
     en: "You cannot skip the first appeal on your way to a second one."
@@ -47,7 +47,7 @@
 - articleId: complaint
   section: "18"
   text:
-    en: "A complaint cannot get you the information. For that, you must appeal."
+    en: "A complaint cannot get you an order for the information. For that, you must appeal."
     hi: "शिकायत से सूचना देने का आदेश नहीं मिलता। उसके लिए अपील करनी होगी।"
 
 - articleId: section-18

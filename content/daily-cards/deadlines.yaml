@@ -67,8 +67,8 @@
 - articleId: fee-pause
   section: "7(3)"
   text:
-    en: "The reply clock stops from the day a fee demand is sent until you pay."
-    hi: "अतिरिक्त शुल्क की मांग भेजे जाने से आपके भुगतान तक जवाब के दिनों की गिनती रुकी रहती है।"
+    en: "A fee demand sent in time stops the reply clock until you pay."
+    hi: "अतिरिक्त शुल्क की मांग समय पर भेजी जाए, तो भुगतान तक दिनों की गिनती रुकी रहती है।"
 
 - articleId: first-appeal-deadlines
   section: "19(1)"
@@ -96,8 +96,8 @@
 
 - articleId: second-appeal-deadline
   text:
-    en: "First appeal ignored by a Central office? Let 45 days pass, then go to the Commission."
-    hi: "केंद्र के दफ्तर ने प्रथम अपील नहीं सुनी? 45 दिन बीतने दें, फिर आयोग जाएं।"
+    en: "Central first appeal undecided 45 days after filing? You can go to the Commission."
+    hi: "केंद्र के दफ्तर में प्रथम अपील किए 45 दिन बीत गए, पर आदेश नहीं आया? अब आयोग जाएं।"
 
 - articleId: counting-days
   text:

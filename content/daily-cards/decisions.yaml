@@ -58,8 +58,8 @@
 
 - articleId: union-of-india-v-vishwas-bhamburkar
   text:
-    en: "If a file is lost, the department must find who is at fault and act."
-    hi: "फाइल खो जाए, तो विभाग को दोषी का पता लगाकर कार्रवाई करनी होगी।"
+    en: "If a file is lost, the department must find who is at fault, says the Delhi High Court."
+    hi: "दिल्ली उच्च न्यायालय के अनुसार फाइल खो जाए, तो विभाग को दोषी का पता लगाना होगा।"
 
 - articleId: jp-agrawal-v-union-of-india
   section: "5(4)"

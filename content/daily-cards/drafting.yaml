@@ -90,7 +90,7 @@
 - articleId: using-rti-online
   text:
     en: "RTI Online takes 3,000 characters. Attach a longer request as a PDF."
-    hi: "RTI Online पर 3,000 अक्षर आते हैं। लंबा आवेदन PDF बनाकर लगाएं।"
+    hi: "RTI Online पर 3,000 अक्षर तक लिख सकते हैं। लंबा आवेदन PDF बनाकर लगाएं।"
 
 - articleId: inspection
   section: "2(j)"
@@ -113,7 +113,7 @@
   section: "2(f)"
   text:
     en: "Ask for the file notings. They show how a decision was reached."
-    hi: "फाइल नोटिंग मांगें। उनसे पता चलता है कि निर्णय कैसे हुआ।"
+    hi: "फाइल नोटिंग मांगें। उससे पता चलता है कि निर्णय कैसे हुआ।"
 
 - articleId: certified-copies
   section: "2(j)"
