@@ -32,19 +32,19 @@
   section: "4(1)(d)"
   text:
     en: "If an office's administrative decision affects you, it must give you the reasons."
-    hi: "किसी दफ्तर के प्रशासनिक निर्णय का आप पर असर हो, तो उसे आपको कारण बताने होंगे।"
+    hi: "किसी दफ़्तर के प्रशासनिक निर्णय का आप पर असर हो, तो उसे आपको कारण बताने होंगे।"
 
 - articleId: section-4
   section: "4(1)(b)"
   text:
     en: "Offices must publish who benefits from their subsidy schemes."
-    hi: "दफ्तरों को खुद प्रकाशित करना होता है कि उनकी सब्सिडी योजनाओं का लाभ किसे मिला।"
+    hi: "दफ़्तरों को खुद प्रकाशित करना होता है कि उनकी सब्सिडी योजनाओं का लाभ किसे मिला।"
 
 - articleId: section-4
   section: "4(1)(c)"
   text:
     en: "An office that makes an important policy must publish the facts behind it."
-    hi: "अहम नीति बनाते समय दफ्तर को उससे जुड़े तथ्य प्रकाशित करने होते हैं।"
+    hi: "अहम नीति बनाते समय दफ़्तर को उससे जुड़े तथ्य प्रकाशित करने होते हैं।"
 
 - articleId: section-5
   section: "5(3)"
@@ -56,7 +56,7 @@
   section: "7(6)"
   text:
     en: "If the office misses its deadline, the information is free."
-    hi: "दफ्तर समय-सीमा चूक जाए, तो सूचना मुफ्त मिलती है।"
+    hi: "दफ़्तर समय-सीमा चूक जाए, तो सूचना मुफ़्त मिलती है।"
 
 - articleId: section-7
   section: "7(4)"
@@ -68,7 +68,7 @@
   section: "8(1)"
   text:
     en: "Section 8 lists ten exemptions. Embarrassment to an office is not one of them."
-    hi: "धारा 8 में दस छूटें हैं। दफ्तर की शर्मिंदगी उनमें शामिल नहीं।"
+    hi: "धारा 8 में दस छूटें हैं। दफ़्तर की शर्मिंदगी उनमें शामिल नहीं।"
 
 - articleId: section-9
   section: "9"
@@ -80,7 +80,7 @@
   section: "10(1)"
   text:
     en: "One exempt page need not close a whole file. Ask for the rest."
-    hi: "एक पन्ने पर छूट हो तो पूरी फाइल रोकना ज़रूरी नहीं। बाकी हिस्सा मांगें।"
+    hi: "एक पन्ने पर छूट हो तो पूरी फ़ाइल रोकना ज़रूरी नहीं। बाकी हिस्सा मांगें।"
 
 - articleId: section-11
   section: "11(1)"
@@ -134,7 +134,7 @@
   section: "8(1)(h)"
   text:
     en: "\"Under investigation\" is not enough. The office must show how disclosure would hurt it."
-    hi: "\"जांच चल रही है\" काफी नहीं। दफ्तर को बताना होगा कि सूचना से जांच में बाधा कैसे पड़ेगी।"
+    hi: "\"जांच चल रही है\" काफ़ी नहीं। दफ़्तर को बताना होगा कि सूचना से जांच में बाधा कैसे पड़ेगी।"
 
 - articleId: exemption-cabinet-papers
   section: "8(1)(i)"
@@ -152,13 +152,13 @@
   section: "8(1)(e)"
   text:
     en: "A file is not \"held in trust\" just because an office says so."
-    hi: "दफ्तर के कह देने भर से कोई फाइल \"भरोसे में रखी\" सूचना नहीं बन जाती।"
+    hi: "दफ़्तर के कह देने भर से कोई फ़ाइल \"भरोसे में रखी\" सूचना नहीं बन जाती।"
 
 - articleId: exemption-security-and-safety
   section: "8(1)(g)"
   text:
     en: "An office can withhold the identity of people who help the police in confidence."
-    hi: "पुलिस की गोपनीय रूप से मदद करने वालों की पहचान बताने से दफ्तर मना कर सकता है।"
+    hi: "पुलिस की गोपनीय रूप से मदद करने वालों की पहचान बताने से दफ़्तर मना कर सकता है।"
 
 - articleId: exemption-courts-and-legislatures
   section: "8(1)(b)"

@@ -19,7 +19,7 @@
   section: "7(2)"
   text:
     en: "Silence past the deadline counts as a refusal, and you can appeal against it."
-    hi: "समय-सीमा के बाद की चुप्पी इनकार मानी जाती है, और आप उसके खिलाफ अपील कर सकते हैं।"
+    hi: "समय-सीमा के बाद की चुप्पी इनकार मानी जाती है, और आप उसके खिलाफ़ अपील कर सकते हैं।"
 
 - articleId: no-reply
   section: "19(1)"
@@ -106,7 +106,7 @@
   section: "19(7)"
   text:
     en: "The Commission's decision is binding. An office cannot treat it as advice."
-    hi: "आयोग का निर्णय बाध्यकारी है। दफ्तर उसे सलाह मानकर नहीं टाल सकता।"
+    hi: "आयोग का निर्णय बाध्यकारी है। दफ़्तर उसे सलाह मानकर नहीं टाल सकता।"
 
 - articleId: incomplete-reply
   section: "19(1)"
@@ -123,7 +123,7 @@
 - articleId: answering-file-not-traceable
   text:
     en: "\"File not traceable\" is not one of the Act's exemptions."
-    hi: "\"फाइल नहीं मिल रही\" अधिनियम की छूटों में शामिल नहीं है।"
+    hi: "\"फ़ाइल नहीं मिल रही\" अधिनियम की छूटों में शामिल नहीं है।"
 
 - articleId: answering-other-refusals
   section: "7(9)"
@@ -140,10 +140,10 @@
 - articleId: challenging-a-fee
   text:
     en: "A Central office cannot charge you for the time its staff spend searching."
-    hi: "केंद्र का दफ्तर रिकॉर्ड खोजने में लगे कर्मचारियों के समय का पैसा आपसे नहीं ले सकता।"
+    hi: "केंद्र का दफ़्तर रिकॉर्ड खोजने में लगे कर्मचारियों के समय का पैसा आपसे नहीं ले सकता।"
 
 - articleId: after-the-commission
   section: "23"
   text:
     en: "There is no third appeal, but a High Court can hear a writ petition against the order."
-    hi: "तीसरी अपील नहीं होती, पर आयोग के आदेश के खिलाफ उच्च न्यायालय में रिट याचिका हो सकती है।"
+    hi: "तीसरी अपील नहीं होती, पर आयोग के आदेश के खिलाफ़ उच्च न्यायालय में रिट याचिका हो सकती है।"

@@ -14,7 +14,7 @@
   section: "2(a)"
   text:
     en: "Central or State? It depends on who runs or funds the office, not on where it stands."
-    hi: "दफ्तर केंद्र का है या राज्य का? जगह नहीं, यह देखें कि उसे कौन चलाता या धन देता है।"
+    hi: "दफ़्तर केंद्र का है या राज्य का? जगह नहीं, यह देखें कि उसे कौन चलाता या धन देता है।"
 
 - articleId: finding-the-pio
   section: "4(1)(b)"
@@ -32,13 +32,13 @@
   section: "2(f)"
   text:
     en: "For a private body's records, ask the government office that regulates it."
-    hi: "निजी संस्था का रिकॉर्ड चाहिए, तो उस पर निगरानी रखने वाले सरकारी दफ्तर से मांगें।"
+    hi: "निजी संस्था का रिकॉर्ड चाहिए, तो उस पर निगरानी रखने वाले सरकारी दफ़्तर से मांगें।"
 
 - articleId: ngos-and-cooperatives
   section: "2(h)"
   text:
     en: "An NGO that is substantially financed by government comes under the Act."
-    hi: "सरकार से काफी धन पाने वाला एनजीओ अधिनियम के दायरे में आता है।"
+    hi: "सरकार से काफ़ी धन पाने वाला एनजीओ अधिनियम के दायरे में आता है।"
 
 - articleId: courts-and-legislatures
   section: "28"
@@ -50,7 +50,7 @@
   section: "24(1)"
   text:
     en: "Even intelligence agencies come under the Act on allegations of corruption."
-    hi: "भ्रष्टाचार के आरोपों पर खुफिया एजेंसियां भी अधिनियम के दायरे में आती हैं।"
+    hi: "भ्रष्टाचार के आरोपों पर खुफ़िया एजेंसियां भी अधिनियम के दायरे में आती हैं।"
 
 - articleId: security-agencies
   section: "24(1)"
@@ -104,7 +104,7 @@
   section: "4(1)(b)"
   text:
     en: "Offices must publish 17 kinds of information unasked, and update them every year."
-    hi: "दफ्तरों को 17 तरह की सूचना बिना मांगे प्रकाशित करनी और हर साल अपडेट करनी होती है।"
+    hi: "दफ़्तरों को 17 तरह की सूचना बिना मांगे प्रकाशित करनी और हर साल अपडेट करनी होती है।"
 
 - articleId: proactive-disclosure-duties
   section: "4(1)(b)"

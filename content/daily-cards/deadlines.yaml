@@ -8,7 +8,7 @@
   section: "7(1)"
   text:
     en: "The 30 days run from when the office gets your request, not from when you post it."
-    hi: "30 दिन दफ्तर को आवेदन मिलने से गिने जाते हैं, डाक में डालने से नहीं।"
+    hi: "30 दिन दफ़्तर को आवेदन मिलने से गिने जाते हैं, डाक में डालने से नहीं।"
 
 - articleId: section-7
   section: "7(1)"
@@ -38,7 +38,7 @@
   section: "6(3)"
   text:
     en: "An office that transfers your request must tell you at once."
-    hi: "आपका आवेदन अंतरित करने वाले दफ्तर को आपको तुरंत बताना होगा।"
+    hi: "आपका आवेदन अंतरित करने वाले दफ़्तर को आपको तुरंत बताना होगा।"
 
 - articleId: apio-and-transfer-deadlines
   section: "5(2)"
@@ -74,7 +74,7 @@
   section: "19(1)"
   text:
     en: "You have 30 days from receiving a reply to file a first appeal against it."
-    hi: "जवाब मिलने के बाद उसके खिलाफ प्रथम अपील के लिए आपके पास 30 दिन हैं।"
+    hi: "जवाब मिलने के बाद उसके खिलाफ़ प्रथम अपील के लिए आपके पास 30 दिन हैं।"
 
 - articleId: first-appeal-deadlines
   section: "19(1)"
@@ -97,7 +97,7 @@
 - articleId: second-appeal-deadline
   text:
     en: "Central first appeal undecided 45 days after filing? You can go to the Commission."
-    hi: "केंद्र के दफ्तर में प्रथम अपील किए 45 दिन बीत गए, पर आदेश नहीं आया? अब आयोग जाएं।"
+    hi: "केंद्र के दफ़्तर में प्रथम अपील किए 45 दिन बीत गए, पर आदेश नहीं आया? अब आयोग जाएं।"
 
 - articleId: counting-days
   text:

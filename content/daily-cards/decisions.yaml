@@ -59,7 +59,7 @@
 - articleId: union-of-india-v-vishwas-bhamburkar
   text:
     en: "If a file is lost, the department must find who is at fault, says the Delhi High Court."
-    hi: "दिल्ली उच्च न्यायालय के अनुसार फाइल खो जाए, तो विभाग को दोषी का पता लगाना होगा।"
+    hi: "दिल्ली उच्च न्यायालय के अनुसार फ़ाइल खो जाए, तो विभाग को दोषी का पता लगाना होगा।"
 
 - articleId: jp-agrawal-v-union-of-india
   section: "5(4)"

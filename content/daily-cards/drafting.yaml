@@ -1,7 +1,7 @@
 - articleId: language-and-format
   text:
     en: "Plain paper is enough for a request to a Central office. You need no form."
-    hi: "केंद्र के दफ्तर में आवेदन के लिए सादा कागज़ काफी है। किसी फॉर्म की ज़रूरत नहीं।"
+    hi: "केंद्र के दफ़्तर में आवेदन के लिए सादा कागज़ काफ़ी है। किसी फ़ॉर्म की ज़रूरत नहीं।"
 
 - articleId: first-request
   text:
@@ -18,18 +18,18 @@
   section: "2(f)"
   text:
     en: "The Act gets you records that exist. An office need not create new ones for you."
-    hi: "आरटीआई से मौजूद रिकॉर्ड मिलता है। दफ्तर को आपके लिए नया रिकॉर्ड नहीं बनाना पड़ता।"
+    hi: "आरटीआई से मौजूद रिकॉर्ड मिलता है। दफ़्तर को आपके लिए नया रिकॉर्ड नहीं बनाना पड़ता।"
 
 - articleId: keep-it-specific
   section: "6(1)"
   text:
     en: "Name the record, the place and the dates. A precise request is harder to dodge."
-    hi: "रिकॉर्ड, जगह और तारीखें साफ लिखें। सटीक आवेदन को टालना मुश्किल होता है।"
+    hi: "रिकॉर्ड, जगह और तारीखें साफ़ लिखें। सटीक आवेदन को टालना मुश्किल होता है।"
 
 - articleId: keep-it-specific
   text:
     en: "Aim for 500 words, but a Central office cannot reject a request for length alone."
-    hi: "आवेदन 500 शब्दों में रखें, पर केंद्र का दफ्तर केवल लंबाई के कारण उसे खारिज नहीं कर सकता।"
+    hi: "आवेदन 500 शब्दों में रखें, पर केंद्र का दफ़्तर केवल लंबाई के कारण उसे खारिज नहीं कर सकता।"
 
 - articleId: first-request
   text:
@@ -39,7 +39,7 @@
 - articleId: request-not-grievance
   text:
     en: "RTI cannot order your work done, but it can show whose desk the file is on."
-    hi: "आरटीआई काम करने का आदेश नहीं दिलाती, पर बता सकती है कि फाइल किसकी मेज़ पर है।"
+    hi: "आरटीआई काम करने का आदेश नहीं दिलाती, पर बता सकती है कि फ़ाइल किसकी मेज़ पर है।"
 
 - articleId: request-not-grievance
   text:
@@ -49,22 +49,22 @@
 - articleId: application-fee
   text:
     en: "A request to a Central government office costs ₹10. States set their own fees."
-    hi: "केंद्र सरकार के दफ्तर में आवेदन का शुल्क ₹10 है। राज्य अपना शुल्क खुद तय करते हैं।"
+    hi: "केंद्र सरकार के दफ़्तर में आवेदन का शुल्क ₹10 है। राज्य अपना शुल्क खुद तय करते हैं।"
 
 - articleId: application-fee
   text:
     en: "For a Central office, make the postal order payable to its Accounts Officer."
-    hi: "केंद्र के दफ्तर के लिए पोस्टल ऑर्डर उसके लेखा अधिकारी के नाम बनवाएं।"
+    hi: "केंद्र के दफ़्तर के लिए पोस्टल ऑर्डर उसके लेखा अधिकारी के नाम बनवाएं।"
 
 - articleId: application-fee
   text:
     en: "Court-fee stamps are not a way to pay under the Central RTI rules."
-    hi: "केंद्र के आरटीआई नियमों में कोर्ट फीस स्टांप से शुल्क देने का प्रावधान नहीं है।"
+    hi: "केंद्र के आरटीआई नियमों में कोर्ट फ़ीस स्टांप से शुल्क देने का प्रावधान नहीं है।"
 
 - articleId: copying-charges
   text:
     en: "Under the Central rules, an ordinary photocopy costs ₹2 a page."
-    hi: "केंद्रीय नियमों में साधारण फोटोकॉपी का शुल्क ₹2 प्रति पृष्ठ है।"
+    hi: "केंद्रीय नियमों में साधारण फ़ोटोकॉपी का शुल्क ₹2 प्रति पृष्ठ है।"
 
 - articleId: copying-charges
   text:
@@ -85,7 +85,7 @@
 - articleId: using-rti-online
   text:
     en: "RTI Online is for Central authorities only. Don't use it for a State office."
-    hi: "RTI Online केवल केंद्र के प्राधिकरणों के लिए है। राज्य के दफ्तर का आवेदन वहां न डालें।"
+    hi: "RTI Online केवल केंद्र के प्राधिकरणों के लिए है। राज्य के दफ़्तर का आवेदन वहां न डालें।"
 
 - articleId: using-rti-online
   text:
@@ -96,12 +96,12 @@
   section: "2(j)"
   text:
     en: "Not sure which pages you need? Inspect the file first, then ask for copies."
-    hi: "पता नहीं कौन-से पन्ने चाहिए? पहले फाइल का निरीक्षण करें, फिर प्रतियां मांगें।"
+    hi: "पता नहीं कौन-से पन्ने चाहिए? पहले फ़ाइल का निरीक्षण करें, फिर प्रतियां मांगें।"
 
 - articleId: inspection
   text:
     en: "Under the Central rules, your first hour of inspecting records is free."
-    hi: "केंद्रीय नियमों में रिकॉर्ड के निरीक्षण का पहला घंटा मुफ्त है।"
+    hi: "केंद्रीय नियमों में रिकॉर्ड के निरीक्षण का पहला घंटा मुफ़्त है।"
 
 - articleId: inspection
   section: "2(j)"
@@ -113,7 +113,7 @@
   section: "2(f)"
   text:
     en: "Ask for the file notings. They show how a decision was reached."
-    hi: "फाइल नोटिंग मांगें। उससे पता चलता है कि निर्णय कैसे हुआ।"
+    hi: "फ़ाइल नोटिंग मांगें। उससे पता चलता है कि निर्णय कैसे हुआ।"
 
 - articleId: certified-copies
   section: "2(j)"
@@ -149,4 +149,4 @@
   section: "8(1)(j)"
   text:
     en: "Asking about someone else? Rules and totals are easier to get than personal files."
-    hi: "किसी और के बारे में पूछना है? निजी फाइल के मुकाबले नियम और आंकड़े आसानी से मिलते हैं।"
+    hi: "किसी और के बारे में पूछना है? निजी फ़ाइल के मुकाबले नियम और आंकड़े आसानी से मिलते हैं।"
