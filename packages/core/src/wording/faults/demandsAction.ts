@@ -1,0 +1,94 @@
+import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
+import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
+import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, matchHindiRequest, matchImperative, PASSIVE_REQUEST, QUESTION_WORD, REQUEST_OPENING } from './grammar';
+import { HYPOTHETICAL } from './hypothetical';
+import { COPY, excludeRecordDescriptions, INFORMATION, RECORD } from './records';
+import { BENEFIT, HINDI_REMEDY_NOUN, HINDI_REMEDY_STEMS, PUBLIC_WORK, REMEDY_NOUN_OR_VERB, REMEDY_PARTICIPLE, REMEDY_VERB, URGENCY } from './remedies';
+import { REQUIRES_COMPILATION } from './requiresCompilation';
+import { SEEKS_OPINION } from './seeksOpinion';
+
+const RECORD_OR_INFORMATION = matchAny(RECORD, INFORMATION)
+  // In "add my name to the list" and "correct the date of birth", these are what is to be changed.
+  .notOverlapping(matchEnglish('my|s|our name, date of birth'))
+  .notOverlapping(matchEnglish('in|to|from the').concat(matchEnglish('list'), 1));
+
+/** What an applicant may ask the officer to do with the request itself. */
+const REQUEST_HANDLING = matchAny(
+  matchWords(
+    `this rti? application|request|point|part|question|query, concerned|another|other|appropriate public? authority|pio|cpio,
+     exempt|exempted|severed|inspect, inspection of the|these|all? file|record|document|register`,
+    'अंतरित|अवलोकन, यह|इस आवेदन, धारा # #, आवेदन|application|rti को? ट्रांसफर|transfer|forward|हस्तांतरित|स्थानांतरित|अग्रेषित',
+  ),
+  matchEnglish('section|s # #'),
+);
+
+const IMPERATIVE = matchAny(
+  matchImperative(REMEDY_VERB),
+  REMEDY_NOUN_OR_VERB.precededBy(REQUEST_OPENING),
+  matchImperative(REMEDY_NOUN_OR_VERB).followedBy(matchAny(DETERMINER, URGENCY, matchEnglish('rs|new|strict|proper|fresh|immediate|compensation|fir|illegal'))),
+  matchImperative(REMEDY_NOUN_OR_VERB).inSentenceWith(URGENCY).notInSentenceWith(RECORD_OR_INFORMATION),
+  excludeRecordDescriptions(matchAny(REMEDY_VERB, REMEDY_NOUN_OR_VERB.followedBy(DETERMINER)).precededBy(matchAny(CONJUNCTION, matchEnglish('or|either, should|must immediately?'))))
+    .notPrecededBy(matchEnglish('which|who|whether|what|when|to'), 8),
+).notFollowedBy(matchAny(COPY, matchEnglish('information|list|detail|inspection|record|document|status|data')), 3);
+
+const SUBORDINATOR = matchAny(QUESTION_WORD, matchEnglish('list|number|name|date|detail'));
+
+const PASSIVE_DEMAND = matchEnglish('be')
+  .notPrecededBy(matchEnglish('will|would|can|could|cannot not?, yet|likely|proposed|due|was|were|scheduled|expected|remain|required|supposed to'))
+  .concat(REMEDY_PARTICIPLE, 1)
+  .notPrecededBy(matchAny(COPY, SUBORDINATOR.notOverlapping(matchEnglish('my|s name|date|number')), matchEnglish('information')), ANY_GAP)
+  .notPrecededBy(matchEnglish('to').notPrecededBy(matchEnglish('need|has|have|ought')));
+
+const WISH = matchEnglish('i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require');
+
+const INFORMATION_VERB = matchAny(
+  ASKING_VERB,
+  matchWords(
+    `let|allow|permit|confirm|certify|show|list|name|forward|enclose|attach|refer|note|find|see|quote|cite|email|mail|answer|
+     make|arrange|treat|identify|describe|communicate|apprise|convey|produce|verify|facilitate|be|also|do|for`,
+    'प्रदान|उपलब्ध|मुहैया|सूचित|अवगत|प्रेषित|संलग्न|स्पष्ट|प्रमाणित|सत्यापित|निरीक्षण|उल्लेख|पुष्टि|साझा|कृपा|कष्ट|krupa|krpa',
+  ),
+  // Misspellings of "provide", "furnish", "inform" and "give".
+  matchToken(/^(pr[ov]|porv|f[ue]rn|inf|giv)/i),
+);
+
+/** A request with a verb outside the vocabularies, in a question that mentions no information at all. */
+const UNLISTED_DEMAND = matchAny(
+  matchToken(/^[a-z]{3,}$/i).precededBy(REQUEST_OPENING).followedBy(DETERMINER).notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
+  DO_REQUEST.notPrecededBy(INFORMATION_VERB),
+  matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
+  matchEnglish('i|we want|wish|pray that, i|we may|should|must please|kindly|also? be').notFollowedBy(matchEnglish('informed|told|intimated|apprised')),
+  matchToken(/..(न[ाीे]|n[aie])$/).concat(matchHindi('चाहिए')).notFollowedBy(matchHindi('था|थी|थे')),
+  matchHindi('चाहता|चाहती|चाहते हूं|है कि, मेरी|हमारी मांग है'),
+  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd()).notPrecededBy(matchHindi('यदि|अगर|जो|जिसमें'), ANY_GAP),
+  matchEnglish('should|must be given|provided|made|done|sent|allowed').inQuestionWith(matchAny(BENEFIT, URGENCY)),
+).notInQuestionWith(matchAny(RECORD_OR_INFORMATION, QUESTION_WORD, HINDI_QUESTION_WORD, SEEKS_OPINION, REQUIRES_COMPILATION));
+
+const ENGLISH_DEMAND = matchAny(
+  matchImperative(matchEnglish('get')).concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6).notInSentenceWith(COPY),
+  IMPERATIVE,
+  PASSIVE_DEMAND.notInSentenceWith(HYPOTHETICAL),
+  WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the')).concat(REMEDY_PARTICIPLE.notFollowedBy(matchEnglish('by|on|in|to|for|under|during')), 6)
+    .notInSentenceWith(matchAny(COPY, INFORMATION.notPrecededBy(matchEnglish('my')))),
+  matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get'))).concat(BENEFIT, 3)
+    .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, SUBORDINATOR, REMEDY_PARTICIPLE, matchEnglish('know|amount|rate|schedule|total'))),
+  matchEnglish('do the? needful|justice|something, help me|us to? get|getting|in').notInQuestionWith(RECORD_OR_INFORMATION),
+);
+
+const HINDI_DEMAND = matchAny(
+  matchAny(HINDI_REMEDY_NOUN, REMEDY_VERB, REMEDY_NOUN_OR_VERB).concat(matchAny(DO_REQUEST, URGENCY.concat(DO_REQUEST), matchHindi('भी|तो|अवश्य|जरूर').concat(DO_REQUEST))),
+  matchHindiRequest(HINDI_REMEDY_STEMS),
+  PUBLIC_WORK.concat(matchHindiRequest('बना'), 2),
+  matchHindi('रोका|रोकी|रोके|जोड़ा|जोड़ी|जोड़े|बदला|बदली|बदले|खोला|खोली|तोड़ा|भरा|भरे|डाला|डाली|डाले|पकड़ा|लिया|ली|सुधारा|सुधारी|छोड़ा').concat(PASSIVE_REQUEST),
+  matchHindi('रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें').atClauseEnd(),
+  matchHindi('रोक|जोड़|बदल|खोल|डाल|सुधार दें|दो|दीजिए, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए'),
+).notPrecededBy(matchAny(COPY, matchHindi('सूचना|जानकारी|विवरण')), 2);
+
+const HINDI_BENEFIT_DEMAND = matchAny(
+  BENEFIT.concat(matchAny(GIVE_REQUEST, URGENCY.concat(GIVE_REQUEST))).notPrecededBy(HINDI_QUESTION_WORD, ANY_GAP),
+  BENEFIT.concat(GIVE_REQUEST, 4).inSentenceWith(matchAny(URGENCY, matchHindi('मुझे|हमें|हमको|मुझको, खाते में')))
+    .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, HINDI_QUESTION_WORD)),
+);
+
+/** Asks for redress of a grievance, not for a record. */
+export const DEMANDS_ACTION = matchAny(ENGLISH_DEMAND, HINDI_DEMAND, HINDI_BENEFIT_DEMAND, UNLISTED_DEMAND).notInSentenceWith(REQUEST_HANDLING).notOverlapping(REQUIRES_COMPILATION);

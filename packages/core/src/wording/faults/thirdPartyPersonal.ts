@@ -1,0 +1,36 @@
+import { ANY_GAP, matchAny } from '../matching/pattern';
+import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
+import { FIRST_PERSON_POSSESSIVE, GENITIVE } from './grammar';
+import { OFFICIAL, PERSON_NAME, PRIVATE_PERSON, RELATION } from './people';
+import { CONTEXTUAL_DATA, PRIVATE_DATA } from './privateData';
+import { RULE } from './records';
+
+/** An heir or guardian asks in the other person's place. */
+const REPRESENTATION = matchWords(
+  'late|deceased|expired|died|death|minor|heir|widow|guardian, with his|her written? consent, i am the|his|her? nominee',
+  'स्वर्गीय|स्व|दिवंगत|मृतक|मृत|मृत्यु|निधन|नाबालिग|अवयस्क|वारिस|उत्तराधिकारी|swargiya|swargwasi',
+);
+
+const OWN = FIRST_PERSON_POSSESSIVE.notFollowedBy(matchAny(RELATION, OFFICIAL, matchHindi('खिलाफ|विरुद्ध').precededBy(PRIVATE_PERSON, 3)), 2).notPrecededBy(matchHindi('जिसने, जिस व्यक्ति|आदमी|महिला ने')).notOverlapping(matchHindi('अपना|अपनी|अपने').precededBy(matchHindi('ने|द्वारा'), ANY_GAP));
+const OTHER_PERSON = matchAny(RELATION, PERSON_NAME, PRIVATE_PERSON);
+const AGGREGATE = matchWords('number|count of, how many, blank|format|total', 'की कुल? संख्या, कितने लोगों|मरीजों|कर्मचारियों|अधिकारियों, प्रारूप');
+
+/** People often follow up a pension or a loan on behalf of a relative. */
+const CASE_PROGRESS = matchWords('status|progress|action|application|claim|noting|order', 'स्थिति|प्रगति|कार्रवाई|कार्यवाही|आवेदन|आदेश');
+
+const UNOWNED_DATA = matchAny(PRIVATE_DATA, CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS), CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)))
+  .notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
+  .notFollowedBy(matchEnglish('of|in|during|for|from|on').concat(OWN), 3)
+  .notFollowedBy(matchEnglish('to|against|by me'), 2)
+  .notPrecededBy(RULE.notOverlapping(PRIVATE_DATA), ANY_GAP)
+  .notFollowedBy(RULE.notOverlapping(PRIVATE_DATA), 6);
+
+/** Asks for another person's private information. */
+export const THIRD_PARTY_PERSONAL = matchAny(
+  UNOWNED_DATA.inQuestionWith(matchAny(RELATION, PERSON_NAME)),
+  matchAny(
+    UNOWNED_DATA.inSentenceWith(PRIVATE_PERSON),
+    UNOWNED_DATA.followedBy(matchEnglish('of').concat(OFFICIAL, 3), 4),
+    UNOWNED_DATA.precededBy(OFFICIAL.concat(GENITIVE, 2), 3),
+  ).notInSentenceWith(AGGREGATE.notPrecededBy(matchEnglish('mobile|phone|account|pan|aadhaar|aadhar|contact|passport|card'))),
+).notInQuestionWith(REPRESENTATION);
