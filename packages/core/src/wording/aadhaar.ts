@@ -53,12 +53,12 @@ function findDigitRuns(text: string): DigitGroup[][] {
   return runs;
 }
 
-/** A whole run may have any grouping; part of a longer run must be grouped 12, 6-6 or 4-4-4. */
+/** A whole run may have any grouping; part of a longer run must have equal groups of 3 or more digits. */
 function listCandidates(run: DigitGroup[]): DigitGroup[][] {
   const digitCount = run.reduce((count, group) => count + group.digits.length, 0);
   if (digitCount <= AADHAAR_LENGTH) return [run];
   return run.flatMap(({ digits: { length } }, index) => {
-    if (![4, 6, 12].includes(length)) return [];
+    if (![3, 4, 6, 12].includes(length)) return [];
     const groups = run.slice(index, index + AADHAAR_LENGTH / length);
     return groups.every((group) => group.digits.length === length) ? [groups] : [];
   });

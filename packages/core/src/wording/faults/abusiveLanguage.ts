@@ -25,18 +25,18 @@ const DISPARAGING_ADJECTIVE = matchWords(
 );
 const DISPARAGING_NOUN = matchWords(
   'thief|thieve|theif|theive|cheat|cheater|fraud|fraudster|criminal|goon|thug|dacoit|robber|donkey|dog|pig|monkey|parasite|vulture|snake|rat|animal|mafia|beggar|burden|blind|puppet|ass',
-  'चोरों|डाकू|डकैत|लुटेरा|लुटेरों|दलालों|गुंडे|गुंडा|गधों|कुत्ता|कुत्ते|कुत्तों|सूअर|सुअर|उल्लू|जानवर|ठग|कलंक|बोझ|दीमक|जोंक|सालों|साले',
+  'चोरों|डाकू|डकैत|लुटेरा|लुटेरों|दलालों|गुंडे|गुंडा|गधों|कुत्ता|कुत्ते|कुत्तों|सूअर|सुअर|उल्लू|जानवर|ठग|कलंक|बोझ|दीमक|जोंक|साले',
 );
 const DISPARAGEMENT = matchAny(DISPARAGING_ADJECTIVE, DISPARAGING_NOUN);
 
 const ADDRESSEE = matchWords('you|u', 'तुम|तू|आप|तुम्हारे|तुम्हारा|तेरे|तेरा');
 const TARGET = matchAny(
   OFFICIAL,
-  matchWords('office|department|people|fellow|lot|police|administration|municipality|government|man|bank|board|corporation|je', 'विभाग|दफ्तर|कार्यालय|लोग|लोगों|पुलिस|प्रशासन|सरकार|वाले|वालों|निगम'),
+  matchWords('office|department|people|fellow|lot|police|administration|municipality|government|man|bank|board|corporation', 'विभाग|दफ्तर|कार्यालय|लोग|लोगों|पुलिस|प्रशासन|सरकार|वाले|वालों|निगम'),
 );
 
 /** Terms of the anti-corruption rules and records, as in "list of corrupt officials". */
-const OFFICIAL_TERM = matchEnglish('corrupt practice, list|number|prosecution of corrupt, against corrupt, fraud case|complaint|monitoring|report, criminal case|proceeding|complaint|record, dog bite|catcher|squad');
+const OFFICIAL_TERM = matchEnglish('corrupt practice, list|number|prosecution of corrupt, against corrupt, fraud case|complaint|monitoring|report, criminal case|proceeding|complaint|record, guinea pig, pack|full of dog, dog bite|catcher|squad');
 
 /** Insults someone. */
 export const ABUSIVE_LANGUAGE = matchAny(
@@ -46,6 +46,7 @@ export const ABUSIVE_LANGUAGE = matchAny(
     DISPARAGING_ADJECTIVE.followedBy(matchAny(OFFICIAL, DISPARAGEMENT), 1).notFollowedBy(matchHindi('का|की|के|को|ने')),
     DISPARAGING_ADJECTIVE.precededBy(matchEnglish('your|ur'), 1),
     DISPARAGEMENT.precededBy(ADDRESSEE, 2),
+    DISPARAGING_NOUN.precededBy(matchEnglish('only|even|such|what a|an, bunch|gang|pack|den|full of, run|headed|staffed by, worse than, that|which')).notFollowedBy(matchEnglish('was|were')),
     DISPARAGEMENT.precededBy(matchAny(TARGET, ADDRESSEE, matchEnglish('he|she|they')).concat(matchEnglish('is|are|r, full of, like'), 2), 3),
     DISPARAGEMENT.followedBy(matchEnglish('of a|an').concat(OFFICIAL, 1)),
     DISPARAGEMENT.followedBy(matchEnglish('sitting, in|of your')).precededBy(matchEnglish('these|those|which|the')),

@@ -2,6 +2,7 @@ import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, matchHindiRequest, matchImperative, PASSIVE_REQUEST, QUESTION_WORD, REQUEST_OPENING } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
+import { OFFICIAL } from './people';
 import { COPY, excludeRecordDescriptions, INFORMATION, RECORD } from './records';
 import { BENEFIT, HINDI_REMEDY_NOUN, HINDI_REMEDY_STEMS, PUBLIC_WORK, REMEDY_NOUN_OR_VERB, REMEDY_PARTICIPLE, REMEDY_VERB, URGENCY } from './remedies';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
@@ -16,10 +17,12 @@ const RECORD_OR_INFORMATION = matchAny(RECORD, INFORMATION)
 const REQUEST_HANDLING = matchAny(
   matchWords(
     `this rti? application|request|point|part|question|query, concerned|another|other|appropriate public? authority|pio|cpio,
-     exempt|exempted|severed|inspect, inspection of the|these|all? file|record|document|register`,
+     exempt|exempted|severed|inspect, rti|copying fee, arrange to? supply|provide|furnish|send|give|share|inform|intimate, inspection of the|these|all? file|record|document|register`,
     'अंतरित|अवलोकन, यह|इस आवेदन, धारा # #, आवेदन|application|rti को? ट्रांसफर|transfer|forward|हस्तांतरित|स्थानांतरित|अग्रेषित',
   ),
   matchEnglish('section|s # #'),
+  matchWords('fee', 'शुल्क|फीस').inQuestionWith(matchWords('bpl|poverty', 'बीपीएल|गरीबी')),
+  matchAny(COPY, INFORMATION).concat(matchHindi('देने|भेजने|दिलाने|उपलब्ध|प्रदान'), 3).concat(matchHindi('व्यवस्था|प्रबंध|सुनिश्चित'), 3),
 );
 
 const IMPERATIVE = matchAny(
@@ -55,33 +58,45 @@ const INFORMATION_VERB = matchAny(
 /** A request with a verb outside the vocabularies, in a question that mentions no information at all. */
 const UNLISTED_DEMAND = matchAny(
   matchToken(/^[a-z]{3,}$/i).precededBy(REQUEST_OPENING).followedBy(DETERMINER).notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
+  matchEnglish('must|should|pray|beg|urge|kindly|please').withMinTokenCount(7)
+    .notInQuestionWith(matchAny(INFORMATION_VERB.notOverlapping(matchEnglish('be|also|do|for|make|arrange')), matchEnglish('supplied|intimated|told|stated|shared|sent|shown|disclosed|available|communicated'))),
   DO_REQUEST.notPrecededBy(INFORMATION_VERB),
   matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
   matchEnglish('i|we want|wish|pray that, i|we may|should|must please|kindly|also? be').notFollowedBy(matchEnglish('informed|told|intimated|apprised')),
   matchToken(/..(न[ाीे]|n[aie])$/).concat(matchHindi('चाहिए')).notFollowedBy(matchHindi('था|थी|थे')),
   matchHindi('चाहता|चाहती|चाहते हूं|है कि, मेरी|हमारी मांग है'),
-  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd()).notPrecededBy(matchHindi('यदि|अगर|जो|जिसमें'), ANY_GAP),
+  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd(), 1).notPrecededBy(matchHindi('यदि|अगर|जो|जिसमें'), ANY_GAP),
   matchEnglish('should|must be given|provided|made|done|sent|allowed').inQuestionWith(matchAny(BENEFIT, URGENCY)),
-).notInQuestionWith(matchAny(RECORD_OR_INFORMATION, QUESTION_WORD, HINDI_QUESTION_WORD, SEEKS_OPINION, REQUIRES_COMPILATION));
+).notInQuestionWith(matchAny(RECORD_OR_INFORMATION, QUESTION_WORD, HINDI_QUESTION_WORD, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION));
 
 const ENGLISH_DEMAND = matchAny(
+  matchImperative(matchEnglish('tell|ask|force|advise|warn the|your|my|him|them')).followedBy(matchAny(OFFICIAL, matchEnglish('builder|bank|employer|company|school|police|owner')), 1).concat(matchEnglish('to'), 3),
+  matchEnglish('order|direction|instruction may|should|must? kindly|please? be passed|issued').notPrecededBy(matchAny(COPY, SUBORDINATOR), ANY_GAP),
   matchImperative(matchEnglish('get')).concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6).notInSentenceWith(COPY),
   IMPERATIVE,
   PASSIVE_DEMAND.notInSentenceWith(HYPOTHETICAL),
-  WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the')).concat(REMEDY_PARTICIPLE.notFollowedBy(matchEnglish('by|on|in|to|for|under|during')), 6)
+  WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the')).concat(REMEDY_PARTICIPLE.notFollowedBy(matchEnglish('by|on|in|to|for|under|during').notFollowedBy(matchEnglish('my|our'))), 6)
     .notInSentenceWith(matchAny(COPY, INFORMATION.notPrecededBy(matchEnglish('my')))),
   matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get'))).concat(BENEFIT, 3)
     .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, SUBORDINATOR, REMEDY_PARTICIPLE, matchEnglish('know|amount|rate|schedule|total'))),
   matchEnglish('do the? needful|justice|something, help me|us to? get|getting|in').notInQuestionWith(RECORD_OR_INFORMATION),
 );
 
+/** Any perfective participle but those of giving, telling and doing, which depend on their object. */
+const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/).notOverlapping(
+  matchHindi(
+    `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|
+     किया|की|किए|करा|करी|कराया|कराई|कराए|करवाया|करवाई|करवाए|लिखा|लिखी|लिखे|माना|मानी|समझा|समझाया|दर्शाया|सौंपी|का|के|से|ने|में`,
+  ),
+).notFollowedBy(matchEnglish('je'));
+
 const HINDI_DEMAND = matchAny(
   matchAny(HINDI_REMEDY_NOUN, REMEDY_VERB, REMEDY_NOUN_OR_VERB).concat(matchAny(DO_REQUEST, URGENCY.concat(DO_REQUEST), matchHindi('भी|तो|अवश्य|जरूर').concat(DO_REQUEST))),
   matchHindiRequest(HINDI_REMEDY_STEMS),
   PUBLIC_WORK.concat(matchHindiRequest('बना'), 2),
-  matchHindi('रोका|रोकी|रोके|जोड़ा|जोड़ी|जोड़े|बदला|बदली|बदले|खोला|खोली|तोड़ा|भरा|भरे|डाला|डाली|डाले|पकड़ा|लिया|ली|सुधारा|सुधारी|छोड़ा').concat(PASSIVE_REQUEST),
+  HINDI_ACTION_PARTICIPLE.concat(PASSIVE_REQUEST).notInSentenceWith(matchAny(HYPOTHETICAL, HINDI_QUESTION_WORD)).notFollowedBy(matchAny(COPY, matchHindi('तो')), ANY_GAP),
   matchHindi('रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें').atClauseEnd(),
-  matchHindi('रोक|जोड़|बदल|खोल|डाल|सुधार दें|दो|दीजिए, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए'),
+  matchHindi('रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए, रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए'),
 ).notPrecededBy(matchAny(COPY, matchHindi('सूचना|जानकारी|विवरण')), 2);
 
 const HINDI_BENEFIT_DEMAND = matchAny(

@@ -3,7 +3,7 @@ import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const NUMBER = matchEnglish('#');
 export const FIRST_PERSON_POSSESSIVE = matchWords('my|mine', 'मेरा|मेरी|मेरे|अपना|अपनी|अपने, प्रार्थी|आवेदक|स्वयं|खुद का|की|के');
-export const DETERMINER = matchEnglish('the|a|an|my|our|his|her|their|this|that|these|those|all|me|us|him|them|it|some|every|each');
+export const DETERMINER = matchEnglish('the|a|an|my|our|his|her|their|this|that|these|those|all|me|us|him|them|it|some|every|each').notOverlapping(matchHindi('में|उस'));
 export const GENITIVE = matchHindi('का|की|के|k');
 
 export const REQUEST_OPENING = matchEnglish(
@@ -39,8 +39,8 @@ const GIVE_IMPERATIVE = 'दें|दो|दीजिए|दीजिएगा|
 /** Marks a Hindi verb form as a participle, which shares its spelling with the polite imperative. */
 const PARTICIPLE_AUXILIARY = matchHindi('गए|गई|गया|हुए|हुई|है|हैं|था|थी|थे|जाने|जाते|जाती|बिना|हो');
 
-/** Roman keys omit the vowel that tells "lagaye" (install) from "lage" (installed). */
-const NON_CAUSATIVE_SPELLING = matchToken(/[b-df-hj-np-t][eio]n?$/i);
+/** Roman keys omit the vowel that tells "lagaye" (install) from "lage" and "lagai" (installed). */
+const NON_CAUSATIVE_SPELLING = matchToken(/([b-df-hj-np-t][eio]n?|ay?i)$/i);
 
 /** Matches the request forms of Hindi verbs. `stems` is a `|`-separated list of stems that end in ा. */
 export function matchHindiRequest(stems: string): Pattern {

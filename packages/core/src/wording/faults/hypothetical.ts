@@ -41,7 +41,9 @@ const SUPPOSED_EVENT = CONDITION.notFollowedBy(matchEnglish('was|were|has|did|al
   .inSentenceWith(OPEN_QUESTION).notInQuestionWith(RECORD_REQUEST);
 
 const PREDICTION = matchAny(
-  matchEnglish('will|would i|we|he|she|they|my|our|his|her|a|an').atClauseStart(),
+  matchEnglish('will|would i|we|he|she|they|my|our|his|her|a|an|it, would the|this|that|there').atClauseStart(),
+  matchEnglish('will the').atClauseStart().notPrecededBy(matchEnglish('when|date'), ANY_GAP),
+  matchEnglish('when|after|on').atClauseStart().notFollowedBy(matchAny(MODAL, matchEnglish('what|which|is|was|were|did'))).concat(CONSEQUENCE_QUESTION, ANY_GAP),
   matchEnglish('whether i|we|he|she will|would, my|the chance of'),
 ).notInQuestionWith(RECORD_REQUEST);
 
@@ -61,7 +63,7 @@ const HINDI_OUTCOME = matchAny(
 
 const HINDI_CONDITION = matchAny(
   matchWords('if|suppose, in case', 'यदि|अगर|तो|toh|कदाचित, की|ऐसी|उस स्थिति|दशा|सूरत|हालत में, भविष्य|future में'),
-  matchToken(/..(ने|ne)$/).concat(matchHindi('पर|pe')),
+  matchToken(/.(ने|ne)$/).concat(matchHindi('पर|pe')),
 );
 
 /** The cost of copies and the time of an inspection are questions about the request itself. */

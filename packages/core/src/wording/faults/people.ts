@@ -8,17 +8,17 @@ export const RELATION = matchWords(
   `wife|husband|spouse|brother|sister|father|mother|son|daughter|uncle|aunt|cousin|nephew|niece|relative|neighbour|nieghbour|
    tenant|landlord|landlady|colleague|coworker|junior|senior|boss|friend|girlfriend|boyfriend|fiance|fiancee|partner|batchmate|
    classmate|rival|opponent|competitor|ex, in law`,
-  `पत्नी|पति|बीवी|भाई|बहन|पिता|माता|बेटा|बेटे|बेटी|बहू|दामाद|ससुर|सास|ससुराल|साला|साले|जीजा|देवर|जेठ|ननद|भाभी|चाचा|ताऊ|मामा|
+  `पत्नी|पति|बीवी|भाई|बहन|पिता|माता|बेटा|बेटे|बेटी|बहू|दामाद|ससुर|सास|ससुराल|साला|साले|जीजा|देवर|जेठ|ननद|भाभी|चाचा|मामा|
    भतीजे|रिश्तेदार|पड़ोसी|पड़ौसी|पड़ोसन|किरायेदार|किराएदार|सहकर्मी|साथी|दोस्त|मित्र|मंगेतर|साझेदार|विपक्षी|प्रतिवादी|विरोधी|parosi|behen, मकान मालिक`,
 ).notOverlapping(matchEnglish('to, junior|senior engineer|assistant|clerk|citizen|secondary, ex gratia|servicemen|serviceman'));
 
 export const OFFICIAL = matchWords(
   `officer|official|staff|employee|clerk|babu|engineer|inspector|constable|teacher|principal|headmaster|professor|doctor|nurse|
    manager|cashier|secretary|director|commissioner|collector|chairman|registrar|tehsildar|patwari|sarpanch|pradhan|councillor|
-   minister|mla|contractor|dealer|accountant|peon|driver|postman|lineman|judge|bureaucrat|pio|cpio|sho|sdm|sdo|bdo`,
+   minister|mla|contractor|dealer|accountant|peon|driver|postman|lineman|superintendent|assistant|supervisor|lecturer|magistrate|mayor|chancellor|warden|judge|bureaucrat|pio|cpio|je|sho|sdm|sdo|bdo`,
   `अधिकारी|अधिकारियों|अफसर|अफसरों|कर्मचारी|कर्मचारियों|बाबू|बाबुओं|लिपिक|क्लर्क|इंजीनियर|अभियंता|जेई|दरोगा|दारोगा|थानेदार|सिपाही|
    शिक्षक|शिक्षिका|अध्यापक|अध्यापिका|मास्टर|प्रधानाचार्य|प्रधानाध्यापक|डॉक्टर|नर्स|मैनेजर|प्रबंधक|सचिव|तहसीलदार|पटवारी|लेखपाल|सरपंच|
-   प्रधान|मुखिया|पार्षद|विधायक|नेता|ठेकेदार|कोटेदार|डीलर|लाइनमैन|स्टाफ`,
+   प्रधान|मुखिया|पार्षद|विधायक|नेता|ठेकेदार|कोटेदार|डीलर|प्रभारी|कार्यकर्ता|सहायक|सहायिका|निरीक्षक|अध्यक्ष|कलेक्टर|एसडीएम|प्रोफेसर|प्राचार्य|चपरासी|ड्राइवर|कैशियर|मंत्री|लाइनमैन|स्टाफ`,
 ).notOverlapping(matchToken(/^jaa?y?en?$/i));
 
 const HONORIFIC = matchWords('mr|mrs|ms|miss|shri|sri|sh|smt|dr|prof|kumari|km', 'श्री|श्रीमती|सुश्री|कुमारी|डॉ');
@@ -26,7 +26,7 @@ const HONORIFIC = matchWords('mr|mrs|ms|miss|shri|sri|sh|smt|dr|prof|kumari|km',
 /** Frequent name parts, for scripts and typists that use no capitals. */
 const COMMON_NAME = matchWords(
   `kumar|singh|sharma|verma|gupta|yadav|devi|khan|patel|reddy|rao|nair|das|jain|mishra|pandey|tiwari|joshi|mehta|agarwal|chauhan|ahmed|ali`,
-  `कुमार|सिंह|शर्मा|वर्मा|गुप्ता|यादव|देवी|खान|पटेल|जैन|मिश्रा|पांडे|पांडेय|तिवारी|दुबे|शुक्ला|त्रिपाठी|जोशी|मेहता|अग्रवाल|चौहान|चौधरी|
+  `कुमार|सिंह|शर्मा|वर्मा|गुप्ता|यादव|देवी|खान|पटेल|मिश्रा|पांडे|पांडेय|तिवारी|दुबे|शुक्ला|त्रिपाठी|जोशी|मेहता|अग्रवाल|चौहान|चौधरी|
    ठाकुर|राठौर|सैनी|मीणा|सक्सेना|श्रीवास्तव|कुशवाहा|मौर्य|साहू|पासवान|प्रसाद|अंसारी|अहमद|मोहम्मद|बेगम|खातून|कौर|रमेश|सुरेश|महेश|
    राजेश|दिनेश|मुकेश|राकेश|रामलाल|श्यामलाल|मोहन|सोहन|अनिल|सुनील|संजय|अजय|विजय|मनोज|अशोक|राहुल|अमित|दीपक|विनोद|सुनीता|
    अनीता|गीता|सीता|पूजा|कविता|नेहा|प्रिया|ममता|सविता`,
@@ -47,7 +47,7 @@ const FULL_NAME = PROPER_NOUN.concat(PROPER_NOUN);
 export const PERSON_NAME = matchAny(
   HONORIFIC,
   COMMON_NAME,
-  matchToken(/^..+(लाल|चंद|चन्द|किशन|प्रकाश|नारायण|स्वरूप|वती|बाई|lal|chand|prakash|endra)$/),
+  matchToken(/^जैन$|^..+(लाल|चंद|चन्द|किशन|प्रकाश|नारायण|स्वरूप|वती|बाई|lal|chand|prakash|endra)$/),
   FULL_NAME.precededBy(matchAny(matchEnglish('of|by|to|against|named|one|candidate|patient|student|does|did|has|is|whether|which|that'), OFFICIAL)),
   FULL_NAME.followedBy(matchAny(GENITIVE, matchHindi('ने|को'))),
   PROPER_NOUN.followedBy(matchEnglish('s')),

@@ -6,7 +6,7 @@ const FINANCIAL_DATA = matchWords(
    tax|it|property|gst return, bank|account|card|loan|pf|gpf|epf|ppf statement|balance|transaction|detail,
    bank|saving|loan|demat|pf|gpf|epf|ppf account, salary|pay slip|certificate, salary detail, net|gross|home salary|pay, fixed deposit, locker number|detail|of|held,
    insurance|lic policy, credit score|card|history, income detail|declared|tax, source of income, movable|immovable property, loan taken|availed|outstanding|file|application|document,
-   tax paid|filed|assessment, property|flat|plot|house|vehicle|share owned|purchased|bought, pension drawn|account`,
+   tax paid|filed|assessment, property|flat|plot|house|vehicle|share owned|purchased|bought, property and|aur loan|asset|income, pension drawn|account`,
   `आयकर|आईटीआर|पासबुक|निवेश|नॉमिनी|लॉकर|एफडी|बैलेंस|स्टेटमेंट|लेनदेन|कटौती|कटौतियों|जीपीएफ|पीएफ|केवाईसी|संपत्ति|जायदाद,
    इनकम टैक्स, बैंक|बचत|ऋण|लोन|bank खाता|खाते|खातों, वेतन|सैलरी पर्ची|स्लिप, लेन देन, बीमा पॉलिसी, सावधि जमा, खाते|account में कितना|कितने|कितनी|जमा`,
 );
@@ -40,9 +40,15 @@ const IDENTITY_DATA = matchWords(
 
 /** Published for officials under section 4(1)(b), but private for a relative or neighbour. */
 export const CONTEXTUAL_DATA = matchWords(
-  'salary|income|earning|earn|loan|balance|address|photo|photograph|pension|property, mobile|phone|contact number|no',
+  'locker|gold|salary|income|earning|earn|loan|balance|address|photo|photograph|pension|property, mobile|phone|contact number|no',
   'वेतन|सैलरी|तनख्वाह|आय|आमदनी|कमाई|लोन|कर्ज|ऋण|पता|फोटो|पेंशन|खाते|tankha|tankhah, मोबाइल|फोन नंबर',
 );
 
 export const PRIVATE_DATA = matchAny(FINANCIAL_DATA, MEDICAL_DATA, EMPLOYMENT_DATA, IDENTITY_DATA, matchEnglish('where').concat(matchEnglish('live|living|reside|residing|stay|staying'), 8));
 
+
+/** Nobody asks for these about an institution, so the owner need not be recognised. */
+export const SURVEILLANCE_DATA = matchWords(
+  'itr|cdr, call detail|record, tower location, home|residential address|addresse, marital status, medical history',
+  'आईटीआर, कॉल डिटेल|रिकॉर्ड, घर का पता, निजी मोबाइल|फोन, वैवाहिक स्थिति',
+);

@@ -6,7 +6,7 @@ export const REMEDY_VERB = matchEnglish(
    install|construct|rebuild|reconnect|replace|revoke|quash|withdraw|waive|reduce|enhance|ensure|instruct|investigate|
    intervene|initiate|impose|approve|renew|resume|restart|reopen|recheck|reevaluate|revaluate|revise|unblock|unfreeze|
    activate|reactivate|delete|depute|deploy|blacklist|recover|enforce|implement|prevent|relocate|vacate|widen|desilt|
-   reissue|compel|lodge|build|shut|seize|finalise|rehabilitate|absorb|amend|modify|upgrade|reschedule|accept,
+   reissue|compel|lodge|build|shut|seize|finalise|rehabilitate|absorb|amend|modify|upgrade|reschedule|mutate|demarcate|condone|accept,
    take some|an|the? strict|immediate|necessary|stern|legal|disciplinary|appropriate|suitable|urgent|strong? legal|disciplinary|departmental? action|step|measure|cognizance,
    take back, look into, sort out, speed up, set aside|right, re evaluate|check|open|examine|conduct|issue, see to it, make sure,
    make the|my? payment|arrangement, give back, put an end, fill up? the|all? vacant|pothole|vacancy`,
@@ -28,7 +28,7 @@ export const REMEDY_PARTICIPLE = matchEnglish(
    relocated|vacated|widened|lodged|issued|released|paid|refunded|repaired|fixed|refixed|transferred|granted|sanctioned|
    stopped|started|cleared|cleaned|corrected|updated|changed|directed|ordered|registered|arrested|closed|sealed|shifted|
    credited|returned|processed|increased|conducted|added|posted|banned|booked|awarded|reversed|fined|jailed|completed|taken|shut|
-   arranged|filled|laid|lifted|dropped|accepted|considered|modified|amended|seized|opened|deposited, set aside|right, looked into, given back`,
+   mutated|delivered|included|demarcated|arranged|filled|laid|lifted|dropped|accepted|considered|modified|amended|seized|opened|deposited, set aside|right, looked into, given back`,
 );
 
 /** Becomes a remedy when a form of करना follows. */

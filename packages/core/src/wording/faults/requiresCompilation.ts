@@ -38,6 +38,7 @@ const ANALYSIS_VERB = matchAny(ANALYSING_VERB, ANALYSING_NOUN_OR_VERB).notFollow
 
 const ENGLISH_COMPILATION = matchAny(
   matchImperative(ANALYSIS_VERB),
+  matchImperative(matchEnglish('fill|complete|populate')).concat(matchEnglish('proforma|performa|format|table|questionnaire|column|template'), 6),
   matchImperative(matchEnglish('arrange|sort|group|split|divide|organise')).concat(matchEnglish('wise|alphabetically, by year|month|age|caste|category|amount'), 8),
   matchImperative(matchEnglish('make|draw|build|produce|do|develop|write|draft|conduct|perform, carry out, put together'))
     .concat(matchAny(DERIVED_DOCUMENT, matchEnglish('list|statement|report|note|study|sheet|survey|assessment')), 5),
@@ -47,7 +48,7 @@ const ENGLISH_COMPILATION = matchAny(
       matchEnglish('may|should|must|shall kindly|please|also? be prepared|compiled|calculated|computed|analysed|compared|tabulated|summarised|collated|consolidated|worked|ranked|created|generated|classified, be drawn up')
         .notPrecededBy(matchEnglish('how|which|whether'), 8),
       matchEnglish('analysis|comparison|comparative|ranking|trend|graph|correlation|projection|forecast|gist|synopsis, brief|short|simple|a summary, consolidated statement|table|chart, pie|bar chart')
-        .precededBy(ASKING_VERB, 5).notFollowedBy(matchAny(ALREADY_PRODUCED, matchEnglish('report|bid|tender|quotation')), 8),
+        .precededBy(ASKING_VERB, 5).notFollowedBy(matchAny(ALREADY_PRODUCED, matchEnglish('bid|tender|quotation')), 8).notFollowedBy(matchEnglish('report|certificate|result|list')),
     ),
   ).notInQuestionWith(AS_RECORDED),
 );
@@ -56,7 +57,7 @@ const HINDI_ANALYSIS = matchAny(
   ANALYSING_VERB,
   matchWords(
     'analysis|comparison|calculation|total|rank|count|study|sort',
-    'तैयार|तुलना|विश्लेषण|गणना|संकलन|संकलित|वर्गीकरण|वर्गीकृत|आकलन|अध्ययन|मिलान|गिनती|समेकित|एकत्र|एकत्रित|इकट्ठा|क्रमबद्ध|समीक्षा|tayar|tyar',
+    'तैयार|तुलना|विश्लेषण|गणना|संकलन|संकलित|वर्गीकरण|वर्गीकृत|आकलन|आंकलन|मूल्यांकन|सर्वे|अध्ययन|मिलान|गिनती|समेकित|एकत्र|एकत्रित|इकट्ठा|क्रमबद्ध|समीक्षा|tayar|tyar',
   ),
 );
 const STATISTIC = matchWords('average|percentage|percent|ratio|total|rate|growth', 'औसत|प्रतिशत|अनुपात|योग|जोड़|अंतर|दर|हिसाब|अनुमान|निष्कर्ष|वृद्धि');

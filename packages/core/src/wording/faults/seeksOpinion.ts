@@ -10,9 +10,9 @@ const WHY = matchEnglish('why|whyy|wy|whay, how come');
 const REASON_QUESTION = matchAny(
   WHY,
   matchEnglish(
-    `for what|which reason, on what|which basis|ground|logic, under what|which|whose compulsion|pressure|logic|influence, by|with what|which logic|right|intention|face,
+    `for what|which reason, on what|which basis|ground|logic, under what|which|whose circumstance|compulsion|pressure|logic|influence, by|with what|which logic|right|intention|face,
      what prompted|prevented|stopped|made|led|compelled|caused|motivated|prevent|stop|justify,
-     what is stopping|preventing|holding|taking`,
+     basis|ground on|upon which, compelling|special reason|circumstance, what is stopping|preventing|holding|taking`,
   ),
   matchEnglish('reason|reson|resaon|reasoning, cause of|for the|this|such? delay').precededBy(matchAny(ASKING_VERB, matchEnglish('what')), 3)
     .notPrecededBy(matchEnglish('date|status and the?')),
@@ -53,7 +53,7 @@ const JUDGEMENT = matchEnglish(
    legally|rightly|correctly|wrongly|morally|violate|violated|violative|contravene|guilty|negligent|binding|wise|
    tantamount|prospective|retrospective|prospectively|retrospectively|misconduct|injustice|malafide,
    a|an|in|not clear|gross? violation|breach|contravention|offence|crime|contempt|conformity|consonance|dereliction|misuse|fraud,
-   amount to, against the? law|rule|spirit|principle|constitution|natural, contrary to, in accordance|line|keeping with, as good|valid as, in order or, in public interest, within his|her|its|their power|right|jurisdiction, consistent with, ultra vires,
+   true or false|not, amount to, against the? law|rule|spirit|principle|constitution|natural, contrary to, in accordance|line|keeping with, as good|valid as, in order or, in public interest, within his|her|its|their power|right|jurisdiction, consistent with, ultra vires,
    valid in|under|or|without, bad|good in law, be read|treated|counted|regarded|deemed, supposed|bound|obliged to`,
 ).notOverlapping(
   matchEnglish(
@@ -87,9 +87,10 @@ const JUDGEMENT_QUESTION = matchAny(
 
 const RHETORICAL_QUESTION = matchAny(
   matchEnglish(`is|was|does it|this|that not, isn|doesn|don|shouldn|aren t it|this|that|you, isnt|shouldnt, how can|could a|an|the|you|your|he|they|one|such|this`),
-  matchEnglish('should|shouldn|ought|isn|can|cannot').atClauseStart()
+  matchAny(matchEnglish('should|shouldn|ought|isn|can|cannot|must').atClauseStart(), matchEnglish('whether').concat(matchEnglish('can|cannot|could|should|ought|must'), 12))
+    .notInSentenceWith(RECORD_REQUEST)
     .notFollowedBy(matchEnglish('you|u'))
-    .notFollowedBy(matchAny(ASKING_VERB, COPY, matchEnglish('inspect|inspected|see|obtain|information|fee')), 5)
+    .notFollowedBy(matchAny(ASKING_VERB, COPY, matchEnglish('inspect|inspected|see|obtain|information')), 5)
     .notInQuestionWith(HYPOTHETICAL),
 );
 
@@ -108,7 +109,7 @@ const HINDI_REASON = matchWords('reason', 'कारण|कारणों|व�
 const HINDI_OPINION = matchWords(
   'opinion|logic|justification|clarification|explanation|meaning|view',
   `राय|विचार|मत|अभिमत|नजरिया|दृष्टिकोण|सोचना|सोच|मानना|कहना|औचित्य|तर्क|तुक|मतलब|अर्थ|आशय|तात्पर्य|अभिप्राय|
-   मंशा|स्पष्टीकरण|सलाह|सुझाव|मार्गदर्शन|अंतर|फर्क|कसूर|दोष|गलती|जरूरत|आवश्यकता|rai`,
+   मंशा|रुख|इरादा|नीयत|ख्याल|प्रतिक्रिया|दलील|मायने|गुनाह|स्पष्टीकरण|सलाह|सुझाव|मार्गदर्शन|अंतर|फर्क|कसूर|दोष|गलती|जरूरत|आवश्यकता|rai`,
 );
 
 const HINDI_JUDGEMENT = matchAny(
@@ -129,12 +130,12 @@ const HINDI_OPINION_REQUEST = matchAny(
   matchAny(EXPLAINING_VERB, matchHindi('व्याख्या|परिभाषित|मार्गदर्शन|टिप्पणी|साबित|सिद्ध')).concat(matchAny(DO_REQUEST, matchHindi('कर|करके'))),
   matchHindi('स्पष्ट').concat(DO_REQUEST).notInSentenceWith(HINDI_QUESTION_WORD.notOverlapping(matchHindi('क्या|कैसे'))).notPrecededBy(matchHindi('स्थिति')),
   matchHindi(
-    `आपकी|आपके|आपका नजर|राय|विचार|दृष्टि|हिसाब|अनुसार|मत|समझ|ख्याल|मुताबिक|rai, किस आधार|हक|तर्क|मुंह पर|से|pe,
+    `आपकी|आपके|आपका नजर|राय|विचार|दृष्टि|हिसाब|अनुसार|मत|समझ|ख्याल|मुताबिक|rai, किस आधार|हक|तर्क|मुंह|अधिकार|हैसियत|नीयत पर|से|pe, किसके दबाव|इशारे, कब तक चलेगा|चलता|भटकना,
      क्या सोचता|सोचती|सोचते|समझते|कहेंगे, मानता|मानती|मानते|सहमत है, लागू होता|होती|होते|होगा|होगी है? क्या, आपको नहीं? लगता, कहां|kahan का|तक न्याय|इंसाफ|उचित|सही|जायज, कैसा न्याय|इंसाफ|कानून,
      मैं|हम क्या करूं|करें, मुझे|हमें क्या करना चाहिए, श्रेणी|दायरे|परिभाषा में नहीं? आता|आती|आते,
      लागू होता|होती|होते|होगा|होगी है? या|अथवा|कि, कैसे कर|दे|हो|काट|मिल|मान|बना दिया|दी|दिए|गया|गई|लिया|सकता|सकती|सकते`,
   ),
-  HINDI_JUDGEMENT.inSentenceWith(matchHindi('क्या|कैसे, या|अथवा|कि नहीं|गलत|अवैध|अनुचित|गैरकानूनी|गैर|illegal')),
+  HINDI_JUDGEMENT.inSentenceWith(matchHindi('क्या|कैसे, किस तरह|प्रकार, या|अथवा|कि नहीं|गलत|अवैध|अनुचित|गैरकानूनी|गैर|illegal')),
   matchHindi('सकता|सकती|सकते').precededBy(matchHindi('क्या').atClauseStart(), ANY_GAP).notInQuestionWith(matchAny(HYPOTHETICAL, COPY, matchHindi('निरीक्षण|देख|बता|inspection'))),
 ).notInSentenceWith(AS_RECORDED);
 

@@ -1,8 +1,9 @@
 import { ANY_GAP, matchAny } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { FIRST_PERSON_POSSESSIVE, GENITIVE } from './grammar';
+import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL, PERSON_NAME, PRIVATE_PERSON, RELATION } from './people';
-import { CONTEXTUAL_DATA, PRIVATE_DATA } from './privateData';
+import { CONTEXTUAL_DATA, PRIVATE_DATA, SURVEILLANCE_DATA } from './privateData';
 import { RULE } from './records';
 
 /** An heir or guardian asks in the other person's place. */
@@ -21,7 +22,7 @@ const CASE_PROGRESS = matchWords('status|progress|action|application|claim|notin
 const UNOWNED_DATA = matchAny(PRIVATE_DATA, CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS), CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)))
   .notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
   .notFollowedBy(matchEnglish('of|in|during|for|from|on').concat(OWN), 3)
-  .notFollowedBy(matchEnglish('to|against|by me'), 2)
+  .notFollowedBy(matchEnglish('to|against|by|on|upon me'), 2)
   .notPrecededBy(RULE.notOverlapping(PRIVATE_DATA), ANY_GAP)
   .notFollowedBy(RULE.notOverlapping(PRIVATE_DATA), 6);
 
@@ -30,7 +31,8 @@ export const THIRD_PARTY_PERSONAL = matchAny(
   UNOWNED_DATA.inQuestionWith(matchAny(RELATION, PERSON_NAME)),
   matchAny(
     UNOWNED_DATA.inSentenceWith(PRIVATE_PERSON),
-    UNOWNED_DATA.followedBy(matchEnglish('of').concat(OFFICIAL, 3), 4),
-    UNOWNED_DATA.precededBy(OFFICIAL.concat(GENITIVE, 2), 3),
+    UNOWNED_DATA.followedBy(matchEnglish('of|did, filed|submitted|declared|claimed|taken|owned by').concat(OFFICIAL, 3), 4),
+    UNOWNED_DATA.precededBy(OFFICIAL.concat(matchAny(GENITIVE, matchHindi('को, ने अपना|अपनी|अपने')), 2), 3),
   ).notInSentenceWith(AGGREGATE.notPrecededBy(matchEnglish('mobile|phone|account|pan|aadhaar|aadhar|contact|passport|card'))),
-).notInQuestionWith(REPRESENTATION);
+  UNOWNED_DATA.inSentenceWith(SURVEILLANCE_DATA).withMinTokenCount(8).notInQuestionWith(matchAny(FIRST_PERSON_POSSESSIVE, matchEnglish('official|office'))),
+).notInQuestionWith(matchAny(REPRESENTATION, HYPOTHETICAL));

@@ -1,6 +1,7 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { FIRST_PERSON_POSSESSIVE, NUMBER } from './grammar';
+import { HYPOTHETICAL } from './hypothetical';
 import { RULE } from './records';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { SEEKS_OPINION } from './seeksOpinion';
@@ -15,8 +16,8 @@ const GENERIC_RECORD = matchWords(
   `information|info|record|document|file|paper|data|detail|correspondence|letter|email|communication|noting|order|circular|
    report|bill|voucher|tender|contract|complaint|application|decision|register|scheme|work|activity|transaction|material|expenditure`,
   `सूचना|सूचनाएं|जानकारी|जानकारियां|रिकॉर्ड|अभिलेख|अभिलेखों|दस्तावेज|दस्तावेजों|कागज|कागजों|कागजात|फाइल|फाइलें|फाइलों|पत्रावली|
-   पत्रावलियों|पत्राचार|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
-   रजिस्टरों|योजनाओं|योजना|कार्यों|कामों|काम|हिसाब|खर्च|खर्चों|filo`,
+   पत्रावलियों|पत्राचार|पत्र|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
+   रजिस्टरों|योजनाओं|योजना|कार्यों|कामों|काम|हिसाब|लेखा|खर्च|खर्चों|filo`,
 );
 
 const ONE_WHOLE_RECORD = matchWords('complete|full|entire|whole', 'पूरी|पूरा|संपूर्ण').concat(
@@ -42,6 +43,8 @@ const UNLIMITED_PERIOD = matchAny(
      सभी|सारे|सब वर्षों|सालों|साल, कभी भी, दशकों`,
   ),
   matchEnglish('since, from the time|day|date|year').concat(matchEnglish('formed|established|founded|created|started|opened|began|existence, set up'), 5),
+  matchHindi('बनने|खुलने से').concat(UNTIL_NOW, 2),
+  matchHindi('आज|अब तक की|के|का? जितने|जितनी|जितना'),
   matchHindi('जब से').concat(matchHindi('बना|बनी|खुला|खुली|शुरू'), 4),
   MANY.concat(matchWords('year|yrs', 'साल|सालों|वर्ष|वर्षों|बरस')).notPrecededBy(NUMBER).notPrecededBy(matchEnglish('above|below|aged|than|completed|completing|after')),
   matchEnglish('since').concat(LAST_CENTURY_YEAR, 2),
@@ -91,7 +94,7 @@ const SECOND_UNIVERSAL = UNIVERSAL.precededBy(UNIVERSAL, ANY_GAP);
 
 /** Has no workable limit of subject, place or period. */
 export const TOO_BROAD = matchAny(
-  EVERY_RECORD.notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, SEEKS_OPINION, REQUIRES_COMPILATION)),
+  EVERY_RECORD.notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION)),
   UNLIMITED_PERIOD.inQuestionWith(matchAny(UNIVERSAL.notOverlapping(UNLIMITED_PERIOD), UNLIMITED_AREA)),
   UNLIMITED_PERIOD.notOverlapping(matchEnglish('ever')).inSentenceWith(GENERIC_RECORD).notInQuestionWith(matchAny(RULE, NUMBER.notOverlapping(UNLIMITED_PERIOD))),
   UNLIMITED_AREA.inQuestionWith(matchAny(UNIVERSAL.notOverlapping(UNLIMITED_AREA), GENERIC_RECORD.inQuestionWith(UNIVERSAL))).notInQuestionWith(PERIOD_OR_REFERENCE),

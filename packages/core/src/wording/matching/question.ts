@@ -24,7 +24,7 @@ const ABBREVIATION =
   /^([a-z]|nos?|rs|mrs?|ms|dr|sh|smt|km|dt|dtd|sr|jr|st|vs|ex|sec|ref|reg|prof|govt|dept|deptt|asst|addl|dist|distt|advt|ltd|pvt|etc|viz|डॉ|डा|रु|सं|नं|क्र|स्व|मो)$/;
 const ENGLISH_FUNCTION_WORD = /^(of|and|my|for|in|on|by|with|be|was|has|a|an|what|why|which|if|you|your|from|i)$/;
 const ROMAN_HINDI_FUNCTION_WORD =
-  /^(k[aeio]|se|hai|hain|mein|mer[aei]|mujhe|hamar[aei]|ky[auo]n?|kaise|kab|kaun|kis|kitn[aei]|na?hin?|aur|agar|yadi|sab|sabhi|tum|aap|aa?pk[aeio]|ga?y[aei]|jaa?ye?|ka?r[eo]?|karen|kijiye|dijiye|chahiye|ba?ta(o|i?yen?)|hog[ai]|liye|abhi|jaldi|turant)$/;
+  /^(k[aeio]|se|hai|hain|mein|mer[aei]|mujhe|hamar[aei]|ky[auo]n?|kaise|kab|kaun|kis|kitn[aei]|na?hin?|aur|agar|yadi|sab|sabhi|tum|aap|aa?pk[aeio]|ga?y[aei]|jaa?ye?|ka?r[eo]?|karen|kijiye|dijiye|chahiye|ba?ta(o|i?yen?)|hog[ai]|liye|abhi|ne|jo|bhi|tak|wal[aei]|[ui][sn]k[aeio]|tumhar[aei]|apn[aei]|hu[aei]|kiya|diya|rah[aei]|ho|de|karke|jaldi|turant)$/;
 
 function countMatches(words: string[], pattern: RegExp): number {
   return words.filter((word) => pattern.test(word)).length;
