@@ -10,8 +10,16 @@ const DATE_OR_YEAR_LIST =
 
 /** The Verhoeff scheme's multiplication table (dihedral group D5) and position permutation. */
 const MULTIPLICATION = [
-  '0123456789', '1234067895', '2340178956', '3401289567', '4012395678',
-  '5987604321', '6598710432', '7659821043', '8765932104', '9876543210',
+  '0123456789',
+  '1234067895',
+  '2340178956',
+  '3401289567',
+  '4012395678',
+  '5987604321',
+  '6598710432',
+  '7659821043',
+  '8765932104',
+  '9876543210',
 ].join('');
 const PERMUTATION = '1576283094';
 
@@ -67,7 +75,11 @@ function listCandidates(run: DigitGroup[]): DigitGroup[][] {
 function isAadhaar(groups: DigitGroup[]): boolean {
   const parts = groups.map((group) => group.digits);
   const digits = parts.join('');
-  return digits.length === AADHAAR_LENGTH && passesVerhoeff(digits) && !DATE_OR_YEAR_LIST.test(parts.join(' '));
+  return (
+    digits.length === AADHAAR_LENGTH &&
+    passesVerhoeff(digits) &&
+    !DATE_OR_YEAR_LIST.test(parts.join(' '))
+  );
 }
 
 /** Finds 12-digit numbers that pass the Verhoeff check, in any digit script or grouping. Spans may overlap. */
@@ -86,8 +98,12 @@ export function findAadhaarNumbers(text: string): TextRange[] {
 export function maskAadhaar(text: string): string {
   const maskedOffsets = new Set(
     findAadhaarNumbers(text).flatMap(({ start, end }) =>
-      [...text.slice(start, end).matchAll(/\p{Nd}/gu)].slice(0, MASKED_DIGIT_COUNT).map(({ index }) => start + index),
+      [...text.slice(start, end).matchAll(/\p{Nd}/gu)]
+        .slice(0, MASKED_DIGIT_COUNT)
+        .map(({ index }) => start + index),
     ),
   );
-  return text.replace(/\p{Nd}/gu, (digit, offset: number) => (maskedOffsets.has(offset) ? 'X' : digit));
+  return text.replace(/\p{Nd}/gu, (digit, offset: number) =>
+    maskedOffsets.has(offset) ? 'X' : digit,
+  );
 }

@@ -26,7 +26,9 @@ const FAULT_PATTERNS: Record<Exclude<WordingFault, 'containsAadhaar'>, Pattern> 
 
 /** Returns the leftmost, then longest, match of `pattern`. */
 function findFirstSpan(pattern: Pattern, question: Question): TextRange | undefined {
-  const [match] = [...pattern.findMatches(question)].sort((a, b) => a.first - b.first || b.last - a.last);
+  const [match] = [...pattern.findMatches(question)].sort(
+    (a, b) => a.first - b.first || b.last - a.last,
+  );
   const firstToken = match && question.tokens[match.first];
   const lastToken = match && question.tokens[match.last];
   return firstToken && lastToken && { start: firstToken.start, end: lastToken.end };
@@ -36,7 +38,10 @@ function findFirstSpan(pattern: Pattern, question: Question): TextRange | undefi
 export function findFaults(text: string): Pick<WordingHint, 'fault' | 'span'>[] {
   const question = parseQuestion(text.slice(0, MAX_PARSED_LENGTH));
   return WORDING_FAULTS.flatMap((fault) => {
-    const span = fault === 'containsAadhaar' ? findAadhaarNumbers(text)[0] : findFirstSpan(FAULT_PATTERNS[fault], question);
+    const span =
+      fault === 'containsAadhaar'
+        ? findAadhaarNumbers(text)[0]
+        : findFirstSpan(FAULT_PATTERNS[fault], question);
     return span ? [{ fault, span }] : [];
   });
 }

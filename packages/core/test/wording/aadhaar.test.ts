@@ -8,7 +8,9 @@ const ZERO_CODE_POINTS = [0x30, 0x966, 0x9e6, 0xbe6, 0x6f0, 0xff10, 0x1d7d8];
 const prefixArbitrary = fc.stringMatching(/^[3-9][0-9]{10}$/);
 
 function listValidNumbers(prefix: string) {
-  return [...'0123456789'].map((digit) => prefix + digit).filter((number) => findAadhaarNumbers(number).length > 0);
+  return [...'0123456789']
+    .map((digit) => prefix + digit)
+    .filter((number) => findAadhaarNumbers(number).length > 0);
 }
 
 describe('maskAadhaar', () => {
@@ -23,9 +25,12 @@ describe('maskAadhaar', () => {
     expect(maskAadhaar(text)).toBe(expected);
   });
 
-  it.each(['UAN 234123412347', 'account 2341234123460', 'phone 23412341234', ''])('leaves "%s" unchanged', (text) => {
-    expect(maskAadhaar(text)).toBe(text);
-  });
+  it.each(['UAN 234123412347', 'account 2341234123460', 'phone 23412341234', ''])(
+    'leaves "%s" unchanged',
+    (text) => {
+      expect(maskAadhaar(text)).toBe(text);
+    },
+  );
 
   it('leaves a phone number, a date with a time and a list of years unchanged', () => {
     for (let digit = 0; digit <= 9; digit += 1) {
@@ -35,19 +40,36 @@ describe('maskAadhaar', () => {
   });
 
   it('accepts exactly one check digit for any prefix', () => {
-    fc.assert(fc.property(prefixArbitrary, (prefix) => {
-      expect(listValidNumbers(prefix)).toHaveLength(1);
-    }));
+    fc.assert(
+      fc.property(prefixArbitrary, (prefix) => {
+        expect(listValidNumbers(prefix)).toHaveLength(1);
+      }),
+    );
   });
 
   it('keeps only the last four digits in any script and grouping', () => {
     fc.assert(
-      fc.property(prefixArbitrary, fc.constantFrom(...ZERO_CODE_POINTS), fc.constantFrom(1, 3, 4, 5, 6, 12), fc.constantFrom(' ', '-', ' - ', '.', '/', '\u00a0', '\n'),
+      fc.property(
+        prefixArbitrary,
+        fc.constantFrom(...ZERO_CODE_POINTS),
+        fc.constantFrom(1, 3, 4, 5, 6, 12),
+        fc.constantFrom(' ', '-', ' - ', '.', '/', '\u00a0', '\n'),
         (prefix, zero, groupLength, separator) => {
-          const digits = [...listValidNumbers(prefix).join('')].map((digit) => String.fromCodePoint(zero + Number(digit)));
-          const formatNumber = (characters: string[]) => characters.map((character, index) => (index > 0 && index % groupLength === 0 ? separator : '') + character).join('');
-          expect(maskAadhaar(`id ${formatNumber(digits)}.`)).toBe(`id ${formatNumber([...'XXXXXXXX', ...digits.slice(8)])}.`);
-        }),
+          const digits = [...listValidNumbers(prefix).join('')].map((digit) =>
+            String.fromCodePoint(zero + Number(digit)),
+          );
+          const formatNumber = (characters: string[]) =>
+            characters
+              .map(
+                (character, index) =>
+                  (index > 0 && index % groupLength === 0 ? separator : '') + character,
+              )
+              .join('');
+          expect(maskAadhaar(`id ${formatNumber(digits)}.`)).toBe(
+            `id ${formatNumber([...'XXXXXXXX', ...digits.slice(8)])}.`,
+          );
+        },
+      ),
     );
   });
 });

@@ -15,7 +15,10 @@ const INSULT = matchWords(
    चूतिया|चूतिए|मादरचोद|बहनचोद|भोसड़ीके|भड़वे|बकवास|लानत|धिक्कार|ढीठ|बिकाऊ|टुच्चे|bewkuf|bhenchod|bsdk|beiman|baiman,
    उल्लू के|का पट्ठे|पट्ठा, शर्म नहीं? आनी|आती|करो|करें, डूब मरो|मरना, भाड़ में, हराम की|का, चुल्लू भर, औकात, अक्ल नहीं|घास|के,
    दिमाग में? खराब|भूसा|गोबर, चोरों|दलालों|लुटेरों का अड्डा`,
-).notOverlapping(matchEnglish('dam, deaf and? dumb')).notPrecededBy(matchEnglish('called|calling me|us'), 2).notFollowedBy(matchHindi('कहा|कहने|कहकर|बोला'), 1);
+)
+  .notOverlapping(matchEnglish('dam, deaf and? dumb'))
+  .notPrecededBy(matchEnglish('called|calling me|us'), 2)
+  .notFollowedBy(matchHindi('कहा|कहने|कहकर|बोला'), 1);
 
 /** Insults only when said of a person or an office: an applicant may ask about thieves or stray dogs. */
 const DISPARAGING_ADJECTIVE = matchWords(
@@ -32,30 +35,57 @@ const DISPARAGEMENT = matchAny(DISPARAGING_ADJECTIVE, DISPARAGING_NOUN);
 const ADDRESSEE = matchWords('you|u', 'तुम|तू|आप|तुम्हारे|तुम्हारा|तेरे|तेरा');
 const TARGET = matchAny(
   OFFICIAL,
-  matchWords('office|department|people|fellow|lot|police|administration|municipality|government|man|bank|board|corporation', 'विभाग|दफ्तर|कार्यालय|लोग|लोगों|पुलिस|प्रशासन|सरकार|वाले|वालों|निगम'),
+  matchWords(
+    'office|department|people|fellow|lot|police|administration|municipality|government|man|bank|board|corporation',
+    'विभाग|दफ्तर|कार्यालय|लोग|लोगों|पुलिस|प्रशासन|सरकार|वाले|वालों|निगम',
+  ),
 );
 
 /** Terms of the anti-corruption rules and records, as in "list of corrupt officials". */
-const OFFICIAL_TERM = matchEnglish('corrupt practice, list|number|prosecution of corrupt, against corrupt, fraud case|complaint|monitoring|report, criminal case|proceeding|complaint|record, guinea pig, pack|full of dog, dog bite|catcher|squad');
+const OFFICIAL_TERM = matchEnglish(
+  'corrupt practice, list|number|prosecution of corrupt, against corrupt, fraud case|complaint|monitoring|report, criminal case|proceeding|complaint|record, guinea pig, pack|full of dog, dog bite|catcher|squad',
+);
 
 /** Insults someone. */
 export const ABUSIVE_LANGUAGE = matchAny(
   INSULT,
   matchAny(
     DISPARAGING_ADJECTIVE.followedBy(matchAny(TARGET, DISPARAGEMENT)),
-    DISPARAGING_ADJECTIVE.followedBy(matchAny(OFFICIAL, DISPARAGEMENT), 1).notFollowedBy(matchHindi('का|की|के|को|ने')),
+    DISPARAGING_ADJECTIVE.followedBy(matchAny(OFFICIAL, DISPARAGEMENT), 1).notFollowedBy(
+      matchHindi('का|की|के|को|ने'),
+    ),
     DISPARAGING_ADJECTIVE.precededBy(matchEnglish('your|ur'), 1),
     DISPARAGEMENT.precededBy(ADDRESSEE, 2),
-    DISPARAGING_NOUN.precededBy(matchEnglish('only|even|such|what a|an, bunch|gang|pack|den|full of, run|headed|staffed by, worse than, that|which')).notFollowedBy(matchEnglish('was|were')),
-    DISPARAGEMENT.precededBy(matchAny(TARGET, ADDRESSEE, matchEnglish('he|she|they')).concat(matchEnglish('is|are|r, full of, like'), 2), 3),
+    DISPARAGING_NOUN.precededBy(
+      matchEnglish(
+        'only|even|such|what a|an, bunch|gang|pack|den|full of, run|headed|staffed by, worse than, that|which',
+      ),
+    ).notFollowedBy(matchEnglish('was|were')),
+    DISPARAGEMENT.precededBy(
+      matchAny(TARGET, ADDRESSEE, matchEnglish('he|she|they')).concat(
+        matchEnglish('is|are|r, full of, like'),
+        2,
+      ),
+      3,
+    ),
     DISPARAGEMENT.followedBy(matchEnglish('of a|an').concat(OFFICIAL, 1)),
-    DISPARAGEMENT.followedBy(matchEnglish('sitting, in|of your')).precededBy(matchEnglish('these|those|which|the')),
-    DISPARAGEMENT.followedBy(matchHindi('है|हो|h|बैठे|भरे, कहीं के|का')).precededBy(matchAny(TARGET, ADDRESSEE, matchHindi('सब|सारे')), 4),
+    DISPARAGEMENT.followedBy(matchEnglish('sitting, in|of your')).precededBy(
+      matchEnglish('these|those|which|the'),
+    ),
+    DISPARAGEMENT.followedBy(matchHindi('है|हो|h|बैठे|भरे, कहीं के|का')).precededBy(
+      matchAny(TARGET, ADDRESSEE, matchHindi('सब|सारे')),
+      4,
+    ),
   ).notOverlapping(OFFICIAL_TERM),
 );
 
-const INSULTING_MODIFIER = matchAny(INSULT, DISPARAGING_ADJECTIVE).notPrecededBy(matchEnglish('a|an|is|are|you'));
+const INSULTING_MODIFIER = matchAny(INSULT, DISPARAGING_ADJECTIVE).notPrecededBy(
+  matchEnglish('a|an|is|are|you'),
+);
 const ADJACENT_MODIFIER = INSULTING_MODIFIER.followedBy(TARGET);
 
 /** An insult whose removal leaves the sentence grammatical: "your lazy and corrupt staff". */
-export const ATTRIBUTIVE_INSULT = matchAny(ADJACENT_MODIFIER, INSULTING_MODIFIER.followedBy(ADJACENT_MODIFIER, 1));
+export const ATTRIBUTIVE_INSULT = matchAny(
+  ADJACENT_MODIFIER,
+  INSULTING_MODIFIER.followedBy(ADJACENT_MODIFIER, 1),
+);

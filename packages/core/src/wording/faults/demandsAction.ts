@@ -1,10 +1,31 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, matchHindiRequest, matchImperative, PASSIVE_REQUEST, QUESTION_WORD, REQUEST_OPENING } from './grammar';
+import {
+  ASKING_VERB,
+  CONJUNCTION,
+  DETERMINER,
+  DO_REQUEST,
+  GIVE_REQUEST,
+  HINDI_QUESTION_WORD,
+  matchHindiRequest,
+  matchImperative,
+  PASSIVE_REQUEST,
+  QUESTION_WORD,
+  REQUEST_OPENING,
+} from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL } from './people';
 import { COPY, excludeRecordDescriptions, INFORMATION, RECORD } from './records';
-import { BENEFIT, HINDI_REMEDY_NOUN, HINDI_REMEDY_STEMS, PUBLIC_WORK, REMEDY_NOUN_OR_VERB, REMEDY_PARTICIPLE, REMEDY_VERB, URGENCY } from './remedies';
+import {
+  BENEFIT,
+  HINDI_REMEDY_NOUN,
+  HINDI_REMEDY_STEMS,
+  PUBLIC_WORK,
+  REMEDY_NOUN_OR_VERB,
+  REMEDY_PARTICIPLE,
+  REMEDY_VERB,
+  URGENCY,
+} from './remedies';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { SEEKS_OPINION } from './seeksOpinion';
 
@@ -22,27 +43,56 @@ const REQUEST_HANDLING = matchAny(
   ),
   matchEnglish('section|s # #'),
   matchWords('fee', 'शुल्क|फीस').inQuestionWith(matchWords('bpl|poverty', 'बीपीएल|गरीबी')),
-  matchAny(COPY, INFORMATION).concat(matchHindi('देने|भेजने|दिलाने|उपलब्ध|प्रदान'), 3).concat(matchHindi('व्यवस्था|प्रबंध|सुनिश्चित'), 3),
+  matchAny(COPY, INFORMATION)
+    .concat(matchHindi('देने|भेजने|दिलाने|उपलब्ध|प्रदान'), 3)
+    .concat(matchHindi('व्यवस्था|प्रबंध|सुनिश्चित'), 3),
 );
 
 const IMPERATIVE = matchAny(
   matchImperative(REMEDY_VERB),
   REMEDY_NOUN_OR_VERB.precededBy(REQUEST_OPENING),
-  matchImperative(REMEDY_NOUN_OR_VERB).followedBy(matchAny(DETERMINER, URGENCY, matchEnglish('rs|new|strict|proper|fresh|immediate|compensation|fir|illegal'))),
-  matchImperative(REMEDY_NOUN_OR_VERB).inSentenceWith(URGENCY).notInSentenceWith(RECORD_OR_INFORMATION),
-  excludeRecordDescriptions(matchAny(REMEDY_VERB, REMEDY_NOUN_OR_VERB.followedBy(DETERMINER)).precededBy(matchAny(CONJUNCTION, matchEnglish('or|either, should|must immediately?'))))
-    .notPrecededBy(matchEnglish('which|who|whether|what|when|to'), 8),
-).notFollowedBy(matchAny(COPY, matchEnglish('information|list|detail|inspection|record|document|status|data')), 3);
+  matchImperative(REMEDY_NOUN_OR_VERB).followedBy(
+    matchAny(
+      DETERMINER,
+      URGENCY,
+      matchEnglish('rs|new|strict|proper|fresh|immediate|compensation|fir|illegal'),
+    ),
+  ),
+  matchImperative(REMEDY_NOUN_OR_VERB)
+    .inSentenceWith(URGENCY)
+    .notInSentenceWith(RECORD_OR_INFORMATION),
+  excludeRecordDescriptions(
+    matchAny(REMEDY_VERB, REMEDY_NOUN_OR_VERB.followedBy(DETERMINER)).precededBy(
+      matchAny(CONJUNCTION, matchEnglish('or|either, should|must immediately?')),
+    ),
+  ).notPrecededBy(matchEnglish('which|who|whether|what|when|to'), 8),
+).notFollowedBy(
+  matchAny(COPY, matchEnglish('information|list|detail|inspection|record|document|status|data')),
+  3,
+);
 
 const SUBORDINATOR = matchAny(QUESTION_WORD, matchEnglish('list|number|name|date|detail'));
 
 const PASSIVE_DEMAND = matchEnglish('be')
-  .notPrecededBy(matchEnglish('will|would|can|could|cannot not?, yet|likely|proposed|due|was|were|scheduled|expected|remain|required|supposed to'))
+  .notPrecededBy(
+    matchEnglish(
+      'will|would|can|could|cannot not?, yet|likely|proposed|due|was|were|scheduled|expected|remain|required|supposed to',
+    ),
+  )
   .concat(REMEDY_PARTICIPLE, 1)
-  .notPrecededBy(matchAny(COPY, SUBORDINATOR.notOverlapping(matchEnglish('my|s name|date|number')), matchEnglish('information')), ANY_GAP)
+  .notPrecededBy(
+    matchAny(
+      COPY,
+      SUBORDINATOR.notOverlapping(matchEnglish('my|s name|date|number')),
+      matchEnglish('information'),
+    ),
+    ANY_GAP,
+  )
   .notPrecededBy(matchEnglish('to').notPrecededBy(matchEnglish('need|has|have|ought')));
 
-const WISH = matchEnglish('i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require');
+const WISH = matchEnglish(
+  'i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require',
+);
 
 const INFORMATION_VERB = matchAny(
   ASKING_VERB,
@@ -57,53 +107,132 @@ const INFORMATION_VERB = matchAny(
 
 /** A request with a verb outside the vocabularies, in a question that mentions no information at all. */
 const UNLISTED_DEMAND = matchAny(
-  matchToken(/^[a-z]{3,}$/i).precededBy(REQUEST_OPENING).followedBy(DETERMINER).notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
-  matchEnglish('must|should|pray|beg|urge|kindly|please').withMinTokenCount(7)
-    .notInQuestionWith(matchAny(INFORMATION_VERB.notOverlapping(matchEnglish('be|also|do|for|make|arrange')), matchEnglish('supplied|intimated|told|stated|shared|sent|shown|disclosed|available|communicated'))),
+  matchToken(/^[a-z]{3,}$/i)
+    .precededBy(REQUEST_OPENING)
+    .followedBy(DETERMINER)
+    .notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
+  matchEnglish('must|should|pray|beg|urge|kindly|please')
+    .withMinTokenCount(7)
+    .notInQuestionWith(
+      matchAny(
+        INFORMATION_VERB.notOverlapping(matchEnglish('be|also|do|for|make|arrange')),
+        matchEnglish(
+          'supplied|intimated|told|stated|shared|sent|shown|disclosed|available|communicated',
+        ),
+      ),
+    ),
   DO_REQUEST.notPrecededBy(INFORMATION_VERB),
   matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
-  matchEnglish('i|we want|wish|pray that, i|we may|should|must please|kindly|also? be').notFollowedBy(matchEnglish('informed|told|intimated|apprised')),
-  matchToken(/..(न[ाीे]|n[aie])$/).concat(matchHindi('चाहिए')).notFollowedBy(matchHindi('था|थी|थे')),
+  matchEnglish(
+    'i|we want|wish|pray that, i|we may|should|must please|kindly|also? be',
+  ).notFollowedBy(matchEnglish('informed|told|intimated|apprised')),
+  matchToken(/..(न[ाीे]|n[aie])$/)
+    .concat(matchHindi('चाहिए'))
+    .notFollowedBy(matchHindi('था|थी|थे')),
   matchHindi('चाहता|चाहती|चाहते हूं|है कि, मेरी|हमारी मांग है'),
-  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd(), 1).notPrecededBy(matchHindi('यदि|अगर|जो|जिसमें'), ANY_GAP),
-  matchEnglish('should|must be given|provided|made|done|sent|allowed').inQuestionWith(matchAny(BENEFIT, URGENCY)),
-).notInQuestionWith(matchAny(RECORD_OR_INFORMATION, QUESTION_WORD, HINDI_QUESTION_WORD, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION));
+  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd(), 1).notPrecededBy(
+    matchHindi('यदि|अगर|जो|जिसमें'),
+    ANY_GAP,
+  ),
+  matchEnglish('should|must be given|provided|made|done|sent|allowed').inQuestionWith(
+    matchAny(BENEFIT, URGENCY),
+  ),
+).notInQuestionWith(
+  matchAny(
+    RECORD_OR_INFORMATION,
+    QUESTION_WORD,
+    HINDI_QUESTION_WORD,
+    SEEKS_OPINION,
+    HYPOTHETICAL,
+    REQUIRES_COMPILATION,
+  ),
+);
 
 const ENGLISH_DEMAND = matchAny(
-  matchImperative(matchEnglish('tell|ask|force|advise|warn the|your|my|him|them')).followedBy(matchAny(OFFICIAL, matchEnglish('builder|bank|employer|company|school|police|owner')), 1).concat(matchEnglish('to'), 3),
-  matchEnglish('order|direction|instruction may|should|must? kindly|please? be passed|issued').notPrecededBy(matchAny(COPY, SUBORDINATOR), ANY_GAP),
-  matchImperative(matchEnglish('get')).concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6).notInSentenceWith(COPY),
+  matchImperative(matchEnglish('tell|ask|force|advise|warn the|your|my|him|them'))
+    .followedBy(
+      matchAny(OFFICIAL, matchEnglish('builder|bank|employer|company|school|police|owner')),
+      1,
+    )
+    .concat(matchEnglish('to'), 3),
+  matchEnglish(
+    'order|direction|instruction may|should|must? kindly|please? be passed|issued',
+  ).notPrecededBy(matchAny(COPY, SUBORDINATOR), ANY_GAP),
+  matchImperative(matchEnglish('get'))
+    .concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6)
+    .notInSentenceWith(COPY),
   IMPERATIVE,
   PASSIVE_DEMAND.notInSentenceWith(HYPOTHETICAL),
-  WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the')).concat(REMEDY_PARTICIPLE.notFollowedBy(matchEnglish('by|on|in|to|for|under|during').notFollowedBy(matchEnglish('my|our'))), 6)
+  WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the'))
+    .concat(
+      REMEDY_PARTICIPLE.notFollowedBy(
+        matchEnglish('by|on|in|to|for|under|during').notFollowedBy(matchEnglish('my|our')),
+      ),
+      6,
+    )
     .notInSentenceWith(matchAny(COPY, INFORMATION.notPrecededBy(matchEnglish('my')))),
-  matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get'))).concat(BENEFIT, 3)
-    .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, SUBORDINATOR, REMEDY_PARTICIPLE, matchEnglish('know|amount|rate|schedule|total'))),
-  matchEnglish('do the? needful|justice|something, help me|us to? get|getting|in').notInQuestionWith(RECORD_OR_INFORMATION),
+  matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get')))
+    .concat(BENEFIT, 3)
+    .notInQuestionWith(
+      matchAny(
+        RECORD_OR_INFORMATION,
+        SUBORDINATOR,
+        REMEDY_PARTICIPLE,
+        matchEnglish('know|amount|rate|schedule|total'),
+      ),
+    ),
+  matchEnglish(
+    'do the? needful|justice|something, help me|us to? get|getting|in',
+  ).notInQuestionWith(RECORD_OR_INFORMATION),
 );
 
 /** Any perfective participle but those of giving, telling and doing, which depend on their object. */
-const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/).notOverlapping(
-  matchHindi(
-    `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|
+const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/)
+  .notOverlapping(
+    matchHindi(
+      `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|
      किया|की|किए|करा|करी|कराया|कराई|कराए|करवाया|करवाई|करवाए|लिखा|लिखी|लिखे|माना|मानी|समझा|समझाया|दर्शाया|सौंपी|का|के|से|ने|में`,
-  ),
-).notFollowedBy(matchEnglish('je'));
+    ),
+  )
+  .notFollowedBy(matchEnglish('je'));
 
 const HINDI_DEMAND = matchAny(
-  matchAny(HINDI_REMEDY_NOUN, REMEDY_VERB, REMEDY_NOUN_OR_VERB).concat(matchAny(DO_REQUEST, URGENCY.concat(DO_REQUEST), matchHindi('भी|तो|अवश्य|जरूर').concat(DO_REQUEST))),
+  matchAny(HINDI_REMEDY_NOUN, REMEDY_VERB, REMEDY_NOUN_OR_VERB).concat(
+    matchAny(
+      DO_REQUEST,
+      URGENCY.concat(DO_REQUEST),
+      matchHindi('भी|तो|अवश्य|जरूर').concat(DO_REQUEST),
+    ),
+  ),
   matchHindiRequest(HINDI_REMEDY_STEMS),
   PUBLIC_WORK.concat(matchHindiRequest('बना'), 2),
-  HINDI_ACTION_PARTICIPLE.concat(PASSIVE_REQUEST).notInSentenceWith(matchAny(HYPOTHETICAL, HINDI_QUESTION_WORD)).notFollowedBy(matchAny(COPY, matchHindi('तो')), ANY_GAP),
-  matchHindi('रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें').atClauseEnd(),
-  matchHindi('रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए, रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए'),
+  HINDI_ACTION_PARTICIPLE.concat(PASSIVE_REQUEST)
+    .notInSentenceWith(matchAny(HYPOTHETICAL, HINDI_QUESTION_WORD))
+    .notFollowedBy(matchAny(COPY, matchHindi('तो')), ANY_GAP),
+  matchHindi(
+    'रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें',
+  ).atClauseEnd(),
+  matchHindi(
+    'रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए, रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए',
+  ),
 ).notPrecededBy(matchAny(COPY, matchHindi('सूचना|जानकारी|विवरण')), 2);
 
 const HINDI_BENEFIT_DEMAND = matchAny(
-  BENEFIT.concat(matchAny(GIVE_REQUEST, URGENCY.concat(GIVE_REQUEST))).notPrecededBy(HINDI_QUESTION_WORD, ANY_GAP),
-  BENEFIT.concat(GIVE_REQUEST, 4).inSentenceWith(matchAny(URGENCY, matchHindi('मुझे|हमें|हमको|मुझको, खाते में')))
+  BENEFIT.concat(matchAny(GIVE_REQUEST, URGENCY.concat(GIVE_REQUEST))).notPrecededBy(
+    HINDI_QUESTION_WORD,
+    ANY_GAP,
+  ),
+  BENEFIT.concat(GIVE_REQUEST, 4)
+    .inSentenceWith(matchAny(URGENCY, matchHindi('मुझे|हमें|हमको|मुझको, खाते में')))
     .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, HINDI_QUESTION_WORD)),
 );
 
 /** Asks for redress of a grievance, not for a record. */
-export const DEMANDS_ACTION = matchAny(ENGLISH_DEMAND, HINDI_DEMAND, HINDI_BENEFIT_DEMAND, UNLISTED_DEMAND).notInSentenceWith(REQUEST_HANDLING).notOverlapping(REQUIRES_COMPILATION);
+export const DEMANDS_ACTION = matchAny(
+  ENGLISH_DEMAND,
+  HINDI_DEMAND,
+  HINDI_BENEFIT_DEMAND,
+  UNLISTED_DEMAND,
+)
+  .notInSentenceWith(REQUEST_HANDLING)
+  .notOverlapping(REQUIRES_COMPILATION);

@@ -8,14 +8,21 @@ export const RECORD_REQUEST = matchAny(
   COPY,
   INFORMATION,
   AS_RECORDED,
-  RECORD.precededBy(matchEnglish('give|provide|furnish|supply|share|send|show|inspect|quote|cite|any|which'), 3),
+  RECORD.precededBy(
+    matchEnglish('give|provide|furnish|supply|share|send|show|inspect|quote|cite|any|which'),
+    3,
+  ),
   RECORD.followedBy(GIVE_REQUEST, 1),
-  matchEnglish('give|provide|furnish|supply|share|send it|them|same, the same, be provided|supplied|furnished'),
+  matchEnglish(
+    'give|provide|furnish|supply|share|send it|them|same, the same, be provided|supplied|furnished',
+  ),
 );
 
 export const PAST_PARTICIPLE = matchAny(
   matchToken(/^[a-z]{2,}[^e]ed$/i),
-  matchEnglish('paid|given|taken|made|sent|kept|held|done|built|spent|laid|sold|found|shown|written|drawn|put|set|met|got|bought|left'),
+  matchEnglish(
+    'paid|given|taken|made|sent|kept|held|done|built|spent|laid|sold|found|shown|written|drawn|put|set|met|got|bought|left',
+  ),
 );
 
 const EXISTENCE = matchWords(
@@ -23,7 +30,10 @@ const EXISTENCE = matchWords(
   'कोई|उपलब्ध|लंबित|रिक्त|खाली|दर्ज|शामिल|स्वीकृत|पंजीकृत|प्रस्तावित|कार्यरत|तैनात|पदस्थ|संचालित|आरक्षित|विचाराधीन|निर्धारित|वर्तमान|मौजूद|प्राप्त|चालू',
 );
 
-const QUANTITY_OR_DATE = matchWords('amount|total|fee|rate, how many|much|long|often', 'कितना|कितनी|कितने|कब|राशि|संख्या|दिनांक');
+const QUANTITY_OR_DATE = matchWords(
+  'amount|total|fee|rate, how many|much|long|often',
+  'कितना|कितनी|कितने|कब|राशि|संख्या|दिनांक',
+);
 
 /** Signs that a question asks what happened or what exists, which a record can answer. */
 export const FACT_REQUEST = matchAny(
@@ -32,5 +42,7 @@ export const FACT_REQUEST = matchAny(
   QUANTITY_OR_DATE,
   PAST_PARTICIPLE,
   matchEnglish('#'),
-  matchHindi('गया|गई|गए|हुआ|हुई|हुए|चुका|चुकी|चुके|किया|दिया|दी|लिया|ली|मिला|मिली|भेजा|भेजी|आया|आई|था|थी, की है'),
+  matchHindi(
+    'गया|गई|गए|हुआ|हुई|हुए|चुका|चुकी|चुके|किया|दिया|दी|लिया|ली|मिला|मिली|भेजा|भेजी|आया|आई|था|थी, की है',
+  ),
 );

@@ -2,8 +2,13 @@ import { matchAny, matchToken, type Pattern } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const NUMBER = matchEnglish('#');
-export const FIRST_PERSON_POSSESSIVE = matchWords('my|mine', 'मेरा|मेरी|मेरे|अपना|अपनी|अपने, प्रार्थी|आवेदक|स्वयं|खुद का|की|के');
-export const DETERMINER = matchEnglish('the|a|an|my|our|his|her|their|this|that|these|those|all|me|us|him|them|it|some|every|each').notOverlapping(matchHindi('में|उस'));
+export const FIRST_PERSON_POSSESSIVE = matchWords(
+  'my|mine',
+  'मेरा|मेरी|मेरे|अपना|अपनी|अपने, प्रार्थी|आवेदक|स्वयं|खुद का|की|के',
+);
+export const DETERMINER = matchEnglish(
+  'the|a|an|my|our|his|her|their|this|that|these|those|all|me|us|him|them|it|some|every|each',
+).notOverlapping(matchHindi('में|उस'));
 export const GENITIVE = matchHindi('का|की|के|k');
 
 export const REQUEST_OPENING = matchEnglish(
@@ -14,7 +19,9 @@ export const REQUEST_OPENING = matchEnglish(
    can|could|will|would you|u please|kindly?, you should|must immediately?, you have|need to`,
 );
 
-const CLAUSE_ADVERB = matchEnglish('so|also|now|then|just|hence|therefore|immediately|urgently|first|sir|madam').atClauseStart();
+const CLAUSE_ADVERB = matchEnglish(
+  'so|also|now|then|just|hence|therefore|immediately|urgently|first|sir|madam',
+).atClauseStart();
 
 /** Matches an English `verb` in the imperative mood or after a polite request. */
 export function matchImperative(verb: Pattern): Pattern {
@@ -30,7 +37,9 @@ export const ASKING_VERB = matchEnglish(
 /** The start of a yes-or-no question. */
 export const POLAR_QUESTION = matchAny(
   matchEnglish('is|are|was|were|does|do|did|has|have|am|isn|isnt').atClauseStart(),
-  matchEnglish('whether|wether|weather, is|was it|this|that, confirm|state|inform|tell|know me? if, confirm|admit|agree|accept that'),
+  matchEnglish(
+    'whether|wether|weather, is|was it|this|that, confirm|state|inform|tell|know me? if, confirm|admit|agree|accept that',
+  ),
 );
 
 const SUBJUNCTIVE = 'जाए|जाय|जावे';
@@ -45,8 +54,13 @@ const NON_CAUSATIVE_SPELLING = matchToken(/([b-df-hj-np-t][eio]n?|ay?i)$/i);
 /** Matches the request forms of Hindi verbs. `stems` is a `|`-separated list of stems that end in ा. */
 export function matchHindiRequest(stems: string): Pattern {
   const inflectStems = (...endings: string[]): string =>
-    stems.split('|').flatMap((stem) => endings.map((ending) => stem.trim() + ending)).join('|');
-  const imperative = matchHindi(inflectStems('एं', 'इए', 'ओ', 'वें')).notOverlapping(NON_CAUSATIVE_SPELLING);
+    stems
+      .split('|')
+      .flatMap((stem) => endings.map((ending) => stem.trim() + ending))
+      .join('|');
+  const imperative = matchHindi(inflectStems('एं', 'इए', 'ओ', 'वें')).notOverlapping(
+    NON_CAUSATIVE_SPELLING,
+  );
   const compound = matchHindi(
     `${inflectStems('', 'कर', 'के')} कर|के? ${GIVE_IMPERATIVE},
      ${inflectStems('या', 'ई', 'ए')} ${SUBJUNCTIVE},
@@ -70,12 +84,16 @@ export const DO_REQUEST = matchAny(
 export const PASSIVE_REQUEST = matchHindi(`${SUBJUNCTIVE}, जाना|जानी|जाने चाहिए`);
 
 export const GIVE_REQUEST = matchAny(
-  matchHindi(`${GIVE_IMPERATIVE}|भेजें|भेजो|भेजिए|चाहिए, दिया|दी|दिए|भेजा|भेजी|भेजे ${SUBJUNCTIVE}, देने|भेजने की|का कृपा|कष्ट`),
+  matchHindi(
+    `${GIVE_IMPERATIVE}|भेजें|भेजो|भेजिए|चाहिए, दिया|दी|दिए|भेजा|भेजी|भेजे ${SUBJUNCTIVE}, देने|भेजने की|का कृपा|कष्ट`,
+  ),
   matchHindiRequest('दिला|दिलवा|भिजवा'),
   matchHindi('प्रदान|उपलब्ध|मुहैया').concat(DO_REQUEST),
 );
 
-export const QUESTION_WORD = matchEnglish('which|who|whom|whose|whether|what|when|where|how|why|if');
+export const QUESTION_WORD = matchEnglish(
+  'which|who|whom|whose|whether|what|when|where|how|why|if',
+);
 
 export const HINDI_QUESTION_WORD = matchHindi(
   'क्या|कौन|कौनसा|कौनसी|कितना|कितनी|कितने|कब|कैसे|कहां|किस|किसे|किसकी|किसका|किसके|किसको|किसने|किन|kahan',

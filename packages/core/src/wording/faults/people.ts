@@ -10,7 +10,11 @@ export const RELATION = matchWords(
    classmate|rival|opponent|competitor|ex, in law`,
   `पत्नी|पति|बीवी|भाई|बहन|पिता|माता|बेटा|बेटे|बेटी|बहू|दामाद|ससुर|सास|ससुराल|साला|साले|जीजा|देवर|जेठ|ननद|भाभी|चाचा|मामा|
    भतीजे|रिश्तेदार|पड़ोसी|पड़ौसी|पड़ोसन|किरायेदार|किराएदार|सहकर्मी|साथी|दोस्त|मित्र|मंगेतर|साझेदार|विपक्षी|प्रतिवादी|विरोधी|parosi|behen, मकान मालिक`,
-).notOverlapping(matchEnglish('to, junior|senior engineer|assistant|clerk|citizen|secondary, ex gratia|servicemen|serviceman'));
+).notOverlapping(
+  matchEnglish(
+    'to, junior|senior engineer|assistant|clerk|citizen|secondary, ex gratia|servicemen|serviceman',
+  ),
+);
 
 export const OFFICIAL = matchWords(
   `officer|official|staff|employee|clerk|babu|engineer|inspector|constable|teacher|principal|headmaster|professor|doctor|nurse|
@@ -21,7 +25,10 @@ export const OFFICIAL = matchWords(
    प्रधान|मुखिया|पार्षद|विधायक|नेता|ठेकेदार|कोटेदार|डीलर|प्रभारी|कार्यकर्ता|सहायक|सहायिका|निरीक्षक|अध्यक्ष|कलेक्टर|एसडीएम|प्रोफेसर|प्राचार्य|चपरासी|ड्राइवर|कैशियर|मंत्री|लाइनमैन|स्टाफ`,
 ).notOverlapping(matchToken(/^jaa?y?en?$/i));
 
-const HONORIFIC = matchWords('mr|mrs|ms|miss|shri|sri|sh|smt|dr|prof|kumari|km', 'श्री|श्रीमती|सुश्री|कुमारी|डॉ');
+const HONORIFIC = matchWords(
+  'mr|mrs|ms|miss|shri|sri|sh|smt|dr|prof|kumari|km',
+  'श्री|श्रीमती|सुश्री|कुमारी|डॉ',
+);
 
 /** Frequent name parts, for scripts and typists that use no capitals. */
 const COMMON_NAME = matchWords(
@@ -40,7 +47,16 @@ const INSTITUTION = matchWords(
 );
 
 const PROPER_NOUN = matchToken(/^[A-Z][a-z]*$/).notOverlapping(
-  matchAny(INSTITUTION, OFFICIAL, RECORD, INFORMATION, PRIVATE_DATA, ASKING_VERB, DETERMINER, FIRST_PERSON_POSSESSIVE),
+  matchAny(
+    INSTITUTION,
+    OFFICIAL,
+    RECORD,
+    INFORMATION,
+    PRIVATE_DATA,
+    ASKING_VERB,
+    DETERMINER,
+    FIRST_PERSON_POSSESSIVE,
+  ),
 );
 const FULL_NAME = PROPER_NOUN.concat(PROPER_NOUN);
 
@@ -48,7 +64,14 @@ export const PERSON_NAME = matchAny(
   HONORIFIC,
   COMMON_NAME,
   matchToken(/^जैन$|^..+(लाल|चंद|चन्द|किशन|प्रकाश|नारायण|स्वरूप|वती|बाई|lal|chand|prakash|endra)$/),
-  FULL_NAME.precededBy(matchAny(matchEnglish('of|by|to|against|named|one|candidate|patient|student|does|did|has|is|whether|which|that'), OFFICIAL)),
+  FULL_NAME.precededBy(
+    matchAny(
+      matchEnglish(
+        'of|by|to|against|named|one|candidate|patient|student|does|did|has|is|whether|which|that',
+      ),
+      OFFICIAL,
+    ),
+  ),
   FULL_NAME.followedBy(matchAny(GENITIVE, matchHindi('ने|को'))),
   PROPER_NOUN.followedBy(matchEnglish('s')),
 ).notFollowedBy(INSTITUTION.notPrecededBy(matchWords('s|in|at|of|from|with', 'का|की|के|ने')), 1);

@@ -44,8 +44,13 @@ export const CONTEXTUAL_DATA = matchWords(
   'वेतन|सैलरी|तनख्वाह|आय|आमदनी|कमाई|लोन|कर्ज|ऋण|पता|फोटो|पेंशन|खाते|tankha|tankhah, मोबाइल|फोन नंबर',
 );
 
-export const PRIVATE_DATA = matchAny(FINANCIAL_DATA, MEDICAL_DATA, EMPLOYMENT_DATA, IDENTITY_DATA, matchEnglish('where').concat(matchEnglish('live|living|reside|residing|stay|staying'), 8));
-
+export const PRIVATE_DATA = matchAny(
+  FINANCIAL_DATA,
+  MEDICAL_DATA,
+  EMPLOYMENT_DATA,
+  IDENTITY_DATA,
+  matchEnglish('where').concat(matchEnglish('live|living|reside|residing|stay|staying'), 8),
+);
 
 /** Nobody asks for these about an institution, so the owner need not be recognised. */
 export const SURVEILLANCE_DATA = matchWords(

@@ -57,7 +57,9 @@ const RECORD_DESCRIPTION = RECORD.concat(
   3,
 );
 
-const NEW_REQUEST = matchEnglish('and|also|then|but please|kindly|also? tell|explain|state|inform|clarify|justify|why');
+const NEW_REQUEST = matchEnglish(
+  'and|also|then|but please|kindly|also? tell|explain|state|inform|clarify|justify|why',
+);
 
 /** Drops English matches that describe a requested record: "copy of the note that says why…". */
 export function excludeRecordDescriptions(pattern: Pattern): Pattern {

@@ -58,4 +58,6 @@ export const URGENCY = matchWords(
   'तुरंत|तत्काल|शीघ्र|अतिशीघ्र|यथाशीघ्र|अविलंब|फौरन|जल्द|जल्दी|दोबारा|पुनः, जल्दी|फिर से',
 );
 
-export const PUBLIC_WORK = matchHindi('सड़क|नाली|नाला|पुल|पुलिया|शौचालय|रास्ता|कार्ड|पासपोर्ट|road|card|passport, प्रमाण पत्र');
+export const PUBLIC_WORK = matchHindi(
+  'सड़क|नाली|नाला|पुल|पुलिया|शौचालय|रास्ता|कार्ड|पासपोर्ट|road|card|passport, प्रमाण पत्र',
+);

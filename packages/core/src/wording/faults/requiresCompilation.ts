@@ -1,7 +1,21 @@
 import { matchAny } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, matchHindiRequest, matchImperative } from './grammar';
-import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions } from './records';
+import {
+  ASKING_VERB,
+  CONJUNCTION,
+  DETERMINER,
+  DO_REQUEST,
+  GIVE_REQUEST,
+  matchHindiRequest,
+  matchImperative,
+} from './grammar';
+import {
+  ALREADY_PRODUCED,
+  AS_RECORDED,
+  COPY,
+  excludeHindiRecordDescriptions,
+  excludeRecordDescriptions,
+} from './records';
 
 const ANALYSING_VERB = matchEnglish(
   `prepare|prepair|compile|calculate|compute|analyse|analize|compare|tabulate|summarise|collate|consolidate|categorise|classify|
@@ -34,21 +48,44 @@ const APPLICANT_FORMAT = matchAny(
   ),
 ).notInQuestionWith(AS_RECORDED);
 
-const ANALYSIS_VERB = matchAny(ANALYSING_VERB, ANALYSING_NOUN_OR_VERB).notFollowedBy(matchAny(COPY, matchEnglish('fee')), 3);
+const ANALYSIS_VERB = matchAny(ANALYSING_VERB, ANALYSING_NOUN_OR_VERB).notFollowedBy(
+  matchAny(COPY, matchEnglish('fee')),
+  3,
+);
 
 const ENGLISH_COMPILATION = matchAny(
   matchImperative(ANALYSIS_VERB),
-  matchImperative(matchEnglish('fill|complete|populate')).concat(matchEnglish('proforma|performa|format|table|questionnaire|column|template'), 6),
-  matchImperative(matchEnglish('arrange|sort|group|split|divide|organise')).concat(matchEnglish('wise|alphabetically, by year|month|age|caste|category|amount'), 8),
-  matchImperative(matchEnglish('make|draw|build|produce|do|develop|write|draft|conduct|perform, carry out, put together'))
-    .concat(matchAny(DERIVED_DOCUMENT, matchEnglish('list|statement|report|note|study|sheet|survey|assessment')), 5),
+  matchImperative(matchEnglish('fill|complete|populate')).concat(
+    matchEnglish('proforma|performa|format|table|questionnaire|column|template'),
+    6,
+  ),
+  matchImperative(matchEnglish('arrange|sort|group|split|divide|organise')).concat(
+    matchEnglish('wise|alphabetically, by year|month|age|caste|category|amount'),
+    8,
+  ),
+  matchImperative(
+    matchEnglish(
+      'make|draw|build|produce|do|develop|write|draft|conduct|perform, carry out, put together',
+    ),
+  ).concat(
+    matchAny(
+      DERIVED_DOCUMENT,
+      matchEnglish('list|statement|report|note|study|sheet|survey|assessment'),
+    ),
+    5,
+  ),
   excludeRecordDescriptions(
     matchAny(
       ANALYSIS_VERB.precededBy(CONJUNCTION),
-      matchEnglish('may|should|must|shall kindly|please|also? be prepared|compiled|calculated|computed|analysed|compared|tabulated|summarised|collated|consolidated|worked|ranked|created|generated|classified, be drawn up')
-        .notPrecededBy(matchEnglish('how|which|whether'), 8),
-      matchEnglish('analysis|comparison|comparative|ranking|trend|graph|correlation|projection|forecast|gist|synopsis, brief|short|simple|a summary, consolidated statement|table|chart, pie|bar chart')
-        .precededBy(ASKING_VERB, 5).notFollowedBy(matchAny(ALREADY_PRODUCED, matchEnglish('bid|tender|quotation')), 8).notFollowedBy(matchEnglish('report|certificate|result|list')),
+      matchEnglish(
+        'may|should|must|shall kindly|please|also? be prepared|compiled|calculated|computed|analysed|compared|tabulated|summarised|collated|consolidated|worked|ranked|created|generated|classified, be drawn up',
+      ).notPrecededBy(matchEnglish('how|which|whether'), 8),
+      matchEnglish(
+        'analysis|comparison|comparative|ranking|trend|graph|correlation|projection|forecast|gist|synopsis, brief|short|simple|a summary, consolidated statement|table|chart, pie|bar chart',
+      )
+        .precededBy(ASKING_VERB, 5)
+        .notFollowedBy(matchAny(ALREADY_PRODUCED, matchEnglish('bid|tender|quotation')), 8)
+        .notFollowedBy(matchEnglish('report|certificate|result|list')),
     ),
   ).notInQuestionWith(AS_RECORDED),
 );
@@ -60,21 +97,44 @@ const HINDI_ANALYSIS = matchAny(
     'तैयार|तुलना|विश्लेषण|गणना|संकलन|संकलित|वर्गीकरण|वर्गीकृत|आकलन|आंकलन|मूल्यांकन|सर्वे|अध्ययन|मिलान|गिनती|समेकित|एकत्र|एकत्रित|इकट्ठा|क्रमबद्ध|समीक्षा|tayar|tyar',
   ),
 );
-const STATISTIC = matchWords('average|percentage|percent|ratio|total|rate|growth', 'औसत|प्रतिशत|अनुपात|योग|जोड़|अंतर|दर|हिसाब|अनुमान|निष्कर्ष|वृद्धि');
+const STATISTIC = matchWords(
+  'average|percentage|percent|ratio|total|rate|growth',
+  'औसत|प्रतिशत|अनुपात|योग|जोड़|अंतर|दर|हिसाब|अनुमान|निष्कर्ष|वृद्धि',
+);
 const CONJUNCTIVE = matchHindi('कर|करके|के');
 
 const HINDI_COMPILATION = matchAny(
   HINDI_ANALYSIS.concat(DO_REQUEST),
-  matchAny(DERIVED_DOCUMENT, matchWords('list|report|sheet|statement', 'सूची|लिस्ट|रिपोर्ट|विवरण|शीट|विवरणी')).concat(matchHindiRequest('बना|बनवा'), 2),
-  STATISTIC.concat(matchAny(matchHindi('निकालें|निकालो|निकालिए|निकालकर|निकालके, निकाल कर|के|दें, निकाला|निकाली जाए'), matchHindiRequest('लगा'), matchHindi('लगाकर, लगा कर|के')), 3),
+  matchAny(
+    DERIVED_DOCUMENT,
+    matchWords('list|report|sheet|statement', 'सूची|लिस्ट|रिपोर्ट|विवरण|शीट|विवरणी'),
+  ).concat(matchHindiRequest('बना|बनवा'), 2),
+  STATISTIC.concat(
+    matchAny(
+      matchHindi('निकालें|निकालो|निकालिए|निकालकर|निकालके, निकाल कर|के|दें, निकाला|निकाली जाए'),
+      matchHindiRequest('लगा'),
+      matchHindi('लगाकर, लगा कर|के'),
+    ),
+    3,
+  ),
   excludeHindiRecordDescriptions(
     matchAny(
-      HINDI_ANALYSIS.concat(matchHindi('कर|करके|कराकर|करवाकर, करते हुए')).notFollowedBy(matchHindi('गई|गया|गए|रहे|रही|रहा|ली|लिया'), 1),
-      matchAny(matchHindi('पढ़कर|जोड़कर|गिनकर|छांटकर|बनाकर|बनाके'), matchHindi('पढ़|जोड़|गिन|छांट|बना').concat(CONJUNCTIVE)).notFollowedBy(matchHindi('गई|गया|गए|था|थी'), 1),
+      HINDI_ANALYSIS.concat(matchHindi('कर|करके|कराकर|करवाकर, करते हुए')).notFollowedBy(
+        matchHindi('गई|गया|गए|रहे|रही|रहा|ली|लिया'),
+        1,
+      ),
+      matchAny(
+        matchHindi('पढ़कर|जोड़कर|गिनकर|छांटकर|बनाकर|बनाके'),
+        matchHindi('पढ़|जोड़|गिन|छांट|बना').concat(CONJUNCTIVE),
+      ).notFollowedBy(matchHindi('गई|गया|गए|था|थी'), 1),
       matchHindi('तुलनात्मक|विश्लेषणात्मक').concat(GIVE_REQUEST, 3).notInSentenceWith(COPY),
     ),
   ).notInQuestionWith(AS_RECORDED),
 );
 
 /** Asks the office to create, analyse or tabulate. */
-export const REQUIRES_COMPILATION = matchAny(ENGLISH_COMPILATION, APPLICANT_FORMAT, HINDI_COMPILATION);
+export const REQUIRES_COMPILATION = matchAny(
+  ENGLISH_COMPILATION,
+  APPLICANT_FORMAT,
+  HINDI_COMPILATION,
+);

@@ -12,14 +12,29 @@ const REPRESENTATION = matchWords(
   'स्वर्गीय|स्व|दिवंगत|मृतक|मृत|मृत्यु|निधन|नाबालिग|अवयस्क|वारिस|उत्तराधिकारी|swargiya|swargwasi',
 );
 
-const OWN = FIRST_PERSON_POSSESSIVE.notFollowedBy(matchAny(RELATION, OFFICIAL, matchHindi('खिलाफ|विरुद्ध').precededBy(PRIVATE_PERSON, 3)), 2).notPrecededBy(matchHindi('जिसने, जिस व्यक्ति|आदमी|महिला ने')).notOverlapping(matchHindi('अपना|अपनी|अपने').precededBy(matchHindi('ने|द्वारा'), ANY_GAP));
+const OWN = FIRST_PERSON_POSSESSIVE.notFollowedBy(
+  matchAny(RELATION, OFFICIAL, matchHindi('खिलाफ|विरुद्ध').precededBy(PRIVATE_PERSON, 3)),
+  2,
+)
+  .notPrecededBy(matchHindi('जिसने, जिस व्यक्ति|आदमी|महिला ने'))
+  .notOverlapping(matchHindi('अपना|अपनी|अपने').precededBy(matchHindi('ने|द्वारा'), ANY_GAP));
 const OTHER_PERSON = matchAny(RELATION, PERSON_NAME, PRIVATE_PERSON);
-const AGGREGATE = matchWords('number|count of, how many, blank|format|total', 'की कुल? संख्या, कितने लोगों|मरीजों|कर्मचारियों|अधिकारियों, प्रारूप');
+const AGGREGATE = matchWords(
+  'number|count of, how many, blank|format|total',
+  'की कुल? संख्या, कितने लोगों|मरीजों|कर्मचारियों|अधिकारियों, प्रारूप',
+);
 
 /** People often follow up a pension or a loan on behalf of a relative. */
-const CASE_PROGRESS = matchWords('status|progress|action|application|claim|noting|order', 'स्थिति|प्रगति|कार्रवाई|कार्यवाही|आवेदन|आदेश');
+const CASE_PROGRESS = matchWords(
+  'status|progress|action|application|claim|noting|order',
+  'स्थिति|प्रगति|कार्रवाई|कार्यवाही|आवेदन|आदेश',
+);
 
-const UNOWNED_DATA = matchAny(PRIVATE_DATA, CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS), CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)))
+const UNOWNED_DATA = matchAny(
+  PRIVATE_DATA,
+  CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS),
+  CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)),
+)
   .notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
   .notFollowedBy(matchEnglish('of|in|during|for|from|on').concat(OWN), 3)
   .notFollowedBy(matchEnglish('to|against|by|on|upon me'), 2)
@@ -31,8 +46,20 @@ export const THIRD_PARTY_PERSONAL = matchAny(
   UNOWNED_DATA.inQuestionWith(matchAny(RELATION, PERSON_NAME)),
   matchAny(
     UNOWNED_DATA.inSentenceWith(PRIVATE_PERSON),
-    UNOWNED_DATA.followedBy(matchEnglish('of|did, filed|submitted|declared|claimed|taken|owned by').concat(OFFICIAL, 3), 4),
-    UNOWNED_DATA.precededBy(OFFICIAL.concat(matchAny(GENITIVE, matchHindi('को, ने अपना|अपनी|अपने')), 2), 3),
-  ).notInSentenceWith(AGGREGATE.notPrecededBy(matchEnglish('mobile|phone|account|pan|aadhaar|aadhar|contact|passport|card'))),
-  UNOWNED_DATA.inSentenceWith(SURVEILLANCE_DATA).withMinTokenCount(8).notInQuestionWith(matchAny(FIRST_PERSON_POSSESSIVE, matchEnglish('official|office'))),
+    UNOWNED_DATA.followedBy(
+      matchEnglish('of|did, filed|submitted|declared|claimed|taken|owned by').concat(OFFICIAL, 3),
+      4,
+    ),
+    UNOWNED_DATA.precededBy(
+      OFFICIAL.concat(matchAny(GENITIVE, matchHindi('को, ने अपना|अपनी|अपने')), 2),
+      3,
+    ),
+  ).notInSentenceWith(
+    AGGREGATE.notPrecededBy(
+      matchEnglish('mobile|phone|account|pan|aadhaar|aadhar|contact|passport|card'),
+    ),
+  ),
+  UNOWNED_DATA.inSentenceWith(SURVEILLANCE_DATA)
+    .withMinTokenCount(8)
+    .notInQuestionWith(matchAny(FIRST_PERSON_POSSESSIVE, matchEnglish('official|office'))),
 ).notInQuestionWith(matchAny(REPRESENTATION, HYPOTHETICAL));

@@ -21,19 +21,30 @@ const GENERIC_RECORD = matchWords(
 );
 
 const ONE_WHOLE_RECORD = matchWords('complete|full|entire|whole', 'पूरी|पूरा|संपूर्ण').concat(
-  matchToken(/^(file|report|order|contract|application|फ़?ाइल|पत्रावली|रिपोर्ट|आदेश)$/i), 1);
+  matchToken(/^(file|report|order|contract|application|फ़?ाइल|पत्रावली|रिपोर्ट|आदेश)$/i),
+  1,
+);
 
 const EVERY_RECORD = matchAny(
   UNIVERSAL.notOverlapping(ONE_WHOLE_RECORD).concat(GENERIC_RECORD, 3),
-  matchWords('everything|anything, a to z, total data|record|information, whatever is|you, all that you|is, any and all', 'सबकुछ, सब कुछ|kuch, कच्चा चिट्ठा'),
+  matchWords(
+    'everything|anything, a to z, total data|record|information, whatever is|you, all that you|is, any and all',
+    'सबकुछ, सब कुछ|kuch, कच्चा चिट्ठा',
+  ),
 );
 
 const LAST_CENTURY_YEAR = matchToken(/^(19\d\d|200\d|१९[०-९]{2})$/);
 const MANY = matchAny(
   matchToken(/^(1[5-9]|[2-9]\d|100|[२-९][०-९])$/),
-  matchWords('fifteen|twenty|thirty|forty|fifty|sixty|seventy five?', 'पंद्रह|बीस|पच्चीस|तीस|चालीस|पचास|सत्तर'),
+  matchWords(
+    'fifteen|twenty|thirty|forty|fifty|sixty|seventy five?',
+    'पंद्रह|बीस|पच्चीस|तीस|चालीस|पचास|सत्तर',
+  ),
 );
-const UNTIL_NOW = matchWords('till|to|until|upto date|today|now|present, onward, so far', 'आज|अब|अभी तक, आजतक|अबतक');
+const UNTIL_NOW = matchWords(
+  'till|to|until|upto date|today|now|present, onward, so far',
+  'आज|अब|अभी तक, आजतक|अबतक',
+);
 
 const UNLIMITED_PERIOD = matchAny(
   matchWords(
@@ -42,11 +53,16 @@ const UNLIMITED_PERIOD = matchAny(
     `आजादी|स्वतंत्रता|स्थापना|गठन|शुरू|शुरुआत|प्रारंभ|आरंभ काल|होने? से, आजादी|स्वतंत्रता|स्थापना|गठन के बाद|समय,
      सभी|सारे|सब वर्षों|सालों|साल, कभी भी, दशकों`,
   ),
-  matchEnglish('since, from the time|day|date|year').concat(matchEnglish('formed|established|founded|created|started|opened|began|existence, set up'), 5),
+  matchEnglish('since, from the time|day|date|year').concat(
+    matchEnglish('formed|established|founded|created|started|opened|began|existence, set up'),
+    5,
+  ),
   matchHindi('बनने|खुलने से').concat(UNTIL_NOW, 2),
   matchHindi('आज|अब तक की|के|का? जितने|जितनी|जितना'),
   matchHindi('जब से').concat(matchHindi('बना|बनी|खुला|खुली|शुरू'), 4),
-  MANY.concat(matchWords('year|yrs', 'साल|सालों|वर्ष|वर्षों|बरस')).notPrecededBy(NUMBER).notPrecededBy(matchEnglish('above|below|aged|than|completed|completing|after')),
+  MANY.concat(matchWords('year|yrs', 'साल|सालों|वर्ष|वर्षों|बरस'))
+    .notPrecededBy(NUMBER)
+    .notPrecededBy(matchEnglish('above|below|aged|than|completed|completing|after')),
   matchEnglish('since').concat(LAST_CENTURY_YEAR, 2),
   LAST_CENTURY_YEAR.concat(UNTIL_NOW, 2),
   LAST_CENTURY_YEAR.concat(matchToken(/^20[2-9]\d$/), 2),
@@ -67,7 +83,10 @@ const UNLIMITED_AREA = matchAny(
      देश|भारत|राज्य|प्रदेश|india|state के|की|में सभी|सब|हर|समस्त|सारे|प्रत्येक`,
   ),
   // Offices that merely received a circular do not widen the request.
-  UNIVERSAL.concat(OFFICE, 2).notPrecededBy(matchEnglish('to')).notFollowedBy(matchHindi('को')).notOverlapping(EVERY_RECORD),
+  UNIVERSAL.concat(OFFICE, 2)
+    .notPrecededBy(matchEnglish('to'))
+    .notFollowedBy(matchHindi('को'))
+    .notOverlapping(EVERY_RECORD),
 );
 
 const PERIOD_OR_REFERENCE = matchAny(
@@ -87,16 +106,27 @@ const SINGLE_MATTER = matchAny(
      this|that|these|those work|file|case|complaint|application|tender|order|project|road|decision|matter|claim|meeting|inquiry|contract|plot|payment`,
     'उक्त|उपरोक्त|उपर्युक्त|संलग्न, इस|उस|इन कार्य|कार्यों|काम|फाइल|मामले|प्रकरण|शिकायत|आवेदन|टेंडर|आदेश|सड़क|बैठक|जांच',
   ),
-  matchWords('no|number|plot|survey|khasra|fir|order|file|tender', 'संख्या|नंबर|क्रमांक|सं|नं|खसरा|गाटा|खाता').concat(NUMBER.notOverlapping(UNLIMITED_PERIOD)),
+  matchWords(
+    'no|number|plot|survey|khasra|fir|order|file|tender',
+    'संख्या|नंबर|क्रमांक|सं|नं|खसरा|गाटा|खाता',
+  ).concat(NUMBER.notOverlapping(UNLIMITED_PERIOD)),
 );
 
 const SECOND_UNIVERSAL = UNIVERSAL.precededBy(UNIVERSAL, ANY_GAP);
 
 /** Has no workable limit of subject, place or period. */
 export const TOO_BROAD = matchAny(
-  EVERY_RECORD.notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION)),
-  UNLIMITED_PERIOD.inQuestionWith(matchAny(UNIVERSAL.notOverlapping(UNLIMITED_PERIOD), UNLIMITED_AREA)),
-  UNLIMITED_PERIOD.notOverlapping(matchEnglish('ever')).inSentenceWith(GENERIC_RECORD).notInQuestionWith(matchAny(RULE, NUMBER.notOverlapping(UNLIMITED_PERIOD))),
-  UNLIMITED_AREA.inQuestionWith(matchAny(UNIVERSAL.notOverlapping(UNLIMITED_AREA), GENERIC_RECORD.inQuestionWith(UNIVERSAL))).notInQuestionWith(PERIOD_OR_REFERENCE),
+  EVERY_RECORD.notInQuestionWith(
+    matchAny(PERIOD_OR_REFERENCE, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION),
+  ),
+  UNLIMITED_PERIOD.inQuestionWith(
+    matchAny(UNIVERSAL.notOverlapping(UNLIMITED_PERIOD), UNLIMITED_AREA),
+  ),
+  UNLIMITED_PERIOD.notOverlapping(matchEnglish('ever'))
+    .inSentenceWith(GENERIC_RECORD)
+    .notInQuestionWith(matchAny(RULE, NUMBER.notOverlapping(UNLIMITED_PERIOD))),
+  UNLIMITED_AREA.inQuestionWith(
+    matchAny(UNIVERSAL.notOverlapping(UNLIMITED_AREA), GENERIC_RECORD.inQuestionWith(UNIVERSAL)),
+  ).notInQuestionWith(PERIOD_OR_REFERENCE),
   UNLIMITED_AREA.inQuestionWith(EVERY_RECORD).inQuestionWith(SECOND_UNIVERSAL),
 ).notInQuestionWith(SINGLE_MATTER);

@@ -50,19 +50,27 @@ export class Pattern {
   }
 
   precededBy(context: Pattern, maxGap = 0): Pattern {
-    return this.filterByContext(context, true, (match, other, tokens) => isBefore(other, match, tokens, maxGap));
+    return this.filterByContext(context, true, (match, other, tokens) =>
+      isBefore(other, match, tokens, maxGap),
+    );
   }
 
   notPrecededBy(context: Pattern, maxGap = 0): Pattern {
-    return this.filterByContext(context, false, (match, other, tokens) => isBefore(other, match, tokens, maxGap));
+    return this.filterByContext(context, false, (match, other, tokens) =>
+      isBefore(other, match, tokens, maxGap),
+    );
   }
 
   followedBy(context: Pattern, maxGap = 0): Pattern {
-    return this.filterByContext(context, true, (match, other, tokens) => isBefore(match, other, tokens, maxGap));
+    return this.filterByContext(context, true, (match, other, tokens) =>
+      isBefore(match, other, tokens, maxGap),
+    );
   }
 
   notFollowedBy(context: Pattern, maxGap = 0): Pattern {
-    return this.filterByContext(context, false, (match, other, tokens) => isBefore(match, other, tokens, maxGap));
+    return this.filterByContext(context, false, (match, other, tokens) =>
+      isBefore(match, other, tokens, maxGap),
+    );
   }
 
   inSentenceWith(context: Pattern): Pattern {
@@ -82,15 +90,23 @@ export class Pattern {
   }
 
   notOverlapping(context: Pattern): Pattern {
-    return this.filterByContext(context, false, (match, other) => match.first <= other.last && other.first <= match.last);
+    return this.filterByContext(
+      context,
+      false,
+      (match, other) => match.first <= other.last && other.first <= match.last,
+    );
   }
 
   atClauseStart(): Pattern {
-    return this.filterMatches(({ first }, { tokens }) => tokens[first - 1]?.clauseIndex !== tokens[first]?.clauseIndex);
+    return this.filterMatches(
+      ({ first }, { tokens }) => tokens[first - 1]?.clauseIndex !== tokens[first]?.clauseIndex,
+    );
   }
 
   atClauseEnd(): Pattern {
-    return this.filterMatches(({ last }, { tokens }) => tokens[last + 1]?.clauseIndex !== tokens[last]?.clauseIndex);
+    return this.filterMatches(
+      ({ last }, { tokens }) => tokens[last + 1]?.clauseIndex !== tokens[last]?.clauseIndex,
+    );
   }
 
   /** Keeps open-ended rules quiet while the first words of a question are typed. */
@@ -100,12 +116,16 @@ export class Pattern {
 
   private filterByContext(context: Pattern, isRequired: boolean, isRelated: Relation): Pattern {
     return this.filterMatches(
-      (match, question) => context.findMatches(question).some((other) => isRelated(match, other, question.tokens)) === isRequired,
+      (match, question) =>
+        context.findMatches(question).some((other) => isRelated(match, other, question.tokens)) ===
+        isRequired,
     );
   }
 
   private filterMatches(predicate: (match: Match, question: Question) => boolean): Pattern {
-    return new Pattern((question) => this.findMatches(question).filter((match) => predicate(match, question)));
+    return new Pattern((question) =>
+      this.findMatches(question).filter((match) => predicate(match, question)),
+    );
   }
 }
 
@@ -116,6 +136,8 @@ export function matchAny(...patterns: Pattern[]): Pattern {
 /** Matches each token whose text, as typed, satisfies `expression`. */
 export function matchToken(expression: RegExp): Pattern {
   return new Pattern(({ tokens }) =>
-    tokens.flatMap((token, index) => (expression.test(token.text) ? [{ first: index, last: index }] : [])),
+    tokens.flatMap((token, index) =>
+      expression.test(token.text) ? [{ first: index, last: index }] : [],
+    ),
   );
 }

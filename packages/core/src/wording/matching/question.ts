@@ -22,7 +22,8 @@ const WORD = /\p{L}[\p{L}\p{M}\p{Cf}]*|\p{Nd}+/gu;
 const NUMBER = /^\p{Nd}/u;
 const ABBREVIATION =
   /^([a-z]|nos?|rs|mrs?|ms|dr|sh|smt|km|dt|dtd|sr|jr|st|vs|ex|sec|ref|reg|prof|govt|dept|deptt|asst|addl|dist|distt|advt|ltd|pvt|etc|viz|डॉ|डा|रु|सं|नं|क्र|स्व|मो)$/;
-const ENGLISH_FUNCTION_WORD = /^(of|and|my|for|in|on|by|with|be|was|has|a|an|what|why|which|if|you|your|from|i)$/;
+const ENGLISH_FUNCTION_WORD =
+  /^(of|and|my|for|in|on|by|with|be|was|has|a|an|what|why|which|if|you|your|from|i)$/;
 const ROMAN_HINDI_FUNCTION_WORD =
   /^(k[aeio]|se|hai|hain|mein|mer[aei]|mujhe|hamar[aei]|ky[auo]n?|kaise|kab|kaun|kis|kitn[aei]|na?hin?|aur|agar|yadi|sab|sabhi|tum|aap|aa?pk[aeio]|ga?y[aei]|jaa?ye?|ka?r[eo]?|karen|kijiye|dijiye|chahiye|ba?ta(o|i?yen?)|hog[ai]|liye|abhi|ne|jo|bhi|tak|wal[aei]|[ui][sn]k[aeio]|tumhar[aei]|apn[aei]|hu[aei]|kiya|diya|rah[aei]|ho|de|karke|jaldi|turant)$/;
 
@@ -64,7 +65,14 @@ export function parseQuestion(text: string): Question {
     if (startsSentence) sentenceIndex += 1;
     if (startsSentence || /[,:()\n–—]|\s-/.test(separator)) clauseIndex += 1;
     end = start + original.length;
-    return { start, end, text: original, keys: getKeys(word, hasHindi), sentenceIndex, clauseIndex };
+    return {
+      start,
+      end,
+      text: original,
+      keys: getKeys(word, hasHindi),
+      sentenceIndex,
+      clauseIndex,
+    };
   });
   return { language: detectLanguage(words), tokens };
 }

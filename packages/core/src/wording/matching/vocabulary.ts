@@ -14,7 +14,10 @@ type Phrase = PhraseWord[];
 
 const KEY_GETTERS: Record<Language, (word: string) => string[]> = {
   en: (word) => [getEnglishKey(word)],
-  hi: (word) => isDevanagari(word) ? [getDevanagariKey(word), getRomanKey(transliterateWord(word))] : [getRomanKey(word)],
+  hi: (word) =>
+    isDevanagari(word)
+      ? [getDevanagariKey(word), getRomanKey(transliterateWord(word))]
+      : [getRomanKey(word)],
 };
 
 /** Indexes the phrases of `source` by the keys of their first word. */
@@ -30,11 +33,21 @@ function indexPhrases(source: string, language: Language): Map<string, Phrase[]>
   return index;
 }
 
-function matchPhrase(phrase: Phrase, tokens: Token[], first: number, language: Language): Match | null {
+function matchPhrase(
+  phrase: Phrase,
+  tokens: Token[],
+  first: number,
+  language: Language,
+): Match | null {
   let next = first;
   for (const { keys, isOptional } of phrase) {
     const token = tokens[next];
-    if (token && token.sentenceIndex === tokens[first]?.sentenceIndex && keys.has(token.keys[language])) next += 1;
+    if (
+      token &&
+      token.sentenceIndex === tokens[first]?.sentenceIndex &&
+      keys.has(token.keys[language])
+    )
+      next += 1;
     else if (!isOptional) return null;
   }
   return { first, last: next - 1 };

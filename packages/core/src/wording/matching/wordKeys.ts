@@ -1,7 +1,10 @@
 type Replacement = [pattern: RegExp, replacement: string];
 
 function applyReplacements(word: string, replacements: Replacement[]): string {
-  return replacements.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word);
+  return replacements.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    word,
+  );
 }
 
 /**
@@ -14,7 +17,14 @@ export function getEnglishKey(word: string): string {
   if (singular.length < 7) return singular;
   const key = singular.replace(/([^aeiou])\1/g, '$1');
   if (key.length < 7) return key;
-  return key.charAt(0) + key.slice(1, -1).replace(/[aeiou]+/g, '_').replace(/z/g, 's') + key.slice(-1);
+  return (
+    key.charAt(0) +
+    key
+      .slice(1, -1)
+      .replace(/[aeiou]+/g, '_')
+      .replace(/z/g, 's') +
+    key.slice(-1)
+  );
 }
 
 const DEVANAGARI_VARIANTS: Replacement[] = [

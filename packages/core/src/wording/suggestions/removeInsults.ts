@@ -7,14 +7,19 @@ import { matchWords } from '../matching/vocabulary';
 import { containsPattern } from './rewriter';
 
 const SUBJECT_MATTER = matchAny(RECORD, INFORMATION, NUMBER);
-const BACK_REFERENCE = matchWords('he|she|his|her|him|they|their|them|its', 'उसका|उसकी|उसके|उनका|उनकी|उनके|इसका|इसकी|इनका|इनकी|इनके');
+const BACK_REFERENCE = matchWords(
+  'he|she|his|her|him|they|their|them|its',
+  'उसका|उसकी|उसके|उनका|उनकी|उनके|इसका|इसकी|इनका|इनकी|इनके',
+);
 const REMOVABLE_WORD = matchAny(
   ATTRIBUTIVE_INSULT,
   matchWords('and', 'और|व|एवं').precededBy(ATTRIBUTIVE_INSULT).followedBy(ATTRIBUTIVE_INSULT),
 );
 
 function findTokens(pattern: Pattern, question: Question): Token[] {
-  return pattern.findMatches(question).flatMap(({ first, last }) => question.tokens.slice(first, last + 1));
+  return pattern
+    .findMatches(question)
+    .flatMap(({ first, last }) => question.tokens.slice(first, last + 1));
 }
 
 function findClauseIndexes(pattern: Pattern, question: Question): Set<number> {
@@ -25,7 +30,9 @@ function findClauseIndexes(pattern: Pattern, question: Question): Set<number> {
 export function removeInsults(text: string): string | null {
   const question = parseQuestion(text);
   const substantiveClauses = findClauseIndexes(SUBJECT_MATTER, question);
-  const removedClauses = [...findClauseIndexes(ABUSIVE_LANGUAGE, question)].filter((index) => !substantiveClauses.has(index));
+  const removedClauses = [...findClauseIndexes(ABUSIVE_LANGUAGE, question)].filter(
+    (index) => !substantiveClauses.has(index),
+  );
   const removableTokens = new Set(findTokens(REMOVABLE_WORD, question));
   const remainder = question.tokens
     .map((token, index, tokens) => {

@@ -18,7 +18,8 @@ const REWRITERS: Record<QuestionLanguage, Rewriters> = {
 const LIST_MARKER = /^\(?(?:\d{1,2}|[a-z])[.)] /i;
 
 /** A final "please explain", which the rewritten sentence makes redundant. */
-const BARE_REQUEST = /^ (?:please |kindly |कृपया )?(?:explain|clarify|justify|reply|बता\S+|जवाब|स्पष्ट|bata\w+|jawab)(?: का कष्ट| की कृपा)?(?: करें| दें| do| de)?[.!।]?$/i;
+const BARE_REQUEST =
+  /^ (?:please |kindly |कृपया )?(?:explain|clarify|justify|reply|बता\S+|जवाब|स्पष्ट|bata\w+|jawab)(?: का कष्ट| की कृपा)?(?: करें| दें| do| de)?[.!।]?$/i;
 
 /** Rewrites the sentence that contains `span`, and keeps the other sentences as typed. */
 function rewriteSentence(text: string, fault: WordingFault, span: TextRange): string | null {
@@ -28,9 +29,20 @@ function rewriteSentence(text: string, fault: WordingFault, span: TextRange): st
   const start = Math.min(...sentenceTokens.map((token) => token.start));
   const lastTokenEnd = Math.max(...sentenceTokens.map((token) => token.end));
   const end = lastTokenEnd + text.slice(lastTokenEnd).search(/[.?!।॥|;]|$/);
-  const sentence = text.slice(start, end).replace(/\s+/g, ' ').replace(LIST_MARKER, '').replace(/[ ,]+$/, '');
+  const sentence = text
+    .slice(start, end)
+    .replace(/\s+/g, ' ')
+    .replace(LIST_MARKER, '')
+    .replace(/[ ,]+$/, '');
   const rewritten = REWRITERS[language][fault]?.(sentence);
-  return rewritten ? text.slice(0, start) + rewritten + text.slice(end).replace(/^[.?!।॥|;]+/, '').replace(BARE_REQUEST, '') : null;
+  return rewritten
+    ? text.slice(0, start) +
+        rewritten +
+        text
+          .slice(end)
+          .replace(/^[.?!।॥|;]+/, '')
+          .replace(BARE_REQUEST, '')
+    : null;
 }
 
 function createCandidate(text: string, fault: WordingFault, span: TextRange): string | null {
@@ -44,5 +56,7 @@ export function suggestWording(text: string, fault: WordingFault, span: TextRang
   const candidate = createCandidate(text, fault, span);
   if (!candidate) return null;
   const suggestion = maskAadhaar(candidate).trim();
-  return suggestion.length <= MAX_QUESTION_LENGTH && findFaults(suggestion).length === 0 ? suggestion : null;
+  return suggestion.length <= MAX_QUESTION_LENGTH && findFaults(suggestion).length === 0
+    ? suggestion
+    : null;
 }
