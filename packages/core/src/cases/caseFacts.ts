@@ -90,7 +90,7 @@ export function getCurrentOffice(record: CaseRecord): Office {
   return {
     name: transfer ? (transfer.officeName ?? '') : record.authorityName,
     address: transfer ? (transfer.officeAddress ?? '') : record.draft.officeAddress,
-    referenceNumber: [arrival, ...receipts]
+    referenceNumber: [arrival, ...receipts, transfer]
       .map((event) => event?.referenceNumber?.trim())
       .findLast(Boolean),
   };

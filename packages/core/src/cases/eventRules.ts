@@ -50,3 +50,15 @@ export const EVENT_RULES: Record<EventType, EventRule> = {
 };
 
 export const EVENT_TYPES = Object.keys(EVENT_RULES) as EventType[];
+
+/** What the applicant sees of a request, from filing to reply. */
+export const REQUEST_EVENT_TYPES = [
+  ...FILING,
+  'transferred',
+  'feeDemanded',
+  'feePaid',
+  'interimReplied',
+  'replied',
+] as const;
+
+export type RequestEventType = (typeof REQUEST_EVENT_TYPES)[number];

@@ -19,13 +19,14 @@ function applyHearing(record: CaseRecord, step: NextStepFacts, now: LocalDateTim
   const proceeding = findLastEvent(
     record,
     'firstAppealFiled',
-    'firstAppealDecided',
     'secondAppealFiled',
     'complaintFiled',
   );
-  const kind =
-    proceeding?.type === 'firstAppealFiled' ? 'attendHearing' : 'attendCommissionHearing';
-  return { kind, deadline: hearing };
+  if (proceeding?.type === 'firstAppealFiled' && !findLastEvent(record, 'firstAppealDecided')) {
+    return { kind: 'attendHearing', deadline: hearing };
+  }
+  const commissionFiling = findLastEvent(record, 'secondAppealFiled', 'complaintFiled');
+  return commissionFiling ? { kind: 'attendCommissionHearing', deadline: hearing } : step;
 }
 
 export function getNextStep(record: CaseRecord, now: LocalDateTime): NextStep {

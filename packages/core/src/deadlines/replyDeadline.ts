@@ -106,8 +106,11 @@ export function calculateReplyDeadline(record: CaseRecord): Deadline | undefined
   const clock = runReplyClock(record, filing);
   const deadline: Deadline = createDeadline(record, 'reply', createStart(clock.start), clock.steps);
   const { working } = deadline;
+  const editedDate = record.deadlineOverrides.reply;
 
-  const [demand] = clock.unpaidDemands;
+  const demand = clock.unpaidDemands.find(
+    (unpaid) => !editedDate || getDispatchDate(unpaid) <= editedDate,
+  );
   if (demand) {
     const since = getPauseStart(clock, demand);
     const remainingDayCount = countDaysBetween(since, working.computedDate);

@@ -1,0 +1,45 @@
+import type { Language } from '../language';
+import { BLANK, type Letter, type LetterBlock } from './letter';
+
+/** Lets a builder write `condition && value` for an optional part. */
+export type Optional<Value> = Value | false | '' | undefined;
+
+export function fillBlank(text: string | undefined): string {
+  return text?.trim() || BLANK;
+}
+
+/** The non-empty, trimmed lines of `texts`. */
+export function toLines(...texts: Optional<string>[]): string[] {
+  return texts
+    .flatMap((text) => (text || '').split(/[\r\n]/))
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+export function joinSentences(...sentences: Optional<string>[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function createParagraph(...lines: Optional<string>[]): Optional<LetterBlock> {
+  const text = toLines(...lines).join('\n');
+  return text && { type: 'paragraph', text };
+}
+
+/** Numbers the non-empty `texts` from 1. */
+function createList(texts: Optional<string>[]): Optional<LetterBlock> {
+  const items = texts
+    .map((text) => toLines(text).join('\n'))
+    .filter(Boolean)
+    .map((text, index) => ({ label: `${index + 1}.`, text }));
+  return items.length > 0 && { type: 'list', items };
+}
+
+/** A heading and its list, or nothing when the list is empty. */
+export function createSection(heading: string, texts: Optional<string>[]): LetterBlock[] {
+  const list = createList(texts);
+  return list ? [{ type: 'heading', text: heading }, list] : [];
+}
+
+export function createLetter(language: Language, blocks: Optional<LetterBlock>[]): Letter {
+  return { language, blocks: blocks.filter((block) => typeof block === 'object') };
+}

@@ -1,0 +1,44 @@
+import type { CaseRecord } from '../cases/caseSchema';
+import { REQUEST_EVENT_TYPES } from '../cases/eventRules';
+import type { CaseEvent } from '../cases/eventSchema';
+import { filterEvents } from '../cases/timeline';
+import type { CalendarDate, TimeOfDay } from '../dates/calendarDate';
+import { formatDate, formatTime } from '../dates/formatDate';
+import type { Language, Localized } from '../language';
+import { fillBlank, joinSentences } from './blocks';
+import { formatRupees } from './formatRupees';
+import { historyEn, type EventValues, type HistoryWording } from './wording/history.en';
+import { historyHi } from './wording/history.hi';
+
+const WORDING: Localized<HistoryWording> = { en: historyEn, hi: historyHi };
+
+export function formatDateAndTime(
+  { date, time }: { date: CalendarDate; time?: TimeOfDay },
+  language: Language,
+): string {
+  return formatDate(date, language) + (time ? ` (${formatTime(time, language)})` : '');
+}
+
+function getEventValues(record: CaseRecord, event: CaseEvent, language: Language): EventValues {
+  const letterDate = 'letterDate' in event ? event.letterDate : undefined;
+  const amountInr = 'amountInr' in event ? event.amountInr : undefined;
+  const officeName =
+    event.type === 'transferred' ? event.officeName : fillBlank(record.authorityName);
+  return {
+    date: formatDateAndTime(event, language),
+    letterDate: letterDate ? formatDate(letterDate, language) : '',
+    referenceNumber: event.referenceNumber?.trim() ?? '',
+    amount: amountInr ? formatRupees(amountInr) : '',
+    officeName: officeName?.trim() ?? '',
+  };
+}
+
+/** One statement for each event from filing to reply, oldest first. Private remarks are left out. */
+export function describeRequestHistory(record: CaseRecord, language: Language): string[] {
+  const { events, replyOutcomes } = WORDING[language];
+  return filterEvents(record, ...REQUEST_EVENT_TYPES).map((event) => {
+    const key = event.type === 'transferred' && event.isPartial ? 'partlyTransferred' : event.type;
+    const outcome = event.type === 'replied' && event.outcome && replyOutcomes[event.outcome];
+    return joinSentences(events[key](getEventValues(record, event, language)), outcome);
+  });
+}
