@@ -3,9 +3,14 @@ import path from 'node:path';
 import { buildJurisdictions } from './drafting/jurisdictions';
 import { type BuildContext, ContentError } from './files';
 import { buildGuide } from './guide/buildGuide';
+import { buildCourses } from './learning/buildCourses';
 
 /** Each step validates its sources and writes its JSON. */
-const BUILD_STEPS: ((context: BuildContext) => void)[] = [buildGuide, buildJurisdictions];
+const BUILD_STEPS: ((context: BuildContext) => void)[] = [
+  buildGuide,
+  buildCourses,
+  buildJurisdictions,
+];
 
 const sourceDirectory = path.resolve(import.meta.dirname, '..');
 const context = { sourceDirectory, outputDirectory: path.join(sourceDirectory, 'dist') };
