@@ -21,6 +21,8 @@ export const PERIODS = {
 
 export type PeriodKind = keyof typeof PERIODS;
 
+export const HOURS_PER_DAY = 24;
+
 export const FEE_PAUSE_SECTION = '7(3)(a)';
 
 export const PENALTY = { dailyInr: 250, maximumInr: 25_000, section: '20(1)' } as const;
