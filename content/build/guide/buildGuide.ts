@@ -1,6 +1,7 @@
 import { type Article, type CatalogueEntry, TOPICS } from '@arzi/core/guide/article';
 import { packFileSchema } from '@arzi/core/guide/pack';
 import { LANGUAGES } from '@arzi/core/language';
+import { buildSearchIndex } from '@arzi/core/search/buildSearchIndex';
 import { z } from 'zod';
 
 import { type BuildContext, readYamlSource, writeOutput } from '../files';
@@ -8,7 +9,7 @@ import { type ArticleSource, DECISIONS_PACK_ID, getArticleIds, readArticles } fr
 import { readDailyCards } from './dailyCards';
 import { type PackSource, writePacks } from './packs';
 import { sortByReadingOrder } from './readingOrder';
-import { compileSearchIndex } from './searchIndex';
+import { readSearchVocabulary, toSearchDocument } from './searchSources';
 import { readOfficialSources } from './sources';
 
 const packSourceSchema = packFileSchema
@@ -33,7 +34,9 @@ function readDecisionsPack(context: BuildContext, articles: ArticleSource[]): Pa
 
 export function buildGuide(context: BuildContext): void {
   const articles = sortByReadingOrder(context, readArticles(context));
-  const dailyCards = readDailyCards(context, getArticleIds(articles));
+  const articleIds = getArticleIds(articles);
+  const dailyCards = readDailyCards(context, articleIds);
+  const vocabulary = readSearchVocabulary(context, articleIds);
   const sources = readOfficialSources(context);
 
   for (const language of LANGUAGES) {
@@ -52,6 +55,10 @@ export function buildGuide(context: BuildContext): void {
       writeOutput(context, `guide/articles/${topic}.${language}.json`, bundledArticles);
     }
   }
-  writeOutput(context, 'guide/search-index.json', compileSearchIndex(context, articles));
+  writeOutput(
+    context,
+    'guide/search-index.json',
+    buildSearchIndex(articles.map(toSearchDocument), vocabulary),
+  );
   writePacks(context, [readDecisionsPack(context, articles)]);
 }

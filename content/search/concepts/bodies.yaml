@@ -20,8 +20,9 @@ state:
 privateBody:
   en: private, pvt, unaided, builder, hdfc, icici, axis, kotak, airtel, jio, vodafone, reliance,
     tata, adani, infosys, tcs, amazon, flipkart, paytm, bajaj, nbfc, mnc, coaching, nursing home,
-    employer
-  hi: प्राइवेट, निजी, privet, गैर सरकारी, बिल्डर, कोचिंग, जियो, एयरटेल
+    employer, chit fund, finance company, insurance company, telecom, mobile operator, yes bank,
+    indusind
+  hi: प्राइवेट, निजी, privet, गैर सरकारी, बिल्डर, कोचिंग, जियो, एयरटेल, फाइनेंस
 nonProfit:
   en: ngo, trust, society, cooperative, co operative, co op, coop, rwa, apartment association,
     charitable, charity, temple, church, mosque, gurudwara, waqf, madrasa, club, bcci,
@@ -29,16 +30,21 @@ nonProfit:
   hi: एनजीओ, ट्रस्ट, न्यास, सोसाइटी, सोसायटी, सहकारी, समिति, मंदिर, मस्जिद, गुरुद्वारा, वक्फ, मदरसा,
     क्लब, राजनीतिक दल, राजनीतिक पार्टी, कोऑपरेटिव
 funded:
-  en: aided, grant in aid, government aid, funded, financed, government grant, govt grant,
-    gets grant, semi government, ppp
+  en: aided, grant in aid, government aid, government grant, govt grant, gets grant,
+    semi government, ppp, government funded, govt funded, state funded, funded by, financed by,
+    government funding
   hi: अनुदान, अनुदानित, सहायता प्राप्त, वित्तपोषित, वित्त पोषित, अर्ध सरकारी, ग्रांट
 publicBody:
   en: psu, public sector, nationalised, sbi, lic, rbi, bsnl, ongc, railway, university,
     municipality, municipal corporation, panchayat, bank, police, army, navy, air force, school,
-    college, hospital, electricity board, discom, post office, pmo, president, governor, pm cares,
-    upsc, cbse, iit, embassy, insurance, ration shop, gas agency
+    college, hospital, electricity board, discom, pmo, president, governor, pm cares, upsc, cbse,
+    iit, embassy, insurance, ration shop, gas agency
   hi: बैंक, रेलवे, विश्वविद्यालय, नगर निगम, नगर पालिका, पंचायत, पुलिस, थाना, सेना, फौज, स्कूल,
-    विद्यालय, कॉलेज, अस्पताल, बिजली, डाकघर, राष्ट्रपति, राज्यपाल, बीमा, एलआईसी, कोटेदार, उपक्रम
+    विद्यालय, कॉलेज, अस्पताल, बिजली, राष्ट्रपति, राज्यपाल, बीमा, एलआईसी, कोटेदार, उपक्रम
+postOffice:
+  en: post office
+  hi: डाकघर, डाकखाना, पोस्ट ऑफिस
+  broader: publicBody
 securityAgency:
   en: cbi, ib, raw, nia, ed, enforcement directorate, intelligence, intelligence bureau, crpf, bsf,
     cisf, itbp, nsg, ssb, spg, drdo, dri, ncb, narcotics, ntro, assam rifles, paramilitary,
@@ -101,17 +107,21 @@ otherLaw:
     own law, own act, own rules, own regulations, their rules, special law, special act, bye laws,
     bylaws, internal policy, internal rules, internal circular, departmental rules, service rules,
     secrecy law, secrecy clause, banking secrecy, companies act, income tax act, evidence act,
-    banking act, oath of secrecy
+    banking act, oath of secrecy, top secret, marked secret, marked confidential,
+    stamped confidential, classified, ordinance, statute, its act, their act, its rules, their law,
+    their manual, their policy, company policy, non disclosure agreement, confidentiality clause,
+    another statute
   hi: शासकीय गुप्त बात, गोपनीयता कानून, गोपनीयता अधिनियम, दूसरा कानून, अन्य कानून, अपना कानून,
-    अपने नियम, हमारे नियम, विभागीय नियम, ऑफिशियल सीक्रेट
+    अपने नियम, हमारे नियम, विभागीय नियम, ऑफिशियल सीक्रेट, अध्यादेश, उनके नियम, उनका कानून,
+    खुद का कानून, अपना अधिनियम, दूसरे अधिनियम
 override:
   en: override, overriding, prevail, supersede, conflict, inconsistent, precedence, overrule, above,
     trump, which law wins
   hi: अध्यारोही, ऊपर, टकराव, सर्वोपरि, हावी, कौन सा कानून, बड़ा कानून
 goodFaith:
   en: good faith, bona fide, bonafide, honest mistake, honestly, immunity, indemnity,
-    genuine mistake, by mistake, unintentional, inadvertently
-  hi: सद्भाव, सद्भावना, सद्भावपूर्वक, नेक नीयत, नेकनीयती, अच्छी नीयत, ईमानदारी, अनजाने, गलती से
+    genuine mistake, unintentional, inadvertently, in trouble, held liable
+  hi: सद्भाव, सद्भावना, सद्भावपूर्वक, नेक नीयत, नेकनीयती, अच्छी नीयत, ईमानदारी, अनजाने, फंस
 protection:
   en: protection, protected, safe, safeguard
   hi: संरक्षण, बचाव, सुरक्षा
@@ -119,15 +129,16 @@ annualReport:
   en: annual report, yearly report, annual return, quarterly return, quarterly report, rti returns,
     statistics, stats, monitoring, how many rti are, every year, per year, each year, rejection rate
   hi: वार्षिक रिपोर्ट, सालाना रिपोर्ट, वार्षिक, सालाना, तिमाही, त्रैमासिक, आंकड़े, निगरानी, हर साल,
-    विवरणी
+    विवरणी, वार्षिक प्रतिवेदन
 awareness:
   en: awareness, training, educate, workshop, publicity, promote, campaign, guidebook, user guide,
     seminar
   hi: जागरूकता, जागरूक, प्रशिक्षण, ट्रेनिंग, प्रचार, कार्यशाला, मार्गदर्शिका, अभियान
 commencement:
   en: came into force, come into force, came into effect, enacted, commencement, which year,
-    what year, since when, history, when was, when did, introduced, extent, jammu, kashmir, ladakh,
-    whole of india, what is rti, purpose of rti, objective of
+    what year, since when, history, introduced, jammu, kashmir, ladakh, whole of india, what is rti,
+    purpose of rti, objective of, when did rti, when was rti, when was the act, rti start,
+    rti passed, act passed
   hi: कब लागू, कब बना, कब आया, कब शुरू, कब से, कब पारित, इतिहास, जम्मू, कश्मीर, लद्दाख, पूरे भारत,
     rti kya hai, आरटीआई क्या है, सूचना का अधिकार क्या है
 repeal:

@@ -59,18 +59,30 @@ eligibility:
 age:
   en: age, minor, underage, under 18, below 18, child, kid, teenager, school student, years old can,
     year old boy, year old girl, year old son, year old daughter, year old file, year old apply,
-    adult
-  hi: उम्र, आयु, नाबालिग, बच्चा, अवयस्क, 18 साल, साल का हूं, saal ka hu, छात्र, विद्यार्थी
+    adult, 12 year old, 13 year old, 14 year old, 15 year old, 16 year old, 17 year old, 14 yr,
+    15 yr, 16 yr, 17 yr, i am 15, i am 16, i am 17, 18 years, 18 yrs
+  hi: उम्र, आयु, नाबालिग, बच्चा, अवयस्क, 18 साल, साल का हूं, saal ka hu, साल का लड़का, साल की लड़की,
+    साल की हूं
+student:
+  en: student, senior citizen
+  hi: छात्र, विद्यार्थी, स्टूडेंट, छात्रा
 foreigner:
   en: foreigner, foreign national, foreign citizen, nri, oci, non citizen, non resident, abroad,
-    overseas, green card, outside india, dubai, usa, us citizen, canada, nepali, refugee
-  hi: विदेशी, विदेश, प्रवासी, एनआरआई, अनिवासी, नेपाली
+    overseas, green card, outside india, dubai, usa, us citizen, canada, nepali, refugee, pio card,
+    work visa, student visa, expat, living outside, staying outside, uk, australia, gulf, singapore,
+    visa holder
+  hi: विदेशी, विदेश, प्रवासी, एनआरआई, अनिवासी, नेपाली, देश के बाहर, देश से बाहर, बाहर देश, दुबई,
+    सऊदी, ओसीआई
 otherApplicant:
   en: prisoner, convict, inmate, undertrial, government servant, govt servant, government employee,
     govt employee, serving employee, journalist, jointly, joint application, group of people,
-    on behalf of, letterhead, letter head, in its name, its own name, legal entity, juristic
+    on behalf of, letterhead, letter head, in its name, its own name, legal entity, juristic,
+    in jail, from jail, prison, own department, own office, same department, i work in,
+    my department, another state, other state, different state, not a resident, two people,
+    two persons, multiple applicants, for client, for his client, for my client, being employee,
+    being an employee, own employer
   hi: कैदी, सरकारी कर्मचारी, सरकारी नौकर, पत्रकार, मिलकर, संयुक्त, की ओर से, की तरफ से, लेटरहेड,
-    लेटर पैड, के नाम से
+    लेटर पैड, के नाम से, जेल में, जेल से, अपने विभाग, अपने ही विभाग, दूसरे राज्य, दो लोग, सामूहिक
 organisation:
   en: company, firm, association, union, organisation, pvt ltd, partnership, llp, corporate
   hi: कंपनी, फर्म, संगठन, संघ, यूनियन, संस्था
@@ -95,13 +107,16 @@ thirdParty:
     संबंधित व्यक्ति, teesri party
 consent:
   en: consent, permission, object, objection, noc, veto, agree, be informed, be told, come to know,
-    notified
-  hi: सहमति, अनुमति, इजाजत, आपत्ति, एतराज, मंजूरी, रजामंदी, परमिशन, मर्जी
+    notified, his comments, her comments, his views, against my wish, without telling me,
+    without asking me, without informing, dont share, not to share, not to disclose, my details,
+    my information, my records
+  hi: सहमति, अनुमति, इजाजत, आपत्ति, एतराज, मंजूरी, रजामंदी, परमिशन, मर्जी, मेरी जानकारी, मेरी सूचना,
+    मुझसे पूछे, मेरे बारे में
 illiteracy:
   en: illiterate, cannot write, cant write, cannot read, unable to write, oral, orally, verbal,
     uneducated, thumb impression
-  hi: अनपढ़, निरक्षर, लिखना नहीं, लिख नहीं, मौखिक, बोलकर, बोल कर, जुबानी, अंगूठा, पढ़ना लिखना,
-    पढ़ा लिखा
+  hi: अनपढ़, निरक्षर, लिखना नहीं, लिख नहीं, मौखिक, जुबानी, अंगूठा, पढ़ना लिखना, पढ़ा लिखा,
+    बोलकर आवेदन, बोलकर लिखवा
 disability:
   en: blind, disabled, disability, deaf, handicapped, visually impaired, visually challenged,
     braille, low vision, differently abled

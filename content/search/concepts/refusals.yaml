@@ -1,7 +1,9 @@
 # Exemptions and other grounds on which offices refuse.
 exemption:
   en: exempt, exception, grounds, cannot be given, cannot be disclosed, not be disclosed,
-    cannot be asked, not allowed, restricted, confidential, secret, classified
+    cannot be asked, not allowed, restricted, confidential, secret, classified, cant be given,
+    cant be disclosed, cant be asked, not given under, can be denied, can be refused,
+    can they refuse, can they deny, can be rejected, off limits
   hi: छूट, अपवाद, गोपनीय, गुप्त, नहीं मांग सकते, नहीं दी जा सकती, नहीं मिल सकती, प्रतिबंधित
 personal:
   en: personal, privacy, private information, private details, private matter, dpdp, data protection
@@ -19,9 +21,11 @@ personalRecord:
   en: income tax return, itr, tax return, bank account, bank statement, account details, loan,
     assets, property, medical, health, treatment, passport, pan, caste certificate, degree,
     educational certificate, marksheet, call details, call records, home address, nominee,
-    travel history, criminal record, vehicle owner
+    travel history, criminal record, vehicle owner, fixed deposit, job details, date of birth,
+    gst returns, credit card, locker, marriage certificate, birth certificate, phone records
   hi: आयकर, बैंक खाता, bank khata, खाता, संपत्ति, जायदाद, प्रॉपर्टी, मेडिकल, इलाज, पासपोर्ट,
-    जाति प्रमाण, डिग्री, मार्कशीट, कॉल डिटेल, लोन, शैक्षणिक, प्रमाण पत्र
+    जाति प्रमाण, डिग्री, मार्कशीट, कॉल डिटेल, लोन, शैक्षणिक, प्रमाण पत्र, जन्म तिथि, स्टेटमेंट,
+    पैन कार्ड, बैलेंस
 exam:
   en: answer sheet, answer script, answer book, answer copy, answer key, answer paper, marks, exam,
     omr, cut off, cutoff, interview, examiner, evaluated, question paper, merit list
@@ -71,9 +75,10 @@ copyright:
 severance:
   en: blacked out, black out, blackened, redact, mask, sever, severability, partial, partly,
     part of, some part, one part, portion, remaining, rest, whitener, blanked, hidden, erased,
-    censored, some pages, few lines, whole file, entire file, whole document
+    censored, some pages, few lines, whole file, entire file, whole document, hide names, hide the,
+    strike out, struck off, blur, covered with, omit, only half
   hi: आंशिक, हिस्सा, भाग, काला, काली, बाकी, शेष, पृथक्करण, छिपाकर, छुपाकर, हटाकर, मिटा, काटकर,
-    पूरी फाइल, puri file
+    पूरी फाइल, puri file, छुपा दिया, छिपा दिया, ढककर, व्हाइटनर
 missingRecord:
   en: not traceable, untraceable, missing, lost, misplaced, not available, not found, unavailable,
     weeded, no record, no such record, termite, burnt, fire, flood, cannot find, cant find

@@ -25,8 +25,8 @@ unsatisfactory:
     अस्पष्ट, उल्टा, टालमटोल, असत्य
 notAccepted:
   en: not accepting, not accept, refused to accept, refusing to take, refused to receive,
-    not taking, wont take, wont accept, came back, returned, sent back, undelivered, envelope,
-    unclaimed
+    not taking, wont take, wont accept, came back, sent back, undelivered, envelope, unclaimed,
+    was returned, returned my, application returned, letter returned, post returned, rti returned
   hi: लेने से मना, लेने से इनकार, लेने से इंकार, नहीं ले रहे, नहीं लिया, नहीं लेते, ले नहीं,
     स्वीकार नहीं, वापस आ, लौटा, लिफाफा, वापस कर, जमा नहीं
 summons:
@@ -34,8 +34,9 @@ summons:
     requisition, on oath, affidavit, inquire
   hi: समन, तलब, सम्मन, शपथ पत्र, हलफनामा
 direct:
-  en: directly, direct, straight, skip, bypass
-  hi: सीधे, डायरेक्ट
+  en: directly, direct, straight, skip, bypass, without first appeal, without appeal,
+    without filing appeal
+  hi: सीधे, डायरेक्ट, बिना अपील, बिना प्रथम अपील, bina appeal
 hearing:
   en: hearing, attend, appear, present, absent, absence, video conference, vc, adjournment,
     postpone, ex parte, written submission, argue, rejoinder
@@ -56,13 +57,15 @@ burdenOfProof:
   en: burden of proof, burden, onus, prove
   hi: साबित, सबूत का भार
 penalty:
-  en: penalty, fine, punish, penalise, penal, 25000, 250, 25k, show cause, showcause, jail
-  hi: जुर्माना, दंड, शास्ति, सजा, पेनल्टी, अर्थदंड, फाइन, 25 हजार, कारण बताओ, दंडित, जेल
+  en: penalty, fine, punish, penalise, penal, 25000, 250, 25k, show cause, showcause, jailed,
+    go to jail
+  hi: जुर्माना, दंड, शास्ति, सजा, पेनल्टी, अर्थदंड, फाइन, 25 हजार, कारण बताओ, दंडित, जेल हो
 discipline:
   en: disciplinary, departmental action, action against, action on, action can be taken,
-    what action, accountable, recovered, recovery
+    what action, accountable, recovered, recovery, departmental enquiry, departmental inquiry,
+    departmental proceedings
   hi: अनुशासनात्मक, अनुशासनिक, विभागीय कार्रवाई, विभागीय कार्यवाही, कार्रवाई, कार्यवाही, karvahi,
-    एक्शन, वसूली
+    एक्शन, वसूली, विभागीय जांच
 malice:
   en: destroyed, destruction, tampered, deliberately, knowingly, intentionally, purposely, malafide,
     mala fide, obstruct, shredded, tore

@@ -29,7 +29,8 @@ poverty:
 format:
   en: format, form, template, proforma, sample application, sample letter, plain paper, stamp paper,
     handwritten, hand written, typed, draft, write, signature, notarised
-  hi: प्रारूप, फॉर्म, फार्म, फॉर्मेट, प्रपत्र, सादा कागज, हाथ से, लिखें, लिखना, टाइप, स्टाम्प पेपर
+  hi: प्रारूप, फॉर्म, फार्म, फॉर्मेट, प्रपत्र, सादा कागज, हाथ से, लिखें, लिखना, टाइप, स्टाम्प पेपर,
+    आवेदन का नमूना, अपील का नमूना
 language:
   en: language, hindi, english, marathi, tamil, telugu, kannada, bengali, gujarati, urdu, malayalam,
     regional, translate, mother tongue
@@ -48,41 +49,49 @@ post:
   hi: डाक, स्पीड पोस्ट, रजिस्टर्ड, कूरियर, पावती, रसीद, भेजें, भेजना, रिसीविंग
 reason:
   en: reason, why i want, why i need, why do you, why you want, why we need, purpose, motive,
-    justify, justification, locus standi, intention
-  hi: कारण, वजह, मकसद, उद्देश्य, क्यों चाहिए, kyu chahiye, kyun chahiye, प्रयोजन, किसलिए, किस लिए
+    justify, justification, locus standi, intention, your interest, my interest, use of information,
+    what for, why i am asking, why am i
+  hi: कारण, वजह, मकसद, उद्देश्य, क्यों चाहिए, kyu chahiye, kyun chahiye, प्रयोजन, किसलिए, किस लिए,
+    क्या करोगे, क्यों मांग, किस काम
 identity:
   en: id proof, id, identity, aadhaar, aadhar, voter id, address proof, proof of citizenship,
-    citizenship proof, phone number, mobile number
-  hi: पहचान, पहचान पत्र, आधार कार्ड, aadhar card, आईडी, मोबाइल नंबर
+    citizenship proof, phone number, mobile number, prove i am, prove citizenship, prove my,
+    photo id, kyc
+  hi: पहचान, पहचान पत्र, आधार कार्ड, aadhar card, आईडी, मोबाइल नंबर, नागरिकता का सबूत,
+    नागरिकता का प्रमाण, aadhar
 anonymity:
   en: anonymous, my name, my address, my identity, fake name, false name, post box, po box,
-    pseudonym, secretly, without name
+    pseudonym, secretly, without name, hide name, hide identity, hide address
   hi: गुमनाम, बिना नाम, नाम छुपा, नाम छिपा, नाम गुप्त, मेरा नाम, अपना नाम, फर्जी नाम, पहचान छुपा,
     पहचान छिपा, पहचान गुप्त, नाम बताए, पोस्ट बॉक्स
 threat:
   en: threat, threaten, intimidate, pressure, attack, retaliation, revenge, afraid, scared,
-    withdraw, whistleblower
-  hi: धमकी, धमका, दबाव, हमला, वापस लेने
+    withdraw, whistleblower, take back
+  hi: धमकी, धमका, दबाव, हमला, वापस लेने, डरा, वापस लो, वापस लेना
 transfer:
   en: transfer, forward, wrong department, wrong office, wrong pio, wrong authority, wrong ministry,
     another department, other department, another office, other office, different offices,
     different departments, multiple departments, another authority, not pertain, not related,
-    not concerned, not our, redirect, passed on, passing the buck, apply separately
+    not concerned, not our, redirect, passed on, passing the buck, apply separately,
+    concerned department, concerned office, concerned authority, not belong, not with us,
+    not held by, wrong address
   hi: अंतरण, अंतरित, हस्तांतरण, हस्तांतरित, स्थानांतरित, ट्रांसफर, फॉरवर्ड, गलत विभाग, गलत दफ्तर,
     गलत जगह, गलत कार्यालय, galat office, galat department, दूसरे विभाग, दूसरे दफ्तर, दूसरे कार्यालय,
-    dusre office, dusre department, संबंधित नहीं, अन्य विभाग
+    dusre office, dusre department, संबंधित नहीं, अन्य विभाग, हमारे विभाग, हमारे यहां, हमारा मामला,
+    संबंधित विभाग, गलत पते, दूसरी जगह
 urgency:
   en: urgent, emergency, immediately, 48 hours, 48 hrs, life and liberty, life or liberty, liberty,
     life at risk, life in danger, life threat, tatkal, fast, quickly, detained, detention, arrested,
-    custody, dying
+    custody, dying, icu, faster, life and death, critical, at the earliest
   hi: तुरंत, तत्काल, जल्दी, फौरन, अर्जेंट, इमरजेंसी, 48 घंटे, जान का खतरा, जान को खतरा, जान खतरे,
-    जीवन, स्वतंत्रता, हिरासत, गिरफ्तार, आपात, जिंदगी
+    जीवन, स्वतंत्रता, हिरासत, गिरफ्तार, आपात, जिंदगी, जान पर, जीवन मरण, अति आवश्यक
 holiday:
   en: holiday, sunday, saturday, weekend, working days, calendar days, counted, counting, calculate,
     from which date, start from, date of receipt
   hi: रविवार, अवकाश, कार्य दिवस, गिनती, गिनें, गणना, किस तारीख से
 certified:
-  en: certified, attested, true copy, stamp, seal, sign, unsigned, authenticated, certification
+  en: certified, attested, true copy, stamp, seal, unsigned, authenticated, certification, and sign,
+    no sign, no signature, not signed, without signature
   hi: प्रमाणित, सत्यापित, मुहर, मोहर, सील, हस्ताक्षर, दस्तखत, अटेस्टेड, सर्टिफाइड, नकल,
     सत्य प्रतिलिपि
 inspection:
@@ -103,13 +112,15 @@ electronic:
   hi: पेनड्राइव, पेन ड्राइव, सीडी, ईमेल, सॉफ्ट कॉपी, पीडीएफ, डिजिटल, इलेक्ट्रॉनिक, व्हाट्सएप
 recordType:
   en: cctv, footage, video recording, audio, log book, logbook, minutes, circular, muster roll,
-    vouchers, bills, map, measurement book, legal opinion
-  hi: सीसीटीवी, फुटेज, रिकॉर्डिंग, लॉग बुक, लॉगबुक, मस्टर रोल, वाउचर, नक्शा, परिपत्र, खतौनी, खसरा
+    vouchers, bills, map, measurement book, legal opinion, recording, camera, call log
+  hi: सीसीटीवी, फुटेज, रिकॉर्डिंग, लॉग बुक, लॉगबुक, मस्टर रोल, वाउचर, नक्शा, परिपत्र, खतौनी, खसरा,
+    कैमरा
 opinion:
   en: opinion, ask why, why questions, clarification, explanation, hypothetical, interpretation,
     advice, yes or no, ask questions, question form, interrogative, not information,
     create information, what can i ask, what can be asked, what information, what kind of,
-    what type of, what all
+    what type of, what all, questions cannot, questions not allowed, not a record,
+    not covered under information
   hi: राय, स्पष्टीकरण, काल्पनिक, सलाह, प्रश्नवाचक, सवाल पूछ, प्रश्न पूछ, क्यों पूछ, क्या क्या,
     किस तरह की, कौन सी जानकारी, कौन सी सूचना, प्रश्नात्मक
 grievance:
@@ -122,14 +133,16 @@ publication:
   en: website, web site, publish, suo motu, suo moto, suomoto, proactive, voluntary, upload,
     display, notice board, public domain, made public, be public, on their own, on its own,
     by itself, without asking, without rti, without filing, without applying, mandatory disclosure,
-    17 manuals, manuals, directory, citizen charter
+    17 manuals, manuals, directory, citizen charter, put online, available online, posted online,
+    signboard, sign board, name board, board outside, self disclosure, transparency audit
   hi: वेबसाइट, websait, प्रकाशित, छापना, सार्वजनिक, स्वतः, स्वप्रेरणा, अपने आप, खुद, बिना मांगे,
-    बिना आवेदन, bina rti, बिना आरटीआई, अपलोड, सूचना पट, नोटिस बोर्ड, दीवार, स्वयं, 17 बिंदु, मैनुअल
+    बिना आवेदन, bina rti, बिना आरटीआई, अपलोड, सूचना पट, नोटिस बोर्ड, दीवार, स्वयं, 17 बिंदु, मैनुअल,
+    सत्रह बिंदु, नेट पर, साइट, बोर्ड लगाना, ऑनलाइन डालना, प्रकटन, प्रकटीकरण
 publicSpending:
   en: beneficiary, subsidy, budget, scheme, expenditure, funds, permits, concessions, policy,
     mgnrega, nrega
   hi: लाभार्थी, सब्सिडी, बजट, योजना, मनरेगा, नरेगा, निधि, आवास, नीति
 recordKeeping:
   en: record keeping, maintain records, maintenance of records, computerise, digitise, catalogue,
-    indexed, retention, record management
+    indexed, retention, record management, digitisation
   hi: रखरखाव, रख रखाव, कंप्यूटरीकरण, सूचीबद्ध

@@ -21,9 +21,10 @@ howMany:
 duration:
   en: how long, how many days, how much time, time limit, timelimit, time frame, timeframe,
     time period, deadline, last date, due date, by when, limitation, timeline, within how many,
-    how soon, waiting time, waiting period, when will
+    how soon, waiting time, waiting period, when will, extension of time, more time, extra time,
+    extend, reply time, response time, how much days
   hi: कितने दिन, कितना समय, कब तक, समय सीमा, अवधि, मियाद, अंतिम तिथि, आखिरी तारीख, कितना टाइम,
-    kitna time, कितने महीने, समयसीमा, समयावधि
+    kitna time, कितने महीने, समयसीमा, समयावधि, और समय, समय बढ़ा
 elapsedTime:
   en: days, month, weeks, long time, still waiting, till now, till date, so far, pending
   hi: महीना, माह, दिन, हफ्ते, अभी तक, अब तक, आज तक, बीत, लंबित, पेंडिंग
@@ -46,8 +47,9 @@ after:
 apply:
   en: apply, file rti, file an rti, file a rti, filing, to file, i file, can file, submit, lodge,
     put rti, make rti, seek, use rti
-  hi: लगाएं, लगाना, लगा, लगाते, लगाई, lagaye, डालें, डालना, दाखिल, दायर, जमा, अप्लाई, आवेदन कर,
-    file kar, file kare, मांग सकता, mang sakte
+  hi: लगाएं, लगाना, लगाते, लगाई, lagaye, डालें, डालना, दाखिल, दायर, जमा, अप्लाई, आवेदन कर, file kar,
+    file kare, मांग सकता, mang sakte, लगा सकता, लगाऊं, डाल सकता, डाली, डालने, rti kar sakta,
+    आरटीआई कर सकता
 application:
   en: application, request, petition
   hi: आवेदन, अर्जी, दरख्वास्त, प्रार्थना पत्र, अनुरोध, एप्लीकेशन
@@ -70,7 +72,7 @@ give:
   en: give, gave, given, provide, share, supply, furnish, disclose, reveal, release
   hi: दिया, दी, देना, देता, दे रहा, de rahe, दे रही, देंगे, उपलब्ध
 demand:
-  en: asking, asked, demand, insist, wants, charging, charged
+  en: asking, asked, demand, insist, charging, charged
   hi: मांग, मांगा, पूछ, मांगने, मांगता
 required:
   en: necessary, compulsory, mandatory, must, need, required, have to, obligatory
@@ -79,9 +81,10 @@ refusal:
   en: refuse, reject, deny, denial, decline, turned down, dismissed, withheld, withhold
   hi: मना, इनकार, इंकार, खारिज, अस्वीकार, निरस्त, रिजेक्ट, नामंजूर, अस्वीकृत, ठुकरा
 covered:
-  en: covered, cover, under rti, come under, comes under, fall under, applicable, applies, apply to,
-    apply on, ambit, purview, under the act, subject to, answerable, rti to, rti against, rti on
-  hi: दायरे, अंतर्गत, लागू, आता है, आती है, लगती है, लगता है, के तहत, rti me aata
+  en: covered, cover, under rti, come under, comes under, fall under, applicable, ambit, purview,
+    under the act, subject to, rti against, rti on, comes in rti, come in rti, work on, works on,
+    rti apply, rti applies
+  hi: दायरे, अंतर्गत, लागू, आता है, आती है, लगती है, लगता है, के तहत, rti me aata, ke under
 meaning:
   en: meaning, definition, define, means, full form, stand for
   hi: मतलब, अर्थ, परिभाषा, फुल फॉर्म, किसे कहते

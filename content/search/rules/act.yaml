@@ -10,15 +10,16 @@ what-is-information:
 section-3:
   strong: age, foreigner, otherApplicant + apply|rti|application, organisation + apply,
     organisation|nonProfit + otherApplicant, eligibility + apply|rti|information|demand|application,
-    who + apply
-  weak: eligibility, otherApplicant, nonProfit + apply
+    who + apply, student + apply|rti, nonProfit + apply
+  weak: eligibility, otherApplicant
 section-4:
   strong: publication, recordKeeping, publication + publicSpending|office|salary,
     duty + publicAuthority
   weak: publicSpending, duty + office, reason + order
 section-5:
-  strong: deemedPio, apio, pio + appointment, pio + who|meaning, not + pio + office
-  weak: pio, who + application
+  strong: deemedPio, apio, pio + appointment, pio + who|meaning, not + pio + office,
+    postOffice + rti|application
+  weak: pio, who + application, publicBody + who + information
 section-6:
   strong: reason + required|demand|give|apply|format, illiteracy, identity, transfer
   weak: reason, anonymity, language, how + apply
@@ -85,21 +86,21 @@ section-19:
   strong: burdenOfProof, thirdParty + appeal
   weak: appeal, commission + power|order
 section-20:
-  strong: penalty, malice, discipline + officer|information|late|not
+  strong: penalty, malice, discipline + officer|information|late|not, pio + removal
   weak: discipline, officer + late|removal, officer + salary + fee
 section-21:
   strong: goodFaith, officer + protection, officer + lawsuit + give|goodFaith
   weak: officer + lawsuit
 section-22:
   strong: otherLaw, override + rti|rules|otherLaw
-  weak: override, rules + refusal
+  weak: override, rules + refusal, exemption + rules
 section-23:
   strong: lawsuit, court + power
   weak: court + after|appeal, writ
 section-24:
   strong: securityAgency, humanRights, excluded|exemption + agencies, excluded + office,
     securityAgency + corruption|humanRights|exemption
-  weak: excluded
+  weak: excluded, publicBody + exemption
 section-25:
   strong: annualReport
   weak: commission + legislature

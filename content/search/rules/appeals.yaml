@@ -1,7 +1,7 @@
 # Rules by article id. In a rule, + means "and" and | means "or". See docs/search.md.
 no-reply:
   strong: silence, not + reply, not + elapsedTime + receive|give|information|rti|application
-  weak: not + information + receive|give, elapsedTime + nextStep, late + reply
+  weak: not + information + receive|give, elapsedTime + nextStep, late + reply, reply
 first-appeal:
   strong: firstAppeal, appeal + how|format|fee|where|who, refusal + nextStep
   weak: appeal, refusal, unsatisfactory + reply

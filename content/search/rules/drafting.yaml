@@ -1,7 +1,7 @@
 # Rules by article id. In a rule, + means "and" and | means "or". See docs/search.md.
 first-request:
   strong: how + apply|application
-  weak: how + rti, format, apply
+  weak: how + rti, format, apply, how
 ask-for-records:
   strong: opinion
   weak: length + refusal
@@ -38,5 +38,5 @@ protect-your-privacy:
   strong: anonymity, threat
   weak: identity
 asking-about-another-person:
-  strong: spouse, otherPerson + personalRecord|exam|personal
+  strong: spouse, otherPerson + personalRecord|exam|personal, otherPerson + grievance|identity
   weak: otherPerson, personalRecord, thirdParty, informer, consent

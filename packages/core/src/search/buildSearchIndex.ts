@@ -2,26 +2,15 @@ import MiniSearch from 'minisearch';
 
 import type { Localized } from '../language';
 import { type ConceptTable, createConceptMatcher } from './concepts';
-import { CONSONANT_KEY_PREFIX, type LexiconEntry } from './lexicon';
-import { getConsonantKey } from './phoneticKey';
-import { type FIELD_BOOSTS, MINISEARCH_OPTIONS, type SearchIndex } from './searchIndex';
+import { type IndexedArticle, MINISEARCH_OPTIONS, type SearchIndex } from './searchIndex';
 import { findSectionReferences } from './sectionReference';
-import { ENGLISH_STOP_WORDS, HINDI_STOP_WORDS } from './stopWords';
-import {
-  getConceptTerm,
-  getEnglishTerm,
-  getHindiTerm,
-  getProvisionTerm,
-  getTermByScript,
-  isStopTerm,
-} from './terms';
-import { tokenizeText } from './text';
+import { TermCollector, VOCABULARY_WORD_WEIGHT } from './termCollector';
+import { getConceptTerm, getProvisionTerm, isStopTerm } from './terms';
+import { isDevanagari } from './text';
 
 /** An article's text, with all languages in each field. */
-export interface SearchDocument extends Record<keyof typeof FIELD_BOOSTS, string> {
-  id: string;
-  isDecision: boolean;
-}
+export type SearchDocument = IndexedArticle &
+  Record<'title' | 'summary' | 'body' | 'keywords' | 'citation', string>;
 
 /** The ways people name one idea. Hindi phrases may be in either script. */
 export interface ConceptDefinition {
@@ -35,52 +24,8 @@ export interface SearchVocabulary extends Pick<
   'rules' | 'provisions' | 'suggestions'
 > {
   concepts: ConceptDefinition[];
-}
-
-/** A misspelt word more probably stands for a vocabulary word than for a word of running text. */
-const VOCABULARY_WORD_WEIGHT = 50;
-
-/** Turns text into terms, and counts the words for the lexicon. */
-class TermCollector {
-  private readonly words = new Map<string, { term: string; weight: number }>();
-  private readonly terms = new Set<string>();
-
-  /** For text whose Latin words are English. */
-  collectEditedText(text: string, weight = 1): string[] {
-    return tokenizeText(text).map((word) => this.collectWord(word, weight, getTermByScript));
-  }
-
-  /** For text whose Latin words are romanised Hindi unless already collected as English. */
-  collectMixedText(text: string, weight = 1): string[] {
-    return tokenizeText(text).map((word) => {
-      if (HINDI_STOP_WORDS.has(word)) return getHindiTerm(word);
-      const isEnglish = ENGLISH_STOP_WORDS.has(word) || this.terms.has(getEnglishTerm(word));
-      return this.collectWord(word, weight, isEnglish ? getEnglishTerm : getHindiTerm);
-    });
-  }
-
-  buildLexicon(): LexiconEntry[] {
-    const entries = new Map<string, LexiconEntry>();
-    const words = [...this.words].sort(([, first], [, second]) => second.weight - first.weight);
-    for (const [word, { term, weight }] of words.filter(([, { term }]) => !isStopTerm(term))) {
-      const isEnglish = /^[a-z]/.test(term);
-      const spellings = [isEnglish ? word : term];
-      if (isEnglish && weight >= VOCABULARY_WORD_WEIGHT)
-        spellings.push(CONSONANT_KEY_PREFIX + getConsonantKey(word));
-      for (const spelling of spellings.filter((candidate) => !entries.has(candidate))) {
-        entries.set(spelling, spelling === term ? [term] : [spelling, term]);
-      }
-    }
-    return [...entries.values()];
-  }
-
-  private collectWord(word: string, weight: number, getTerm: (word: string) => string): string {
-    const entry = this.words.get(word) ?? { term: getTerm(word), weight: 0 };
-    entry.weight += weight;
-    this.words.set(word, entry);
-    this.terms.add(entry.term);
-    return entry.term;
-  }
+  /** Further text to index, by article id. */
+  situations: Map<string, string>;
 }
 
 function buildConceptTable(concepts: ConceptDefinition[], collector: TermCollector): ConceptTable {
@@ -93,20 +38,16 @@ function buildConceptTable(concepts: ConceptDefinition[], collector: TermCollect
       phrases.set(key, conceptIds);
     }
   };
-  // English first, so that the English words inside Hindi phrases are recognised.
-  for (const {
-    id,
-    phrases: { en },
-  } of concepts) {
-    for (const phrase of en)
-      addPhrase(id, collector.collectEditedText(phrase, VOCABULARY_WORD_WEIGHT));
+  // Romanised phrases come last, because their words resolve to those of the other phrases.
+  for (const concept of concepts) {
+    for (const phrase of [...concept.phrases.en, ...concept.phrases.hi.filter(isDevanagari)]) {
+      addPhrase(concept.id, collector.collectEditedText(phrase, VOCABULARY_WORD_WEIGHT));
+    }
   }
-  for (const {
-    id,
-    phrases: { hi },
-  } of concepts) {
-    for (const phrase of hi)
-      addPhrase(id, collector.collectMixedText(phrase, VOCABULARY_WORD_WEIGHT));
+  for (const concept of concepts) {
+    for (const phrase of concept.phrases.hi.filter((text) => !isDevanagari(text))) {
+      addPhrase(concept.id, collector.collectMixedText(phrase, VOCABULARY_WORD_WEIGHT));
+    }
   }
   return {
     phrases: Object.fromEntries(phrases),
@@ -119,14 +60,16 @@ export function buildSearchIndex(
   vocabulary: SearchVocabulary,
 ): SearchIndex {
   const collector = new TermCollector();
-  const editedFields = documents.map(({ id, isDecision, keywords, ...fields }) => ({
+  const editedFields = documents.map(({ id, section, isDecision, keywords, ...fields }) => ({
     id,
     keywords,
-    fields: Object.entries(fields).map(([name, text]) => ({
-      name,
-      text,
-      terms: collector.collectEditedText(text),
-    })),
+    fields: Object.entries({ ...fields, situations: vocabulary.situations.get(id) ?? '' }).map(
+      ([name, text]) => ({
+        name,
+        text,
+        terms: collector.collectEditedText(text),
+      }),
+    ),
   }));
   const concepts = buildConceptTable(vocabulary.concepts, collector);
   const findConcepts = createConceptMatcher(concepts);
@@ -147,10 +90,12 @@ export function buildSearchIndex(
     });
   }
   return {
-    ...vocabulary,
+    rules: vocabulary.rules,
+    provisions: vocabulary.provisions,
+    suggestions: vocabulary.suggestions,
     concepts,
     miniSearchJson: JSON.stringify(miniSearch),
     lexicon: collector.buildLexicon(),
-    decisionIds: documents.filter(({ isDecision }) => isDecision).map(({ id }) => id),
+    articles: documents.map(({ id, section, isDecision }) => ({ id, section, isDecision })),
   };
 }

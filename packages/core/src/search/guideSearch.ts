@@ -4,8 +4,9 @@ import type { Language } from '../language';
 import { type ConceptMatch, createConceptMatcher } from './concepts';
 import { findHighlights } from './highlight';
 import { loadLexicon } from './lexicon';
-import { parseQuery, type Query, type QueryWord } from './query';
-import { scoreRules } from './rules';
+import { parseQuery, type Query } from './query';
+import { scoreRules, scoreText, scoreTitles, selectResults } from './ranking';
+import type { QueryWord } from './resolveWord';
 import { FIELD_BOOSTS, MINISEARCH_OPTIONS, type SearchIndex } from './searchIndex';
 import { getConceptTerm, getProvisionTerm, isStopTerm } from './terms';
 import type { TextRange } from './text';
@@ -13,11 +14,11 @@ import type { TextRange } from './text';
 export const MIN_QUERY_LENGTH = 2;
 
 const MAX_RESULT_COUNT = 20;
-/** Results scoring below this share of the best one are dropped. */
-const MIN_SCORE_SHARE = 0.15;
 const GUESS_CONFIDENCE = 0.7;
+/** A synonym counts for less than the word that was typed. */
+const CONCEPT_WEIGHT = 0.6;
 /** An explainer comes before a decision that matches equally well. */
-const DECISION_WEIGHT = 0.7;
+const DECISION_WEIGHT = 0.6;
 /** A query with this concept asks for decisions, which reverses `DECISION_WEIGHT`. */
 const CASE_LAW_CONCEPT_ID = 'caseLaw';
 
@@ -34,16 +35,17 @@ export interface GuideSearch {
   getSuggestions: (language: Language) => string[];
 }
 
-function isFunctionWord({ terms }: QueryWord): boolean {
-  return terms.some(isStopTerm);
+function getContentWords(words: QueryWord[]): QueryWord[] {
+  return words.filter(({ terms }) => !terms.some(isStopTerm));
 }
 
 /** False for nonsense, in which no word is known and at most half resemble a known one. */
 function isMeaningful({ words, references }: Query): boolean {
-  const contentWords = words.filter((word) => !isFunctionWord(word));
+  const contentWords = getContentWords(words);
   const knownWords = contentWords.filter(({ terms }) => terms.length > 0);
   return (
     references.length > 0 ||
+    contentWords.length === 0 ||
     knownWords.some(({ isExact }) => isExact) ||
     knownWords.length > contentWords.length / 2
   );
@@ -63,16 +65,14 @@ function getTermWeights(
   concepts: ConceptMatch[],
 ): Map<string, number> {
   return toWeightMap([
-    ...words
-      .filter((word) => !isFunctionWord(word))
-      .flatMap((word) =>
-        word.terms.map((term) => [term, getConfidence([word]) / word.terms.length] as const),
-      ),
+    ...getContentWords(words).flatMap((word) =>
+      word.terms.map((term) => [term, getConfidence([word]) / word.terms.length] as const),
+    ),
     ...concepts.flatMap(({ conceptId, start, end }) => {
       const phrase = words.slice(start, end);
-      return phrase.every(isFunctionWord)
+      return getContentWords(phrase).length === 0
         ? []
-        : [[getConceptTerm(conceptId), getConfidence(phrase)] as const];
+        : [[getConceptTerm(conceptId), CONCEPT_WEIGHT * getConfidence(phrase)] as const];
     }),
     ...references.flatMap((provisions) =>
       provisions.slice(0, 1).map((provision) => [getProvisionTerm(provision), 1] as const),
@@ -80,34 +80,10 @@ function getTermWeights(
   ]);
 }
 
-/** BM25 scores by article id, scaled so that the best is 1. */
-function scoreText(miniSearch: MiniSearch, termWeights: Map<string, number>): Map<string, number> {
-  const scores = miniSearch
-    .search([...termWeights.keys()].join(' '), {
-      boost: FIELD_BOOSTS,
-      boostTerm: (term) => termWeights.get(term) ?? 1,
-    })
-    // MiniSearch multiplies by the count of matched terms, which favours long articles too much.
-    .map(
-      ({ id, score, queryTerms }) => [String(id), score / Math.sqrt(queryTerms.length)] as const,
-    );
-  const maxScore = Math.max(...scores.map(([, score]) => score));
-  return new Map(scores.map(([id, score]) => [id, score / maxScore]));
-}
-
-function selectBestIds(scores: Map<string, number>): string[] {
-  const minScore = MIN_SCORE_SHARE * Math.max(...scores.values());
-  return [...scores]
-    .filter(([, score]) => score >= minScore)
-    .sort((first, second) => second[1] - first[1])
-    .map(([id]) => id);
-}
-
 export function loadGuideSearch(index: SearchIndex): GuideSearch {
   const miniSearch = MiniSearch.loadJSON(index.miniSearchJson, MINISEARCH_OPTIONS);
   const lexicon = loadLexicon(index.lexicon);
   const findConcepts = createConceptMatcher(index.concepts);
-  const decisionIds = new Set(index.decisionIds);
 
   function rankArticles(
     query: Query,
@@ -122,15 +98,25 @@ export function loadGuideSearch(index: SearchIndex): GuideSearch {
       ),
     );
     const asksForDecisions = confidences.has(CASE_LAW_CONCEPT_ID);
-    const scores = scoreRules(asksForDecisions ? [] : index.rules, confidences);
-    for (const [id, score] of scoreText(miniSearch, termWeights)) {
-      const weight = decisionIds.has(id) === asksForDecisions ? 1 : DECISION_WEIGHT;
-      scores.set(id, (scores.get(id) ?? 0) + weight * score);
-    }
+    const ruleScores = scoreRules(asksForDecisions ? [] : index.rules, confidences);
+    const matches = miniSearch.search([...termWeights.keys()].join(' '), {
+      boost: FIELD_BOOSTS,
+      boostTerm: (term) => termWeights.get(term) ?? 1,
+    });
+    const textScores = scoreText(matches);
+    const titleScores = scoreTitles(matches, getContentWords(query.words));
+    const rankedIds = selectResults(index.articles, ({ id, isDecision }) => {
+      const textWeight = isDecision === asksForDecisions ? 1 : DECISION_WEIGHT;
+      return (
+        (ruleScores.get(id) ?? 0) +
+        (titleScores.get(id) ?? 0) +
+        textWeight * (textScores.get(id) ?? 0)
+      );
+    });
     const provisionIds = query.references
       .flat()
       .flatMap((provision) => index.provisions[provision] ?? []);
-    return [...new Set([...provisionIds, ...selectBestIds(scores)])].slice(0, MAX_RESULT_COUNT);
+    return [...new Set([...provisionIds, ...rankedIds])].slice(0, MAX_RESULT_COUNT);
   }
 
   return {

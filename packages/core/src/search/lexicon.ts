@@ -1,19 +1,32 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-/** A spelling, then its term where that differs. Entries are ordered most probable first. */
-export type LexiconEntry = string[];
+import { transliterateWord } from './phoneticKey';
+import { isDevanagari } from './text';
 
+export interface LexiconData {
+  terms: string[];
+  /**
+   * An English word, or a phonetic or consonant key followed by the words that have it.
+   * Ordered most probable first.
+   */
+  entries: string[][];
+}
+
+/** Lookups take an English spelling or a key, and give the words of the best entry. */
 export interface Lexicon {
   hasTerm(term: string): boolean;
-  getTerm(spelling: string): string | undefined;
-  /** The term of the most probable spelling that starts with `prefix`. */
-  findCompletion(prefix: string): string | undefined;
-  /** The term of the nearest spelling with the same first letter. A transposition is one edit. */
-  findCorrection(spelling: string, maxDistance: number): string | undefined;
+  getWords(spelling: string): string[];
+  findCompletion(prefix: string): string[];
+  /** The first letter must match. A transposition is always allowed. */
+  findCorrection(spelling: string, maxDistance: number): string[];
 }
 
 /** Marks a consonant key, which the lexicon holds as another spelling of an English word. */
 export const CONSONANT_KEY_PREFIX = '=';
+
+/** Replacing a letter of a shorter word usually gives an unrelated word: hide, hike. */
+const MIN_SUBSTITUTION_LENGTH = 5;
+const MAX_HOMOPHONE_DISTANCE = 8;
 
 function listTranspositions(spelling: string): string[] {
   return Array.from(
@@ -26,35 +39,56 @@ function listTranspositions(spelling: string): string[] {
   );
 }
 
-export function loadLexicon(entries: LexiconEntry[]): Lexicon {
-  const terms = new Set(entries.map((entry) => entry.at(-1)));
-  let spellingTree: SearchableMap<number> | undefined;
+function romanizeWord(word: string): string {
+  if (isDevanagari(word)) return transliterateWord(word);
+  return word.replace(/aa/g, 'a').replace(/ee/g, 'i').replace(/oo/g, 'u').replace(/w/g, 'v');
+}
 
-  /** Built on the first unknown word, since a correctly spelt query does not need it. */
+/** Those of `words`, which share a key, that are spelt most like `typedWord`: paisa is पैसा, not पेशी. */
+export function selectNearestWords(typedWord: string, words: string[]): string[] {
+  if (words.length < 2) return words;
+  const spellings = new SearchableMap<null>();
+  for (const word of words) spellings.set(romanizeWord(word), null);
+  const matches = spellings.fuzzyGet(romanizeWord(typedWord), MAX_HOMOPHONE_DISTANCE);
+  const distances = words.map((word) => matches.get(romanizeWord(word))?.[1] ?? Infinity);
+  return words.filter((_, index) => distances[index] === Math.min(...distances));
+}
+
+export function loadLexicon({ terms, entries }: LexiconData): Lexicon {
+  const termSet = new Set(terms);
+  const indexBySpelling = new Map(entries.map(([spelling = ''], index) => [spelling, index]));
+  const spellingTree = new SearchableMap<number>();
+
+  /** Filled on the first unknown word, since a correctly spelt query does not need it. */
   function getSpellingTree(): SearchableMap<number> {
-    spellingTree ??= SearchableMap.from(
-      entries.map(([spelling = ''], index): [string, number] => [spelling, index]),
-    ) as SearchableMap<number>;
+    if (spellingTree.size === 0)
+      indexBySpelling.forEach((index, spelling) => spellingTree.set(spelling, index));
     return spellingTree;
   }
 
-  const getFirstTerm = (indexes: number[]): string | undefined =>
-    entries[Math.min(...indexes)]?.at(-1);
-  const getIndexes = (spellings: string[]): number[] =>
-    spellings.flatMap((spelling) => getSpellingTree().get(spelling) ?? []);
+  function getIndexes(spellings: string[]): number[] {
+    return spellings.flatMap((spelling) => indexBySpelling.get(spelling) ?? []);
+  }
+
+  function getBestWords(indexes: number[]): string[] {
+    const entry = entries[Math.min(...indexes)] ?? [];
+    return entry.length > 1 ? entry.slice(1) : entry;
+  }
 
   return {
-    hasTerm: (term) => terms.has(term),
-    getTerm: (spelling) => getFirstTerm(getIndexes([spelling])),
-    findCompletion: (prefix) => getFirstTerm([...getSpellingTree().atPrefix(prefix).values()]),
+    hasTerm: (term) => termSet.has(term),
+    getWords: (spelling) => getBestWords(getIndexes([spelling])),
+    findCompletion: (prefix) => getBestWords([...getSpellingTree().atPrefix(prefix).values()]),
     findCorrection(spelling, maxDistance) {
       const indexes = getIndexes(listTranspositions(spelling));
       for (let distance = 1; distance <= maxDistance && indexes.length === 0; distance++) {
         for (const [candidate, [index]] of getSpellingTree().fuzzyGet(spelling, distance)) {
-          if (candidate.charAt(0) === spelling.charAt(0)) indexes.push(index);
+          const isPlausible =
+            candidate.length !== spelling.length || spelling.length >= MIN_SUBSTITUTION_LENGTH;
+          if (isPlausible && candidate[0] === spelling[0]) indexes.push(index);
         }
       }
-      return getFirstTerm(indexes);
+      return getBestWords(indexes);
     },
   };
 }

@@ -12,7 +12,7 @@ const LATIN_BY_LETTER = parseLetterTable(
 
 /** Applied in order. Upper-case C stands for च, so that the rules for Latin c leave it alone. */
 const SPELLING_RULES: [RegExp, string][] = [
-  [/^n(?:a?hin|ai)$/, 'nahi'],
+  [/^n(?:a?hin|a?i)$/, 'nahi'],
   [/c+h+/g, 'C'],
   [/c(?=[eiy])/g, 's'],
   [/[cq]/g, 'k'],
@@ -29,7 +29,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/([aeiou])y(?=[ei])/g, '$1'],
   [/a[ie]|ei|ay$/g, 'e'],
   [/[ao]u/g, 'o'],
-  [/y$/, 'i'],
+  [/y$|(?<![aeiou])ya$/, 'i'],
 ];
 
 /** Plural, oblique, gender and future-tense endings, after `SPELLING_RULES`. */

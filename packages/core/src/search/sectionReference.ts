@@ -9,14 +9,16 @@ const HINDI_CLAUSE_SERIES = [
 const WORD_END = '(?![\\p{L}\\p{M}\\d])';
 const SEPARATOR = '[\\s.-]{0,2}';
 const CLAUSE = `[a-n]|${HINDI_CLAUSE_SERIES.flat().join('|')}`;
+/** In "section 6 I want" and "8(1) a company", the letter is not a clause. */
+const ONE_LETTER_WORD = '\\.?\\s[ai]\\s[a-z]';
 const SECTION_LABEL = 'se[ck][a-z]{0,2}(?:ion|oin|on|in|an)s?|sect?|u/s|s|dh?aa?ra+|धारा|सेक्शन|कलम';
 const OTHER_LABEL = 'rules?|article|art|niyam|नियम|अनुच्छेद';
 
 const REFERENCE_PATTERN = new RegExp(
-  `(?<![\\p{L}\\p{M}\\d(])(?:(?:(${SECTION_LABEL})|(${OTHER_LABEL}))${SEPARATOR}(?:no${SEPARATOR})?)?` +
+  `(?<![\\p{L}\\p{M}\\d]|[\\d)]\\s?\\()(?:(?:(${SECTION_LABEL})|(${OTHER_LABEL}))${SEPARATOR}(?:no${SEPARATOR})?)?` +
     '(3[01]|[12]\\d|[1-9])' +
     `(?:\\s?[([]\\s?(\\d{1,2})\\s?(?:[)\\]]|$)|[\\s.-](\\d)(?!\\d)|(\\d)(?=\\s?\\(?[a-j]${WORD_END}))?` +
-    `(?:\\s?[([]\\s?(${CLAUSE})\\s?(?:[)\\]]|$)|${SEPARATOR}(${CLAUSE})${WORD_END})?` +
+    `(?:\\s?[([]\\s?(${CLAUSE})\\s?(?:[)\\]]|$)|(?!${ONE_LETTER_WORD})${SEPARATOR}(${CLAUSE})${WORD_END})?` +
     `(?:(?<=[)\\]])|${WORD_END})`,
   'giu',
 );

@@ -1,10 +1,10 @@
 /**
- * The kinds of index term, which never collide: English stems are lower case, Hindi phonetic keys
- * are upper case, and function words, concepts and provisions each have a prefix.
+ * The kinds of index term, which never collide: English stems, Devanagari stems, upper-case
+ * phonetic keys (for Hindi words known only in romanised form), and, each with its own prefix,
+ * function words, concepts and provisions.
  */
-import type { Language } from '../language';
 import { getPhoneticKey } from './phoneticKey';
-import { stemEnglishWord } from './stem';
+import { stemEnglishWord, stemHindiWord } from './stem';
 import { ENGLISH_STOP_WORDS, HINDI_STOP_WORDS } from './stopWords';
 import { isDevanagari } from './text';
 
@@ -15,12 +15,13 @@ export function getEnglishTerm(word: string): string {
 }
 
 export function getHindiTerm(word: string): string {
-  return (HINDI_STOP_WORDS.has(word) ? STOP_WORD_PREFIX : '') + getPhoneticKey(word);
+  if (HINDI_STOP_WORDS.has(word)) return STOP_WORD_PREFIX + getPhoneticKey(word);
+  return isDevanagari(word) ? stemHindiWord(word) : word;
 }
 
-/** The term of a word in edited text, where Latin letters mean English. */
+/** The term of a word of the lexicon or of an article, where lower-case Latin means English. */
 export function getTermByScript(word: string): string {
-  return isDevanagari(word) ? getHindiTerm(word) : getEnglishTerm(word);
+  return /^[a-z]/.test(word) ? getEnglishTerm(word) : getHindiTerm(word);
 }
 
 export function isStopTerm(term: string): boolean {
@@ -33,14 +34,4 @@ export function getConceptTerm(conceptId: string): string {
 
 export function getProvisionTerm(provision: string): string {
   return `§${provision}`;
-}
-
-/** The language that script and function words indicate, or undefined when they do not decide. */
-export function detectLanguage(words: string[]): Language | undefined {
-  const englishCount = words.filter((word) => ENGLISH_STOP_WORDS.has(word)).length;
-  const hindiCount = words.filter(
-    (word) => HINDI_STOP_WORDS.has(word) || isDevanagari(word),
-  ).length;
-  if (englishCount === hindiCount) return undefined;
-  return englishCount > hindiCount ? 'en' : 'hi';
 }

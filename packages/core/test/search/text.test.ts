@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getConsonantKey, getPhoneticKey } from '../../src/search/phoneticKey';
-import { stemEnglishWord } from '../../src/search/stem';
+import { stemEnglishWord, stemHindiWord } from '../../src/search/stem';
 import { findTokens, normalizeText, tokenizeText } from '../../src/search/text';
 
 describe('normalizeText', () => {
@@ -84,4 +84,16 @@ describe('word keys', () => {
     expect(stemEnglishWord('refused')).toBe(stemEnglishWord('refusal'));
     expect(stemEnglishWord('penalised')).toBe(stemEnglishWord('penalize'));
   });
+
+  it('keeps words of different meaning apart', () => {
+    expect(stemEnglishWord('officers')).not.toBe(stemEnglishWord('offices'));
+    expect(stemHindiWord('पति')).not.toBe(stemHindiWord('पता'));
+  });
+
+  it.each(['सूचना सूचनाएं सूचनाओं', 'अधिकारी अधिकारियों', 'मिला मिलेगी मिलेंगे', 'रुपया रुपये रुपए'])(
+    'gives one stem to %s',
+    (forms) => {
+      expect(new Set(forms.split(' ').map(stemHindiWord)).size).toBe(1);
+    },
+  );
 });

@@ -1,15 +1,16 @@
 import { SECTIONS } from '@arzi/core/guide/article';
+import { localizedTextSchema } from '@arzi/core/guide/articleSchema';
 import { LANGUAGES } from '@arzi/core/language';
-import {
-  buildSearchIndex,
-  type ConceptDefinition,
-  type SearchDocument,
+import type {
+  ConceptDefinition,
+  SearchDocument,
+  SearchVocabulary,
 } from '@arzi/core/search/buildSearchIndex';
-import type { SearchIndex, SearchRule } from '@arzi/core/search/searchIndex';
+import type { SearchRule } from '@arzi/core/search/searchIndex';
 import { z } from 'zod';
 
 import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
-import { type ArticleSource, getArticleIds } from './articles';
+import type { ArticleSource } from './articles';
 import { removeLinkTargets, validateArticleIds } from './markdown';
 
 const commaListSchema = z.string().transform((text) => text.trim().split(/\s*,\s*/));
@@ -86,11 +87,31 @@ function readProvisions(
   return provisions;
 }
 
+function readSituations(
+  context: BuildContext,
+  articleIds: ReadonlySet<string>,
+): Map<string, string> {
+  return new Map(
+    listSources(context, 'search/situations', '.yaml').flatMap((sourcePath) => {
+      const situations = readYamlSource(
+        context,
+        sourcePath,
+        z.record(z.string(), localizedTextSchema),
+      );
+      validateArticleIds(sourcePath, Object.keys(situations), articleIds);
+      return Object.entries(situations).map(
+        ([id, text]) => [id, Object.values(text).join('\n')] as const,
+      );
+    }),
+  );
+}
+
 export function toSearchDocument({ translations, keywords }: ArticleSource): SearchDocument {
-  const { id, decision } = translations.en;
+  const { id, sections, decision } = translations.en;
   const versions = Object.values(translations);
   return {
     id,
+    section: sections[0] ?? '',
     isDecision: Boolean(decision),
     title: versions.map(({ title }) => title).join('\n'),
     summary: versions.map(({ summary }) => summary).join('\n'),
@@ -100,13 +121,16 @@ export function toSearchDocument({ translations, keywords }: ArticleSource): Sea
   };
 }
 
-export function compileSearchIndex(context: BuildContext, articles: ArticleSource[]): SearchIndex {
-  const articleIds = getArticleIds(articles);
+export function readSearchVocabulary(
+  context: BuildContext,
+  articleIds: ReadonlySet<string>,
+): SearchVocabulary {
   const concepts = readConcepts(context);
-  return buildSearchIndex(articles.map(toSearchDocument), {
+  return {
     concepts,
+    situations: readSituations(context, articleIds),
     rules: readRules(context, articleIds, concepts),
     provisions: readProvisions(context, articleIds),
     suggestions: readYamlSource(context, 'search/suggestions.yaml', suggestionsSchema),
-  });
+  };
 }
