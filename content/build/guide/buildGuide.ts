@@ -5,6 +5,7 @@ import { buildSearchIndex } from '@arzi/core/search/buildSearchIndex';
 import { z } from 'zod';
 
 import { type BuildContext, readYamlSource, writeOutput } from '../files';
+import { readBooks } from '../learning/books';
 import { type ArticleSource, DECISIONS_PACK_ID, getArticleIds, readArticles } from './articles';
 import { readDailyCards } from './dailyCards';
 import { type PackSource, writePacks } from './packs';
@@ -60,5 +61,5 @@ export function buildGuide(context: BuildContext): void {
     'guide/search-index.json',
     buildSearchIndex(articles.map(toSearchDocument), vocabulary),
   );
-  writePacks(context, [readDecisionsPack(context, articles)]);
+  writePacks(context, [readDecisionsPack(context, articles), ...readBooks(context, articles)]);
 }

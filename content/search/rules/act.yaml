@@ -1,6 +1,7 @@
 # Rules by article id. In a rule, + means "and" and | means "or". See docs/search.md.
 section-1:
   strong: commencement
+  weak: rti
 section-2:
   strong: meaning + publicAuthority|information|document|thirdParty|competentAuthority
   weak: meaning, publicAuthority

@@ -3,8 +3,8 @@ no-reply:
   strong: silence, not + reply, not + elapsedTime + receive|give|information|rti|application
   weak: not + information + receive|give, elapsedTime + nextStep, late + reply, reply
 first-appeal:
-  strong: firstAppeal, appeal + how|format|fee|where|who, refusal + nextStep
-  weak: appeal, refusal, unsatisfactory + reply
+  strong: firstAppeal, appeal + how|format|fee|where|who, refusal + nextStep, appeal
+  weak: refusal, unsatisfactory + reply
 incomplete-reply:
   strong: unsatisfactory + reply|information|give|receive|document
   weak: unsatisfactory
@@ -26,7 +26,7 @@ late-appeal:
 second-appeal:
   strong: secondAppeal, firstAppeal + not|silence|refusal|nextStep,
     commission + appeal|enclosures|apply
-  weak: appeal + enclosures|after|nextStep, commission
+  weak: appeal + enclosures|after|nextStep, commission, appeal
 complaint:
   strong: complaint, complaint + appeal|direct, notAccepted, commission + direct
   weak: not + pio + appointment, unsatisfactory + information

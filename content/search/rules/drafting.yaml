@@ -1,7 +1,7 @@
 # Rules by article id. In a rule, + means "and" and | means "or". See docs/search.md.
 first-request:
   strong: how + apply|application
-  weak: how + rti, format, apply, how
+  weak: how + rti, format, apply, how, rti
 ask-for-records:
   strong: opinion
   weak: length + refusal

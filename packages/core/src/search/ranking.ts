@@ -6,7 +6,6 @@ import type { IndexedArticle, SearchRule } from './searchIndex';
 /** Scores by article id, on a scale where the best text match is 1. */
 export type Scores = Map<string, number>;
 
-const TITLE_FIELDS = ['title', 'citation'];
 const TITLE_SCORE = 0.8;
 const MIN_TITLE_WORD_COUNT = 3;
 const RULE_SCORES = { strong: 0.7, weak: 0.3 };
@@ -27,13 +26,11 @@ export function scoreText(matches: SearchResult[]): Scores {
   return new Map(scores.map(([id, score]) => [id, score / maxScore]));
 }
 
-/** Scores the articles whose title or case name has all of `words`, as when a user recalls one. */
+/** Scores the articles whose title has all of `words`, as when a user recalls one. */
 export function scoreTitles(matches: SearchResult[], words: QueryWord[]): Scores {
   if (words.length < MIN_TITLE_WORD_COUNT) return new Map();
   const titleMatches = matches.filter(({ match }) =>
-    TITLE_FIELDS.some((field) =>
-      words.every(({ terms }) => terms.some((term) => match[term]?.includes(field))),
-    ),
+    words.every(({ terms }) => terms.some((term) => match[term]?.includes('title'))),
   );
   return new Map(titleMatches.map(({ id }) => [String(id), TITLE_SCORE]));
 }
