@@ -1,5 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { type ErrorScopeProps, ErrorViewsContext } from '@/hooks/useErrorScroll';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,16 +10,37 @@ import { Row } from './Layout';
 
 /** A validation message, announced to screen readers when it appears. */
 export function ErrorText({ message }: { message: string | undefined }): ReactElement | null {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    const view = viewRef.current;
+    if (!message || !view) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    errorViews?.add(view);
+    return () => void errorViews?.delete(view);
+  }, [message, errorViews]);
   if (!message) return null;
   return (
-    <Row gap="xs" align="flex-start">
-      <Icon name="alert-circle" size={16} tone="red" />
-      <AppText role="alert" variant="caption" tone="red">
-        {message}
-      </AppText>
-    </Row>
+    <View ref={viewRef}>
+      <Row gap="xs" align="flex-start">
+        <Icon name="alert-circle" size={16} tone="red" />
+        <AppText role="alert" variant="caption" tone="red">
+          {message}
+        </AppText>
+      </Row>
+    </View>
+  );
+}
+
+/** Wraps the whole content of a `Screen`, so that `useErrorScroll` can find its errors. */
+export function ErrorScope({
+  contentRef,
+  errorViews,
+  children,
+}: ErrorScopeProps & { children: ReactNode }): ReactElement {
+  return (
+    <View ref={contentRef} style={{ gap: SPACING.md }}>
+      <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+    </View>
   );
 }

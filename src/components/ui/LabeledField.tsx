@@ -1,3 +1,4 @@
+import { countCharacters } from '@arzi/core/cases/limits';
 import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -36,9 +37,9 @@ export function LabeledField({
     <AppText
       variant="caption"
       color="onSurfaceMuted"
-      tone={value.length > characterLimit ? 'red' : undefined}
+      tone={countCharacters(value) > characterLimit ? 'red' : undefined}
     >
-      {`${value.length}/${characterLimit}`}
+      {`${countCharacters(value)}/${characterLimit}`}
     </AppText>
   );
   return (

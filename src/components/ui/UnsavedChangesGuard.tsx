@@ -8,19 +8,23 @@ interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
   /** Runs when the user leaves; true lets them go without a question. Pass an autosave's `flush`. */
   canLeave?: () => boolean | Promise<boolean>;
+  /** Replaces Android's back button and the iOS back gesture, for a screen with steps of its own. */
+  onBack?: () => void;
 }
 
 /** Asks before a screen is left with text that is not stored. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
   canLeave,
+  onBack,
 }: UnsavedChangesGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    void Promise.resolve(canLeave?.()).then((isAllowed) =>
+  usePreventRemove(hasUnsavedChanges || onBack !== undefined, ({ data: { action } }) => {
+    if (onBack && ['GO_BACK', 'POP'].includes(action.type)) return onBack();
+    void Promise.resolve(!hasUnsavedChanges || canLeave?.()).then((isAllowed) =>
       isAllowed ? navigation.dispatch(action) : setBlockedAction(action),
     );
   });

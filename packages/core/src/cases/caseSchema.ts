@@ -21,6 +21,8 @@ const questionSchema = z.object({ id: z.string(), text: z.string() });
 /** The request. In an incoming case, the applicant is the person who sent it. */
 const draftSchema = z.object({
   step: z.literal([1, 2, 3, 4]),
+  /** Set on saving from the review step. The wizard resumes only an unfinished draft. */
+  isFinished: z.boolean().optional(),
   pioDesignation: z.string(),
   officeAddress: z.string(),
   questions: z.array(questionSchema),

@@ -1,5 +1,5 @@
 import { getQuestions } from './caseFacts';
-import type { CaseRecord, DraftStep } from './caseSchema';
+import type { CaseRecord, DraftStep, Question } from './caseSchema';
 import {
   countCharacters,
   MAX_NOTE_LENGTH,
@@ -23,6 +23,12 @@ export type NoteFault = { code: 'noteRequired' } | ({ code: 'noteTooLong' } & Li
 
 type DraftFields = Pick<CaseRecord, 'authorityName' | 'draft'>;
 
+export function validateQuestion({ id: questionId, text }: Question): DraftFault[] {
+  const count = countCharacters(text);
+  const limit = MAX_QUESTION_LENGTH;
+  return count > limit ? [{ step: 2, code: 'questionTooLong', questionId, count, limit }] : [];
+}
+
 /** The faults that stop the wizard from advancing past their step. */
 export function validateDraft(record: DraftFields): DraftFault[] {
   const faults: DraftFault[] = [];
@@ -33,12 +39,7 @@ export function validateDraft(record: DraftFields): DraftFault[] {
     const limit = MAX_QUESTION_COUNT;
     faults.push({ step: 2, code: 'tooManyQuestions', count: questions.length, limit });
   }
-  for (const { id: questionId, text } of questions) {
-    const count = countCharacters(text);
-    const limit = MAX_QUESTION_LENGTH;
-    if (count > limit) faults.push({ step: 2, code: 'questionTooLong', questionId, count, limit });
-  }
-  return faults;
+  return [...faults, ...questions.flatMap(validateQuestion)];
 }
 
 /** The name and address are needed only to export a letter. */

@@ -1,8 +1,10 @@
-import type { Draft } from '../cases/caseSchema';
+import { getCurrentOffice } from '../cases/caseFacts';
+import type { CaseRecord, Draft } from '../cases/caseSchema';
 import type { PaymentMode } from '../cases/feeModes';
 import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
-import type { LetterFees } from '../jurisdictions/letterFees';
+import { findJurisdiction, type Jurisdiction } from '../jurisdictions/jurisdiction';
+import { getLetterFees, type LetterFees } from '../jurisdictions/letterFees';
 import type { Language, Localized } from '../language';
 import { fillBlank, joinSentences, toLines, type Optional } from './blocks';
 import { formatRupees } from './formatRupees';
@@ -16,6 +18,15 @@ export const COMMON_WORDING: Localized<CommonWording> = { en: commonEn, hi: comm
 export interface LetterContext {
   now: LocalDateTime;
   fees: LetterFees;
+}
+
+export function createLetterContext(
+  record: CaseRecord,
+  jurisdictions: readonly Jurisdiction[],
+  now: LocalDateTime,
+): LetterContext {
+  const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
+  return { now, fees: getLetterFees(jurisdiction, getCurrentOffice(record).name) };
 }
 
 export interface FeePayment {

@@ -2,10 +2,11 @@ import { getCaseFacts, getCurrentOffice, getQuestions } from '../cases/caseFacts
 import type { CaseRecord, FirstAppealForm } from '../cases/caseSchema';
 import { REQUEST_EVENT_TYPES } from '../cases/eventRules';
 import { filterEvents } from '../cases/timeline';
+import type { LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
 import { hasDate } from '../deadlines/deadline';
 import type { LetterFees } from '../jurisdictions/letterFees';
-import type { Localized } from '../language';
+import type { Language, Localized } from '../language';
 import type { AppealGround } from './appealGrounds';
 import {
   createLetter,
@@ -111,21 +112,39 @@ function describeAppealFee({ record, form, wording }: Appeal, fees: LetterFees):
   return describeFeePayment({ feeName, amountInr, payee, mode, instrumentNumber }, language);
 }
 
+function createAppeal(record: CaseRecord, form: FirstAppealForm, now: LocalDateTime): Appeal {
+  const facts = getAppealFacts(record, now);
+  return {
+    ...facts,
+    form,
+    wording: WORDING[form.language],
+    isFree: record.draft.bpl || facts.isTimeLimitMissed || facts.isFeeDemandLate,
+    grounds: getAppealGrounds(record, now),
+  };
+}
+
+/** The parts that the letter takes from the case, in `language`, without the user's additions. */
+export function outlineFirstAppeal(
+  record: CaseRecord,
+  { now, fees }: LetterContext,
+  language: Language,
+): Record<'facts' | 'relief' | 'enclosures', string[]> {
+  const overrides = { language, additionalRelief: '', additionalEnclosures: '' };
+  const appeal = createAppeal(record, { ...getFirstAppealForm(record), ...overrides }, now);
+  return {
+    facts: toLines(...listFacts(appeal)),
+    relief: toLines(...listRelief(appeal)),
+    enclosures: toLines(...listEnclosures(appeal, describeAppealFee(appeal, fees))),
+  };
+}
+
 export function buildFirstAppealLetter(record: CaseRecord, { now, fees }: LetterContext): Letter {
   const form = getFirstAppealForm(record);
   const { language } = form;
   const common = COMMON_WORDING[language];
-  const wording = WORDING[language];
-  const facts = getAppealFacts(record, now);
-  const isFree = record.draft.bpl || facts.isTimeLimitMissed || facts.isFeeDemandLate;
-  const appeal: Appeal = {
-    ...facts,
-    form,
-    wording,
-    isFree,
-    grounds: getAppealGrounds(record, now),
-  };
-  const office = getCurrentOffice(facts.record);
+  const appeal = createAppeal(record, form, now);
+  const { wording } = appeal;
+  const office = getCurrentOffice(appeal.record);
   const { filedOn } = getCaseFacts(record);
   const requestDate = fillBlank(filedOn && formatDate(filedOn, language));
   const questions = getQuestions(record).map((question) => question.text);
@@ -151,6 +170,6 @@ export function buildFirstAppealLetter(record: CaseRecord, { now, fees }: Letter
     createParagraph(fee.sentence),
     createParagraph(wording.verification),
     ...createSection(common.enclosuresHeading, listEnclosures(appeal, fee)),
-    createApplicantSignature(record.draft, facts.date, language),
+    createApplicantSignature(record.draft, appeal.date, language),
   ]);
 }

@@ -1,0 +1,87 @@
+import { getStatus } from '../cases/caseFacts';
+import type { CaseRecord } from '../cases/caseSchema';
+import type { CaseEvent, EventType } from '../cases/eventSchema';
+import { saveEvent, updateDraft } from '../cases/updateCase';
+import { validateDraft, validateRequestExport } from '../cases/validateText';
+import type { LocalDateTime } from '../dates/calendarDate';
+import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
+import type { Language } from '../language';
+import type { LetterContext } from './commonParts';
+import {
+  updateFirstAppealForm,
+  validateFirstAppealExport,
+  type FirstAppealFault,
+} from './firstAppealForm';
+import { buildFirstAppealLetter } from './firstAppealLetter';
+import type { Letter } from './letter';
+import { LETTER_KINDS, type LetterKind } from './letterKinds';
+import { buildRequestLetter } from './requestLetter';
+import { saveFiledLetter } from './savedLetters';
+
+/** Every fault that stops a letter of any kind from being exported. */
+export type LetterFault = FirstAppealFault;
+
+export interface LetterDefinition {
+  build: (record: CaseRecord, context: LetterContext) => Letter;
+  validateExport: (record: CaseRecord, now: LocalDateTime) => LetterFault[];
+  setLanguage: (record: CaseRecord, language: Language) => CaseRecord;
+  /** Whether the case is at the stage where this letter is sent. */
+  isApplicable: (record: CaseRecord, now: LocalDateTime) => boolean;
+  /** Whether the user has written this letter in the app. */
+  isWritten: (record: CaseRecord) => boolean;
+  /** The event that records the sending of the letter. */
+  filingEventType: EventType;
+  /** The jurisdiction's rule for the fee that goes with the letter. */
+  feeRule?: 'applicationFee' | 'firstAppealFee' | 'secondAppealFee';
+}
+
+const definitions = {
+  request: {
+    build: buildRequestLetter,
+    validateExport: (record) =>
+      getStatus(record) === 'draft' ? validateRequestExport(record) : [],
+    setLanguage: (record, language) => updateDraft(record, { language }),
+    isApplicable: (record) => record.direction === 'outgoing' && getStatus(record) === 'draft',
+    isWritten: (record) => record.direction === 'outgoing' && validateDraft(record).length === 0,
+    filingEventType: 'filed',
+    feeRule: 'applicationFee',
+  },
+  firstAppeal: {
+    build: buildFirstAppealLetter,
+    validateExport: validateFirstAppealExport,
+    setLanguage: (record, language) => updateFirstAppealForm(record, { language }),
+    isApplicable: (record, now) =>
+      record.direction === 'outgoing' &&
+      ['filed', 'replied'].includes(getStatus(record)) &&
+      !isFirstAppealPremature(record, now),
+    isWritten: (record) => record.firstAppealForm !== undefined,
+    filingEventType: 'firstAppealFiled',
+    feeRule: 'firstAppealFee',
+  },
+} satisfies Partial<Record<LetterKind, LetterDefinition>>;
+
+/** The kinds that have a builder. */
+export type WritableLetterKind = keyof typeof definitions;
+
+export const LETTER_DEFINITIONS: Record<WritableLetterKind, LetterDefinition> = definitions;
+
+export function isWritableLetterKind(kind: string): kind is WritableLetterKind {
+  return Object.keys(definitions).includes(kind);
+}
+
+export const WRITABLE_LETTER_KINDS = LETTER_KINDS.filter(isWritableLetterKind);
+
+/** `saveEvent`, which also keeps the text of the letter that a new `event` files. */
+export function saveEventWithLetter(
+  record: CaseRecord,
+  event: CaseEvent,
+  context: LetterContext,
+): CaseRecord {
+  const updated = saveEvent(record, event);
+  const kind = WRITABLE_LETTER_KINDS.find((candidate) => {
+    const { filingEventType, isWritten } = LETTER_DEFINITIONS[candidate];
+    return filingEventType === event.type && isWritten(record);
+  });
+  if (!kind || record.events.some(({ id }) => id === event.id)) return updated;
+  return saveFiledLetter(updated, kind, LETTER_DEFINITIONS[kind].build(updated, context), event.id);
+}
