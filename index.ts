@@ -8,6 +8,7 @@ import { App } from '@/App';
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { expoDocumentExporter } from '@/services/platform/expoDocumentExporter';
 import { expoFileStore } from '@/services/platform/expoFileStore';
+import { createExpoNotifier } from '@/services/platform/expoNotifier';
 import { expoSecretStore } from '@/services/platform/expoSecretStore';
 import type { Services } from '@/services/platform/services';
 
@@ -16,6 +17,7 @@ const services: Services = {
   fileStore: expoFileStore,
   secretStore: expoSecretStore,
   documentExporter: expoDocumentExporter,
+  notifier: createExpoNotifier(),
   DatePicker: NativeDatePicker,
   openSystemSettings: openSettings,
 };

@@ -6,6 +6,7 @@ import type { Services } from '@/services/platform/services';
 
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
+import { createBrowserNotifier } from './browser/browserNotifier';
 import {
   browserFileStore,
   browserKeyValueStore,
@@ -18,6 +19,7 @@ const services: Services = {
   fileStore: browserFileStore,
   secretStore: browserSecretStore,
   documentExporter: browserDocumentExporter,
+  notifier: createBrowserNotifier(),
   DatePicker: BrowserDatePicker,
   openSystemSettings: () =>
     Promise.resolve(

@@ -11,7 +11,7 @@ export interface StoreRegistry {
 }
 
 export function createStoreRegistry(services: Services): StoreRegistry {
-  const { keyValueStore, fileStore, secretStore } = services;
+  const { keyValueStore, fileStore, secretStore, notifier } = services;
   const stores = new Map<StoreFactory<unknown>, unknown>();
   let isClosed = false;
 
@@ -33,6 +33,11 @@ export function createStoreRegistry(services: Services): StoreRegistry {
       secretStore: {
         ...secretStore,
         setSecret: (name, value) => runIfOpen(() => secretStore.setSecret(name, value)),
+      },
+      notifier: {
+        ...notifier,
+        schedule: async (notification) =>
+          isClosed ? notification.id : notifier.schedule(notification),
       },
     },
     resolve<Store>(factory: StoreFactory<Store>) {

@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeFileStore, createFakeKeyValueStore, createFakeSecretStore } from './fakeStorage';
 
 /** Set a value with `fireEvent.changeText(screen.getByLabelText(label), '2026-03-01')`. */
@@ -22,6 +23,7 @@ export function createFakeServices() {
       printPdf: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    notifier: createFakeNotifier(),
     DatePicker: FakeDatePicker,
     openSystemSettings: jest.fn(async () => {}),
   };

@@ -4,12 +4,18 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { FLOATING_SHADOW, RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
-import type { ToastProps } from '@/services/toast';
+import type { ToastProps, ToastType } from '@/services/toast';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { TextButton } from './TextButton';
+
+const TOAST_ICONS = {
+  success: { name: 'checkmark-circle', tone: 'green' },
+  error: { name: 'alert-circle', tone: 'red' },
+  reminder: { name: 'notifications', tone: 'amber' },
+} as const;
 
 function ToastBanner({
   type,
@@ -19,16 +25,11 @@ function ToastBanner({
   props: { action },
 }: ToastConfigParams<ToastProps>): ReactElement | null {
   const styles = useStyles();
-  const isError = type === 'error';
   // The library only moves a hidden toast off screen, where a screen reader would still reach it.
   if (!isVisible) return null;
   return (
     <Row role="alert" gap="md" style={styles.banner}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        size={22}
-        tone={isError ? 'red' : 'green'}
-      />
+      <Icon size={22} {...TOAST_ICONS[type as ToastType]} />
       <AppText grow style={styles.message}>
         {text1}
       </AppText>
@@ -49,7 +50,11 @@ function renderBanner(parameters: ToastConfigParams<ToastProps | undefined>): Re
   return <ToastBanner {...parameters} props={parameters.props ?? {}} />;
 }
 
-const TOAST_CONFIG: ToastConfig = { success: renderBanner, error: renderBanner };
+const TOAST_CONFIG: ToastConfig = {
+  success: renderBanner,
+  error: renderBanner,
+  reminder: renderBanner,
+};
 
 /** Clears the screen header, so that a toast never covers the back button. */
 const TOP_OFFSET = 64;

@@ -2,10 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
+import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
 import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
 
-type StackParamList = SettingsParamList;
+type StackParamList = RemindersParamList & SettingsParamList;
 
 export type RootParamList = StackParamList & {
   Onboarding: undefined;
@@ -14,5 +15,6 @@ export type RootParamList = StackParamList & {
 
 /** The screens pushed over the tabs. */
 export const STACK_ROUTES: RouteTable<StackParamList> = {
+  ...REMINDERS_ROUTES,
   ...SETTINGS_ROUTES,
 };

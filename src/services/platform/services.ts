@@ -1,5 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { Notifier } from './notifier';
+
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
@@ -63,6 +65,7 @@ export interface Services {
   fileStore: FileStore;
   secretStore: SecretStore;
   documentExporter: DocumentExporter;
+  notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => Promise<void>;

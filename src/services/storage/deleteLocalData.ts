@@ -5,9 +5,11 @@ export async function deleteLocalData({
   keyValueStore,
   fileStore,
   secretStore,
+  notifier,
 }: Services): Promise<void> {
   await keyValueStore.multiRemove(await keyValueStore.getAllKeys());
   await Promise.all([
+    notifier.clearAll(),
     fileStore.deleteAllFiles(),
     fileStore.clearCache(),
     ...SECRET_NAMES.map((name) => secretStore.deleteSecret(name)),

@@ -1,6 +1,7 @@
 import type { CaseRecord } from '../cases/caseSchema';
-import { compareDates, type LocalDateTime } from '../dates/calendarDate';
+import { compareDates, type LocalDateTime, type TimeOfDay } from '../dates/calendarDate';
 import type { DeadlineKind } from '../deadlines/deadlineKinds';
+import { findCurrentDeadline } from '../deadlines/openDeadlines';
 import type { LeadDays } from './reminderSchema';
 import { getReminderState } from './reminderState';
 
@@ -13,6 +14,8 @@ export interface NotificationItem {
   /** Absent for a reminder with a fixed date. */
   deadlineKind?: DeadlineKind;
   dueAt: LocalDateTime;
+  /** Present when the deadline itself has a time of day. */
+  deadlineTime?: TimeOfDay;
   /** The days left when the notification fires. */
   leadDays: LeadDays;
 }
@@ -39,6 +42,11 @@ function createNotificationId(prefix: string, firesAt: LocalDateTime): string {
   return `${prefix}@${firesAt.date}T${firesAt.time}`;
 }
 
+/** The id of the case that a notification belongs to; `openApp` for the overflow notification. */
+export function getNotificationOwnerId(notificationId: string): string {
+  return notificationId.slice(0, notificationId.lastIndexOf('@'));
+}
+
 function planCaseNotifications(record: CaseRecord, now: LocalDateTime): CaseNotification[] {
   const notifications = new Map<string, CaseNotification>();
   for (const reminder of record.reminders) {
@@ -46,10 +54,11 @@ function planCaseNotifications(record: CaseRecord, now: LocalDateTime): CaseNoti
     if (status !== 'upcoming') continue;
     const { target, leadDays } = reminder;
     const deadlineKind = target.type === 'deadline' ? target.kind : undefined;
+    const deadlineTime = deadlineKind && findCurrentDeadline(record, deadlineKind, now)?.time;
     const id = createNotificationId(record.id, firesAt);
     const items = [
       ...(notifications.get(id)?.items ?? []),
-      { reminderId: reminder.id, deadlineKind, dueAt, leadDays },
+      { reminderId: reminder.id, deadlineKind, dueAt, deadlineTime, leadDays },
     ].sort((left, right) => left.leadDays - right.leadDays);
     notifications.set(id, { type: 'case', id, caseId: record.id, firesAt, items });
   }
@@ -57,12 +66,13 @@ function planCaseNotifications(record: CaseRecord, now: LocalDateTime): CaseNoti
 }
 
 /**
- * The notifications that should be scheduled at `now`, soonest first. When they exceed the limit,
+ * The notifications that should be scheduled at `now`, soonest first. When they exceed `maxCount`,
  * the last entry is an `openApp` notification at the time of the first one left out.
  */
 export function planNotifications(
   records: readonly CaseRecord[],
   now: LocalDateTime,
+  maxCount = MAX_NOTIFICATION_COUNT,
 ): PlannedNotification[] {
   const notifications = records
     .flatMap((record) => planCaseNotifications(record, now))
@@ -72,10 +82,27 @@ export function planNotifications(
         compareDates(left.firesAt.time, right.firesAt.time) ||
         (left.id < right.id ? -1 : 1),
     );
-  const firesAt = notifications[MAX_NOTIFICATION_COUNT - 1]?.firesAt;
-  if (!firesAt || notifications.length === MAX_NOTIFICATION_COUNT) return notifications;
+  const firesAt = notifications[maxCount - 1]?.firesAt;
+  if (!firesAt || notifications.length === maxCount) return notifications;
   return [
-    ...notifications.slice(0, MAX_NOTIFICATION_COUNT - 1),
+    ...notifications.slice(0, maxCount - 1),
     { type: 'openApp', id: createNotificationId('openApp', firesAt), firesAt },
   ];
+}
+
+/** Whether a case was deleted or its notifications changed. Only changed records are planned. */
+export function affectsNotifications(
+  previousCases: ReadonlyMap<string, CaseRecord>,
+  cases: ReadonlyMap<string, CaseRecord>,
+  now: LocalDateTime,
+): boolean {
+  const serializePlan = (record: CaseRecord | undefined): string =>
+    JSON.stringify(record ? planCaseNotifications(record, now) : []);
+  let retainedCount = 0;
+  for (const record of cases.values()) {
+    const previous = previousCases.get(record.id);
+    if (previous) retainedCount += 1;
+    if (previous !== record && serializePlan(previous) !== serializePlan(record)) return true;
+  }
+  return retainedCount < previousCases.size;
 }

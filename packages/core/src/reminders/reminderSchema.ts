@@ -6,6 +6,8 @@ import { DEADLINE_KINDS } from '../deadlines/deadlineKinds';
 /** 0 fires on the due date, the only choice left when that date is less than a day away. */
 export const LEAD_DAY_OPTIONS = [0, 1, 3, 7] as const;
 
+export const MAX_REMINDER_LABEL_LENGTH = 100;
+
 export type LeadDays = (typeof LEAD_DAY_OPTIONS)[number];
 
 export const reminderSchema = z.object({

@@ -1,10 +1,10 @@
 import { getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { saveReminder } from '../cases/updateCase';
-import { addCalendarDays, type LocalDateTime } from '../dates/calendarDate';
+import { addCalendarDays, type CalendarDate, type LocalDateTime } from '../dates/calendarDate';
 import type { Deadline } from '../deadlines/deadline';
 import { findCurrentDeadline } from '../deadlines/openDeadlines';
-import type { Reminder } from './reminderSchema';
+import type { LeadDays, Reminder } from './reminderSchema';
 
 export type ReminderState =
   /** `due`: the firing time has come and the user has not marked the reminder done. */
@@ -16,6 +16,18 @@ export type ReminderStatus = ReminderState['status'];
 
 export type ReminderFault =
   { code: 'firingTimePassed'; firesAt: LocalDateTime } | { code: 'deadlineEnded' };
+
+/** By lead time and due date. Thousands of reminders share a few hundred dates. */
+const firingDateCache: Record<LeadDays, Record<CalendarDate, CalendarDate>> = {
+  0: {},
+  1: {},
+  3: {},
+  7: {},
+};
+
+function getFiringDate(dueDate: CalendarDate, leadDays: LeadDays): CalendarDate {
+  return (firingDateCache[leadDays][dueDate] ??= addCalendarDays(dueDate, -leadDays));
+}
 
 export function getReminderState(
   record: CaseRecord,
@@ -31,7 +43,7 @@ export function getReminderState(
   const dueAt = { date: due.date, time: due.time ?? time };
   // On the day itself, a reminder never fires after a deadline that has a time.
   const firingTime = leadDays === 0 && dueAt.time < time ? dueAt.time : time;
-  const firesAt = { date: addCalendarDays(due.date, -leadDays), time: firingTime };
+  const firesAt = { date: getFiringDate(due.date, leadDays), time: firingTime };
   if (doneForDate === due.date) return { status: 'done', dueAt, firesAt };
   const isUpcoming = firesAt.date === now.date ? firesAt.time > now.time : firesAt.date > now.date;
   return { status: isUpcoming ? 'upcoming' : 'due', dueAt, firesAt };

@@ -43,3 +43,19 @@ export function suggestReminders(record: CaseRecord, now: LocalDateTime): Sugges
     return candidates.find((candidate) => !validateReminder(record, candidate, now).length) ?? [];
   });
 }
+
+/**
+ * The suggestions for deadlines that the change from `previous` to `record` opens, or turns from a
+ * projection into a fact. A reminder that the user declined is not offered at every later event.
+ */
+export function suggestRemindersForChange(
+  previous: CaseRecord | undefined,
+  record: CaseRecord,
+  now: LocalDateTime,
+): SuggestedReminder[] {
+  return suggestReminders(record, now).filter(({ target: { kind } }) => {
+    const previousDeadline = previous && findCurrentDeadline(previous, kind, now);
+    if (!previousDeadline) return true;
+    return previousDeadline.isProjection && !findCurrentDeadline(record, kind, now)?.isProjection;
+  });
+}

@@ -1,0 +1,58 @@
+import { removeReminder, saveReminder } from '@arzi/core/cases/updateCase';
+import type { Reminder } from '@arzi/core/reminders/reminderSchema';
+import { setReminderDone } from '@arzi/core/reminders/reminderState';
+import { useTranslation } from 'react-i18next';
+
+import { useCaseActions } from '@/hooks/useCase';
+import { getNow } from '@/hooks/useNow';
+import { useReportedSave } from '@/hooks/useReportedSave';
+import { showToast } from '@/services/toast';
+import type { CaseUpdate } from '@/stores/caseStore';
+
+import { useNotificationState } from './useNotificationState';
+
+/** Each action reports a failed write to the user, and resolves to whether it was stored. */
+interface ReminderActions {
+  storeReminder: (reminder: Reminder) => Promise<boolean>;
+  deleteReminder: (reminder: Reminder) => Promise<boolean>;
+  setDone: (reminders: Reminder[], isDone: boolean) => Promise<boolean>;
+}
+
+export function useReminderActions(caseId: string): ReminderActions {
+  const { t } = useTranslation(['reminders', 'common']);
+  const { updateCase } = useCaseActions();
+  const { requestPermission } = useNotificationState();
+  const reportSave = useReportedSave();
+  const writeUpdate = (update: CaseUpdate): Promise<boolean> =>
+    reportSave(updateCase(caseId, update));
+
+  function offerUndo(message: string, revertChange: () => Promise<boolean>): void {
+    showToast('success', message, {
+      label: t('common:action.undo'),
+      onPress: () => void revertChange(),
+    });
+  }
+
+  async function setDone(reminders: Reminder[], isDone: boolean): Promise<boolean> {
+    const isStored = await writeUpdate((record) =>
+      reminders.reduce((updated, { id }) => setReminderDone(updated, id, isDone, getNow()), record),
+    );
+    if (isStored && isDone) offerUndo(t('markedDone'), () => setDone(reminders, false));
+    return isStored;
+  }
+
+  return {
+    setDone,
+    async storeReminder(reminder) {
+      const isStored = await writeUpdate((record) => saveReminder(record, reminder));
+      if (isStored) void requestPermission();
+      return isStored;
+    },
+    async deleteReminder(reminder) {
+      const isStored = await writeUpdate((record) => removeReminder(record, reminder.id));
+      if (isStored)
+        offerUndo(t('deleted'), () => writeUpdate((record) => saveReminder(record, reminder)));
+      return isStored;
+    },
+  };
+}
