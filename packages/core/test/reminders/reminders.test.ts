@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 
 import { removeReminder, saveEvent } from '../../src/cases/updateCase';
 import { addCalendarDays } from '../../src/dates/calendarDate';
+import { selectNextDeadlines } from '../../src/deadlines/nextDeadlines';
 import { getPrimaryDeadline, sortByNextDeadline } from '../../src/deadlines/openDeadlines';
 import { getUrgency } from '../../src/deadlines/timeLeft';
+import { listReminders, summarizeReminders } from '../../src/reminders/listReminders';
 import { planNotifications } from '../../src/reminders/notificationPlan';
 import {
   getDueReminders,
@@ -12,7 +14,7 @@ import {
   setReminderDone,
   validateReminder,
 } from '../../src/reminders/reminderState';
-import { suggestReminders } from '../../src/reminders/suggestReminders';
+import { suggestReminders, suggestRemindersForChange } from '../../src/reminders/suggestReminders';
 import { buildCase, caseArbitrary, createEvent, createNow } from '../cases/caseFixtures';
 
 function createReminder(leadDays, target = { type: 'deadline', kind: 'reply' }) {
@@ -141,3 +143,47 @@ test('S22: 300 cases sort by deadline, and the soonest notifications fit the lim
   expect(plan.map(getFiringDate)).toEqual(allDates.slice(0, 60));
   expect([plan[0].firesAt, plan.at(-1).type]).toEqual([createNow('10-28', '09:00'), 'openApp']);
 });
+
+test.each([
+  ['received', []],
+  ['interimReplied', []],
+  ['replied', ['firstAppeal']],
+  ['firstAppealFiled', ['firstAppealDecision', 'secondAppeal']],
+])('%s offers reminders only for the deadlines that it opens', (type, expectedKinds) => {
+  const previous = removeReminder(filed, reminder.id);
+  const record = saveEvent(previous, createEvent(type, '03-05'));
+  const suggestions = suggestRemindersForChange(previous, record, createNow('03-06'));
+  expect(suggestions.map(({ target }) => target.kind)).toEqual(expectedKinds);
+});
+
+test('due reminders are listed latest first, then upcoming ones soonest first', () => {
+  const records = [
+    { ...filed, reminders: [0, 7, 1, 3].map((leadDays) => createReminder(leadDays)) },
+  ];
+  const now = createNow('03-29');
+  const entries = listReminders(records, now);
+  expect(entries.map((entry) => entry.reminder.leadDays)).toEqual([3, 7, 1, 0]);
+  expect(summarizeReminders(records, now)).toEqual({
+    dueCount: 2,
+    latestDue: entries[0],
+    hasUpcoming: true,
+  });
+});
+
+test.each([
+  ['03-20', ['01', '02', '03'], 0],
+  ['04-02', ['02', '03', '04'], 1],
+  ['06-01', ['03', '04', '05'], 2],
+])(
+  'on %s the next deadlines keep upcoming dates ahead of a backlog',
+  (monthDay, expectedIds, expectedCount) => {
+    const records = ['01', '02', '03', '04', '05'].map((id) =>
+      buildCase([['filed', `03-${id}`]], { id }),
+    );
+    const { entries, omittedOverdueCount } = selectNextDeadlines(records, createNow(monthDay));
+    expect([entries.map(({ record }) => record.id), omittedOverdueCount]).toEqual([
+      expectedIds,
+      expectedCount,
+    ]);
+  },
+);
