@@ -28,6 +28,15 @@ export interface SearchVocabulary extends Pick<
   situations: Map<string, string>;
 }
 
+interface AnalyzedText {
+  text: string;
+  /** One term for each word. */
+  terms: string[];
+}
+
+/** More common terms say little about a body, yet they are a quarter of the index to load. */
+const MAX_BODY_TERM_SHARE = 0.25;
+
 function buildConceptTable(concepts: ConceptDefinition[], collector: TermCollector): ConceptTable {
   const phrases = new Map<string, string[]>();
   const addPhrase = (conceptId: string, terms: string[]): void => {
@@ -55,38 +64,59 @@ function buildConceptTable(concepts: ConceptDefinition[], collector: TermCollect
   };
 }
 
+/** The terms that occur in more than `MAX_BODY_TERM_SHARE` of `bodies`. */
+function findCommonTerms(bodies: string[][]): Set<string> {
+  const bodyCounts = new Map<string, number>();
+  for (const term of bodies.flatMap((terms) => [...new Set(terms)])) {
+    bodyCounts.set(term, (bodyCounts.get(term) ?? 0) + 1);
+  }
+  const maxCount = MAX_BODY_TERM_SHARE * bodies.length;
+  return new Set([...bodyCounts].filter(([, count]) => count > maxCount).map(([term]) => term));
+}
+
 export function buildSearchIndex(
   documents: SearchDocument[],
   vocabulary: SearchVocabulary,
 ): SearchIndex {
   const collector = new TermCollector();
-  const editedFields = documents.map(({ id, section, isDecision, keywords, ...fields }) => ({
+  const analyzeText = (text: string): AnalyzedText => ({
+    text,
+    terms: collector.collectEditedText(text),
+  });
+  const analyzedDocuments = documents.map(({ id, title, summary, citation, body, keywords }) => ({
     id,
     keywords,
-    fields: Object.entries({ ...fields, situations: vocabulary.situations.get(id) ?? '' }).map(
-      ([name, text]) => ({
-        name,
-        text,
-        terms: collector.collectEditedText(text),
-      }),
-    ),
+    title: analyzeText(title),
+    summary: analyzeText(summary),
+    citation: analyzeText(citation),
+    body: analyzeText(body),
+    situations: analyzeText(vocabulary.situations.get(id) ?? ''),
   }));
   const concepts = buildConceptTable(vocabulary.concepts, collector);
   const findConcepts = createConceptMatcher(concepts);
 
-  const joinTerms = (text: string, terms: string[]): string =>
-    [
-      ...terms.filter((term) => !isStopTerm(term)),
-      ...findConcepts(terms.map((term) => [term])).map((match) => getConceptTerm(match.conceptId)),
-      ...findSectionReferences(text).flatMap(({ provisions }) => provisions.map(getProvisionTerm)),
-    ].join(' ');
+  const getIndexTerms = ({ text, terms }: AnalyzedText): string[] => [
+    ...terms.filter((term) => !isStopTerm(term)),
+    ...findConcepts(terms.map((term) => [term])).map((match) => getConceptTerm(match.conceptId)),
+    ...findSectionReferences(text).flatMap(({ provisions }) => provisions.map(getProvisionTerm)),
+  ];
+  const indexedDocuments = analyzedDocuments.map(({ id, keywords, body, ...fields }) => ({
+    id,
+    ...Object.fromEntries(
+      Object.entries(fields).map(([name, field]) => [name, getIndexTerms(field).join(' ')]),
+    ),
+    keywords: getIndexTerms({ text: keywords, terms: collector.collectMixedText(keywords) }).join(
+      ' ',
+    ),
+    bodyTerms: getIndexTerms(body),
+  }));
 
+  const commonTerms = findCommonTerms(indexedDocuments.map(({ bodyTerms }) => bodyTerms));
   const miniSearch = new MiniSearch(MINISEARCH_OPTIONS);
-  for (const { id, keywords, fields } of editedFields) {
+  for (const { bodyTerms, ...fields } of indexedDocuments) {
     miniSearch.add({
-      id,
-      keywords: joinTerms(keywords, collector.collectMixedText(keywords)),
-      ...Object.fromEntries(fields.map(({ name, text, terms }) => [name, joinTerms(text, terms)])),
+      ...fields,
+      body: bodyTerms.filter((term) => !commonTerms.has(term)).join(' '),
     });
   }
   return {

@@ -56,14 +56,21 @@ export function selectNearestWords(typedWord: string, words: string[]): string[]
 
 export function loadLexicon({ terms, entries }: LexiconData): Lexicon {
   const termSet = new Set(terms);
-  const indexBySpelling = new Map(entries.map(([spelling = ''], index) => [spelling, index]));
-  const spellingTree = new SearchableMap<number>();
+  const indexBySpelling = new Map<string, number>();
+  entries.forEach((entry, index) => indexBySpelling.set(entry[0] ?? '', index));
+  const treesByInitial = new Map<string, SearchableMap<number>>();
 
-  /** Filled on the first unknown word, since a correctly spelt query does not need it. */
-  function getSpellingTree(): SearchableMap<number> {
-    if (spellingTree.size === 0)
-      indexBySpelling.forEach((index, spelling) => spellingTree.set(spelling, index));
-    return spellingTree;
+  /** The spellings with the first letter of `text`. Built on demand, to keep loading quick. */
+  function getSpellingTree(text: string): SearchableMap<number> {
+    const initial = text.charAt(0);
+    const tree = treesByInitial.get(initial) ?? new SearchableMap<number>();
+    if (tree.size === 0) {
+      indexBySpelling.forEach((index, spelling) => {
+        if (spelling[0] === initial) tree.set(spelling, index);
+      });
+      if (tree.size > 0) treesByInitial.set(initial, tree);
+    }
+    return tree;
   }
 
   function getIndexes(spellings: string[]): number[] {
@@ -78,14 +85,15 @@ export function loadLexicon({ terms, entries }: LexiconData): Lexicon {
   return {
     hasTerm: (term) => termSet.has(term),
     getWords: (spelling) => getBestWords(getIndexes([spelling])),
-    findCompletion: (prefix) => getBestWords([...getSpellingTree().atPrefix(prefix).values()]),
+    findCompletion: (prefix) =>
+      getBestWords([...getSpellingTree(prefix).atPrefix(prefix).values()]),
     findCorrection(spelling, maxDistance) {
       const indexes = getIndexes(listTranspositions(spelling));
       for (let distance = 1; distance <= maxDistance && indexes.length === 0; distance++) {
-        for (const [candidate, [index]] of getSpellingTree().fuzzyGet(spelling, distance)) {
+        for (const [candidate, [index]] of getSpellingTree(spelling).fuzzyGet(spelling, distance)) {
           const isPlausible =
             candidate.length !== spelling.length || spelling.length >= MIN_SUBSTITUTION_LENGTH;
-          if (isPlausible && candidate[0] === spelling[0]) indexes.push(index);
+          if (isPlausible) indexes.push(index);
         }
       }
       return getBestWords(indexes);
