@@ -26,6 +26,8 @@ const PERMUTATION = '1576283094';
 interface DigitGroup extends TextRange {
   /** ASCII digits. */
   digits: string;
+  /** The text between the previous group and this one. */
+  separator: string;
 }
 
 function passesVerhoeff(digits: string): boolean {
@@ -51,12 +53,13 @@ function findDigitRuns(text: string): DigitGroup[][] {
   let run: DigitGroup[] = [];
   let previousEnd = 0;
   for (const { 0: digits, index: start } of text.matchAll(/\p{Nd}+/gu)) {
-    if (run.length === 0 || !GROUP_SEPARATOR.test(text.slice(previousEnd, start))) {
+    const separator = text.slice(previousEnd, start);
+    if (run.length === 0 || !GROUP_SEPARATOR.test(separator)) {
       run = [];
       runs.push(run);
     }
     previousEnd = start + digits.length;
-    run.push({ start, end: previousEnd, digits: [...digits].map(getDigitValue).join('') });
+    run.push({ start, end: previousEnd, separator, digits: [...digits].map(getDigitValue).join('') });
   }
   return runs;
 }
@@ -68,7 +71,11 @@ function listCandidates(run: DigitGroup[]): DigitGroup[][] {
   return run.flatMap(({ digits: { length } }, index) => {
     if (![3, 4, 6, 12].includes(length)) return [];
     const groups = run.slice(index, index + AADHAAR_LENGTH / length);
-    return groups.every((group) => group.digits.length === length) ? [groups] : [];
+    const innerSeparator = groups[1]?.separator.trim();
+    const outerGroups = [index > 0 ? groups[0] : undefined, run[index + groups.length]];
+    // The same punctuation beyond the groups marks a longer reference, such as a job card number.
+    const isInsideReference = !!innerSeparator && outerGroups.some((group) => group?.separator === innerSeparator);
+    return !isInsideReference && groups.every((group) => group.digits.length === length) ? [groups] : [];
   });
 }
 

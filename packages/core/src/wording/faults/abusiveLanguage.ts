@@ -6,17 +6,20 @@ const INSULT = matchWords(
   `idiot|idiotic|stupid|fool|foolish|moron|moronic|imbecile|nincompoop|duffer|dumb|dimwit|halfwit|buffoon|clown|joker|brainless|
    shameless|spineless|worthless|heartless|characterless|scoundrel|rascal|bastard|bloody|damn|damned|scum|scumbag|crook|
    bloodsucker|leech|leeche|liar|pathetic|disgrace|disgraceful|disgusting|nonsense|bullshit|shit|crap|fuck|fucking|asshole|
-   bitch|jerk|loser|freeloader|bootlicker|stooge|lunatic|traitor|wretched|blockhead|dunce|jackass|lazy|swindler|looter,
+   bitch|jerk|loser|freeloader|bootlicker|stooge|lunatic|traitor|wretched|blockhead|dunce|jackass|lazy|swindler|looter|
+   rogue|lout|nitwit|dullard|bonehead|numbskull|cretin|retard|swine|vermin|sycophant|lackey|hypocrite|coward|gutless|shirker|
+   sluggard|slacker|loafer|plunderer|scamster|conman|ruffian|hooligan|despicable|mannerless|shamelessly|stupidity|idiocy|rubbish,
+   like a? buffalo|buffaloe|donkey|pig, brain dead, dead wood|weight, blot on, waste of space|oxygen, sold your|his|their soul,
    good for nothing, shame on, be ashamed, no shame|brain, go to hell, rot|burn in hell, the hell, blood sucking|sucker,
    bribe hungry|eating|eater|taking|taker, thick skinned, den|bunch|gang|pack of corrupt|cheat|thug|dacoit`,
   `निकम्मा|निकम्मे|निकम्मी|निकम्मों|नालायक|नालायकों|कामचोर|कामचोरों|हरामखोर|हरामखोरों|हरामी|हरामजादे|हरामजादा|कमीना|कमीने|कमीनों|
-   मक्कार|मक्कारों|बेशर्म|बेशर्मों|बेहया|निर्लज्ज|बेईमान|बेईमानों|बेवकूफ|बेवकूफों|मूर्ख|मूर्खों|महामूर्ख|जाहिल|गंवार|बदतमीज|धूर्त|
+   मक्कार|मक्कारों|बेशर्म|बेशरम|निखट्टू|लुच्चे|लुच्चा|कमबख्त|बदजात|जालसाज|फरेबी|पाखंडी|बुद्धू|बेअक्ल|मंदबुद्धि|कमीशनखोर|चाटुकार|हरामियों|बेशर्मों|बेहया|निर्लज्ज|बेईमान|बेईमानों|बेवकूफ|बेवकूफों|मूर्ख|मूर्खों|महामूर्ख|जाहिल|गंवार|बदतमीज|धूर्त|
    घूसखोर|घूसखोरों|रिश्वतखोर|रिश्वतखोरों|मुफ्तखोर|निठल्ले|निठल्ला|निठल्लों|धोखेबाज|गद्दार|लफंगे|चमचे|चमचा|नमकहराम|बेगैरत|महाभ्रष्ट|
    चूतिया|चूतिए|मादरचोद|बहनचोद|भोसड़ीके|भड़वे|बकवास|लानत|धिक्कार|ढीठ|बिकाऊ|टुच्चे|bewkuf|bhenchod|bsdk|beiman|baiman,
-   उल्लू के|का पट्ठे|पट्ठा, शर्म नहीं? आनी|आती|करो|करें, डूब मरो|मरना, भाड़ में, हराम की|का, चुल्लू भर, औकात, अक्ल नहीं|घास|के,
+   उल्लू के|का पट्ठे|पट्ठा, शर्म नहीं? आनी|आती|करो|करें, डूब मरो|मरना, भाड़ में, हराम की|का, चुल्लू भर, रिश्वत|घूस खाने वाले|वाला, खून चूसने|चूसते, बिके हुए, मुफ्त की तनख्वाह|रोटी, औकात, अक्ल नहीं|घास|के,
    दिमाग में? खराब|भूसा|गोबर, चोरों|दलालों|लुटेरों का अड्डा`,
 )
-  .notOverlapping(matchEnglish('dam, deaf and? dumb'))
+  .notOverlapping(matchEnglish('dam, of|the|remove rubbish, rubbish dump|bin|collection|heap, deaf and? dumb'))
   .notPrecededBy(matchEnglish('called|calling me|us'), 2)
   .notFollowedBy(matchHindi('कहा|कहने|कहकर|बोला'), 1);
 

@@ -1,44 +1,19 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import {
-  ASKING_VERB,
-  CONJUNCTION,
-  DETERMINER,
-  DO_REQUEST,
-  GIVE_REQUEST,
-  HINDI_QUESTION_WORD,
-  matchHindiRequest,
-  matchImperative,
-  PASSIVE_REQUEST,
-  QUESTION_WORD,
-  REQUEST_OPENING,
-} from './grammar';
+import { DEMANDS_ACTION_IN_HINDI } from './demandsActionHindi';
+import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, HINDI_QUESTION_WORD, matchImperative, QUESTION_WORD, REQUEST_OPENING } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL } from './people';
-import { COPY, excludeRecordDescriptions, INFORMATION, RECORD } from './records';
-import {
-  BENEFIT,
-  HINDI_REMEDY_NOUN,
-  HINDI_REMEDY_STEMS,
-  PUBLIC_WORK,
-  REMEDY_NOUN_OR_VERB,
-  REMEDY_PARTICIPLE,
-  REMEDY_VERB,
-  URGENCY,
-} from './remedies';
+import { COPY, excludeRecordDescriptions, INFORMATION, RECORD_OR_INFORMATION } from './records';
+import { BENEFIT, HINDI_REMEDY_NOUN, REMEDY_NOUN_OR_VERB, REMEDY_PARTICIPLE, REMEDY_VERB, URGENCY } from './remedies';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { SEEKS_OPINION } from './seeksOpinion';
-
-const RECORD_OR_INFORMATION = matchAny(RECORD, INFORMATION)
-  // In "add my name to the list" and "correct the date of birth", these are what is to be changed.
-  .notOverlapping(matchEnglish('my|s|our name, date of birth'))
-  .notOverlapping(matchEnglish('in|to|from the').concat(matchEnglish('list'), 1));
 
 /** What an applicant may ask the officer to do with the request itself. */
 const REQUEST_HANDLING = matchAny(
   matchWords(
     `this rti? application|request|point|part|question|query, concerned|another|other|appropriate public? authority|pio|cpio,
-     exempt|exempted|severed|inspect, rti|copying fee, arrange to? supply|provide|furnish|send|give|share|inform|intimate, inspection of the|these|all? file|record|document|register`,
+     exempt|exempted|severed|inspect, rti|copying fee, fix|allot a|the? suitable|convenient? date|time|day|slot, arrange to? supply|provide|furnish|send|give|share|inform|intimate, inspection of the|these|all? file|record|document|register`,
     'अंतरित|अवलोकन, यह|इस आवेदन, धारा # #, आवेदन|application|rti को? ट्रांसफर|transfer|forward|हस्तांतरित|स्थानांतरित|अग्रेषित',
   ),
   matchEnglish('section|s # #'),
@@ -99,7 +74,7 @@ const INFORMATION_VERB = matchAny(
   matchWords(
     `let|allow|permit|confirm|certify|show|list|name|forward|enclose|attach|refer|note|find|see|quote|cite|email|mail|answer|
      make|arrange|treat|identify|describe|communicate|apprise|convey|produce|verify|facilitate|be|also|do|for`,
-    'प्रदान|उपलब्ध|मुहैया|सूचित|अवगत|प्रेषित|संलग्न|स्पष्ट|प्रमाणित|सत्यापित|निरीक्षण|उल्लेख|पुष्टि|साझा|कृपा|कष्ट|krupa|krpa',
+    'प्रदान|प्रदाय|उपलब्ध|मुहैया|सूचित|अवगत|प्रेषित|संलग्न|स्पष्ट|प्रमाणित|सत्यापित|निरीक्षण|उल्लेख|पुष्टि|साझा|कृपा|कष्ट|श्रम|krupa|krpa',
   ),
   // Misspellings of "provide", "furnish", "inform" and "give".
   matchToken(/^(pr[ov]|porv|f[ue]rn|inf|giv)/i),
@@ -123,6 +98,7 @@ const UNLISTED_DEMAND = matchAny(
     ),
   DO_REQUEST.notPrecededBy(INFORMATION_VERB),
   matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
+  WISH.concat(matchEnglish('new|permanent|proper|immediate|strict|regular|better|urgent'), 1),
   matchEnglish(
     'i|we want|wish|pray that, i|we may|should|must please|kindly|also? be',
   ).notFollowedBy(matchEnglish('informed|told|intimated|apprised')),
@@ -149,6 +125,7 @@ const UNLISTED_DEMAND = matchAny(
 );
 
 const ENGLISH_DEMAND = matchAny(
+  matchImperative(matchEnglish('make the|your|this')).followedBy(OFFICIAL, 1),
   matchImperative(matchEnglish('tell|ask|force|advise|warn the|your|my|him|them'))
     .followedBy(
       matchAny(OFFICIAL, matchEnglish('builder|bank|employer|company|school|police|owner')),
@@ -186,52 +163,10 @@ const ENGLISH_DEMAND = matchAny(
   ).notInQuestionWith(RECORD_OR_INFORMATION),
 );
 
-/** Any perfective participle but those of giving, telling and doing, which depend on their object. */
-const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/)
-  .notOverlapping(
-    matchHindi(
-      `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|
-     किया|की|किए|करा|करी|कराया|कराई|कराए|करवाया|करवाई|करवाए|लिखा|लिखी|लिखे|माना|मानी|समझा|समझाया|दर्शाया|सौंपी|का|के|से|ने|में`,
-    ),
-  )
-  .notFollowedBy(matchEnglish('je'));
-
-const HINDI_DEMAND = matchAny(
-  matchAny(HINDI_REMEDY_NOUN, REMEDY_VERB, REMEDY_NOUN_OR_VERB).concat(
-    matchAny(
-      DO_REQUEST,
-      URGENCY.concat(DO_REQUEST),
-      matchHindi('भी|तो|अवश्य|जरूर').concat(DO_REQUEST),
-    ),
-  ),
-  matchHindiRequest(HINDI_REMEDY_STEMS),
-  PUBLIC_WORK.concat(matchHindiRequest('बना'), 2),
-  HINDI_ACTION_PARTICIPLE.concat(PASSIVE_REQUEST)
-    .notInSentenceWith(matchAny(HYPOTHETICAL, HINDI_QUESTION_WORD))
-    .notFollowedBy(matchAny(COPY, matchHindi('तो')), ANY_GAP),
-  matchHindi(
-    'रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें',
-  ).atClauseEnd(),
-  matchHindi(
-    'रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए, रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, को आदेश|निर्देश दें|दीजिए',
-  ),
-).notPrecededBy(matchAny(COPY, matchHindi('सूचना|जानकारी|विवरण')), 2);
-
-const HINDI_BENEFIT_DEMAND = matchAny(
-  BENEFIT.concat(matchAny(GIVE_REQUEST, URGENCY.concat(GIVE_REQUEST))).notPrecededBy(
-    HINDI_QUESTION_WORD,
-    ANY_GAP,
-  ),
-  BENEFIT.concat(GIVE_REQUEST, 4)
-    .inSentenceWith(matchAny(URGENCY, matchHindi('मुझे|हमें|हमको|मुझको, खाते में')))
-    .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, HINDI_QUESTION_WORD)),
-);
-
 /** Asks for redress of a grievance, not for a record. */
 export const DEMANDS_ACTION = matchAny(
   ENGLISH_DEMAND,
-  HINDI_DEMAND,
-  HINDI_BENEFIT_DEMAND,
+  DEMANDS_ACTION_IN_HINDI,
   UNLISTED_DEMAND,
 )
   .notInSentenceWith(REQUEST_HANDLING)

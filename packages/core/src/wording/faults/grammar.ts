@@ -15,12 +15,12 @@ export const REQUEST_OPENING = matchEnglish(
   `please|kindly|pls|plz|pl|plese|pleas also|now|just|do? immediately|urgently|therefore|first|clearly|personally?,
    request|requesting|urge|want|need|ask|beg you|u|goodself to kindly|please? immediately?,
    request|want your|the good? office|department|goodself|self|authority|pio|cpio to kindly|please?,
-   are|is hereby|therefore|humbly|kindly? requested|prayed to kindly|please? immediately?, request|prayer is? to kindly|please?,
+   are|is hereby|therefore|humbly|kindly? requested|prayed to kindly|please? immediately?, request|prayer is to kindly|please?,
    can|could|will|would you|u please|kindly?, you should|must immediately?, you have|need to`,
 );
 
 const CLAUSE_ADVERB = matchEnglish(
-  'so|also|now|then|just|hence|therefore|immediately|urgently|first|sir|madam',
+  'so|also|now|then|just|hence|therefore|immediately|urgently|first|sir|madam, request to',
 ).atClauseStart();
 
 /** Matches an English `verb` in the imperative mood or after a polite request. */
@@ -81,14 +81,14 @@ export const DO_REQUEST = matchAny(
   matchHindiRequest('करा|करवा'),
 );
 
-export const PASSIVE_REQUEST = matchHindi(`${SUBJUNCTIVE}, जाना|जानी|जाने चाहिए`);
+export const PASSIVE_REQUEST = matchHindi(`${SUBJUNCTIVE}, जाना|जानी|जाने चाहिए`).notOverlapping(matchEnglish('je|jain'));
 
 export const GIVE_REQUEST = matchAny(
   matchHindi(
     `${GIVE_IMPERATIVE}|भेजें|भेजो|भेजिए|चाहिए, दिया|दी|दिए|भेजा|भेजी|भेजे ${SUBJUNCTIVE}, देने|भेजने की|का कृपा|कष्ट`,
   ),
   matchHindiRequest('दिला|दिलवा|भिजवा'),
-  matchHindi('प्रदान|उपलब्ध|मुहैया').concat(DO_REQUEST),
+  matchHindi('प्रदान|प्रदाय|उपलब्ध|मुहैया').concat(DO_REQUEST),
 );
 
 export const QUESTION_WORD = matchEnglish(

@@ -2,7 +2,7 @@ import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { RECORD_REQUEST } from './facts';
 import { HINDI_QUESTION_WORD } from './grammar';
-import { COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions } from './records';
+import { COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions, RULE } from './records';
 
 const SUPPOSITION = matchEnglish(
   `suppose|supose|supposing|assume|presuming|presume|imagine|hypothetical|hypothetically|assuming,
@@ -90,7 +90,7 @@ const HINDI_OUTCOME = matchAny(
   FUTURE_TENSE,
   matchHindi(
     'होगा|होगी|होंगे|सकता|सकती|सकते|होता|होती|मिलता|मिलती|बनता|बनती|jayga|jaygi, हो|मिल|बच जाता|जाती|पाता|पाती',
-  ),
+  ).notInSentenceWith(matchAny(RECORD_REQUEST, RULE)),
 );
 
 const HINDI_CONDITION = matchAny(

@@ -42,7 +42,8 @@ const COMMON_NAME = matchWords(
 const INSTITUTION = matchWords(
   `hospital|college|school|university|road|marg|nagar|park|yojana|scheme|trust|temple|stadium|colony|vihar|bank|office|department|
    board|corporation|council|committee|commission|authority|panchayat|centre|center|district|village|block|ward|fund|india|
-   pradesh|ministry|society|institute|limited|ltd|mission|division|municipality|nigam|samiti|parishad|act|station`,
+   pradesh|ministry|society|institute|limited|ltd|mission|division|municipality|nigam|samiti|parishad|act|station|
+   government|govt|state|court|railway|police|company|applicant|appellant|branch|sabha|directorate|tribunal`,
   'अस्पताल|चिकित्सालय|कॉलेज|महाविद्यालय|विद्यालय|स्कूल|विश्वविद्यालय|मार्ग|रोड|नगर|पार्क|योजना|ट्रस्ट|मंदिर|कॉलोनी|चौक',
 );
 
@@ -63,7 +64,7 @@ const FULL_NAME = PROPER_NOUN.concat(PROPER_NOUN);
 export const PERSON_NAME = matchAny(
   HONORIFIC,
   COMMON_NAME,
-  matchToken(/^जैन$|^..+(लाल|चंद|चन्द|किशन|प्रकाश|नारायण|स्वरूप|वती|बाई|lal|chand|prakash|endra)$/),
+  matchToken(/^जैन$|^..+(लाल|चंद|चन्द|किशन|प्रकाश|नारायण|स्वरूप|बाई|lal|chand|prakash|endra)$/),
   FULL_NAME.precededBy(
     matchAny(
       matchEnglish(

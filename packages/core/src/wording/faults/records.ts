@@ -74,7 +74,14 @@ const HINDI_RECORD_REQUEST = matchAny(
   RECORD.followedBy(matchHindi('दें|दो|दीजिए|दिखाएं|चाहिए|भेजें|उपलब्ध|प्रदान|देने, दिया|दी|दिए जाए|जावे')),
 );
 
-/** The Hindi counterpart of `excludeRecordDescriptions`: the description precedes the record. */
+export const HINDI_RELATIVE_CLAUSE = matchHindi('जिसमें|जिनमें|जिससे|जिसके|जिनके, जिस|जिन में|से').precededBy(RECORD, 5);
+
+/** The Hindi counterpart of `excludeRecordDescriptions`: a description precedes its record, or follows in a relative clause. */
 export function excludeHindiRecordDescriptions(pattern: Pattern): Pattern {
-  return pattern.notFollowedBy(HINDI_RECORD_REQUEST, ANY_GAP);
+  return pattern.notFollowedBy(HINDI_RECORD_REQUEST, ANY_GAP).notPrecededBy(HINDI_RELATIVE_CLAUSE, ANY_GAP);
 }
+
+export const RECORD_OR_INFORMATION = matchAny(RECORD, INFORMATION)
+  // In "add my name to the list" and "correct the date of birth", these are what is to be changed.
+  .notOverlapping(matchEnglish('my|s|our name, date of birth'))
+  .notOverlapping(matchEnglish('in|to|from the').concat(matchEnglish('list'), 1));

@@ -8,7 +8,7 @@ export const REMEDY_VERB = matchEnglish(
    activate|reactivate|delete|depute|deploy|blacklist|recover|enforce|implement|prevent|relocate|vacate|widen|desilt|
    reissue|compel|lodge|build|shut|seize|finalise|rehabilitate|absorb|amend|modify|upgrade|reschedule|mutate|demarcate|condone|accept,
    take some|an|the? strict|immediate|necessary|stern|legal|disciplinary|appropriate|suitable|urgent|strong? legal|disciplinary|departmental? action|step|measure|cognizance,
-   take back, look into, sort out, speed up, set aside|right, re evaluate|check|open|examine|conduct|issue, see to it, make sure,
+   take back, look into, sort out, speed up, set aside|right, re evaluate|check|open|examine|conduct|issue, see to it, see that, let me|us join|appear|sit|work|rejoin, make sure,
    make the|my? payment|arrangement, give back, put an end, fill up? the|all? vacant|pothole|vacancy`,
 );
 
@@ -46,8 +46,9 @@ export const HINDI_REMEDY_STEMS = `हटा|हटवा|लगा|लगवा
 
 /** Things other than information that people ask an office to give. */
 export const BENEFIT = matchWords(
-  `justice|refund|compensation|money|job|pension|arrear|scholarship|subsidy|connection|promotion|admission|relief|loan|
-   protection|teacher|doctor|tanker|possession|appointment|salary|payment|passport|gratuity|instalment, ration card`,
+  `justice|refund|compensation|money|job|pension|arrear|scholarship|subsidy|connection|promotion|admission|relief|chance|loan|
+   protection|teacher|doctor|tanker|possession|appointment|salary|payment|passport|gratuity|instalment|
+   cancellation|removal|restoration|reinstatement|regularisation|waiver|reimbursement|redressal|intervention|apology|revaluation, ration card`,
   `न्याय|इंसाफ|मुआवजा|हर्जाना|पैसा|पैसे|रुपये|नौकरी|रोजगार|नियुक्ति|पेंशन|एरियर|बकाया|वेतन|मजदूरी|मानदेय|छात्रवृत्ति|सब्सिडी|अनुदान|
    किस्त|लाभ|राशन|आवास|मकान|शौचालय|कनेक्शन|पट्टा|कब्जा|पदोन्नति|प्रवेश|दाखिला|राहत|ऋण|लोन|सुरक्षा|सजा|दंड|वापस|वापिस|
    शिक्षक|अध्यापक|डॉक्टर|टैंकर|पानी|बिजली|जेल|छुटकारा|निजात|मौका`,

@@ -1,31 +1,17 @@
-import { matchAny } from '../matching/pattern';
+import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import {
-  ASKING_VERB,
-  CONJUNCTION,
-  DETERMINER,
-  DO_REQUEST,
-  GIVE_REQUEST,
-  matchHindiRequest,
-  matchImperative,
-} from './grammar';
-import {
-  ALREADY_PRODUCED,
-  AS_RECORDED,
-  COPY,
-  excludeHindiRecordDescriptions,
-  excludeRecordDescriptions,
-} from './records';
+import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, matchHindiRequest, matchImperative } from './grammar';
+import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions } from './records';
 
 const ANALYSING_VERB = matchEnglish(
   `prepare|prepair|compile|calculate|compute|analyse|analize|compare|tabulate|summarise|collate|consolidate|categorise|classify|
-   segregate|correlate|derive|create|generate|quantify|predict|extrapolate|reconcile|bifurcate,
+   segregate|correlate|derive|create|generate|quantify|predict|extrapolate|reconcile|bifurcate|translate|tally|recalculate|recompute,
    work|figure it|this|them? out, cull out, add|sum|total|draw up, cross check|tabulate|verify|match, go through, break it|them|this down`,
 );
 
 /** Also nouns ("Estimate of the work"), so they count only before an object. */
 const ANALYSING_NOUN_OR_VERB = matchEnglish(
-  'study|rank|count|estimate|assess|evaluate|examine|sort|group|plot|project|forecast|total|convert|combine|merge|collect|gather|map|chart, break down, find out',
+  'study|rank|count|estimate|assess|evaluate|examine|sort|group|plot|project|forecast|total|convert|combine|merge|collect|gather|map|chart|match|scrutinise|read|audit|survey, break down, find out',
 ).followedBy(matchAny(DETERMINER, matchEnglish('how|which|what')));
 
 const DERIVED_DOCUMENT = matchWords(
@@ -53,7 +39,16 @@ const ANALYSIS_VERB = matchAny(ANALYSING_VERB, ANALYSING_NOUN_OR_VERB).notFollow
   3,
 );
 
+const GROUPING = matchAny(matchEnglish('wise'), matchToken(/...wise$/i).notOverlapping(matchEnglish('otherwise|likewise')));
+
+const DERIVED_ANSWER = matchAny(
+  matchEnglish('after|by duly|carefully? examining|analysing|studying|comparing|checking|compiling|collecting|calculating|counting|adding|collating|scrutinising|going'),
+  matchEnglish('percentage|average|ratio|median|growth|proportion').inSentenceWith(matchAny(GROUPING.precededBy(GROUPING, ANY_GAP), matchEnglish('worked out, compared to|with'))),
+  GROUPING.concat(GROUPING, 3).concat(GROUPING, 3),
+).notInQuestionWith(matchAny(COPY, AS_RECORDED));
+
 const ENGLISH_COMPILATION = matchAny(
+  DERIVED_ANSWER,
   matchImperative(ANALYSIS_VERB),
   matchImperative(matchEnglish('fill|complete|populate')).concat(
     matchEnglish('proforma|performa|format|table|questionnaire|column|template'),
@@ -83,7 +78,7 @@ const ENGLISH_COMPILATION = matchAny(
       matchEnglish(
         'analysis|comparison|comparative|ranking|trend|graph|correlation|projection|forecast|gist|synopsis, brief|short|simple|a summary, consolidated statement|table|chart, pie|bar chart',
       )
-        .precededBy(ASKING_VERB, 5)
+        .precededBy(matchAny(ASKING_VERB, matchEnglish('require|request|like')), 5)
         .notFollowedBy(matchAny(ALREADY_PRODUCED, matchEnglish('bid|tender|quotation')), 8)
         .notFollowedBy(matchEnglish('report|certificate|result|list')),
     ),
@@ -94,7 +89,7 @@ const HINDI_ANALYSIS = matchAny(
   ANALYSING_VERB,
   matchWords(
     'analysis|comparison|calculation|total|rank|count|study|sort',
-    'तैयार|तुलना|विश्लेषण|गणना|संकलन|संकलित|वर्गीकरण|वर्गीकृत|आकलन|आंकलन|मूल्यांकन|सर्वे|अध्ययन|मिलान|गिनती|समेकित|एकत्र|एकत्रित|इकट्ठा|क्रमबद्ध|समीक्षा|tayar|tyar',
+    'तैयार|तुलना|विश्लेषण|गणना|संकलन|संकलित|वर्गीकरण|अनुवाद|वर्गीकृत|आकलन|आंकलन|मूल्यांकन|सर्वे|अध्ययन|मिलान|गिनती|समेकित|एकत्र|एकत्रित|इकट्ठा|क्रमबद्ध|समीक्षा|tayar|tyar',
   ),
 );
 const STATISTIC = matchWords(
@@ -104,6 +99,7 @@ const STATISTIC = matchWords(
 const CONJUNCTIVE = matchHindi('कर|करके|के');
 
 const HINDI_COMPILATION = matchAny(
+  matchHindi('देखकर|जांचकर|खंगालकर|मिलाकर|मंगवाकर|मंगाकर, देख|मिला|मंगवा कर|के').inSentenceWith(matchAny(STATISTIC, DERIVED_DOCUMENT, matchHindi('सबसे'))),
   HINDI_ANALYSIS.concat(DO_REQUEST),
   matchAny(
     DERIVED_DOCUMENT,

@@ -1,5 +1,7 @@
 import { ANY_GAP, matchAny } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
+import { DEMANDS_ACTION } from './demandsAction';
+import { RECORD_REQUEST } from './facts';
 import { FIRST_PERSON_POSSESSIVE, GENITIVE } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL, PERSON_NAME, PRIVATE_PERSON, RELATION } from './people';
@@ -41,8 +43,24 @@ const UNOWNED_DATA = matchAny(
   .notPrecededBy(RULE.notOverlapping(PRIVATE_DATA), ANY_GAP)
   .notFollowedBy(RULE.notOverlapping(PRIVATE_DATA), 6);
 
+/** Relations whose papers are usually sought in a dispute, not on their behalf. */
+const OPPOSING_RELATION = RELATION.notOverlapping(
+  matchWords('father|mother|son|daughter', 'पिता|माता|बेटा|बेटे|बेटी').notFollowedBy(matchEnglish('in law')),
+);
+
+const PUBLIC_MATTER = matchWords(
+  'construction|building|plan|encroachment|land|plot|permission|licence|license|fir|complaint|notice|mutation|factory|shop|borewell|wall|tender',
+  'निर्माण|भवन|नक्शा|नक्शे|अतिक्रमण|कब्जा|कब्जे|जमीन|भूमि|खेत|खसरा|अनुमति|लाइसेंस|एफआईआर|शिकायत|नोटिस|नामांतरण|दुकान|पट्टा|पट्टे',
+);
+
+const RELATION_RECORD = matchAny(
+  OPPOSING_RELATION.precededBy(matchEnglish('of|by|about my|his|her'), 2),
+  OPPOSING_RELATION.followedBy(matchAny(GENITIVE, matchEnglish('s'))),
+).inSentenceWith(RECORD_REQUEST).notInQuestionWith(matchAny(CASE_PROGRESS, PUBLIC_MATTER));
+
 /** Asks for another person's private information. */
 export const THIRD_PARTY_PERSONAL = matchAny(
+  RELATION_RECORD,
   UNOWNED_DATA.inQuestionWith(matchAny(RELATION, PERSON_NAME)),
   matchAny(
     UNOWNED_DATA.inSentenceWith(PRIVATE_PERSON),
@@ -62,4 +80,4 @@ export const THIRD_PARTY_PERSONAL = matchAny(
   UNOWNED_DATA.inSentenceWith(SURVEILLANCE_DATA)
     .withMinTokenCount(8)
     .notInQuestionWith(matchAny(FIRST_PERSON_POSSESSIVE, matchEnglish('official|office'))),
-).notInQuestionWith(matchAny(REPRESENTATION, HYPOTHETICAL));
+).notInQuestionWith(matchAny(REPRESENTATION, HYPOTHETICAL, DEMANDS_ACTION.notInQuestionWith(RECORD_REQUEST)));

@@ -1,5 +1,7 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
+import { ABUSIVE_LANGUAGE } from './abusiveLanguage';
+import { DEMANDS_ACTION } from './demandsAction';
 import { FIRST_PERSON_POSSESSIVE, NUMBER } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { RULE } from './records';
@@ -14,9 +16,9 @@ const UNIVERSAL = matchWords(
 /** Classes of record that name no subject. */
 const GENERIC_RECORD = matchWords(
   `information|info|record|document|file|paper|data|detail|correspondence|letter|email|communication|noting|order|circular|
-   report|bill|voucher|tender|contract|complaint|application|decision|register|scheme|work|activity|transaction|material|expenditure`,
+   report|bill|voucher|tender|contract|complaint|application|decision|register|scheme|work|activity|transaction|material|minute|notification|agreement|account|purchase|payment|expenditure`,
   `सूचना|सूचनाएं|जानकारी|जानकारियां|रिकॉर्ड|अभिलेख|अभिलेखों|दस्तावेज|दस्तावेजों|कागज|कागजों|कागजात|फाइल|फाइलें|फाइलों|पत्रावली|
-   पत्रावलियों|पत्राचार|पत्र|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
+   पत्रावलियों|पत्राचार|पंजियों|नस्तियों|सूचनाओं|जानकारियों|कागजातों|रिपोर्टों|निविदाओं|बैठकों|आंकड़े|पत्र|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
    रजिस्टरों|योजनाओं|योजना|कार्यों|कामों|काम|हिसाब|लेखा|खर्च|खर्चों|filo`,
 );
 
@@ -102,8 +104,8 @@ const PERIOD_OR_REFERENCE = matchAny(
 const SINGLE_MATTER = matchAny(
   FIRST_PERSON_POSSESSIVE,
   matchWords(
-    `said|above|aforesaid|enclosed|thereon, by|to|against me,
-     this|that|these|those work|file|case|complaint|application|tender|order|project|road|decision|matter|claim|meeting|inquiry|contract|plot|payment`,
+    `said|above|aforesaid|enclosed|thereon, that|this|same period, by|to|against me,
+     this|that|these|those connection|account|work|file|case|complaint|application|tender|order|project|road|decision|matter|claim|meeting|inquiry|contract|plot|payment`,
     'उक्त|उपरोक्त|उपर्युक्त|संलग्न, इस|उस|इन कार्य|कार्यों|काम|फाइल|मामले|प्रकरण|शिकायत|आवेदन|टेंडर|आदेश|सड़क|बैठक|जांच',
   ),
   matchWords(
@@ -112,12 +114,22 @@ const SINGLE_MATTER = matchAny(
   ).concat(NUMBER.notOverlapping(UNLIMITED_PERIOD)),
 );
 
+/** Singular only, so it is matched as typed. */
+const SINGLE_WORK = matchToken(
+  /^(bridge|culvert|flyover|hall|tank|pond|park|accident|incident|auction|enquiry|inquiry|meeting|पुल|पुलिया|भवन|टंकी|तालाब|नीलामी|बैठक|pul|puliya|bha[wv]an|tanki|talab)$/i,
+).notPrecededBy(UNIVERSAL, 1);
+
+/** In a question with one of these faults, "all" is rarely the scope of a request. */
+const NO_RECORD_REQUEST = matchAny(SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION, DEMANDS_ACTION, ABUSIVE_LANGUAGE);
+
 const SECOND_UNIVERSAL = UNIVERSAL.precededBy(UNIVERSAL, ANY_GAP);
 
 /** Has no workable limit of subject, place or period. */
 export const TOO_BROAD = matchAny(
+  UNIVERSAL.inSentenceWith(matchAny(SECOND_UNIVERSAL, UNTIL_NOW, matchWords('anywhere|anyone|anybody, any kind|subject|time|type|matter', 'कहीं|किसी भी')))
+    .notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, NO_RECORD_REQUEST)),
   EVERY_RECORD.notInQuestionWith(
-    matchAny(PERIOD_OR_REFERENCE, SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION),
+    matchAny(PERIOD_OR_REFERENCE, SINGLE_WORK, NO_RECORD_REQUEST),
   ),
   UNLIMITED_PERIOD.inQuestionWith(
     matchAny(UNIVERSAL.notOverlapping(UNLIMITED_PERIOD), UNLIMITED_AREA),

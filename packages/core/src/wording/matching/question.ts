@@ -21,7 +21,7 @@ export interface Question {
 const WORD = /\p{L}[\p{L}\p{M}\p{Cf}]*|\p{Nd}+/gu;
 const NUMBER = /^\p{Nd}/u;
 const ABBREVIATION =
-  /^([a-z]|nos?|rs|mrs?|ms|dr|sh|smt|km|dt|dtd|sr|jr|st|vs|ex|sec|ref|reg|prof|govt|dept|deptt|asst|addl|dist|distt|advt|ltd|pvt|etc|viz|डॉ|डा|रु|सं|नं|क्र|स्व|मो)$/;
+  /^([a-z]|nos?|rs|mrs?|ms|dr|sh|smt|km|dt|dy|jt|pl|gr|supdt|secy|engg|hon|dtd|sr|jr|st|vs|ex|sec|ref|reg|prof|govt|dept|deptt|asst|addl|dist|distt|advt|ltd|pvt|etc|viz|डॉ|डा|रु|सं|नं|क्र|स्व|मो)$/;
 const ENGLISH_FUNCTION_WORD =
   /^(of|and|my|for|in|on|by|with|be|was|has|a|an|what|why|which|if|you|your|from|i)$/;
 const ROMAN_HINDI_FUNCTION_WORD =

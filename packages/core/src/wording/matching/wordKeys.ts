@@ -17,14 +17,10 @@ export function getEnglishKey(word: string): string {
   if (singular.length < 7) return singular;
   const key = singular.replace(/([^aeiou])\1/g, '$1');
   if (key.length < 7) return key;
-  return (
-    key.charAt(0) +
-    key
-      .slice(1, -1)
-      .replace(/[aeiou]+/g, '_')
-      .replace(/z/g, 's') +
-    key.slice(-1)
-  );
+  // The first vowel stays, or "valuation" would equal "violation".
+  const headLength = key.search(/[aeiou]/) + 1;
+  const interior = key.slice(headLength, -1).replace(/[aeiou]+/g, '_').replace(/z/g, 's');
+  return key.slice(0, headLength) + interior + key.slice(-1);
 }
 
 const DEVANAGARI_VARIANTS: Replacement[] = [
