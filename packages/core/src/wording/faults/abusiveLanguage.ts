@@ -5,11 +5,11 @@ import { OFFICIAL } from './people';
 const INSULT = matchWords(
   `idiot|idiotic|stupid|fool|foolish|moron|moronic|imbecile|nincompoop|duffer|dumb|dimwit|halfwit|buffoon|clown|joker|brainless|
    shameless|spineless|worthless|heartless|characterless|scoundrel|rascal|bastard|bloody|damn|damned|scum|scumbag|crook|
-   bloodsucker|leech|leeche|liar|pathetic|disgrace|disgraceful|disgusting|nonsense|bullshit|shit|crap|fuck|fucking|asshole|
+   bloodsucker|leech|liar|pathetic|disgrace|disgraceful|disgusting|nonsense|bullshit|shit|crap|fuck|fucking|asshole|
    bitch|jerk|loser|freeloader|bootlicker|stooge|lunatic|traitor|wretched|blockhead|dunce|jackass|lazy|swindler|looter|
    rogue|lout|nitwit|dullard|bonehead|numbskull|cretin|retard|swine|vermin|sycophant|lackey|hypocrite|coward|gutless|shirker|
    sluggard|slacker|loafer|plunderer|scamster|conman|ruffian|hooligan|despicable|mannerless|shamelessly|stupidity|idiocy|rubbish,
-   like a? buffalo|buffaloe|donkey|pig, brain dead, dead wood|weight, blot on, waste of space|oxygen, sold your|his|their soul,
+   like a? buffalo|buffaloes|donkey|pig, brain dead, dead wood|weight, blot on, waste of space|oxygen, sold your|his|their soul,
    good for nothing, shame on, be ashamed, no shame|brain, go to hell, rot|burn in hell, the hell, blood sucking|sucker,
    bribe hungry|eating|eater|taking|taker, thick skinned, den|bunch|gang|pack of corrupt|cheat|thug|dacoit`,
   `निकम्मा|निकम्मे|निकम्मी|निकम्मों|नालायक|नालायकों|कामचोर|कामचोरों|हरामखोर|हरामखोरों|हरामी|हरामजादे|हरामजादा|कमीना|कमीने|कमीनों|
@@ -30,7 +30,7 @@ const DISPARAGING_ADJECTIVE = matchWords(
   'भ्रष्ट|भ्रष्टाचारी|झूठा|झूठे|झूठी|घटिया|नाकारा|नकारा|अनपढ़|पागल|लालची|आलसी|अंधे|अंधा|बहरे|बेकार|नीच|चोर|लुटेरे|दलाल|गधे|गधा|बदमाश|bhrast|jhute|jhuta',
 );
 const DISPARAGING_NOUN = matchWords(
-  'thief|thieve|theif|theive|cheat|cheater|fraud|fraudster|criminal|goon|thug|dacoit|robber|donkey|dog|pig|monkey|parasite|vulture|snake|rat|animal|mafia|beggar|burden|blind|puppet|ass',
+  'thief|thieves|theif|theives|cheat|cheater|fraud|fraudster|criminal|goon|thug|dacoit|robber|donkey|dog|pig|monkey|parasite|vulture|snake|rat|animal|mafia|beggar|burden|blind|puppet|ass',
   'चोरों|डाकू|डकैत|लुटेरा|लुटेरों|दलालों|गुंडे|गुंडा|गधों|कुत्ता|कुत्ते|कुत्तों|सूअर|सुअर|उल्लू|जानवर|ठग|कलंक|बोझ|दीमक|जोंक|साले',
 );
 const DISPARAGEMENT = matchAny(DISPARAGING_ADJECTIVE, DISPARAGING_NOUN);
@@ -82,7 +82,7 @@ export const ABUSIVE_LANGUAGE = matchAny(
   ).notOverlapping(OFFICIAL_TERM),
 );
 
-const INSULTING_MODIFIER = matchAny(INSULT, DISPARAGING_ADJECTIVE).notPrecededBy(
+const INSULTING_MODIFIER = matchAny(INSULT, DISPARAGEMENT).notPrecededBy(
   matchEnglish('a|an|is|are|you'),
 );
 const ADJACENT_MODIFIER = INSULTING_MODIFIER.followedBy(TARGET);

@@ -86,7 +86,7 @@ const UNLISTED_DEMAND = matchAny(
     .precededBy(REQUEST_OPENING)
     .followedBy(DETERMINER)
     .notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
-  matchEnglish('must|should|pray|beg|urge|kindly|please')
+  matchEnglish('must|should|pray|beg|urge|kindly|please').followedBy(DETERMINER, ANY_GAP)
     .withMinTokenCount(7)
     .notInQuestionWith(
       matchAny(
@@ -96,7 +96,8 @@ const UNLISTED_DEMAND = matchAny(
         ),
       ),
     ),
-  DO_REQUEST.notPrecededBy(INFORMATION_VERB),
+  matchEnglish('must|should be').notFollowedBy(matchEnglish('provided|supplied|furnished|given|sent|certified|attested|legible|signed|in|shown|stated|mentioned|disclosed|intimated'), 1).withMinTokenCount(7),
+  DO_REQUEST.notPrecededBy(INFORMATION_VERB).atClauseEnd(),
   matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
   WISH.concat(matchEnglish('new|permanent|proper|immediate|strict|regular|better|urgent'), 1),
   matchEnglish(
@@ -139,7 +140,7 @@ const ENGLISH_DEMAND = matchAny(
     .concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6)
     .notInSentenceWith(COPY),
   IMPERATIVE,
-  PASSIVE_DEMAND.notInSentenceWith(HYPOTHETICAL),
+  PASSIVE_DEMAND.notInSentenceWith(matchAny(HYPOTHETICAL, SEEKS_OPINION)),
   WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the'))
     .concat(
       REMEDY_PARTICIPLE.notFollowedBy(
@@ -149,13 +150,13 @@ const ENGLISH_DEMAND = matchAny(
     )
     .notInSentenceWith(matchAny(COPY, INFORMATION.notPrecededBy(matchEnglish('my')))),
   matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get')))
-    .concat(BENEFIT, 3)
+    .concat(matchAny(BENEFIT.atClauseEnd(), BENEFIT.followedBy(matchAny(URGENCY, matchEnglish('of|to|for|in|at|near|on|from|with|within|and|as|back|daily')))), 3)
     .notInQuestionWith(
       matchAny(
         RECORD_OR_INFORMATION,
         SUBORDINATOR,
         REMEDY_PARTICIPLE,
-        matchEnglish('know|amount|rate|schedule|total'),
+        matchEnglish('know|amount|rate|schedule|total|bill|cost|budget|expenditure|estimate|mode|basis|form|time|proof|history|condition|location'),
       ),
     ),
   matchEnglish(

@@ -3,7 +3,7 @@ import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const NUMBER = matchEnglish('#');
 export const FIRST_PERSON_POSSESSIVE = matchWords(
-  'my|mine',
+  'my|undersigned',
   'मेरा|मेरी|मेरे|अपना|अपनी|अपने, प्रार्थी|आवेदक|स्वयं|खुद का|की|के',
 );
 export const DETERMINER = matchEnglish(
@@ -12,7 +12,7 @@ export const DETERMINER = matchEnglish(
 export const GENITIVE = matchHindi('का|की|के|k');
 
 export const REQUEST_OPENING = matchEnglish(
-  `please|kindly|pls|plz|pl|plese|pleas also|now|just|do? immediately|urgently|therefore|first|clearly|personally?,
+  `please|kindly|kindely|pls|plz|pl|plese|pleas also|now|just|do? immediately|urgently|therefore|first|clearly|personally?,
    request|requesting|urge|want|need|ask|beg you|u|goodself to kindly|please? immediately?,
    request|want your|the good? office|department|goodself|self|authority|pio|cpio to kindly|please?,
    are|is hereby|therefore|humbly|kindly? requested|prayed to kindly|please? immediately?, request|prayer is to kindly|please?,

@@ -27,12 +27,12 @@ const EMPLOYMENT_DATA = matchWords(
 
 const IDENTITY_DATA = matchWords(
   `pan|cdr|religion|marksheet|whereabout|biometric|fingerprint|whatsapp|dob|degree|married|divorced|remarried|biodata,
-   aadhaar|aadhar|adhar|passport|voter number|no|card|detail|copy|id|application, home|residential|permanent|residence|house|present|current address|addresse,
+   aadhaar|aadhar|adhar|passport|voter number|no|card|detail|copy|id|application, home|residential|permanent|residence|house|present|current address,
    personal|private mobile|phone|email|detail|information|number|vehicle|car|life|contact, date of birth, call detail|record|log|history,
    tower|mobile location, caste|birth|marriage|educational|income|life|domicile|qualification certificate|document, marital status, mark sheet,
    answer sheet|script|book|copy, travel|immigration history|detail|record, foreign trip|travel, family member|detail, divorce paper,
    id|identity|address proof|document, caste of, criminal antecedent|history|background, specimen signature,
-   th|school|experience certificate, how many children|wive, second wife|marriage, spouse name|detail, driving licence|license`,
+   th|school|experience certificate, how many children|wives, second wife|marriage, spouse name|detail, driving licence|license`,
   `पैन|लोकेशन|जन्मतिथि|मार्कशीट|अंकतालिका|अंकपत्र|अंकसूची|डिग्री|धर्म|तलाक, पासपोर्ट आवेदन, कितने बच्चे, आधार|पासपोर्ट नंबर|संख्या|कार्ड|विवरण, घर|निवास का पता|address,
    आवासीय|स्थायी|निजी पता|पते, निजी|व्यक्तिगत|पर्सनल मोबाइल|फोन|जानकारी|विवरण|गाड़ी|गाड़ियां|वाहन|फाइल|पत्रावली|नंबर, जन्म तिथि,
    कॉल डिटेल|रिकॉर्ड|विवरण, जाति|जन्म|विवाह|शैक्षिक|शैक्षणिक|आय प्रमाण|प्रमाणपत्र|प्रमाणपत्रों|दस्तावेज, उत्तर पुस्तिका|पुस्तिकाओं, विदेश यात्रा, वैवाहिक स्थिति,
@@ -55,6 +55,6 @@ export const PRIVATE_DATA = matchAny(
 
 /** Nobody asks for these about an institution, so the owner need not be recognised. */
 export const SURVEILLANCE_DATA = matchWords(
-  'itr|cdr, call detail|record, tower location, home|residential address|addresse, marital status, medical history',
+  'itr|cdr, call detail|record, tower location, home|residential address, marital status, medical history',
   'आईटीआर, कॉल डिटेल|रिकॉर्ड, घर का पता, निजी मोबाइल|फोन, वैवाहिक स्थिति',
 );

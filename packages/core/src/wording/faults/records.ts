@@ -2,7 +2,7 @@ import { ANY_GAP, matchAny, type Pattern } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const COPY = matchWords(
-  'copy|photocopy|xerox|photostat|printout|extract|coppy|copie|cpy',
+  'copy|photocopy|xerox|photostat|printout|extract|coppy|cpy',
   `प्रतियां|प्रतियों|प्रतिलिपि|प्रतिलिपियां|छायाप्रति|छायाप्रतियां|फोटोप्रति|नकल|नकलें|कॉपी|कॉपियां|फोटोकॉपी|pratiyan,
    की|उसकी|इसकी|उनकी|प्रमाणित|सत्यापित|छाया|एक प्रति`,
 );

@@ -42,13 +42,14 @@ export const HINDI_REMEDY_NOUN = matchWords(
 );
 
 export const HINDI_REMEDY_STEMS = `हटा|हटवा|लगा|लगवा|बनवा|रुकवा|खुलवा|जुड़वा|बदलवा|सुधरवा|बढ़ा|बढ़वा|घटा|लौटा|छुड़ा|छुड़वा|
-  तुड़वा|गिरवा|डलवा|भरवा|उठवा|पकड़वा|चढ़ा|चढ़वा|चलवा|बिछा|बिछवा|निपटा|सुलझा|बचा|कटवा|निकलवा`;
+  तुड़वा|गिरवा|डलवा|भरवा|उठवा|पकड़वा|चढ़ा|चढ़वा|चलवा|बिछा|बिछवा|निपटा|सुलझा|बचा|कटवा`;
 
 /** Things other than information that people ask an office to give. */
 export const BENEFIT = matchWords(
   `justice|refund|compensation|money|job|pension|arrear|scholarship|subsidy|connection|promotion|admission|relief|chance|loan|
    protection|teacher|doctor|tanker|possession|appointment|salary|payment|passport|gratuity|instalment|
-   cancellation|removal|restoration|reinstatement|regularisation|waiver|reimbursement|redressal|intervention|apology|revaluation, ration card`,
+   cancellation|removal|restoration|reinstatement|regularisation|waiver|reimbursement|redressal|intervention|apology|revaluation|
+   toilet|handpump|transformer|dustbin|ambulance|employment|accommodation|shelter, street light, drinking|clean water, speed breaker, ration card`,
   `न्याय|इंसाफ|मुआवजा|हर्जाना|पैसा|पैसे|रुपये|नौकरी|रोजगार|नियुक्ति|पेंशन|एरियर|बकाया|वेतन|मजदूरी|मानदेय|छात्रवृत्ति|सब्सिडी|अनुदान|
    किस्त|लाभ|राशन|आवास|मकान|शौचालय|कनेक्शन|पट्टा|कब्जा|पदोन्नति|प्रवेश|दाखिला|राहत|ऋण|लोन|सुरक्षा|सजा|दंड|वापस|वापिस|
    शिक्षक|अध्यापक|डॉक्टर|टैंकर|पानी|बिजली|जेल|छुटकारा|निजात|मौका`,

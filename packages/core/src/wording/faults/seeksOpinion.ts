@@ -5,6 +5,7 @@ import { ASKING_VERB, CONJUNCTION, matchImperative, POLAR_QUESTION } from './gra
 import { HYPOTHETICAL } from './hypothetical';
 import { EXPLAINING_VERB, JUDGEMENT } from './judgements';
 import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeRecordDescriptions, RECORD, RULE } from './records';
+import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { HINDI_PRESENT_TENSE_QUESTION, SEEKS_OPINION_IN_HINDI } from './seeksOpinionHindi';
 
 const WHY = matchEnglish('why|whyy|wy|whay, how come');
@@ -123,7 +124,7 @@ export const SEEKS_OPINION = matchAny(
   matchImperative(EXPLAINING_VERB).notOverlapping(matchToken(/^comments$/i)),
   EXPLAINING_VERB.precededBy(matchAny(CONJUNCTION, matchEnglish('should|must|may|you'))),
   excludeRecordDescriptions(
-    matchAny(REASON_QUESTION, OPINION_REQUEST, matchAny(JUDGEMENT_QUESTION, MANNER_QUESTION).notInQuestionWith(HYPOTHETICAL), RHETORICAL_QUESTION),
+    matchAny(REASON_QUESTION, OPINION_REQUEST, matchAny(JUDGEMENT_QUESTION, MANNER_QUESTION).notInQuestionWith(matchAny(HYPOTHETICAL, REQUIRES_COMPILATION)), RHETORICAL_QUESTION),
   ),
   GENERAL_QUESTION,
   SEEKS_OPINION_IN_HINDI,

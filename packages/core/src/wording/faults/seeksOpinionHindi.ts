@@ -27,6 +27,8 @@ const HINDI_OPINION = matchWords(
 
 const HINDI_OPINION_REQUEST = matchAny(
   HINDI_REASON.followedBy(HINDI_TELL, 2),
+  matchHindi('कारण').followedBy(matchHindi('बताएं|बताओ|बताइए|बताने|स्पष्ट|क्या')).notFollowedBy(matchWords('notice', 'नोटिस|सूचना'), 1),
+  matchHindi('चिंता|परवाह|फिक्र|दया|कीमत|इंसान|नागरिक नहीं').precededBy(matchHindi('क्या'), ANY_GAP),
   matchAny(HINDI_REASON, HINDI_OPINION).precededBy(matchHindi('क्या|किस|किन')),
   HINDI_OPINION.followedBy(HINDI_TELL),
   matchHindiRequest('समझा'),

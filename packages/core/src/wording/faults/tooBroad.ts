@@ -7,6 +7,7 @@ import { HYPOTHETICAL } from './hypothetical';
 import { RULE } from './records';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { SEEKS_OPINION } from './seeksOpinion';
+import { THIRD_PARTY_PERSONAL } from './thirdPartyPersonal';
 
 const UNIVERSAL = matchWords(
   'all|every|each|entire|whole|complete|full|whatever|whatsoever|everything|anything',
@@ -23,7 +24,7 @@ const GENERIC_RECORD = matchWords(
 );
 
 const ONE_WHOLE_RECORD = matchWords('complete|full|entire|whole', 'पूरी|पूरा|संपूर्ण').concat(
-  matchToken(/^(file|report|order|contract|application|फ़?ाइल|पत्रावली|रिपोर्ट|आदेश)$/i),
+  matchToken(/^(copy|set|text|file|report|order|contract|application|फ़?ाइल|पत्रावली|रिपोर्ट|आदेश)$/i),
   1,
 );
 
@@ -71,7 +72,7 @@ const UNLIMITED_PERIOD = matchAny(
 );
 
 const OFFICE = matchWords(
-  `department|ministry|office|branch|branche|state|district|village|panchayat|school|college|university|hospital|bank|station|
+  `department|ministry|office|branch|state|district|village|panchayat|school|college|university|hospital|bank|station|
    psu|zone|division|court|municipality|corporation|city|authority|body|unit|institution`,
   `विभाग|विभागों|मंत्रालय|मंत्रालयों|कार्यालय|कार्यालयों|दफ्तरों|शाखा|शाखाओं|राज्यों|जिले|जिलों|जनपदों|गांव|गांवों|पंचायत|पंचायतों|
    स्कूल|स्कूलों|विद्यालयों|अस्पताल|अस्पतालों|बैंकों|थाने|थानों|स्टेशनों|तहसीलों|निकायों|schoolo`,
@@ -116,11 +117,11 @@ const SINGLE_MATTER = matchAny(
 
 /** Singular only, so it is matched as typed. */
 const SINGLE_WORK = matchToken(
-  /^(bridge|culvert|flyover|hall|tank|pond|park|accident|incident|auction|enquiry|inquiry|meeting|पुल|पुलिया|भवन|टंकी|तालाब|नीलामी|बैठक|pul|puliya|bha[wv]an|tanki|talab)$/i,
+  /^(tender|contract|case|complaint|application|project|road|bridge|culvert|flyover|hall|tank|pond|park|accident|incident|auction|enquiry|inquiry|meeting|पुल|पुलिया|भवन|टंकी|तालाब|नीलामी|बैठक|pul|puliya|bha[wv]an|tanki|talab)$/i,
 ).notPrecededBy(UNIVERSAL, 1);
 
 /** In a question with one of these faults, "all" is rarely the scope of a request. */
-const NO_RECORD_REQUEST = matchAny(SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION, DEMANDS_ACTION, ABUSIVE_LANGUAGE);
+const NO_RECORD_REQUEST = matchAny(SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION, DEMANDS_ACTION, THIRD_PARTY_PERSONAL, ABUSIVE_LANGUAGE);
 
 const SECOND_UNIVERSAL = UNIVERSAL.precededBy(UNIVERSAL, ANY_GAP);
 
@@ -139,6 +140,6 @@ export const TOO_BROAD = matchAny(
     .notInQuestionWith(matchAny(RULE, NUMBER.notOverlapping(UNLIMITED_PERIOD))),
   UNLIMITED_AREA.inQuestionWith(
     matchAny(UNIVERSAL.notOverlapping(UNLIMITED_AREA), GENERIC_RECORD.inQuestionWith(UNIVERSAL)),
-  ).notInQuestionWith(PERIOD_OR_REFERENCE),
+  ).notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, NO_RECORD_REQUEST)),
   UNLIMITED_AREA.inQuestionWith(EVERY_RECORD).inQuestionWith(SECOND_UNIVERSAL),
 ).notInQuestionWith(SINGLE_MATTER);

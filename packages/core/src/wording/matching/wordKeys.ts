@@ -13,7 +13,7 @@ function applyReplacements(word: string, replacements: Replacement[]): string {
  */
 export function getEnglishKey(word: string): string {
   if (word.length <= 3) return word;
-  const singular = word.replace(/ies$/, 'y').replace(/([^s])s$/, '$1');
+  const singular = word.replace(/ies$/, 'y').replace(/(ss|ch|sh|x)es$/, '$1').replace(/([^s])s$/, '$1');
   if (singular.length < 7) return singular;
   const key = singular.replace(/([^aeiou])\1/g, '$1');
   if (key.length < 7) return key;

@@ -96,7 +96,7 @@ function rewriteCompilation(sentence: string): string | null {
   const request = sentence
     .replace(COURTESY, '')
     .replace(
-      /,? and (?:then )?(?:give|show|tell|provide|prepare|rank|send|state|find|calculate)\b.*/i,
+      /,? and (?:then )?(?:give|show|tell|provide|prepare|rank|send|state|find|calculate|point|identify|list|compare|indicate|mention|highlight|say|work out|make|inform|furnish|supply|explain|suggest|report|draw|arrange|sort|share|let|compute|determine|present)\b.*/i,
       '',
     );
   const subject =

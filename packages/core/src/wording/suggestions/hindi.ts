@@ -9,7 +9,7 @@ interface HindiForms {
   urgency: RegExp;
   why: RegExp;
   finiteVerbEnding: RegExp;
-  /** Captures the condition, up to and including तो. */
+  /** Captures the condition, up to and including तो, unless it is counterfactual. */
   condition: RegExp;
   /** Captures the object and verb stem of a sentence-final request. */
   demand: RegExp;
@@ -26,15 +26,15 @@ interface HindiForms {
 
 const DEVANAGARI_FORMS: HindiForms = {
   opening:
-    /^(?:(?:महोदय|श्रीमान|सर|जी|कृपया|कृपा करके|आपसे|से),? ){0,4}(?:(?:मुझे )?(?:यह )?(?:बता\S+(?: जा\S+)?|स्पष्ट करें|निवेदन है|अनुरोध है) (?:कि|की) )?/,
+    /^(?:(?:अतः|महोदय|श्रीमान|सर|जी|कृपया|कृपा करके|आपसे|से),? ){0,4}(?:(?:मुझे )?(?:यह )?(?:बता\S+(?: जा\S+)?|स्पष्ट करें|प्रार्थना है|निवेदन है|अनुरोध है) (?:कि|की) )?/,
   closing: /,? (?:कृपया )?(?:इसका )?(?:कारण |जवाब )?(?:बता(?:एं|एँ|यें|इए|इये|ओ)|बताया जा\S+|स्पष्ट करें|दें)$/,
-  urgency: /(?:जल्द से जल्द|जल्दी से|तुरंत|तुरन्त|तत्काल|अतिशीघ्र|यथाशीघ्र|शीघ्र|अविलंब|फौरन|जल्दी) /g,
+  urgency: /(?:जल्द से जल्द|जल्दी से|तुरंत|तुरन्त|तत्काल|अतिशीघ्र|यथाशीघ्र|शीघ्र|अविलंब|फौरन|जल्दी|जल्द) /g,
   why: /(?:आखिर )?(?:क्यों|क्यो|क्यूं|क्यूँ|किस ?लिए|किस कारण से|किस कारण|किस आधार पर) /,
   finiteVerbEnding:
     / (?:गया|गई|गयी|गए|गये|है|हैं|था|थी|थे|हुआ|हुई|हुए|मिला|मिली|मिले|आया|आई|बना|बनी|किया|दिया|दी)$/,
-  condition: /^((?:यदि|अगर) .+? तो) /,
+  condition: /^((?:यदि|अगर) .+? तो)(?<!त[ाीे] तो) /,
   demand:
-    /^(.+? (?!जा)(?:\S+ा|कर))(?:एं|एँ|यें|इए|इये|ओ|ें|ो|ने (?:की कृपा|का कष्ट) करें?|(?:या|ई|यी|ए|ये| दिया| दी) (?:जाए|जाये|जाएं|जावे|जाय)| (?:दें|दो|दीजिए|दीजिये))$/,
+    /^(.+? (?!सेवा|दावा)(?:\S{2,}वा|करा|हटा|लगा|दिला|बना|बढ़ा|लौटा|चला|कर))(?:एं|एँ|यें|इए|इये|ओ|ें|ो|ने (?:की कृपा|का कष्ट) करें?|(?:या|ई|यी|ए|ये| दिया| दी) (?:जाए|जाये|जाएं|जावे|जाय)| (?:दें|दो|दीजिए|दीजिये))$/,
   passiveDo: [/ (?:(?:किया|की|किए|किये|कर दिया|कर दी) (?:जाए|जाये|जाएं|जावे|जाय)|कीजिए|कीजिये)$/, ' करें'],
   analysis:
     /^(.+) (?:का|की) (?:एक )?(?:तुलनात्मक )?(?:तुलना|विश्लेषण|अध्ययन|औसत|तालिका|सारणी|चार्ट|ग्राफ|सारांश|गणना) /,
@@ -49,13 +49,13 @@ const ROMAN_FORMS: HindiForms = {
     /^(?:(?:sir|ji|mahoday|kripya|kripaya|please|plz|pls),? ){0,4}(?:(?:mujhe )?(?:ye |yah )?(?:bata\w+(?: ja\w+)?|nivedan hai) ki )?/i,
   closing:
     /,? (?:iska )?(?:karan |reason |jawab )?(?:bata(?:i?yen?|o)|bataya jaye|spasht karen?|do|de)$/i,
-  urgency: /\b(?:jald se jald|jaldi se|turant|tatkal|jaldi|fauran) /gi,
+  urgency: /\b(?:jald se jald|jaldi se|turant|tatkal|jaldi?|fauran) /gi,
   why: /\b(?:aa?khir )?(?:ky[uo]o?n?|kis ?liye|kis karan se|kis aa?dhaa?r par) /i,
   finiteVerbEnding:
     / (?:ga?y[aei]|gai|hai|hain|h|th[aei]|hu[aei]|mil[aei]|aa?y[aei]|ban[ai]|kiya|diya|di)$/i,
-  condition: /^((?:agar|yadi) .+? toh?) /i,
+  condition: /^((?:agar|yadi) .+? toh?)(?<!t[aie] toh?) /i,
   demand:
-    /^(.+? (?!ja)(?:\w+a|kar))(?:i?yen?|o|en?|ne ki kripa karen?|(?:y[aei]|i| diya| di) jaa?ye?| (?:de|do|dijiye))$/i,
+    /^(.+? (?:\w{3,}[wv]a|kara|hata|laga|dila|bana|badha|lauta|chala|kar))(?:i?yen?|o|en?|ne ki kripa karen?|(?:y[aei]|i| diya| di) jaa?ye?| (?:de|do|dijiye))$/i,
   passiveDo: [/ (?:(?:kiya|ki|kiye|kar diya|kar di) jaa?ye?|kijiye)$/i, ' kare'],
   analysis:
     /^(.+) k[ai] (?:ek )?(?:tulna|vishleshan|analysis|comparison|average|ausat|table|chart|graph|summary) /i,
