@@ -59,7 +59,12 @@ function findDigitRuns(text: string): DigitGroup[][] {
       runs.push(run);
     }
     previousEnd = start + digits.length;
-    run.push({ start, end: previousEnd, separator, digits: [...digits].map(getDigitValue).join('') });
+    run.push({
+      start,
+      end: previousEnd,
+      separator,
+      digits: [...digits].map(getDigitValue).join(''),
+    });
   }
   return runs;
 }
@@ -74,8 +79,11 @@ function listCandidates(run: DigitGroup[]): DigitGroup[][] {
     const innerSeparator = groups[1]?.separator.trim();
     const outerGroups = [index > 0 ? groups[0] : undefined, run[index + groups.length]];
     // The same punctuation beyond the groups marks a longer reference, such as a job card number.
-    const isInsideReference = !!innerSeparator && outerGroups.some((group) => group?.separator === innerSeparator);
-    return !isInsideReference && groups.every((group) => group.digits.length === length) ? [groups] : [];
+    const isInsideReference =
+      !!innerSeparator && outerGroups.some((group) => group?.separator === innerSeparator);
+    return !isInsideReference && groups.every((group) => group.digits.length === length)
+      ? [groups]
+      : [];
   });
 }
 

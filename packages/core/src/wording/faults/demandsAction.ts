@@ -1,18 +1,40 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { DEMANDS_ACTION_IN_HINDI } from './demandsActionHindi';
-import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, HINDI_QUESTION_WORD, matchImperative, QUESTION_WORD, REQUEST_OPENING } from './grammar';
+import {
+  ASKING_VERB,
+  CONJUNCTION,
+  DETERMINER,
+  DO_REQUEST,
+  HINDI_QUESTION_WORD,
+  matchImperative,
+  QUESTION_WORD,
+  REQUEST_OPENING,
+} from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL } from './people';
-import { COPY, excludeRecordDescriptions, INFORMATION, RECORD_OR_INFORMATION } from './records';
-import { BENEFIT, HINDI_REMEDY_NOUN, REMEDY_NOUN_OR_VERB, REMEDY_PARTICIPLE, REMEDY_VERB, URGENCY } from './remedies';
+import {
+  COPY,
+  excludeRecordDescriptions,
+  INFORMATION,
+  RECORD,
+  RECORD_OR_INFORMATION,
+} from './records';
+import {
+  BENEFIT,
+  HINDI_REMEDY_NOUN,
+  REMEDY_NOUN_OR_VERB,
+  REMEDY_PARTICIPLE,
+  REMEDY_VERB,
+  URGENCY,
+} from './remedies';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { SEEKS_OPINION } from './seeksOpinion';
 
 /** What an applicant may ask the officer to do with the request itself. */
 const REQUEST_HANDLING = matchAny(
   matchWords(
-    `this rti? application|request|point|part|question|query, concerned|another|other|appropriate public? authority|pio|cpio,
+    `this rti? application|request|point|part|question|query, concerned|another|other|appropriate|correct|right|relevant public? authority|pio|cpio,
      exempt|exempted|severed|inspect, rti|copying fee, fix|allot a|the? suitable|convenient? date|time|day|slot, arrange to? supply|provide|furnish|send|give|share|inform|intimate, inspection of the|these|all? file|record|document|register`,
     'अंतरित|अवलोकन, यह|इस आवेदन, धारा # #, आवेदन|application|rti को? ट्रांसफर|transfer|forward|हस्तांतरित|स्थानांतरित|अग्रेषित',
   ),
@@ -63,7 +85,9 @@ const PASSIVE_DEMAND = matchEnglish('be')
     ),
     ANY_GAP,
   )
-  .notPrecededBy(matchEnglish('to').notPrecededBy(matchEnglish('need|has|have|ought')));
+  .notPrecededBy(
+    matchEnglish('to').notPrecededBy(matchEnglish('need|has|have|ought|deserve|require')),
+  );
 
 const WISH = matchEnglish(
   'i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require',
@@ -86,7 +110,8 @@ const UNLISTED_DEMAND = matchAny(
     .precededBy(REQUEST_OPENING)
     .followedBy(DETERMINER)
     .notOverlapping(matchAny(INFORMATION_VERB, REQUEST_OPENING)),
-  matchEnglish('must|should|pray|beg|urge|kindly|please').followedBy(DETERMINER, ANY_GAP)
+  matchEnglish('must|should|pray|beg|urge|kindly|please')
+    .followedBy(DETERMINER, ANY_GAP)
     .withMinTokenCount(7)
     .notInQuestionWith(
       matchAny(
@@ -96,7 +121,14 @@ const UNLISTED_DEMAND = matchAny(
         ),
       ),
     ),
-  matchEnglish('must|should be').notFollowedBy(matchEnglish('provided|supplied|furnished|given|sent|certified|attested|legible|signed|in|shown|stated|mentioned|disclosed|intimated'), 1).withMinTokenCount(7),
+  matchEnglish('must|should be')
+    .notFollowedBy(
+      matchEnglish(
+        'provided|supplied|furnished|given|sent|certified|attested|legible|signed|in|shown|stated|mentioned|disclosed|intimated',
+      ),
+      1,
+    )
+    .withMinTokenCount(7),
   DO_REQUEST.notPrecededBy(INFORMATION_VERB).atClauseEnd(),
   matchEnglish('i|we').concat(matchEnglish('demand|insist'), 3),
   WISH.concat(matchEnglish('new|permanent|proper|immediate|strict|regular|better|urgent'), 1),
@@ -107,10 +139,10 @@ const UNLISTED_DEMAND = matchAny(
     .concat(matchHindi('चाहिए'))
     .notFollowedBy(matchHindi('था|थी|थे')),
   matchHindi('चाहता|चाहती|चाहते हूं|है कि, मेरी|हमारी मांग है'),
-  HINDI_REMEDY_NOUN.concat(matchHindi('हो, हो जाए').atClauseEnd(), 1).notPrecededBy(
-    matchHindi('यदि|अगर|जो|जिसमें'),
-    ANY_GAP,
-  ),
+  HINDI_REMEDY_NOUN.concat(
+    matchAny(matchHindi('हो|मिले, हो जाए').atClauseEnd(), matchHindi('हो और')),
+    1,
+  ).notPrecededBy(matchHindi('यदि|अगर|जो|जिसमें'), ANY_GAP),
   matchEnglish('should|must be given|provided|made|done|sent|allowed').inQuestionWith(
     matchAny(BENEFIT, URGENCY),
   ),
@@ -126,6 +158,19 @@ const UNLISTED_DEMAND = matchAny(
 );
 
 const ENGLISH_DEMAND = matchAny(
+  excludeRecordDescriptions(
+    matchAny(
+      matchEnglish('must|should be, need|deserve|ought to be')
+        .concat(REMEDY_PARTICIPLE, 1)
+        .notPrecededBy(matchEnglish('information|detail|reply'), 6),
+      matchEnglish('i|we should|must|may kindly|please? be given|provided|allowed').concat(
+        BENEFIT,
+        2,
+      ),
+    ),
+  )
+    .notInSentenceWith(matchAny(QUESTION_WORD, SEEKS_OPINION))
+    .notPrecededBy(RECORD.concat(matchEnglish('that'), 8), ANY_GAP),
   matchImperative(matchEnglish('make the|your|this')).followedBy(OFFICIAL, 1),
   matchImperative(matchEnglish('tell|ask|force|advise|warn the|your|my|him|them'))
     .followedBy(
@@ -140,6 +185,9 @@ const ENGLISH_DEMAND = matchAny(
     .concat(matchAny(REMEDY_PARTICIPLE, matchEnglish('done')), 6)
     .notInSentenceWith(COPY),
   IMPERATIVE,
+  matchEnglish('be done|made')
+    .inSentenceWith(URGENCY)
+    .notInQuestionWith(matchAny(RECORD_OR_INFORMATION, QUESTION_WORD)),
   PASSIVE_DEMAND.notInSentenceWith(matchAny(HYPOTHETICAL, SEEKS_OPINION)),
   WISH.followedBy(matchEnglish('my|our|this|that|him|her|them|it|the'))
     .concat(
@@ -150,13 +198,26 @@ const ENGLISH_DEMAND = matchAny(
     )
     .notInSentenceWith(matchAny(COPY, INFORMATION.notPrecededBy(matchEnglish('my')))),
   matchAny(WISH, matchImperative(matchEnglish('give|provide|send|get')))
-    .concat(matchAny(BENEFIT.atClauseEnd(), BENEFIT.followedBy(matchAny(URGENCY, matchEnglish('of|to|for|in|at|near|on|from|with|within|and|as|back|daily')))), 3)
+    .concat(
+      matchAny(
+        BENEFIT.atClauseEnd(),
+        BENEFIT.followedBy(
+          matchAny(
+            URGENCY,
+            matchEnglish('of|to|for|in|at|near|on|from|with|within|and|as|back|daily'),
+          ),
+        ),
+      ),
+      3,
+    )
     .notInQuestionWith(
       matchAny(
         RECORD_OR_INFORMATION,
         SUBORDINATOR,
         REMEDY_PARTICIPLE,
-        matchEnglish('know|amount|rate|schedule|total|bill|cost|budget|expenditure|estimate|mode|basis|form|time|proof|history|condition|location'),
+        matchEnglish(
+          'know|amount|rate|schedule|total|bill|cost|budget|expenditure|estimate|mode|basis|form|time|proof|history|condition|location',
+        ),
       ),
     ),
   matchEnglish(
@@ -165,10 +226,6 @@ const ENGLISH_DEMAND = matchAny(
 );
 
 /** Asks for redress of a grievance, not for a record. */
-export const DEMANDS_ACTION = matchAny(
-  ENGLISH_DEMAND,
-  DEMANDS_ACTION_IN_HINDI,
-  UNLISTED_DEMAND,
-)
+export const DEMANDS_ACTION = matchAny(ENGLISH_DEMAND, DEMANDS_ACTION_IN_HINDI, UNLISTED_DEMAND)
   .notInSentenceWith(REQUEST_HANDLING)
   .notOverlapping(REQUIRES_COMPILATION);

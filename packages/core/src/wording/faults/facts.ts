@@ -47,7 +47,10 @@ export const FACT_REQUEST = matchAny(
   PUBLIC_FACILITY,
   QUANTITY_OR_DATE,
   PAST_PARTICIPLE.notPrecededBy(matchEnglish('a|an|the, to be')),
-  NUMBER.notPrecededBy(matchWords('rule|section|clause|para|article|regulation', 'नियम|धारा|पैरा|अनुच्छेद'), 1),
+  NUMBER.notPrecededBy(
+    matchWords('rule|section|clause|para|article|regulation', 'नियम|धारा|पैरा|अनुच्छेद'),
+    1,
+  ),
   matchHindi(
     'गया|गई|गए|हुआ|हुई|हुए|चुका|चुकी|चुके|किया|दिया|दी|लिया|ली|मिला|मिली|भेजा|भेजी|आया|आई|लगा|लगी|लगे|बना|बनी|बने|रखा|रखी|जारी|था|थी, की है',
   ),

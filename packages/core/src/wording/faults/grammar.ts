@@ -66,7 +66,7 @@ export function matchHindiRequest(stems: string): Pattern {
      ${inflectStems('या', 'ई', 'ए')} ${SUBJUNCTIVE},
      ${inflectStems('या', 'ई', 'ए')} जाना|जानी|जाने चाहिए,
      ${inflectStems('')} दिया|दी|दिए ${SUBJUNCTIVE},
-     ${inflectStems('ने', 'ए')} जाने? की|का कृपा|कष्ट|krupa|krpa`,
+     ${inflectStems('ने', 'ए')} जाने? की|का महती|अति|असीम? कृपा|कष्ट|श्रम|krupa|krpa`,
   );
   return matchAny(imperative.notFollowedBy(PARTICIPLE_AUXILIARY), compound);
 }
@@ -75,13 +75,15 @@ export function matchHindiRequest(stems: string): Pattern {
 export const DO_REQUEST = matchAny(
   matchHindi(
     `करें|करो|कीजिए|करिए|कीजिएगा, कर ${GIVE_IMPERATIVE}, किया|की|किए ${SUBJUNCTIVE}, कर दिया|दी|दिए ${SUBJUNCTIVE},
-     किया|की|किए जाना|जानी|जाने चाहिए, होना|होनी|होने चाहिए, करने|किए जाने? की|का कृपा|कष्ट|krupa|krpa,
+     किया|की|किए जाना|जानी|जाने चाहिए, होना|होनी|होने चाहिए, करने|किए जाने? की|का महती|अति|असीम? कृपा|कष्ट|श्रम|krupa|krpa,
      करवाना|कराना चाहता|चाहती|चाहते|है`,
   ),
   matchHindiRequest('करा|करवा'),
 );
 
-export const PASSIVE_REQUEST = matchHindi(`${SUBJUNCTIVE}, जाना|जानी|जाने चाहिए`).notOverlapping(matchEnglish('je|jain'));
+export const PASSIVE_REQUEST = matchHindi(`${SUBJUNCTIVE}, जाना|जानी|जाने चाहिए`).notOverlapping(
+  matchEnglish('je|jain'),
+);
 
 export const GIVE_REQUEST = matchAny(
   matchHindi(

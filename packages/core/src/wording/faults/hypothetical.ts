@@ -2,7 +2,13 @@ import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { RECORD_REQUEST } from './facts';
 import { HINDI_QUESTION_WORD } from './grammar';
-import { AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions, RULE } from './records';
+import {
+  AS_RECORDED,
+  COPY,
+  excludeHindiRecordDescriptions,
+  excludeRecordDescriptions,
+  RULE,
+} from './records';
 
 const SUPPOSITION = matchEnglish(
   `suppose|supose|supposing|assume|presuming|presume|imagine|hypothetical|hypothetically|assuming,
@@ -20,7 +26,9 @@ const CONDITION = matchAny(
     // Conditions about the state of the records, and "if" in the sense of "whether".
     matchEnglish('if any|so|yes|not|available|possible|required|applicable|needed').atClauseEnd(),
   )
-  .notFollowedBy(AS_RECORDED, 4).notPrecededBy(matchEnglish('know|inform|state|confirm|grateful|obliged|thankful'));
+  .notFollowedBy(matchEnglish('no|number #, #').precededBy(matchEnglish('case')))
+  .notFollowedBy(AS_RECORDED, 4)
+  .notPrecededBy(matchEnglish('know|inform|state|confirm|grateful|obliged|thankful'));
 
 const MODAL = matchEnglish('will|would|shall|can|could|might|wil|wud, going to');
 

@@ -2,9 +2,9 @@ import { matchAny } from '../matching/pattern';
 import { matchEnglish, matchWords } from '../matching/vocabulary';
 
 const FINANCIAL_DATA = matchWords(
-  `itr|payslip|passbook|investment|nominee|nomination|cibil|asset|liability|kyc|fd|fds|emi|jewellery|wealth|deduction,
+  `itr|payslip|passbook|investment|nominee|nomination|cibil|asset|liability|kyc|fd|fds|emi|jewellery|remittance|wealth|deduction,
    tax|it|property|gst return, bank|account|card|loan|pf|gpf|epf|ppf statement|balance|transaction|detail,
-   bank|saving|loan|demat|pf|gpf|epf|ppf account, salary|pay slip|certificate, salary detail, net|gross|home salary|pay, fixed deposit, locker number|detail|of|held,
+   bank|saving|loan|demat|pf|gpf|epf|ppf account, salary|pay slip|certificate, salary detail, net|gross|home salary|pay, fixed deposit, income tax paid|of|bhara|detail|record, his|her account, locker number|detail|of|held,
    insurance|lic policy, credit score|card|history, income detail|declared|tax, source of income, movable|immovable property, loan taken|availed|outstanding|file|application|document,
    tax paid|filed|assessment, property|flat|plot|house|vehicle|share owned|purchased|bought, property and|aur loan|asset|income, pension drawn|account`,
   `आयकर|आईटीआर|पासबुक|निवेश|नॉमिनी|लॉकर|एफडी|बैलेंस|स्टेटमेंट|लेनदेन|कटौती|कटौतियों|जीपीएफ|पीएफ|केवाईसी|संपत्ति|जायदाद,
@@ -12,7 +12,7 @@ const FINANCIAL_DATA = matchWords(
 );
 
 const MEDICAL_DATA = matchWords(
-  `illness|disease|diagnosis|ailment|prescription|hiv|pregnancy|abortion|psychiatric, discharge summary, case sheet, treatment given|taken|of,
+  `illness|disease|diagnosis|ailment|prescription|hiv|pregnancy|abortion|psychiatric, discharge summary, case sheet|history, bed head ticket, treatment given|taken|of,
    medical|health|treatment record|report|history|certificate|bill|paper|detail|condition|reimbursement|file|ground|test|examination|claim|status, suffering from, lab|scan|ultrasound|mri report, mental health|condition, blood|dna test|report, disability certificate`,
   'बीमारी|इलाज|उपचार|गर्भपात|गर्भावस्था|अल्ट्रासाउंड|सोनोग्राफी|रोग|ऑपरेशन|एचआईवी, मेडिकल|चिकित्सा|स्वास्थ्य रिपोर्ट|रिकॉर्ड|बिल|बिलों|प्रमाण|प्रतिपूर्ति|अभिलेख',
 );
@@ -41,7 +41,7 @@ const IDENTITY_DATA = matchWords(
 
 /** Published for officials under section 4(1)(b), but private for a relative or neighbour. */
 export const CONTEXTUAL_DATA = matchWords(
-  'locker|gold|salary|income|earning|earn|loan|balance|address|photo|photograph|pension|property, mobile|phone|contact number|no',
+  'gratuity|pf|locker|gold|salary|income|earning|earn|loan|balance|address|photo|photograph|pension|property, mobile|phone|contact number|no',
   'वेतन|सैलरी|तनख्वाह|आय|आमदनी|कमाई|लोन|कर्ज|ऋण|पता|फोटो|पेंशन|खाते|tankha|tankhah, मोबाइल|फोन नंबर',
 );
 
@@ -56,5 +56,5 @@ export const PRIVATE_DATA = matchAny(
 /** Nobody asks for these about an institution, so the owner need not be recognised. */
 export const SURVEILLANCE_DATA = matchWords(
   'itr|cdr, call detail|record, tower location, home|residential address, marital status, medical history',
-  'आईटीआर, कॉल डिटेल|रिकॉर्ड, घर का पता, निजी मोबाइल|फोन, वैवाहिक स्थिति',
+  'आईटीआर, कॉल डिटेल|रिकॉर्ड, घर का पता|address, निजी मोबाइल|फोन, वैवाहिक स्थिति',
 );

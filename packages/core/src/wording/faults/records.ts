@@ -1,4 +1,4 @@
-import { ANY_GAP, matchAny, type Pattern } from '../matching/pattern';
+import { ANY_GAP, matchAny, matchToken, type Pattern } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const COPY = matchWords(
@@ -7,12 +7,14 @@ export const COPY = matchWords(
    की|उसकी|इसकी|उनकी|प्रमाणित|सत्यापित|छाया|एक प्रति`,
 );
 
-/** Documents of general application. */
-export const RULE = matchWords(
-  `rule|circular|guideline|notification|policy|regulation|manual|memorandum|om|sop|norm|instruction|
+const RULE_WORD = matchWords(
+  `rule|circular|guideline|notification|policy|regulation|manual|memorandum|sop|norm|instruction|
    procedure|provision|byelaw|charter|advisory|criteria|protocol`,
   `नियम|नियमों|नियमावली|परिपत्र|सर्कुलर|शासनादेश|अधिसूचना|दिशानिर्देश|निर्देश|निर्देशों|गाइडलाइन|नीति|प्रक्रिया|प्रावधान|मानक`,
 );
+
+/** Documents of general application. "OM" is an office memorandum, but "Om" is a name. */
+export const RULE = matchAny(RULE_WORD, matchToken(/^OMs?$/));
 
 export const RECORD = matchAny(
   COPY,
@@ -74,11 +76,16 @@ const HINDI_RECORD_REQUEST = matchAny(
   RECORD.followedBy(matchHindi('दें|दो|दीजिए|दिखाएं|चाहिए|भेजें|उपलब्ध|प्रदान|देने, दिया|दी|दिए जाए|जावे')),
 );
 
-export const HINDI_RELATIVE_CLAUSE = matchHindi('जिसमें|जिनमें|जिससे|जिसके|जिनके, जिस|जिन में|से').precededBy(RECORD, 5);
+export const HINDI_RELATIVE_CLAUSE = matchHindi('जिसमें|जिनमें|जिससे|जिसके|जिनके, जिस|जिन में|से').precededBy(
+  RECORD,
+  5,
+);
 
 /** The Hindi counterpart of `excludeRecordDescriptions`: a description precedes its record, or follows in a relative clause. */
 export function excludeHindiRecordDescriptions(pattern: Pattern): Pattern {
-  return pattern.notFollowedBy(HINDI_RECORD_REQUEST, ANY_GAP).notPrecededBy(HINDI_RELATIVE_CLAUSE, ANY_GAP);
+  return pattern
+    .notFollowedBy(HINDI_RECORD_REQUEST, ANY_GAP)
+    .notPrecededBy(HINDI_RELATIVE_CLAUSE, ANY_GAP);
 }
 
 export const RECORD_OR_INFORMATION = matchAny(RECORD, INFORMATION)

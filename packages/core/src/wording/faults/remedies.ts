@@ -8,8 +8,8 @@ export const REMEDY_VERB = matchEnglish(
    activate|reactivate|delete|depute|deploy|blacklist|recover|enforce|implement|prevent|relocate|vacate|widen|desilt|
    reissue|compel|lodge|build|shut|seize|finalise|rehabilitate|absorb|amend|modify|upgrade|reschedule|mutate|demarcate|condone|accept,
    take some|an|the? strict|immediate|necessary|stern|legal|disciplinary|appropriate|suitable|urgent|strong? legal|disciplinary|departmental? action|step|measure|cognizance,
-   take back, look into, sort out, speed up, set aside|right, re evaluate|check|open|examine|conduct|issue, see to it, see that, let me|us join|appear|sit|work|rejoin, make sure,
-   make the|my? payment|arrangement, give back, put an end, fill up? the|all? vacant|pothole|vacancy`,
+   take back, look into|after, sort out, speed up, set aside|right, re evaluate|check|open|examine|conduct|issue, see to it, see that, let me|us join|appear|sit|work|rejoin, make sure,
+   make the|my? payment|arrangement, give back, hand over|back, put an end, fill up? the|all? vacant|pothole|vacancy`,
 );
 
 /** Also the first word of noun phrases ("Transfer policy"), so an imperative needs more evidence. */
@@ -27,8 +27,8 @@ export const REMEDY_PARTICIPLE = matchEnglish(
    reevaluated|evaluated|revised|unblocked|activated|deleted|deputed|deployed|blacklisted|recovered|enforced|implemented|
    relocated|vacated|widened|lodged|issued|released|paid|refunded|repaired|fixed|refixed|transferred|granted|sanctioned|
    stopped|started|cleared|cleaned|corrected|updated|changed|directed|ordered|registered|arrested|closed|sealed|shifted|
-   credited|returned|processed|increased|conducted|added|posted|banned|booked|awarded|reversed|fined|jailed|completed|taken|shut|
-   mutated|delivered|included|demarcated|arranged|filled|laid|lifted|dropped|accepted|considered|modified|amended|seized|opened|deposited, set aside|right, looked into, given back`,
+   credited|returned|processed|increased|conducted|added|posted|banned|booked|awarded|reversed|fined|jailed|completed|taken|shut|redone|
+   entered|enrolled|linked|admitted|mutated|delivered|included|demarcated|arranged|filled|laid|lifted|dropped|accepted|considered|modified|amended|seized|opened|deposited, set aside|right, looked into, given back`,
 );
 
 /** Becomes a remedy when a form of करना follows. */
@@ -51,12 +51,12 @@ export const BENEFIT = matchWords(
    cancellation|removal|restoration|reinstatement|regularisation|waiver|reimbursement|redressal|intervention|apology|revaluation|
    toilet|handpump|transformer|dustbin|ambulance|employment|accommodation|shelter, street light, drinking|clean water, speed breaker, ration card`,
   `न्याय|इंसाफ|मुआवजा|हर्जाना|पैसा|पैसे|रुपये|नौकरी|रोजगार|नियुक्ति|पेंशन|एरियर|बकाया|वेतन|मजदूरी|मानदेय|छात्रवृत्ति|सब्सिडी|अनुदान|
-   किस्त|लाभ|राशन|आवास|मकान|शौचालय|कनेक्शन|पट्टा|कब्जा|पदोन्नति|प्रवेश|दाखिला|राहत|ऋण|लोन|सुरक्षा|सजा|दंड|वापस|वापिस|
-   शिक्षक|अध्यापक|डॉक्टर|टैंकर|पानी|बिजली|जेल|छुटकारा|निजात|मौका`,
+   किस्त|लाभ|राशन|आवास|मकान|शौचालय|कनेक्शन|पट्टा|कब्जा|प्रमोशन|भत्ता|खाद|बीज|इलाज|सहायता|मदद|पदोन्नति|प्रवेश|दाखिला|राहत|ऋण|लोन|सुरक्षा|सजा|दंड|वापस|वापिस|
+   शिक्षक|अध्यापक|डॉक्टर|टैंकर|पानी|बिजली|जेल|छुटकारा|निजात|हक|मौका`,
 );
 
 export const URGENCY = matchWords(
-  `immediately|urgently|forthwith|asap|soon|now|today, at once, at the earliest, without any? further? delay, right away`,
+  `immediately|urgently|forthwith|asap|soon|now|today, at once, at the earliest, without any? further|more? delay, right away`,
   'तुरंत|तत्काल|शीघ्र|अतिशीघ्र|यथाशीघ्र|अविलंब|फौरन|जल्द|जल्दी|दोबारा|पुनः, जल्दी|फिर से',
 );
 

@@ -1,7 +1,21 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, matchHindiRequest, matchImperative } from './grammar';
-import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions } from './records';
+import {
+  ASKING_VERB,
+  CONJUNCTION,
+  DETERMINER,
+  DO_REQUEST,
+  GIVE_REQUEST,
+  matchHindiRequest,
+  matchImperative,
+} from './grammar';
+import {
+  ALREADY_PRODUCED,
+  AS_RECORDED,
+  COPY,
+  excludeHindiRecordDescriptions,
+  excludeRecordDescriptions,
+} from './records';
 
 const ANALYSING_VERB = matchEnglish(
   `prepare|prepair|compile|calculate|compute|analyse|analize|compare|tabulate|summarise|collate|consolidate|categorise|classify|
@@ -24,13 +38,13 @@ const APPLICANT_FORMAT = matchAny(
     `in|into a|an|the? tabular|tabulated|table|chart|graphical form|format|manner, in|into a|an single|one? table|chart|spreadsheet|graph,
      in|per|up|fill the|my? following|below|enclosed|attached|given|annexed given|mentioned? format|proforma|performa|table|template|column,
      format|proforma|performa|table|column given|enclosed|attached|designed|shown below|herewith|by|here, format|proforma|table below,
-     highest|lowest|best|most to lowest|highest|worst|least, ascending|descending order, most common|frequent,
+     highest|lowest|best|most to lowest|highest|worst|least, ascending|descending order, most common|frequent, put|enter them|it in|into, from each of the,
      list|arrange|sort|group|rank them|these by|in|according`,
   ),
   matchHindi(
     `संलग्न|निम्न|निम्नलिखित|निम्नांकित प्रारूप|प्रपत्र|फॉर्मेट|तालिका|प्रोफार्मा|format|table में,
      नीचे|मेरे दिए|दी|बताए|बनाए गए|गई|हुए? प्रारूप|प्रपत्र|फॉर्मेट|तालिका|format|table|proforma,
-     तालिका|सारणी|चार्ट|ग्राफ|table|chart के रूप, सारणीबद्ध|तालिकाबद्ध, घटते|बढ़ते|आरोही|अवरोही क्रम`,
+     तालिका|सारणी|चार्ट|ग्राफ|table|chart के रूप, अलग करके|कर, सारणीबद्ध|तालिकाबद्ध, घटते|बढ़ते|आरोही|अवरोही क्रम`,
   ),
 ).notInQuestionWith(AS_RECORDED);
 
@@ -39,11 +53,18 @@ const ANALYSIS_VERB = matchAny(ANALYSING_VERB, ANALYSING_NOUN_OR_VERB).notFollow
   3,
 );
 
-const GROUPING = matchAny(matchEnglish('wise'), matchToken(/...wise$/i).notOverlapping(matchEnglish('otherwise|likewise')));
+const GROUPING = matchAny(
+  matchEnglish('wise'),
+  matchToken(/...(wise|वार)$/i).notOverlapping(matchEnglish('otherwise|likewise')),
+);
 
 const DERIVED_ANSWER = matchAny(
-  matchEnglish('after|by duly|carefully? examining|analysing|studying|comparing|checking|compiling|collecting|calculating|counting|adding|collating|scrutinising|going'),
-  matchEnglish('percentage|average|ratio|median|growth|proportion').inSentenceWith(matchAny(GROUPING.precededBy(GROUPING, ANY_GAP), matchEnglish('worked out, compared to|with'))),
+  matchEnglish(
+    'after|by duly|carefully? examining|analysing|studying|comparing|checking|compiling|collecting|calculating|counting|adding|collating|scrutinising|going',
+  ),
+  matchEnglish('percentage|average|ratio|median|growth|proportion').inSentenceWith(
+    matchAny(GROUPING.precededBy(GROUPING, ANY_GAP), matchEnglish('worked out, compared to|with')),
+  ),
   GROUPING.concat(GROUPING, 3).concat(GROUPING, 3),
 ).notInQuestionWith(matchAny(COPY, AS_RECORDED));
 
@@ -99,7 +120,9 @@ const STATISTIC = matchWords(
 const CONJUNCTIVE = matchHindi('कर|करके|के');
 
 const HINDI_COMPILATION = matchAny(
-  matchHindi('देखकर|जांचकर|खंगालकर|मिलाकर|मंगवाकर|मंगाकर, देख|मिला|मंगवा कर|के').inSentenceWith(matchAny(STATISTIC, DERIVED_DOCUMENT, matchHindi('सबसे'))),
+  matchHindi('देखकर|जांचकर|खंगालकर|मिलाकर|मंगवाकर|मंगाकर, देख|मिला|मंगवा कर|के').inSentenceWith(
+    matchAny(STATISTIC, DERIVED_DOCUMENT, matchHindi('सबसे')),
+  ),
   HINDI_ANALYSIS.concat(DO_REQUEST),
   matchAny(
     DERIVED_DOCUMENT,

@@ -4,7 +4,14 @@ import { FACT_REQUEST, RECORD_REQUEST } from './facts';
 import { ASKING_VERB, CONJUNCTION, matchImperative, POLAR_QUESTION } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { EXPLAINING_VERB, JUDGEMENT } from './judgements';
-import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeRecordDescriptions, RECORD, RULE } from './records';
+import {
+  ALREADY_PRODUCED,
+  AS_RECORDED,
+  COPY,
+  excludeRecordDescriptions,
+  RECORD,
+  RULE,
+} from './records';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { HINDI_PRESENT_TENSE_QUESTION, SEEKS_OPINION_IN_HINDI } from './seeksOpinionHindi';
 
@@ -13,11 +20,13 @@ const WHY = matchEnglish('why|whyy|wy|whay, how come');
 const REASON_QUESTION = matchAny(
   WHY,
   matchEnglish(
-    `for what|which reason, on what|which basis|ground|logic, under what|which|whose circumstance|compulsion|pressure|logic|influence, by|with what|which logic|right|intention|face,
+    `for what|which reason, on what|which basis|ground|logic, under what|which|whose whim|circumstance|compulsion|pressure|logic|influence, by|with what|which logic|right|intention|face,
      what prompted|prevented|stopped|made|led|compelled|caused|motivated|prevent|stop|justify,
      basis|ground on|upon which, compelling|special reason|circumstance, what is stopping|preventing|holding|taking`,
   ),
-  matchEnglish('reason|reson|resaon|reasoning, cause of|for the|this|such? delay')
+  matchEnglish(
+    'reason|reson|resaon|reasoning, cause of|for|behind the|this|such? delay|not|non|rejection|denial',
+  )
     .precededBy(matchAny(ASKING_VERB, matchEnglish('what')), 3)
     .notPrecededBy(matchEnglish('date|status and the?')),
   matchEnglish('reason for|behind|of').atClauseStart(),
@@ -38,13 +47,16 @@ const OPINION = matchEnglish(
 const OPINION_REQUEST = matchAny(
   OPINION.precededBy(matchAny(ASKING_VERB, matchEnglish('your')), 2),
   OPINION.precededBy(matchEnglish('what is|are|was|s'), 5),
+  OPINION.precededBy(
+    matchEnglish('s|its|their|official|detailed|clear|proper|expert|considered'),
+  ).precededBy(ASKING_VERB, 5),
   OPINION.followedBy(matchEnglish('is|are needed|required|requested|solicited')),
   matchEnglish(
     `be clearly? explained|clarified|justified|interpreted|construed|elaborated|understood, what is meant,
      what is|was the need|necessity|use|point|sense|hurry|urgency|fault|problem, what is|was my|our fault|mistake|crime,
-     what should|shall|can i|we do, who is to blame, who is|was at fault, whose fault|mistake, how dare, how far is|was, have|has to say, satisfactory|convincing|valid|proper|logical answer|reason, account for the,
+     what should|shall|can i|we do, who is to be? blame|blamed, who is|was at fault, whose fault|mistake, how dare, how far it|this? is|was, have|has to say, satisfactory|convincing|valid|proper|logical answer|reason, account for the,
      what is|was|went wrong, what purpose|good|use|right|business|harm|sin|else|more, what qualify|count as,
-     what exactly|constitute, my understanding|interpretation|contention|presumption, hold good, take precedence, make sense, in the mind, there any sense|logic|point|justification|justice|use|reason,
+     what exactly|constitute, my understanding|interpretation|contention|presumption, hold good, take precedence, make sense, it is? not a? fact|true, what difference, in the mind, there any sense|logic|point|justification|justice|use|reason,
      what kind|sort of justice|governance|administration|system, how long must|should|do i|we`,
   ),
   matchEnglish('what does|do|did').concat(matchEnglish('mean|imply|signify|understand'), 14),
@@ -52,7 +64,10 @@ const OPINION_REQUEST = matchAny(
     matchEnglish('think|feel|believe|agree|consider|admit|realise|expect'),
     4,
   ),
-  matchEnglish('who gave|allowed|told, who has given').concat(matchEnglish('right|power|authority|licence|liberty|you'), 6),
+  matchEnglish('who gave|allowed|told, who has given').concat(
+    matchEnglish('right|power|authority|licence|liberty|you'),
+    6,
+  ),
   matchEnglish('which').concat(matchEnglish('is better|correct|right|best, prevail'), 6),
 ).notInSentenceWith(AS_RECORDED);
 
@@ -75,7 +90,13 @@ const PROVISION = matchAny(
 const MANNER_QUESTION = matchEnglish('how, in what manner|way|sense')
   .notFollowedBy(matchEnglish('many|much|long|often|old|to|frequently|far|soon'))
   .withMinTokenCount(5)
-  .notInSentenceWith(matchAny(RECORD_REQUEST, RULE, matchEnglish('calculated|computed|spent|utilised|sent|dispatched, do|can i')));
+  .notInSentenceWith(
+    matchAny(
+      RECORD_REQUEST,
+      RULE,
+      matchEnglish('calculated|computed|spent|utilised|sent|dispatched, do|can i'),
+    ),
+  );
 
 const FACTUAL_QUESTION = matchEnglish('whether|has|have|was|were|is|are there? any');
 
@@ -111,12 +132,16 @@ const RHETORICAL_QUESTION = matchAny(
     .notInQuestionWith(HYPOTHETICAL),
 );
 
-const PRESENT_TENSE_QUESTION = matchAny(matchEnglish('is|are|does|am, do you|the|we|i|they').atClauseStart(), matchEnglish('whether'))
-  .notInSentenceWith(matchEnglish('have|has|maintain|keep|hold|was|were'));
+const PRESENT_TENSE_QUESTION = matchAny(
+  matchEnglish('is|are|does|am, do you|the|we|i|they').atClauseStart(),
+  matchEnglish('whether'),
+).notInSentenceWith(matchEnglish('have|has|maintain|keep|hold|was|were'));
 
 /** A present-tense yes-or-no question that names neither a record nor a fact. */
-const GENERAL_QUESTION = matchAny(PRESENT_TENSE_QUESTION, HINDI_PRESENT_TENSE_QUESTION).withMinTokenCount(8)
-  .notInSentenceWith(FACT_REQUEST).notInQuestionWith(matchAny(RECORD_REQUEST, HYPOTHETICAL));
+const GENERAL_QUESTION = matchAny(PRESENT_TENSE_QUESTION, HINDI_PRESENT_TENSE_QUESTION)
+  .withMinTokenCount(8)
+  .notInSentenceWith(FACT_REQUEST)
+  .notInQuestionWith(matchAny(RECORD_REQUEST, HYPOTHETICAL));
 
 /** Asks why, or for a justification, clarification or interpretation. */
 export const SEEKS_OPINION = matchAny(
@@ -124,8 +149,16 @@ export const SEEKS_OPINION = matchAny(
   matchImperative(EXPLAINING_VERB).notOverlapping(matchToken(/^comments$/i)),
   EXPLAINING_VERB.precededBy(matchAny(CONJUNCTION, matchEnglish('should|must|may|you'))),
   excludeRecordDescriptions(
-    matchAny(REASON_QUESTION, OPINION_REQUEST, matchAny(JUDGEMENT_QUESTION, MANNER_QUESTION).notInQuestionWith(matchAny(HYPOTHETICAL, REQUIRES_COMPILATION)), RHETORICAL_QUESTION),
+    matchAny(
+      REASON_QUESTION,
+      OPINION_REQUEST,
+      matchAny(JUDGEMENT_QUESTION, MANNER_QUESTION).notInQuestionWith(
+        matchAny(HYPOTHETICAL, REQUIRES_COMPILATION),
+      ),
+      RHETORICAL_QUESTION,
+    ),
   ),
   GENERAL_QUESTION,
+  JUDGEMENT.precededBy(POLAR_QUESTION.concat(COPY, 2), ANY_GAP),
   SEEKS_OPINION_IN_HINDI,
 );

@@ -7,6 +7,7 @@ import { HYPOTHETICAL } from './hypothetical';
 import { OFFICIAL, PERSON_NAME, PRIVATE_PERSON, RELATION } from './people';
 import { CONTEXTUAL_DATA, PRIVATE_DATA, SURVEILLANCE_DATA } from './privateData';
 import { RULE } from './records';
+import { SEEKS_OPINION } from './seeksOpinion';
 
 /** An heir or guardian asks in the other person's place. */
 const REPRESENTATION = matchWords(
@@ -45,7 +46,9 @@ const UNOWNED_DATA = matchAny(
 
 /** Relations whose papers are usually sought in a dispute, not on their behalf. */
 const OPPOSING_RELATION = RELATION.notOverlapping(
-  matchWords('father|mother|son|daughter', 'पिता|माता|बेटा|बेटे|बेटी').notFollowedBy(matchEnglish('in law')),
+  matchWords('father|mother|son|daughter', 'पिता|माता|बेटा|बेटे|बेटी').notFollowedBy(
+    matchEnglish('in law'),
+  ),
 );
 
 const PUBLIC_MATTER = matchWords(
@@ -56,7 +59,9 @@ const PUBLIC_MATTER = matchWords(
 const RELATION_RECORD = matchAny(
   OPPOSING_RELATION.precededBy(matchEnglish('of|by|about my|his|her'), 2),
   OPPOSING_RELATION.followedBy(matchAny(GENITIVE, matchEnglish('s'))),
-).inSentenceWith(RECORD_REQUEST).notInQuestionWith(matchAny(CASE_PROGRESS, PUBLIC_MATTER));
+)
+  .notInQuestionWith(matchAny(UNOWNED_DATA, SEEKS_OPINION, DEMANDS_ACTION))
+  .notInQuestionWith(matchAny(CASE_PROGRESS, PUBLIC_MATTER));
 
 /** Asks for another person's private information. */
 export const THIRD_PARTY_PERSONAL = matchAny(
@@ -64,6 +69,10 @@ export const THIRD_PARTY_PERSONAL = matchAny(
   UNOWNED_DATA.inQuestionWith(matchAny(RELATION, PERSON_NAME)),
   matchAny(
     UNOWNED_DATA.inSentenceWith(PRIVATE_PERSON),
+    UNOWNED_DATA.precededBy(
+      OFFICIAL.concat(matchAny(GENITIVE, matchHindi('ने')), 3),
+      3,
+    ).notInQuestionWith(FIRST_PERSON_POSSESSIVE),
     UNOWNED_DATA.followedBy(
       matchEnglish('of|did, filed|submitted|declared|claimed|taken|owned by').concat(OFFICIAL, 3),
       4,
@@ -80,4 +89,6 @@ export const THIRD_PARTY_PERSONAL = matchAny(
   UNOWNED_DATA.inSentenceWith(SURVEILLANCE_DATA)
     .withMinTokenCount(8)
     .notInQuestionWith(matchAny(FIRST_PERSON_POSSESSIVE, matchEnglish('official|office'))),
-).notInQuestionWith(matchAny(REPRESENTATION, HYPOTHETICAL, DEMANDS_ACTION.notInQuestionWith(RECORD_REQUEST)));
+).notInQuestionWith(
+  matchAny(REPRESENTATION, HYPOTHETICAL, DEMANDS_ACTION.notInQuestionWith(RECORD_REQUEST)),
+);

@@ -121,17 +121,27 @@ const SINGLE_WORK = matchToken(
 ).notPrecededBy(UNIVERSAL, 1);
 
 /** In a question with one of these faults, "all" is rarely the scope of a request. */
-const NO_RECORD_REQUEST = matchAny(SEEKS_OPINION, HYPOTHETICAL, REQUIRES_COMPILATION, DEMANDS_ACTION, THIRD_PARTY_PERSONAL, ABUSIVE_LANGUAGE);
+const NO_RECORD_REQUEST = matchAny(
+  SEEKS_OPINION,
+  HYPOTHETICAL,
+  REQUIRES_COMPILATION,
+  DEMANDS_ACTION,
+  THIRD_PARTY_PERSONAL,
+  ABUSIVE_LANGUAGE,
+);
 
 const SECOND_UNIVERSAL = UNIVERSAL.precededBy(UNIVERSAL, ANY_GAP);
 
 /** Has no workable limit of subject, place or period. */
 export const TOO_BROAD = matchAny(
-  UNIVERSAL.inSentenceWith(matchAny(SECOND_UNIVERSAL, UNTIL_NOW, matchWords('anywhere|anyone|anybody, any kind|subject|time|type|matter', 'कहीं|किसी भी')))
-    .notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, NO_RECORD_REQUEST)),
-  EVERY_RECORD.notInQuestionWith(
-    matchAny(PERIOD_OR_REFERENCE, SINGLE_WORK, NO_RECORD_REQUEST),
-  ),
+  UNIVERSAL.inSentenceWith(
+    matchAny(
+      SECOND_UNIVERSAL,
+      UNTIL_NOW,
+      matchWords('anywhere|anyone|anybody, any kind|subject|time|type|matter', 'कहीं|किसी भी'),
+    ),
+  ).notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, NO_RECORD_REQUEST)),
+  EVERY_RECORD.notInQuestionWith(matchAny(PERIOD_OR_REFERENCE, SINGLE_WORK, NO_RECORD_REQUEST)),
   UNLIMITED_PERIOD.inQuestionWith(
     matchAny(UNIVERSAL.notOverlapping(UNLIMITED_PERIOD), UNLIMITED_AREA),
   ),

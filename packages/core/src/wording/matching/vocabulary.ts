@@ -12,12 +12,17 @@ interface PhraseWord {
 
 type Phrase = PhraseWord[];
 
+function getHindiKeys(word: string): string[] {
+  if (!isDevanagari(word)) return [getRomanKey(word)];
+  const spelling = transliterateWord(word);
+  // Typists keep the inherent vowel after a final conjunct: पत्र is "patra".
+  const spellings = /\u094d[यरव]$/.test(word) ? [spelling, `${spelling}a`] : [spelling];
+  return [getDevanagariKey(word), ...spellings.map(getRomanKey)];
+}
+
 const KEY_GETTERS: Record<Language, (word: string) => string[]> = {
   en: (word) => [getEnglishKey(word)],
-  hi: (word) =>
-    isDevanagari(word)
-      ? [getDevanagariKey(word), getRomanKey(transliterateWord(word))]
-      : [getRomanKey(word)],
+  hi: getHindiKeys,
 };
 
 /** Indexes the phrases of `source` by the keys of their first word. */

@@ -13,13 +13,19 @@ function applyReplacements(word: string, replacements: Replacement[]): string {
  */
 export function getEnglishKey(word: string): string {
   if (word.length <= 3) return word;
-  const singular = word.replace(/ies$/, 'y').replace(/(ss|ch|sh|x)es$/, '$1').replace(/([^s])s$/, '$1');
+  const singular = word
+    .replace(/ies$/, 'y')
+    .replace(/(ss|ch|sh|x)es$/, '$1')
+    .replace(/([^s])s$/, '$1');
   if (singular.length < 7) return singular;
   const key = singular.replace(/([^aeiou])\1/g, '$1');
   if (key.length < 7) return key;
   // The first vowel stays, or "valuation" would equal "violation".
   const headLength = key.search(/[aeiou]/) + 1;
-  const interior = key.slice(headLength, -1).replace(/[aeiou]+/g, '_').replace(/z/g, 's');
+  const interior = key
+    .slice(headLength, -1)
+    .replace(/[aeiou]+/g, '_')
+    .replace(/z/g, 's');
   return key.slice(0, headLength) + interior + key.slice(-1);
 }
 

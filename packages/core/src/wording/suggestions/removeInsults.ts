@@ -35,7 +35,13 @@ export function removeInsults(text: string): string | null {
   );
   const removableTokens = new Set(findTokens(REMOVABLE_WORD, question));
   // A comma between adjectives ("that arrogant, lazy clerk") does not end a real clause.
-  if ([...removableTokens].some(({ clauseIndex }) => substantiveClauses.has(clauseIndex) && removedClauses.includes(clauseIndex + 1))) return null;
+  if (
+    [...removableTokens].some(
+      ({ clauseIndex }) =>
+        substantiveClauses.has(clauseIndex) && removedClauses.includes(clauseIndex + 1),
+    )
+  )
+    return null;
   const remainder = question.tokens
     .map((token, index, tokens) => {
       const isRemoved = removableTokens.has(token) || removedClauses.includes(token.clauseIndex);
