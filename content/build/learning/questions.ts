@@ -24,10 +24,20 @@ const translationSchema = z.strictObject({
   explanation: questionSchema.shape.explanation,
 });
 
+/** The numbers in each option. Unequal signatures reveal a mistranslated or reordered option. */
+function getNumberSignature({ options }: Pick<Question, 'options'>): string {
+  return JSON.stringify(options.map((option) => option.match(/\d+/g)?.sort()));
+}
+
 const questionSourceSchema = z.strictObject({
   id: permanentIdSchema,
   answerIndex: questionSchema.shape.answerIndex.lt(OPTION_COUNT),
-  text: z.record(z.enum(LANGUAGES), translationSchema),
+  text: z
+    .record(z.enum(LANGUAGES), translationSchema)
+    .refine(
+      (text) => new Set(Object.values(text).map(getNumberSignature)).size === 1,
+      'Each option must contain the same numbers in every language',
+    ),
 });
 
 /** The questions of one lesson, from `<courseDirectory>/<lessonId>.questions.yaml`. */
