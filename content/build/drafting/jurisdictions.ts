@@ -8,13 +8,7 @@ import {
   UNION_CODE,
 } from '@arzi/core/jurisdictions/jurisdiction';
 
-import {
-  type BuildContext,
-  ContentError,
-  listSources,
-  readYamlSource,
-  writeOutput,
-} from '../files';
+import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
 import {
   type JurisdictionSource,
   jurisdictionSourceSchema,
@@ -79,8 +73,4 @@ export function compileJurisdictions(context: BuildContext): Jurisdiction[] {
       };
     })
     .sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), 'en'));
-}
-
-export function buildJurisdictions(context: BuildContext): void {
-  writeOutput(context, 'jurisdictions.json', compileJurisdictions(context));
 }

@@ -12,7 +12,7 @@ import { checkWordLimit } from '@arzi/core/jurisdictions/wordLimit';
 import { describe, expect, it } from 'vitest';
 
 import { compileJurisdictions } from '../../build/drafting/jurisdictions';
-import { context, createEditedContext } from './support';
+import { context, createEditedContext } from '../support';
 
 const jurisdictions = compileJurisdictions(context);
 const union = findJurisdiction(jurisdictions, 'central');

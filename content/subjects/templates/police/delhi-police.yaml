@@ -1,0 +1,20 @@
+title:
+  en: Delhi Police complaint or FIR
+  hi: दिल्ली पुलिस में शिकायत या एफआईआर
+authorityIds: [delhi-police]
+trap:
+  en: Delhi Police is under the Union Home Ministry. Use the national portal, not Delhi’s.
+  hi: दिल्ली पुलिस केंद्रीय गृह मंत्रालय के अधीन है। राष्ट्रीय पोर्टल का उपयोग करें, दिल्ली के पोर्टल
+    का नहीं।
+questions:
+  - en: A copy of the daily diary entry of my complaint of {complaintDate} (number {complaintNumber}) at
+      {policeStation} police station.
+    hi: थाना {policeStation} में {complaintDate} की मेरी शिकायत (संख्या {complaintNumber}) की डीडी
+      प्रविष्टि की प्रति।
+  - en: A certified copy of any FIR registered on this complaint.
+    hi: इस शिकायत पर दर्ज एफआईआर की प्रमाणित प्रति।
+  - en: A copy of the inquiry officer's report on this complaint, with the senior officer's order on it.
+    hi: इस शिकायत पर जाँच अधिकारी की रिपोर्ट की प्रति, उस पर वरिष्ठ अधिकारी के आदेश सहित।
+sharedQuestionIds: [officer]
+terms:
+  strong: delhi $police, दिल्ली $police, dd entry

@@ -1,0 +1,78 @@
+import { formatDate } from '../dates/formatDate';
+import type { Language, Localized } from '../language';
+import type { TextRange } from '../search/text';
+
+/** `date` takes a `CalendarDate`. `identifier` is a reference number: no autocorrection. */
+export const BLANK_TYPES = ['text', 'identifier', 'date'] as const;
+
+export interface Blank {
+  id: string;
+  type: (typeof BLANK_TYPES)[number];
+  label: Localized;
+  /** A valid value. Show it through `formatBlankValue`. */
+  example: Localized;
+  /** The questions are complete without it. */
+  isOptional: boolean;
+}
+
+export interface Template {
+  subjectId: string;
+  /** `{id}` is a blank. A parenthesis that holds a blank is omitted when the blank is empty. */
+  questions: Localized[];
+  /** Required blanks first. */
+  blanks: Blank[];
+}
+
+export type BlankValues = Readonly<Partial<Record<string, string>>>;
+
+export interface UnfilledBlank extends TextRange {
+  label: string;
+}
+
+/** A blank inside its parenthesis (groups 1 to 3), or a bare blank (group 4). */
+export const BLANK_PATTERN = /( \([^(){}]*)\{(\w+)\}([^(){}]*\))|\{(\w+)\}/g;
+
+/** Double brackets, which ordinary text such as "[sic]" or "8(1)[j]" does not use. */
+const UNFILLED_BLANK_PATTERN = /\[\[([^[\]\n]*)\]\]/g;
+
+export function formatBlankValue(blank: Blank, value: string, language: Language): string {
+  const text = value.trim().replace(/\s+/g, ' ');
+  const isCalendarDate = blank.type === 'date' && /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text);
+  return isCalendarDate ? formatDate(text, language) : text;
+}
+
+/** The template's questions in `language`. An empty required blank becomes `[[its label]]`. */
+export function fillTemplate(
+  template: Template,
+  language: Language,
+  values: BlankValues = {},
+): string[] {
+  function fillBlank(
+    source: string,
+    opening = '',
+    optionalId = '',
+    closing = '',
+    requiredId = '',
+  ): string {
+    const blank = template.blanks.find(({ id }) => id === (optionalId || requiredId));
+    if (!blank) throw new Error(`Template ${template.subjectId} does not define blank ${source}`);
+    const text = formatBlankValue(blank, values[blank.id] ?? '', language);
+    if (text) return opening + text + closing;
+    return optionalId ? '' : `[[${blank.label[language]}]]`;
+  }
+  return template.questions.map((question) => question[language].replace(BLANK_PATTERN, fillBlank));
+}
+
+/** Works on any text, so it also covers a question or letter that the user has edited. */
+export function findUnfilledBlanks(text: string): UnfilledBlank[] {
+  return Array.from(text.matchAll(UNFILLED_BLANK_PATTERN), (match) => ({
+    label: match[1] ?? '',
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+}
+
+/** Fills every occurrence of the unfilled blank `label`. An empty `value` changes nothing. */
+export function replaceUnfilledBlank(text: string, label: string, value: string): string {
+  return text.replaceAll(`[[${label}]]`, (marker) => value.trim() || marker);
+}
