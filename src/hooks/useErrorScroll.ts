@@ -12,7 +12,7 @@ export interface ErrorScopeProps {
   errorViews: Set<View>;
 }
 
-interface ErrorScroll {
+export interface ErrorScroll {
   /** For `Screen`. */
   scrollRef: RefObject<ScrollView | null>;
   /** For the `ErrorScope` around the screen's content. */

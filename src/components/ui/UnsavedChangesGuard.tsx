@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+/** Leaves the screen even when its guard has `onBack`. */
+export const CLOSE_ACTION = { type: 'GO_BACK', payload: { skipsSteps: true } };
+
+function isBackAction({ type, payload }: NavigationAction & { payload?: object }): boolean {
+  return ['GO_BACK', 'POP'].includes(type) && payload !== CLOSE_ACTION.payload;
+}
+
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;
   /** Runs when the user leaves; true lets them go without a question. Pass an autosave's `flush`. */
@@ -23,7 +30,7 @@ export function UnsavedChangesGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges || onBack !== undefined, ({ data: { action } }) => {
-    if (onBack && ['GO_BACK', 'POP'].includes(action.type)) return onBack();
+    if (onBack && isBackAction(action)) return onBack();
     void Promise.resolve(!hasUnsavedChanges || canLeave?.()).then((isAllowed) =>
       isAllowed ? navigation.dispatch(action) : setBlockedAction(action),
     );

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { DocumentExporter, PdfDocument } from './services';
 
@@ -12,8 +12,16 @@ const PAGE_LAYOUT = {
   margins: { top: 57, right: 57, bottom: 57, left: 57 },
 };
 
+/**
+ * Recent versions of WebKit apply `@page` margins inside the area that `margins` leaves, and older
+ * ones ignore them. Cancelling them gives one margin on every version of iOS.
+ */
+const IOS_PAGE_STYLE = '<style>@page { margin: 0 !important; }</style>';
+
 async function createPdfFile({ html, fileName }: PdfDocument): Promise<File> {
-  const printedFile = new File((await printToFileAsync({ html, ...PAGE_LAYOUT })).uri);
+  const pageHtml =
+    Platform.OS === 'ios' ? html.replace('</head>', `${IOS_PAGE_STYLE}</head>`) : html;
+  const printedFile = new File((await printToFileAsync({ html: pageHtml, ...PAGE_LAYOUT })).uri);
   const namedFile = new File(printedFile.parentDirectory, fileName);
   await printedFile.move(namedFile, { overwrite: true });
   return namedFile;

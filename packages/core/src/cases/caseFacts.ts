@@ -76,7 +76,7 @@ export function getJurisdictionCode(
 }
 
 /** The questions that have text; an empty field in the form is not a question. */
-export function getQuestions(record: Pick<CaseRecord, 'draft'>): Question[] {
+export function getQuestions(record: { draft: { questions: Question[] } }): Question[] {
   return record.draft.questions.filter((question) => question.text.trim());
 }
 

@@ -1,5 +1,5 @@
 import { getQuestions } from './caseFacts';
-import type { CaseRecord, DraftStep, Question } from './caseSchema';
+import type { CaseRecord, Draft, DraftStep, Question } from './caseSchema';
 import {
   countCharacters,
   MAX_NOTE_LENGTH,
@@ -21,7 +21,9 @@ export type DraftFault = { step: DraftStep } & (
 
 export type NoteFault = { code: 'noteRequired' } | ({ code: 'noteTooLong' } & LimitExcess);
 
-type DraftFields = Pick<CaseRecord, 'authorityName' | 'draft'>;
+interface DraftFields extends Pick<CaseRecord, 'authorityName'> {
+  draft: Pick<Draft, 'questions' | 'applicantName' | 'address'>;
+}
 
 export function validateQuestion({ id: questionId, text }: Question): DraftFault[] {
   const count = countCharacters(text);
@@ -43,7 +45,7 @@ export function validateDraft(record: DraftFields): DraftFault[] {
 }
 
 /** The name and address are needed only to export a letter. */
-export function validateApplicant({ draft }: Pick<CaseRecord, 'draft'>): DraftFault[] {
+export function validateApplicant({ draft }: Pick<DraftFields, 'draft'>): DraftFault[] {
   const faults: DraftFault[] = [];
   if (!draft.applicantName.trim()) faults.push({ step: 3, code: 'applicantNameRequired' });
   if (!draft.address.trim()) faults.push({ step: 3, code: 'addressRequired' });

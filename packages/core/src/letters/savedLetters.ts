@@ -45,14 +45,14 @@ export function discardLetterEdit(record: CaseRecord, kind: LetterKind): CaseRec
   return { ...record, letterEdits };
 }
 
-/** Text equal to the generated letter is no edit. Editing an outdated edit leaves it outdated. */
+/** Blank text, or the generated letter's, is no edit. Editing an outdated edit leaves it outdated. */
 export function saveLetterEdit(
   record: CaseRecord,
   kind: LetterKind,
   generated: Letter,
   text: string,
 ): CaseRecord {
-  if (text === renderLetterText(generated)) return discardLetterEdit(record, kind);
+  if (!text.trim() || text === renderLetterText(generated)) return discardLetterEdit(record, kind);
   const source = { language: generated.language, sourceText: renderUndatedText(generated) };
   const edit = { ...(record.letterEdits[kind] ?? source), text };
   return { ...record, letterEdits: { ...record.letterEdits, [kind]: edit } };

@@ -1,0 +1,60 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
+import { useLanguage } from '@/hooks/useLanguage';
+
+const LEVELS = ['central', 'state'] as const;
+
+export type JurisdictionChoice = Pick<CaseRecord, 'level' | 'stateCode'>;
+
+interface JurisdictionFieldsProps {
+  value: JurisdictionChoice;
+  onChange: (value: JurisdictionChoice) => void;
+}
+
+export function JurisdictionFields({ value, onChange }: JurisdictionFieldsProps): ReactElement {
+  const { t } = useTranslation('wizard');
+  const language = useLanguage();
+  const { value: jurisdictions, hasFailed, retry } = useJurisdictions();
+  const stateOptions = useMemo(() => {
+    const collator = new Intl.Collator(language);
+    return (jurisdictions ?? [])
+      .filter(({ kind }) => kind !== 'union')
+      .map(({ code, name }) => ({
+        value: code,
+        label: name[language],
+        keywords: [code, ...Object.values(name)].join(' '),
+      }))
+      .sort((left, right) => collator.compare(left.label, right.label));
+  }, [jurisdictions, language]);
+  return (
+    <>
+      <FieldFrame label={t('level.label')} hint={t(`level.hint.${value.level}`)}>
+        <SegmentedControl
+          label={t('level.label')}
+          options={LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }))}
+          value={value.level}
+          onChange={(level) => onChange({ ...value, level })}
+        />
+      </FieldFrame>
+      {value.level === 'state' &&
+        (hasFailed ? (
+          <LoadFailure onRetry={retry} />
+        ) : (
+          <SelectField
+            label={t('state.label')}
+            hint={t('state.hint')}
+            options={stateOptions}
+            value={value.stateCode}
+            onChange={(stateCode) => onChange({ ...value, stateCode })}
+          />
+        ))}
+    </>
+  );
+}
