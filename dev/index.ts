@@ -13,9 +13,10 @@ import {
   browserSecretStore,
 } from './browser/browserStorage';
 import { prefetchChunksAfterLaunch } from './browser/prefetchChunks';
+import { withSampleCases } from './sampleCases/withSampleCases';
 
 const services: Services = {
-  keyValueStore: browserKeyValueStore,
+  keyValueStore: withSampleCases(browserKeyValueStore),
   fileStore: browserFileStore,
   secretStore: browserSecretStore,
   documentExporter: browserDocumentExporter,

@@ -2,11 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
+import { CASES_ROUTES, type CasesParamList } from './cases';
 import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
 import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
 
-type StackParamList = RemindersParamList & SettingsParamList;
+type StackParamList = CasesParamList & RemindersParamList & SettingsParamList;
 
 export type RootParamList = StackParamList & {
   Onboarding: undefined;
@@ -15,6 +16,7 @@ export type RootParamList = StackParamList & {
 
 /** The screens pushed over the tabs. */
 export const STACK_ROUTES: RouteTable<StackParamList> = {
+  ...CASES_ROUTES,
   ...REMINDERS_ROUTES,
   ...SETTINGS_ROUTES,
 };

@@ -2,7 +2,10 @@ import type { RouteTable } from '@/navigation/routeTable';
 
 export type TabParamList = {
   Home: undefined;
+  Cases: undefined;
 };
 
 /** The tabs after Home, which loads at launch, in the order of the tab bar. */
-export const TAB_ROUTES: RouteTable<Omit<TabParamList, 'Home'>> = {};
+export const TAB_ROUTES: RouteTable<Omit<TabParamList, 'Home'>> = {
+  Cases: { path: 'cases', load: () => import('@/screens/cases/CaseDeskScreen') },
+};

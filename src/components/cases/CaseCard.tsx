@@ -1,0 +1,82 @@
+import { getStatus } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
+import { getNextStep } from '@arzi/core/deadlines/nextStep';
+import { findCurrentDeadline, getPrimaryDeadline } from '@arzi/core/deadlines/openDeadlines';
+import { getUrgency } from '@arzi/core/deadlines/timeLeft';
+import { memo, type ReactElement } from 'react';
+
+import { DeadlineChip } from '@/components/deadlines/DeadlineChip';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useNextStepText } from '@/hooks/cases/useNextStepText';
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useTheme } from '@/hooks/useTheme';
+
+import { CaseHeading } from './CaseHeading';
+
+interface CaseCardProps {
+  record: CaseRecord;
+  now: LocalDateTime;
+  onPress: (record: CaseRecord) => void;
+}
+
+function SummaryLine({
+  icon,
+  text,
+  isOverdue,
+}: {
+  icon: IconName;
+  text: string;
+  isOverdue?: boolean;
+}): ReactElement {
+  const tone = isOverdue ? 'red' : undefined;
+  return (
+    <Row style={{ flexShrink: 1 }}>
+      <Icon name={icon} size={16} color="onSurfaceVariant" tone={tone} />
+      <AppText variant={isOverdue ? 'label' : 'secondary'} color="onSurfaceVariant" tone={tone}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+export const CaseCard = memo(function CaseCard({
+  record,
+  now,
+  onPress,
+}: CaseCardProps): ReactElement {
+  const { tones } = useTheme();
+  const { formatSummary } = useDeadlineText();
+  const describeNextStep = useNextStepText();
+  const deadline = getPrimaryDeadline(record, now);
+  const isOverdue = deadline && getUrgency(deadline, now) === 'overdue';
+  const isPaused = findCurrentDeadline(record, 'reply', now)?.date === null;
+  return (
+    <SurfaceCard
+      testID="case-card"
+      onPress={() => onPress(record)}
+      style={isOverdue && { borderColor: tones.red.accent }}
+    >
+      <CaseHeading record={record} variant="card" />
+      {(isPaused || (!deadline && getStatus(record) !== 'closed')) && (
+        <SummaryLine
+          icon="arrow-forward-circle-outline"
+          text={describeNextStep(getNextStep(record, now), now).headline}
+        />
+      )}
+      {deadline && (
+        <Row justify="space-between" wrap>
+          <SummaryLine
+            icon="calendar-outline"
+            text={formatSummary(deadline, now)}
+            isOverdue={isOverdue}
+          />
+          <DeadlineChip deadline={deadline} now={now} />
+        </Row>
+      )}
+    </SurfaceCard>
+  );
+});

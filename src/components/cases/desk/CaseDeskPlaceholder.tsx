@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import type { CaseList } from '@/hooks/cases/useCaseList';
+import { useCaseActions } from '@/hooks/useCase';
+
+interface CaseDeskPlaceholderProps extends Pick<CaseList, 'status'> {
+  isFiltered: boolean;
+  onClearFilter: () => void;
+}
+
+/** Explains why the list has no rows. */
+export function CaseDeskPlaceholder({
+  status,
+  isFiltered,
+  onClearFilter,
+}: CaseDeskPlaceholderProps): ReactElement {
+  const { t } = useTranslation('cases');
+  const { reload } = useCaseActions();
+  if (status === 'loading') return <SkeletonCards />;
+  if (status === 'failed') return <LoadFailure onRetry={() => void reload()} />;
+  if (isFiltered) {
+    return (
+      <EmptyPlaceholder
+        icon="funnel-outline"
+        title={t('desk.noMatch.title')}
+        action={{ label: t('desk.noMatch.action'), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyPlaceholder
+      icon="folder-open-outline"
+      title={t('desk.empty.title')}
+      message={t('desk.empty.message')}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export function NewCaseButton(): ReactElement {
+  const { t } = useTranslation('cases');
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FloatingButton label={t('new.title')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ActionSheet
+          title={t('new.title')}
+          onClose={() => setIsOpen(false)}
+          actions={[
+            {
+              icon: 'mail-outline',
+              tone: 'blue',
+              label: t('new.record'),
+              caption: t('new.recordCaption'),
+              onPress: () => navigation.navigate('CaseEditor'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { getStatus } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCaseActions } from '@/hooks/useCase';
+import { useReportedSave } from '@/hooks/useReportedSave';
+import { showToast } from '@/services/toast';
+
+export function CaseMenu({
+  record,
+  onReopen,
+}: {
+  record: CaseRecord;
+  onReopen: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['cases', 'events', 'common']);
+  const navigation = useAppNavigation();
+  const { deleteCase } = useCaseActions();
+  const reportSave = useReportedSave();
+  const { title } = useCaseText(record);
+  const [overlay, setOverlay] = useState<'menu' | 'deletion'>();
+  const closeOverlay = (): void => setOverlay(undefined);
+  const caseId = record.id;
+  const status = getStatus(record);
+
+  const actions: (SheetAction | false)[] = [
+    {
+      icon: 'pencil-outline',
+      label: t('editor.editHeader'),
+      caption: t('editor.editCaption'),
+      onPress: () => navigation.navigate('CaseEditor', { caseId }),
+    },
+    status === 'closed'
+      ? { icon: 'arrow-undo-outline', label: t('reopen.action'), onPress: onReopen }
+      : {
+          icon: 'archive-outline',
+          tone: 'neutral',
+          label: t('events:type.closed.action'),
+          onPress: () => navigation.navigate('EventEditor', { caseId, type: 'closed' }),
+        },
+    {
+      icon: 'trash-outline',
+      tone: 'red',
+      label: t('delete.action'),
+      onPress: () => setOverlay('deletion'),
+    },
+  ];
+
+  async function confirmDeletion(): Promise<void> {
+    if (!(await reportSave(deleteCase(caseId)))) return;
+    showToast('success', t('delete.done'));
+    navigation.popTo('Tabs', { screen: 'Cases' });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('detail.menu')}
+        onPress={() => setOverlay('menu')}
+      />
+      {overlay === 'menu' && (
+        <ActionSheet
+          title={t('detail.menu')}
+          actions={actions.filter((action) => action !== false)}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'deletion' && (
+        <ConfirmDialog
+          title={t('delete.title')}
+          message={t('delete.message', { title })}
+          confirmLabel={t('common:action.delete')}
+          onClose={closeOverlay}
+          onConfirm={() => void confirmDeletion()}
+        />
+      )}
+    </>
+  );
+}

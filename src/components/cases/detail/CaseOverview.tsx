@@ -1,0 +1,53 @@
+import { getQuestions, getStatus } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { getOpenDeadlines } from '@arzi/core/deadlines/openDeadlines';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
+import { AppText } from '@/components/ui/AppText';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { Row } from '@/components/ui/Layout';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
+
+import { CaseTimeline } from './CaseTimeline';
+
+/** The Timeline tab. */
+export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
+  const { t } = useTranslation('cases');
+  const applyUpdate = useCaseUpdate(record.id);
+  const questions = getQuestions(record);
+  const isReplyEdited = getOpenDeadlines(record).some(
+    ({ kind, isEdited }) => kind === 'reply' && isEdited,
+  );
+  return (
+    <>
+      <CaseTimeline record={record} />
+      {getStatus(record) !== 'closed' && (
+        <CaseFlagFields
+          flags={record}
+          onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
+        >
+          {isReplyEdited && <InlineNotice message={t('flags.edited')} />}
+        </CaseFlagFields>
+      )}
+      {questions.length > 0 && (
+        <>
+          <GroupHeading title={t('detail.questions')} />
+          <SurfaceCard>
+            {questions.map(({ id, text }, index) => (
+              <Row key={id} align="baseline">
+                <AppText variant="bodyStrong">{`${index + 1}.`}</AppText>
+                <AppText grow selectable color="onSurfaceVariant">
+                  {text}
+                </AppText>
+              </Row>
+            ))}
+          </SurfaceCard>
+        </>
+      )}
+    </>
+  );
+}

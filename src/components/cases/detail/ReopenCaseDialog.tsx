@@ -1,0 +1,30 @@
+import { getStatus } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { reopenCase } from '@arzi/core/cases/updateCase';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
+
+export function ReopenCaseDialog({
+  record,
+  onClose,
+}: {
+  record: CaseRecord;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('cases');
+  const applyUpdate = useCaseUpdate(record.id);
+  return (
+    <ConfirmDialog
+      icon="arrow-undo-outline"
+      tone="primary"
+      title={t('reopen.title')}
+      message={t('reopen.message', { status: t(`status.${getStatus(reopenCase(record))}`) })}
+      confirmLabel={t('reopen.confirm')}
+      onClose={onClose}
+      onConfirm={() => void applyUpdate(reopenCase)}
+    />
+  );
+}

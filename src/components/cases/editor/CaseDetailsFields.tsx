@@ -1,0 +1,32 @@
+import type { CaseFormValues } from '@arzi/core/cases/caseForm';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormField } from '@/components/ui/FormField';
+
+export function CaseDetailsFields({ control }: { control: Control<CaseFormValues> }): ReactElement {
+  const { t } = useTranslation('cases');
+  return (
+    <>
+      <FormField
+        control={control}
+        name="title"
+        label={t('editor.title')}
+        hint={t('editor.titleHint')}
+      />
+      <FormField
+        control={control}
+        name="authorityName"
+        autoCapitalize="words"
+        label={t('editor.authorityName')}
+      />
+      <FormField
+        control={control}
+        name="officeAddress"
+        multiline
+        label={t('editor.officeAddress')}
+      />
+    </>
+  );
+}

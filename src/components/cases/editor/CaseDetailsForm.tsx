@@ -1,0 +1,28 @@
+import { applyCaseDetails } from '@arzi/core/cases/caseForm';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCaseForm } from '@/hooks/cases/useCaseForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCaseActions } from '@/hooks/useCase';
+
+import { CaseDetailsFields } from './CaseDetailsFields';
+import { EditorScreen } from './EditorScreen';
+
+export function CaseDetailsForm({ record }: { record: CaseRecord }): ReactElement {
+  const { t } = useTranslation('cases');
+  const navigation = useAppNavigation();
+  const { updateCase } = useCaseActions();
+  const form = useCaseForm(record);
+  return (
+    <EditorScreen
+      title={t('editor.editHeader')}
+      form={form}
+      write={(values) => updateCase(record.id, (latest) => applyCaseDetails(latest, values))}
+      onSaved={() => navigation.goBack()}
+    >
+      <CaseDetailsFields control={form.control} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { buildFiledCase } from '@arzi/core/cases/caseForm';
+import { createCase } from '@arzi/core/cases/createCase';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
+import { FilingMethodField, OutcomeField } from '@/components/cases/events/EventChoices';
+import { ReminderOffer } from '@/components/reminders/ReminderOffer';
+import { FormField } from '@/components/ui/FormField';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { useCaseForm } from '@/hooks/cases/useCaseForm';
+import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
+import { useCaseActions } from '@/hooks/useCase';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getNow } from '@/hooks/useNow';
+
+import { CaseDetailsFields } from './CaseDetailsFields';
+import { EditorScreen } from './EditorScreen';
+import { FormDateField } from './FormDateField';
+
+/** Records a request that was filed without the wizard. */
+export function FiledCaseForm({ onSaved }: { onSaved: (caseId: string) => void }): ReactElement {
+  const { t } = useTranslation(['cases', 'events']);
+  const language = useLanguage();
+  const { addCases } = useCaseActions();
+  const [blankRecord] = useState(() =>
+    createCase({ id: randomUUID(), createdAt: new Date().toISOString(), language }),
+  );
+  const form = useCaseForm(
+    blankRecord,
+    (values) => buildFiledCase(blankRecord, values, getNow()).faults,
+  );
+  const { control } = form;
+  const preview = buildFiledCase(blankRecord, form.values, getNow());
+  const offer = useReminderOffer(
+    undefined,
+    preview.faults.length === 0 ? preview.record : undefined,
+  );
+  return (
+    <EditorScreen
+      title={t('editor.addHeader')}
+      caption={t('desk.caption')}
+      form={form}
+      saveLabel={t('editor.add')}
+      write={(values) =>
+        addCases([offer.addAcceptedReminders(buildFiledCase(blankRecord, values, getNow()).record)])
+      }
+      onSaved={() => {
+        offer.requestPermission();
+        onSaved(blankRecord.id);
+      }}
+    >
+      <CaseDetailsFields control={control} />
+      <GroupHeading title={t('editor.dates')} />
+      <FormDateField control={control} name="dates.filed" label={t('events:type.filed.date')} />
+      <FilingMethodField control={control} name="method" />
+      <FormField
+        control={control}
+        name="referenceNumber"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t('events:optional', { label: t('events:type.filed.reference') })}
+      />
+      <FormDateField
+        control={control}
+        name="dates.received"
+        clearable
+        label={t('editor.receivedOn')}
+      />
+      <FormDateField control={control} name="dates.replied" clearable label={t('editor.replyOn')} />
+      {form.values.dates.replied ? (
+        <OutcomeField control={control} name="outcome" subject="reply" />
+      ) : null}
+      <Controller
+        control={control}
+        name="flags"
+        render={({ field }) => (
+          <CaseFlagFields
+            flags={field.value}
+            onChange={(changes) => field.onChange({ ...field.value, ...changes })}
+          />
+        )}
+      />
+      <ReminderOffer offer={offer} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,23 @@
+import { type CaseFormValues, toCaseFormValues } from '@arzi/core/cases/caseForm';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { EventFault } from '@arzi/core/cases/validateEvent';
+import { useTranslation } from 'react-i18next';
+
+import { type EditorForm, useEditorForm } from './useEditorForm';
+import { useEventText } from './useEventText';
+
+export function useCaseForm(
+  record: CaseRecord,
+  findEventFaults: (values: CaseFormValues) => EventFault[] = () => [],
+): EditorForm<CaseFormValues> {
+  const { t } = useTranslation('cases');
+  const { describeFault } = useEventText(record.direction);
+  return useEditorForm<CaseFormValues>(toCaseFormValues(record), (values) => [
+    ...(values.authorityName.trim()
+      ? []
+      : [['authorityName', t('editor.authorityRequired')] as const]),
+    ...findEventFaults(values).map(
+      (fault) => [`dates.${fault.type}`, describeFault(fault)] as const,
+    ),
+  ]);
+}

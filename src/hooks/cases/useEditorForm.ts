@@ -1,0 +1,68 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { useRef, useState } from 'react';
+import {
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+
+import { useSaveErrorMessage } from '@/hooks/useReportedSave';
+
+export interface EditorForm<Values extends FieldValues> {
+  control: Control<Values>;
+  values: Values;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** The cause of the last failed write. */
+  saveError: string | undefined;
+  /** True from the moment of a successful write, before the next render. */
+  isSaved: () => boolean;
+  /** For a write that makes the typed values irrelevant, such as deleting what they edit. */
+  markSaved: () => void;
+  /** Runs `write` if the values are valid. Resolves to whether they were stored. */
+  submit: (write: (values: Values) => Promise<void>) => Promise<boolean>;
+}
+
+/** A form with a Save button. `validate` returns pairs of a field's path and its message. */
+export function useEditorForm<Values extends FieldValues>(
+  defaultValues: DefaultValues<Values>,
+  validate: (values: Values) => (readonly [string, string])[],
+): EditorForm<Values> {
+  const getErrorMessage = useSaveErrorMessage();
+  const [saveError, setSaveError] = useState<string>();
+  const isSaved = useRef(false);
+  const { control, handleSubmit, formState } = useForm<Values>({
+    defaultValues,
+    resolver(values, _context, options) {
+      const errors = validate(values).map(
+        ([path, message]) => [path, { type: 'validate', message }] as const,
+      );
+      if (errors.length === 0) return { values, errors: {} };
+      // Reversed, so that the first message for a field is the one kept.
+      return { values: {}, errors: toNestErrors(Object.fromEntries(errors.reverse()), options) };
+    },
+  });
+  return {
+    control,
+    values: useWatch({ control }) as Values,
+    isDirty: formState.isDirty,
+    isSubmitting: formState.isSubmitting,
+    saveError,
+    isSaved: () => isSaved.current,
+    markSaved() {
+      isSaved.current = true;
+    },
+    async submit(write) {
+      // A second tap while the screen closes must not save or navigate again.
+      if (isSaved.current) return false;
+      setSaveError(undefined);
+      await handleSubmit(async (values) => {
+        await write(values);
+        isSaved.current = true;
+      })().catch((error) => setSaveError(getErrorMessage(error)));
+      return isSaved.current;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { getWholeTransfers } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { CaseEvent } from '@arzi/core/cases/eventSchema';
+import { getTimeline } from '@arzi/core/cases/timeline';
+import { formatRupees } from '@arzi/core/letters/formatRupees';
+import { useTranslation } from 'react-i18next';
+
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+
+/** The office that held the request until `transfer`. */
+function findTransferringOffice(record: CaseRecord, transfer: CaseEvent): string | undefined {
+  const timeline = getTimeline(record);
+  const previousTransfer = getWholeTransfers(record).findLast(
+    (candidate) => timeline.indexOf(candidate) < timeline.indexOf(transfer),
+  );
+  return previousTransfer ? previousTransfer.officeName : record.authorityName;
+}
+
+/** The lines under an event's title on the timeline. */
+export function useEventDetails(record: CaseRecord, event: CaseEvent): string[] {
+  const { t } = useTranslation('events');
+  const { formatDateTime } = useDeadlineText();
+  const summaryParts = [
+    formatDateTime(event),
+    'method' in event && event.method && t(`method.${event.method}`),
+    'outcome' in event && event.outcome && t(`outcome.${event.outcome}`),
+    'amountInr' in event && event.amountInr !== undefined && formatRupees(event.amountInr),
+    'isPartial' in event && event.isPartial && t('detail.partial'),
+  ];
+  const sender = event.type === 'transferred' && findTransferringOffice(record, event);
+  const recipient =
+    event.type === 'transferred'
+      ? event.officeName
+      : 'recipientName' in event && event.recipientName;
+  return [
+    summaryParts.filter(Boolean).join(' · '),
+    sender && t('detail.from', { name: sender }),
+    recipient && t('detail.to', { name: recipient }),
+    'letterDate' in event &&
+      event.letterDate &&
+      t('detail.letterDate', { date: formatDateTime({ date: event.letterDate }) }),
+    'complianceDate' in event &&
+      event.complianceDate &&
+      t('detail.complianceDate', { date: formatDateTime({ date: event.complianceDate }) }),
+    event.referenceNumber && t('detail.reference', { number: event.referenceNumber }),
+    event.remarks,
+  ].flatMap((line) => line || []);
+}

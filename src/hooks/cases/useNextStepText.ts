@@ -1,0 +1,28 @@
+import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
+import { hasDate } from '@arzi/core/deadlines/deadline';
+import type { NextStepFacts } from '@arzi/core/deadlines/nextStepActions';
+import { formatRupees } from '@arzi/core/letters/formatRupees';
+import { useTranslation } from 'react-i18next';
+
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+
+export function useNextStepText(): (
+  step: NextStepFacts,
+  now: LocalDateTime,
+) => { headline: string; description: string } {
+  const { t } = useTranslation('nextStep');
+  const { formatDateTime } = useDeadlineText();
+  return ({ kind, deadline, availableFrom, penalty }, now) => {
+    const dates = {
+      date: hasDate(deadline) ? formatDateTime(deadline, now) : undefined,
+      availableFrom: availableFrom && formatDateTime({ date: availableFrom }, now),
+    };
+    const description = t(`step.${kind}.description`, dates);
+    return {
+      headline: t(`step.${kind}.headline`, dates),
+      description: penalty
+        ? `${description} ${t('penalty', { amount: formatRupees(penalty.amountInr) })}`
+        : description,
+    };
+  };
+}

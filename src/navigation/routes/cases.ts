@@ -1,0 +1,29 @@
+import type { EventType } from '@arzi/core/cases/eventSchema';
+
+import type { RouteTable } from '@/navigation/routeTable';
+
+export const CASE_TABS = ['timeline', 'notes', 'reminders'] as const;
+
+export type CaseTab = (typeof CASE_TABS)[number];
+
+export type CasesParamList = {
+  CaseDetail: { caseId: string; tab?: CaseTab };
+  /** Edits the event `eventId`, or adds one of `type`. With neither, asks what happened. */
+  EventEditor: { caseId: string; type?: EventType; eventId?: string };
+  NoteEditor: { caseId: string; noteId: string };
+  /** Without `caseId`, records a request that was filed outside the app. */
+  CaseEditor: { caseId?: string; then?: 'firstAppeal' } | undefined;
+};
+
+export const CASES_ROUTES: RouteTable<CasesParamList> = {
+  CaseDetail: { path: 'case/:caseId', load: () => import('@/screens/cases/CaseDetailScreen') },
+  EventEditor: {
+    path: 'case/:caseId/event',
+    load: () => import('@/screens/cases/EventEditorScreen'),
+  },
+  NoteEditor: {
+    path: 'case/:caseId/note/:noteId',
+    load: () => import('@/screens/cases/NoteEditorScreen'),
+  },
+  CaseEditor: { path: 'case-editor', load: () => import('@/screens/cases/CaseEditorScreen') },
+};
