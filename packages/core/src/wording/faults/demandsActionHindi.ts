@@ -1,24 +1,9 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchHindi } from '../matching/vocabulary';
-import {
-  DO_REQUEST,
-  GIVE_REQUEST,
-  HINDI_QUESTION_WORD,
-  matchHindiRequest,
-  NUMBER,
-  PASSIVE_REQUEST,
-} from './grammar';
+import { DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, matchHindiRequest, NUMBER, PASSIVE_REQUEST } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { COPY, HINDI_RELATIVE_CLAUSE, RECORD_OR_INFORMATION } from './records';
-import {
-  BENEFIT,
-  HINDI_REMEDY_NOUN,
-  HINDI_REMEDY_STEMS,
-  PUBLIC_WORK,
-  REMEDY_NOUN_OR_VERB,
-  REMEDY_VERB,
-  URGENCY,
-} from './remedies';
+import { BENEFIT, HINDI_REMEDY_NOUN, HINDI_REMEDY_STEMS, PUBLIC_WORK, REMEDY_NOUN_OR_VERB, REMEDY_VERB, URGENCY } from './remedies';
 
 /** Any perfective participle but those of giving, telling and doing, which depend on their object. */
 const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/).notOverlapping(

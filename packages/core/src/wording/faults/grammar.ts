@@ -100,3 +100,8 @@ export const QUESTION_WORD = matchEnglish(
 export const HINDI_QUESTION_WORD = matchHindi(
   'क्या|कौन|कौनसा|कौनसी|कितना|कितनी|कितने|कब|कैसे|कहां|किस|किसे|किसकी|किसका|किसके|किसको|किसने|किन|kahan',
 );
+
+export const WISH = matchEnglish(
+  'i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require',
+);
+

@@ -2,13 +2,7 @@ import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { RECORD_REQUEST } from './facts';
 import { HINDI_QUESTION_WORD } from './grammar';
-import {
-  AS_RECORDED,
-  COPY,
-  excludeHindiRecordDescriptions,
-  excludeRecordDescriptions,
-  RULE,
-} from './records';
+import { AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions, RULE } from './records';
 
 const SUPPOSITION = matchEnglish(
   `suppose|supose|supposing|assume|presuming|presume|imagine|hypothetical|hypothetically|assuming,

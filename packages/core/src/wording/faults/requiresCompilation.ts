@@ -1,21 +1,7 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import {
-  ASKING_VERB,
-  CONJUNCTION,
-  DETERMINER,
-  DO_REQUEST,
-  GIVE_REQUEST,
-  matchHindiRequest,
-  matchImperative,
-} from './grammar';
-import {
-  ALREADY_PRODUCED,
-  AS_RECORDED,
-  COPY,
-  excludeHindiRecordDescriptions,
-  excludeRecordDescriptions,
-} from './records';
+import { ASKING_VERB, CONJUNCTION, DETERMINER, DO_REQUEST, GIVE_REQUEST, matchHindiRequest, matchImperative } from './grammar';
+import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions } from './records';
 
 const ANALYSING_VERB = matchEnglish(
   `prepare|prepair|compile|calculate|compute|analyse|analize|compare|tabulate|summarise|collate|consolidate|categorise|classify|

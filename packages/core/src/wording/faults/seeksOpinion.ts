@@ -4,14 +4,7 @@ import { FACT_REQUEST, RECORD_REQUEST } from './facts';
 import { ASKING_VERB, CONJUNCTION, matchImperative, POLAR_QUESTION } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { EXPLAINING_VERB, JUDGEMENT } from './judgements';
-import {
-  ALREADY_PRODUCED,
-  AS_RECORDED,
-  COPY,
-  excludeRecordDescriptions,
-  RECORD,
-  RULE,
-} from './records';
+import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeRecordDescriptions, RECORD, RULE } from './records';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { HINDI_PRESENT_TENSE_QUESTION, SEEKS_OPINION_IN_HINDI } from './seeksOpinionHindi';
 

@@ -38,7 +38,7 @@ const UNOWNED_DATA = matchAny(
   CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS),
   CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)),
 )
-  .notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
+  .notPrecededBy(OWN, 1).notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
   .notFollowedBy(matchEnglish('of|in|during|for|from|on').concat(OWN), 3)
   .notFollowedBy(matchEnglish('to|against|by|on|upon me'), 2)
   .notPrecededBy(RULE.notOverlapping(PRIVATE_DATA), ANY_GAP)
