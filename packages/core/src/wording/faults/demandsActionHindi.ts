@@ -1,15 +1,31 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchHindi } from '../matching/vocabulary';
-import { DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, matchHindiRequest, NUMBER, PASSIVE_REQUEST } from './grammar';
+import {
+  DO_REQUEST,
+  GIVE_REQUEST,
+  HINDI_QUESTION_WORD,
+  matchHindiRequest,
+  NUMBER,
+  PASSIVE_REQUEST,
+} from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { COPY, HINDI_RELATIVE_CLAUSE, RECORD_OR_INFORMATION } from './records';
-import { BENEFIT, HINDI_REMEDY_NOUN, HINDI_REMEDY_STEMS, PUBLIC_WORK, REMEDY_NOUN_OR_VERB, REMEDY_VERB, URGENCY } from './remedies';
+import {
+  BENEFIT,
+  HINDI_REMEDY_NOUN,
+  HINDI_REMEDY_STEMS,
+  PUBLIC_WORK,
+  REMEDY_NOUN_OR_VERB,
+  REMEDY_VERB,
+  URGENCY,
+} from './remedies';
 
 /** Any perfective participle but those of giving, telling and doing, which depend on their object. */
 const HINDI_ACTION_PARTICIPLE = matchToken(/.[ाीेएईaie]$/).notOverlapping(
   matchHindi(
-    `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|
-     किया|की|किए|करा|करी|कराया|कराई|कराए|करवाया|करवाई|करवाए|लिखा|लिखी|लिखे|माना|मानी|समझा|समझाया|दर्शाया|सौंपी|का|के|से|ने|में`,
+    `दिया|दी|दिए|दिलाया|दिलाई|दिलाए|दिलवाया|दिलवाई|दिलवाए|बताया|बताई|बताए|बतलाया|दिखाया|दिखाई|
+     दिखाए|भेजा|भेजी|भेजे|भिजवाया|भिजवाई|किया|की|किए|करा|करी|कराया|कराई|कराए|करवाया|करवाई|करवाए|लिखा|
+     लिखी|लिखे|माना|मानी|समझा|समझाया|दर्शाया|सौंपी|का|के|से|ने|में`,
   ),
 );
 
@@ -30,7 +46,10 @@ const HINDI_DEMAND = matchAny(
     'रोकें|रोको|जोड़ें|जोड़ो|बदलो|बदलें|बदलिए|खोलें|खोलो|डालो|डालें|सुधारें|सुधारो|पकड़ो|पकड़ें',
   ).atClauseEnd(),
   matchHindi(
-    'रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए, रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए, आदेशित|निर्देशित करें, रोकने|जोड़ने|बदलने|खोलने|डालने|सुधारने|तोड़ने|छोड़ने|भरने|पकड़ने|रखने की|का कृपा|कष्ट, को आदेश|निर्देश दें|दीजिए',
+    `रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दें|दो|दीजिए,
+     रोक|जोड़|बदल|खोल|डाल|सुधार|तोड़|छोड़|भर दिया|दी|दिए जाए|जावे, वापस|संज्ञान|एक्शन|action लें|लो|लीजिए,
+     आदेशित|निर्देशित करें, रोकने|जोड़ने|बदलने|खोलने|डालने|सुधारने|तोड़ने|छोड़ने|भरने|पकड़ने|रखने की|का कृपा|कष्ट,
+     को आदेश|निर्देश दें|दीजिए`,
   ),
 ).notPrecededBy(
   matchAny(COPY, matchHindi('सूचना|जानकारी|विवरण')).notFollowedBy(matchHindi('दोबारा|पुनः|फिर')),

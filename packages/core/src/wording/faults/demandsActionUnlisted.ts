@@ -1,6 +1,14 @@
 import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
-import { ASKING_VERB, DETERMINER, DO_REQUEST, HINDI_QUESTION_WORD, QUESTION_WORD, REQUEST_OPENING, WISH } from './grammar';
+import {
+  ASKING_VERB,
+  DETERMINER,
+  DO_REQUEST,
+  HINDI_QUESTION_WORD,
+  QUESTION_WORD,
+  REQUEST_OPENING,
+  WISH,
+} from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { RECORD_OR_INFORMATION } from './records';
 import { BENEFIT, HINDI_REMEDY_NOUN, URGENCY } from './remedies';
@@ -10,9 +18,11 @@ import { SEEKS_OPINION } from './seeksOpinion';
 const INFORMATION_VERB = matchAny(
   ASKING_VERB,
   matchWords(
-    `let|allow|permit|confirm|certify|show|list|name|forward|enclose|attach|refer|note|find|see|quote|cite|email|mail|answer|
-     make|arrange|treat|identify|describe|communicate|apprise|convey|produce|verify|facilitate|be|also|do|for`,
-    'प्रदान|प्रदाय|उपलब्ध|मुहैया|सूचित|अवगत|प्रेषित|संलग्न|स्पष्ट|प्रमाणित|सत्यापित|निरीक्षण|उल्लेख|पुष्टि|साझा|कृपा|कष्ट|श्रम|krupa|krpa',
+    `let|allow|permit|confirm|certify|show|list|name|forward|enclose|attach|refer|note|find|see|
+     quote|cite|email|mail|answer|make|arrange|treat|identify|describe|communicate|apprise|
+     convey|produce|verify|facilitate|be|also|do|for`,
+    `प्रदान|प्रदाय|उपलब्ध|मुहैया|सूचित|अवगत|प्रेषित|संलग्न|स्पष्ट|प्रमाणित|सत्यापित|निरीक्षण|उल्लेख|पुष्टि|साझा|कृपा|
+     कष्ट|श्रम|krupa|krpa`,
   ),
   // Misspellings of "provide", "furnish", "inform" and "give".
   matchToken(/^(pr[ov]|porv|f[ue]rn|inf|giv)/i),
@@ -38,7 +48,8 @@ export const UNLISTED_DEMAND = matchAny(
   matchEnglish('must|should be')
     .notFollowedBy(
       matchEnglish(
-        'provided|supplied|furnished|given|sent|certified|attested|legible|signed|in|shown|stated|mentioned|disclosed|intimated',
+        `provided|supplied|furnished|given|sent|certified|attested|legible|signed|in|shown|
+         stated|mentioned|disclosed|intimated`,
       ),
       1,
     )
@@ -70,4 +81,3 @@ export const UNLISTED_DEMAND = matchAny(
     REQUIRES_COMPILATION,
   ),
 );
-

@@ -21,13 +21,16 @@ export const RECORD_REQUEST = matchAny(
 const PAST_PARTICIPLE = matchAny(
   matchToken(/^[a-z]{2,}[^e]ed$/i),
   matchEnglish(
-    'paid|given|taken|made|sent|kept|held|done|built|spent|laid|sold|found|shown|written|drawn|put|set|met|got|bought|left',
+    `paid|given|taken|made|sent|kept|held|done|built|spent|laid|sold|found|shown|written|drawn|
+     put|set|met|got|bought|left`,
   ),
 );
 
 const EXISTENCE = matchWords(
-  'there|any|exist|available|pending|vacant|functional|working|present|current|currently|open|due, in force|place|stock|progress, under consideration|process',
-  'कोई|उपलब्ध|लंबित|रिक्त|खाली|दर्ज|शामिल|स्वीकृत|पंजीकृत|प्रस्तावित|कार्यरत|तैनात|पदस्थ|संचालित|आरक्षित|विचाराधीन|निर्धारित|वर्तमान|मौजूद|प्राप्त|चालू',
+  `there|any|exist|available|pending|vacant|functional|working|present|current|currently|open|
+   due, in force|place|stock|progress, under consideration|process`,
+  `कोई|उपलब्ध|लंबित|रिक्त|खाली|दर्ज|शामिल|स्वीकृत|पंजीकृत|प्रस्तावित|कार्यरत|तैनात|पदस्थ|संचालित|आरक्षित|
+   विचाराधीन|निर्धारित|वर्तमान|मौजूद|प्राप्त|चालू`,
 );
 
 const QUANTITY_OR_DATE = matchWords(
@@ -36,7 +39,8 @@ const QUANTITY_OR_DATE = matchWords(
 );
 
 const PUBLIC_FACILITY = matchWords(
-  'road|bridge|drain|land|plot|building|park|pond|school|hospital|dispensary|hostel|colony|village|ward|website|portal',
+  `road|bridge|drain|land|plot|building|park|pond|school|hospital|dispensary|hostel|colony|
+   village|ward|website|portal`,
   'सड़क|पुल|नाली|जमीन|भूमि|भवन|पार्क|तालाब|स्कूल|विद्यालय|अस्पताल|छात्रावास|कॉलोनी|गांव|वार्ड|वेबसाइट|पोर्टल',
 );
 
@@ -52,6 +56,7 @@ export const FACT_REQUEST = matchAny(
     1,
   ),
   matchHindi(
-    'गया|गई|गए|हुआ|हुई|हुए|चुका|चुकी|चुके|किया|दिया|दी|लिया|ली|मिला|मिली|भेजा|भेजी|आया|आई|लगा|लगी|लगे|बना|बनी|बने|रखा|रखी|जारी|था|थी, की है',
+    `गया|गई|गए|हुआ|हुई|हुए|चुका|चुकी|चुके|किया|दिया|दी|लिया|ली|मिला|मिली|भेजा|भेजी|आया|आई|लगा|लगी|लगे|बना|
+     बनी|बने|रखा|रखी|जारी|था|थी, की है`,
   ),
 );

@@ -12,11 +12,14 @@ export const DETERMINER = matchEnglish(
 export const GENITIVE = matchHindi('का|की|के|k');
 
 export const REQUEST_OPENING = matchEnglish(
-  `please|kindly|kindely|pls|plz|pl|plese|pleas also|now|just|do? immediately|urgently|therefore|first|clearly|personally?,
+  `please|kindly|kindely|pls|plz|pl|plese|pleas also|now|just|do? immediately|urgently|therefore|
+   first|clearly|personally?,
    request|requesting|urge|want|need|ask|beg you|u|goodself to kindly|please? immediately?,
-   request|want your|the good? office|department|goodself|self|authority|pio|cpio to kindly|please?,
-   are|is hereby|therefore|humbly|kindly? requested|prayed to kindly|please? immediately?, request|prayer is to kindly|please?,
-   can|could|will|would you|u please|kindly?, you should|must immediately?, you have|need to`,
+   request|want your|the good? office|department|goodself|self|authority|pio|cpio to kindly|
+   please?,
+   are|is hereby|therefore|humbly|kindly? requested|prayed to kindly|please? immediately?,
+   request|prayer is to kindly|please?, can|could|will|would you|u please|kindly?,
+   you should|must immediately?, you have|need to`,
 );
 
 const CLAUSE_ADVERB = matchEnglish(
@@ -31,14 +34,16 @@ export function matchImperative(verb: Pattern): Pattern {
 export const CONJUNCTION = matchEnglish('and|also|then|so|otherwise|else');
 
 export const ASKING_VERB = matchEnglish(
-  'give|provide|furnish|state|tell|inform|intimate|specify|mention|share|supply|offer|know|want|need|seek|disclose|indicate|send',
+  `give|provide|furnish|state|tell|inform|intimate|specify|mention|share|supply|offer|know|want|
+   need|seek|disclose|indicate|send`,
 );
 
 /** The start of a yes-or-no question. */
 export const POLAR_QUESTION = matchAny(
   matchEnglish('is|are|was|were|does|do|did|has|have|am|isn|isnt').atClauseStart(),
   matchEnglish(
-    'whether|wether|weather, is|was it|this|that, confirm|state|inform|tell|know me? if, confirm|admit|agree|accept that',
+    `whether|wether|weather, is|was it|this|that, confirm|state|inform|tell|know me? if,
+     confirm|admit|agree|accept that`,
   ),
 );
 
@@ -104,4 +109,3 @@ export const HINDI_QUESTION_WORD = matchHindi(
 export const WISH = matchEnglish(
   'i|we only|just|humbly|hereby|therefore? want|need|demand|request|pray|expect|insist|seek|require',
 );
-

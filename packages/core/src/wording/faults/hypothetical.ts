@@ -2,17 +2,25 @@ import { ANY_GAP, matchAny, matchToken } from '../matching/pattern';
 import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 import { RECORD_REQUEST } from './facts';
 import { HINDI_QUESTION_WORD } from './grammar';
-import { AS_RECORDED, COPY, excludeHindiRecordDescriptions, excludeRecordDescriptions, RULE } from './records';
+import {
+  AS_RECORDED,
+  COPY,
+  excludeHindiRecordDescriptions,
+  excludeRecordDescriptions,
+  RULE,
+} from './records';
 
 const SUPPOSITION = matchEnglish(
-  `suppose|supose|supposing|assume|presuming|presume|imagine|hypothetical|hypothetically|assuming,
-   what if, let us|s say, lets say, what will|would|shall|could|might have? happen|happened, what happen if|when|to|in`,
+  `suppose|supose|supposing|assume|presuming|presume|imagine|hypothetical|hypothetically|
+   assuming, what if, let us|s say, lets say,
+   what will|would|shall|could|might have? happen|happened, what happen if|when|to|in`,
 ).notFollowedBy(matchEnglish('charge|office|duty'));
 
 const CONDITION = matchAny(
   matchEnglish(
-    `if|incase|unless, in case, in the event, as and when, in a|the? situation|scenario|case where|when|of|that,
-     in such a? situation|scenario, in the? future, tomorrow, provided that`,
+    `if|incase|unless, in case, in the event, as and when,
+     in a|the? situation|scenario|case where|when|of|that, in such a? situation|scenario,
+     in the? future, tomorrow, provided that`,
   ),
   matchEnglish('had|were|should i|we|he|she|they|the|my|a|an|it|this, once|say').atClauseStart(),
 )
@@ -34,7 +42,8 @@ const CONSEQUENCE_QUESTION = matchAny(
   ),
   matchEnglish('then').concat(MODAL),
   matchEnglish(
-    'am i, do|does i|we|he|she|they still? get|lose|have|need|become, is|are he|she|they|we still? eligible|entitled|liable, who pay|bear',
+    `am i, do|does i|we|he|she|they still? get|lose|have|need|become,
+     is|are he|she|they|we still? eligible|entitled|liable, who pay|bear`,
   ),
 ).notFollowedBy(
   matchAny(
@@ -70,7 +79,8 @@ const PREDICTION = matchAny(
 ).notInQuestionWith(RECORD_REQUEST);
 
 const FUTURE_LIABILITY = matchEnglish(
-  'who will|would|shall be|take|bear held|the? responsible|liable|accountable|answerable|responsibility|blamed|loss',
+  `who will|would|shall be|take|bear held|the? responsible|liable|accountable|answerable|
+   responsibility|blamed|loss`,
 );
 const CONDITIONAL_QUESTION = matchEnglish('what|who|how|which|whether').concat(
   matchEnglish('would').notPrecededBy(matchEnglish('i|we')),
@@ -91,7 +101,8 @@ const FUTURE_TENSE = matchToken(/.([ेए]ं?ग[ाीे]|[ूुऊ][ंँ
 const HINDI_OUTCOME = matchAny(
   FUTURE_TENSE,
   matchHindi(
-    'होगा|होगी|होंगे|सकता|सकती|सकते|होता|होती|मिलता|मिलती|बनता|बनती|jayga|jaygi, हो|मिल|बच जाता|जाती|पाता|पाती',
+    `होगा|होगी|होंगे|सकता|सकती|सकते|होता|होती|मिलता|मिलती|बनता|बनती|jayga|jaygi,
+     हो|मिल|बच जाता|जाती|पाता|पाती`,
   ).notFollowedBy(matchAny(RECORD_REQUEST, RULE), ANY_GAP),
 );
 
@@ -127,6 +138,7 @@ export const HYPOTHETICAL = matchAny(
     .inSentenceWith(matchAny(HINDI_QUESTION_WORD, matchHindi('या|अथवा|तो')))
     .notInSentenceWith(REQUEST_PROCEDURE),
   matchHindi(
-    'जिम्मेदार|जिम्मेवार|उत्तरदायी कौन होगा, कौन जिम्मेदार|जिम्मेवार|उत्तरदायी होगा, जिम्मेदारी किसकी|कौन होगी|लेगा',
+    `जिम्मेदार|जिम्मेवार|उत्तरदायी कौन होगा, कौन जिम्मेदार|जिम्मेवार|उत्तरदायी होगा,
+     जिम्मेदारी किसकी|कौन होगी|लेगा`,
   ),
 );

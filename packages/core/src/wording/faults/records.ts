@@ -3,14 +3,15 @@ import { matchEnglish, matchHindi, matchWords } from '../matching/vocabulary';
 
 export const COPY = matchWords(
   'copy|photocopy|xerox|photostat|printout|extract|coppy|cpy',
-  `प्रतियां|प्रतियों|प्रतिलिपि|प्रतिलिपियां|छायाप्रति|छायाप्रतियां|फोटोप्रति|नकल|नकलें|कॉपी|कॉपियां|फोटोकॉपी|pratiyan,
-   की|उसकी|इसकी|उनकी|प्रमाणित|सत्यापित|छाया|एक प्रति`,
+  `प्रतियां|प्रतियों|प्रतिलिपि|प्रतिलिपियां|छायाप्रति|छायाप्रतियां|फोटोप्रति|नकल|नकलें|कॉपी|कॉपियां|फोटोकॉपी|
+   pratiyan, की|उसकी|इसकी|उनकी|प्रमाणित|सत्यापित|छाया|एक प्रति`,
 );
 
 const RULE_WORD = matchWords(
   `rule|circular|guideline|notification|policy|regulation|manual|memorandum|sop|norm|instruction|
    procedure|provision|byelaw|charter|advisory|criteria|protocol`,
-  `नियम|नियमों|नियमावली|परिपत्र|सर्कुलर|शासनादेश|अधिसूचना|दिशानिर्देश|निर्देश|निर्देशों|गाइडलाइन|नीति|प्रक्रिया|प्रावधान|मानक`,
+  `नियम|नियमों|नियमावली|परिपत्र|सर्कुलर|शासनादेश|अधिसूचना|दिशानिर्देश|निर्देश|निर्देशों|गाइडलाइन|नीति|प्रक्रिया|
+   प्रावधान|मानक`,
 );
 
 /** Documents of general application. "OM" is an office memorandum, but "Om" is a name. */
@@ -28,18 +29,22 @@ export const RECORD = matchAny(
 );
 
 export const INFORMATION = matchWords(
-  `information|info|detail|particular|status|list|name|designation|date|data|figure|progress|url|link|
-   footage|reply|receipt|voucher|statement|slip|breakup, number of`,
-  `सूचना|सूचनाएं|जानकारी|विवरण|ब्यौरा|ब्योरा|डिटेल|स्थिति|स्टेटस|सूची|लिस्ट|पदनाम|तिथि|तारीख|आंकड़े|प्रगति|हिसाब|रसीद|वाउचर|फुटेज|पर्ची, की संख्या`,
+  `information|info|detail|particular|status|list|name|designation|date|data|figure|progress|url|
+   link|footage|reply|receipt|voucher|statement|slip|breakup, number of`,
+  `सूचना|सूचनाएं|जानकारी|विवरण|ब्यौरा|ब्योरा|डिटेल|स्थिति|स्टेटस|सूची|लिस्ट|पदनाम|तिथि|तारीख|आंकड़े|प्रगति|
+   हिसाब|रसीद|वाउचर|फुटेज|पर्ची, की संख्या`,
 );
 
 /** Limits a question to what the office has already written down. */
 export const AS_RECORDED = matchWords(
   `recorded|noting|notesheet|noted|minuted|documented, note sheet, file note,
-   on|in|per|from the|your|its? official|office|available? record|file, according to the|your? record,
-   reason|ground|justification|basis as? mentioned|stated|written|cited|entered|communicated|available,
-   already prepared|compiled|available|maintained|held|made|exist, if|as|where available|maintained|held|prepared|compiled`,
-  `अभिलिखित|लिपिबद्ध|नोटिंग|नोटशीट, नोट शीट, दर्ज|अंकित|लिखे|लिखा|उल्लिखित किए|किया? गए|गया|हुए|हुआ? कारण|कारणों|वजह|आधार|औचित्य|reason,
+   on|in|per|from the|your|its? official|office|available? record|file,
+   according to the|your? record, reason|ground|justification|basis as? mentioned|stated|written|
+   cited|entered|communicated|available,
+   already prepared|compiled|available|maintained|held|made|exist,
+   if|as|where available|maintained|held|prepared|compiled`,
+  `अभिलिखित|लिपिबद्ध|नोटिंग|नोटशीट, नोट शीट,
+   दर्ज|अंकित|लिखे|लिखा|उल्लिखित किए|किया? गए|गया|हुए|हुआ? कारण|कारणों|वजह|आधार|औचित्य|reason,
    कारण|वजह|reason दर्ज|अंकित|लिखा|लिखे|लिखी, पहले से तैयार|उपलब्ध|बनी|बना,
    रिकॉर्ड|अभिलेख|अभिलेखों|फाइल|पत्रावली|record|file में|पर जो? दर्ज|उपलब्ध|लिखा|लिखे|लिखी|अंकित,
    रिकॉर्ड|अभिलेख|अभिलेखों|record के अनुसार|मुताबिक|हिसाब`,
@@ -47,14 +52,16 @@ export const AS_RECORDED = matchWords(
 
 /** A participle which shows that the preceding noun is an existing document. */
 export const ALREADY_PRODUCED = matchEnglish(
-  `issued|given|submitted|received|obtained|sought|furnished|sent|prepared|recorded|filed|called|tendered|
-   offered|dated|made|maintained|published|placed|compiled|approved|rendered|forwarded|used|held|kept`,
+  `issued|given|submitted|received|obtained|sought|furnished|sent|prepared|recorded|filed|called|
+   tendered|offered|dated|made|maintained|published|placed|compiled|approved|rendered|forwarded|
+   used|held|kept`,
 );
 
 const RECORD_DESCRIPTION = RECORD.concat(
   matchEnglish(
-    `which|that|where|wherein|showing|stating|containing|recording|explaining|giving|mentioning|indicating|
-     specifying|prescribing|laying|defining|clarifying|directing|governing|describing|declaring|asking|requiring|setting`,
+    `which|that|where|wherein|showing|stating|containing|recording|explaining|giving|mentioning|
+     indicating|specifying|prescribing|laying|defining|clarifying|directing|governing|describing|
+     declaring|asking|requiring|setting`,
   ),
   3,
 );

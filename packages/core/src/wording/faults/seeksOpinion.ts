@@ -4,7 +4,14 @@ import { FACT_REQUEST, RECORD_REQUEST } from './facts';
 import { ASKING_VERB, CONJUNCTION, matchImperative, POLAR_QUESTION } from './grammar';
 import { HYPOTHETICAL } from './hypothetical';
 import { EXPLAINING_VERB, JUDGEMENT } from './judgements';
-import { ALREADY_PRODUCED, AS_RECORDED, COPY, excludeRecordDescriptions, RECORD, RULE } from './records';
+import {
+  ALREADY_PRODUCED,
+  AS_RECORDED,
+  COPY,
+  excludeRecordDescriptions,
+  RECORD,
+  RULE,
+} from './records';
 import { REQUIRES_COMPILATION } from './requiresCompilation';
 import { HINDI_PRESENT_TENSE_QUESTION, SEEKS_OPINION_IN_HINDI } from './seeksOpinionHindi';
 
@@ -13,12 +20,16 @@ const WHY = matchEnglish('why|whyy|wy|whay, how come');
 const REASON_QUESTION = matchAny(
   WHY,
   matchEnglish(
-    `for what|which reason, on what|which basis|ground|logic, under what|which|whose whim|circumstance|compulsion|pressure|logic|influence, by|with what|which logic|right|intention|face,
+    `for what|which reason, on what|which basis|ground|logic,
+     under what|which|whose whim|circumstance|compulsion|pressure|logic|influence,
+     by|with what|which logic|right|intention|face,
      what prompted|prevented|stopped|made|led|compelled|caused|motivated|prevent|stop|justify,
-     basis|ground on|upon which, compelling|special reason|circumstance, what is stopping|preventing|holding|taking`,
+     basis|ground on|upon which, compelling|special reason|circumstance,
+     what is stopping|preventing|holding|taking`,
   ),
   matchEnglish(
-    'reason|reson|resaon|reasoning, cause of|for|behind the|this|such? delay|not|non|rejection|denial',
+    `reason|reson|resaon|reasoning,
+     cause of|for|behind the|this|such? delay|not|non|rejection|denial`,
   )
     .precededBy(matchAny(ASKING_VERB, matchEnglish('what')), 3)
     .notPrecededBy(matchEnglish('date|status and the?')),
@@ -26,8 +37,9 @@ const REASON_QUESTION = matchAny(
 ).notInSentenceWith(AS_RECORDED);
 
 const OPINION = matchEnglish(
-  `opinion|view|viewpoint|stand|stance|comment|thought|justification|clarification|explanation|interpretation|
-   rationale|logic|meaning|advice|intention|intent|motive|implication|significance|excuse|sanctity|legality|propriety|relevance|wisdom,
+  `opinion|view|viewpoint|stand|stance|comment|thought|justification|clarification|explanation|
+   interpretation|rationale|logic|meaning|advice|intention|intent|motive|implication|
+   significance|excuse|sanctity|legality|propriety|relevance|wisdom,
    legal position|validity|value|effect, difference between`,
 )
   .notFollowedBy(ALREADY_PRODUCED, 4)
@@ -45,11 +57,17 @@ const OPINION_REQUEST = matchAny(
   ).precededBy(ASKING_VERB, 5),
   OPINION.followedBy(matchEnglish('is|are needed|required|requested|solicited')),
   matchEnglish(
-    `be clearly? explained|clarified|justified|interpreted|construed|elaborated|understood, what is meant,
-     what is|was the need|necessity|use|point|sense|hurry|urgency|fault|problem, what is|was my|our fault|mistake|crime,
-     what should|shall|can i|we do, who is to be? blame|blamed, who is|was at fault, whose fault|mistake, how dare, how far it|this? is|was, have|has to say, satisfactory|convincing|valid|proper|logical answer|reason, account for the,
-     what is|was|went wrong, what purpose|good|use|right|business|harm|sin|else|more, what qualify|count as,
-     what exactly|constitute, my understanding|interpretation|contention|presumption, hold good, take precedence, make sense, it is? not a? fact|true, what difference, in the mind, there any sense|logic|point|justification|justice|use|reason,
+    `be clearly? explained|clarified|justified|interpreted|construed|elaborated|understood,
+     what is meant, what is|was the need|necessity|use|point|sense|hurry|urgency|fault|problem,
+     what is|was my|our fault|mistake|crime, what should|shall|can i|we do,
+     who is to be? blame|blamed, who is|was at fault, whose fault|mistake, how dare,
+     how far it|this? is|was, have|has to say,
+     satisfactory|convincing|valid|proper|logical answer|reason, account for the,
+     what is|was|went wrong, what purpose|good|use|right|business|harm|sin|else|more,
+     what qualify|count as, what exactly|constitute,
+     my understanding|interpretation|contention|presumption, hold good, take precedence,
+     make sense, it is? not a? fact|true, what difference, in the mind,
+     there any sense|logic|point|justification|justice|use|reason,
      what kind|sort of justice|governance|administration|system, how long must|should|do i|we`,
   ),
   matchEnglish('what does|do|did').concat(matchEnglish('mean|imply|signify|understand'), 14),
@@ -65,9 +83,12 @@ const OPINION_REQUEST = matchAny(
 ).notInSentenceWith(AS_RECORDED);
 
 const LEGAL_SCOPE = matchEnglish(
-  `apply|applicable|empowered|competent|liable|mandatory|compulsory|obligatory|equivalent|override|supersede|attract|vitiate|invalidate|nullify|disqualify|debar|entitle|empower|void|punishable|admissible,
-   eligible|entitled for|to|or, come|fall|covered under|within, mean that, count|qualify as|for|towards, be considered,
-   authorised|allowed|permitted|necessary to|for|under, power|right|authority|jurisdiction to, duty|responsibility of|to|towards, no duty|responsibility|value|right`,
+  `apply|applicable|empowered|competent|liable|mandatory|compulsory|obligatory|equivalent|
+   override|supersede|attract|vitiate|invalidate|nullify|disqualify|debar|entitle|empower|void|
+   punishable|admissible, eligible|entitled for|to|or, come|fall|covered under|within,
+   mean that, count|qualify as|for|towards, be considered,
+   authorised|allowed|permitted|necessary to|for|under, power|right|authority|jurisdiction to,
+   duty|responsibility of|to|towards, no duty|responsibility|value|right`,
 )
   .notOverlapping(matchEnglish('competent authority, right to information|education|service'))
   .notInQuestionWith(COPY);
@@ -75,7 +96,8 @@ const LEGAL_SCOPE = matchEnglish(
 const PROVISION = matchAny(
   RULE,
   matchEnglish(
-    'term|word|expression|phrase|definition|section|clause|para|act|order|law|judgment|ban|exemption',
+    `term|word|expression|phrase|definition|section|clause|para|act|order|law|judgment|ban|
+     exemption`,
   ),
 );
 
@@ -110,7 +132,8 @@ const JUDGEMENT_QUESTION = matchAny(
 
 const RHETORICAL_QUESTION = matchAny(
   matchEnglish(
-    `is|was|does it|this|that not, isn|doesn|don|shouldn|aren t it|this|that|you, isnt|shouldnt, how can|could a|an|the|you|your|he|they|one|such|this`,
+    `is|was|does it|this|that not, isn|doesn|don|shouldn|aren t it|this|that|you, isnt|shouldnt,
+     how can|could a|an|the|you|your|he|they|one|such|this`,
   ),
   matchAny(
     matchEnglish('should|shouldn|ought|isn|can|cannot|must').atClauseStart(),

@@ -11,7 +11,8 @@ import { SEEKS_OPINION } from './seeksOpinion';
 
 /** An heir or guardian asks in the other person's place. */
 const REPRESENTATION = matchWords(
-  'late|deceased|expired|died|death|minor|heir|widow|guardian, with his|her written? consent, i am the|his|her? nominee',
+  `late|deceased|expired|died|death|minor|heir|widow|guardian, with his|her written? consent,
+   i am the|his|her? nominee`,
   'स्वर्गीय|स्व|दिवंगत|मृतक|मृत|मृत्यु|निधन|नाबालिग|अवयस्क|वारिस|उत्तराधिकारी|swargiya|swargwasi',
 );
 
@@ -38,7 +39,8 @@ const UNOWNED_DATA = matchAny(
   CONTEXTUAL_DATA.inSentenceWith(RELATION).notInQuestionWith(CASE_PROGRESS),
   CONTEXTUAL_DATA.inSentenceWith(OTHER_PERSON).notInQuestionWith(matchAny(OFFICIAL, CASE_PROGRESS)),
 )
-  .notPrecededBy(OWN, 1).notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
+  .notPrecededBy(OWN, 1)
+  .notPrecededBy(OWN.notFollowedBy(OTHER_PERSON, 6), 8)
   .notFollowedBy(matchEnglish('of|in|during|for|from|on').concat(OWN), 3)
   .notFollowedBy(matchEnglish('to|against|by|on|upon me'), 2)
   .notPrecededBy(RULE.notOverlapping(PRIVATE_DATA), ANY_GAP)
@@ -52,8 +54,10 @@ const OPPOSING_RELATION = RELATION.notOverlapping(
 );
 
 const PUBLIC_MATTER = matchWords(
-  'construction|building|plan|encroachment|land|plot|permission|licence|license|fir|complaint|notice|mutation|factory|shop|borewell|wall|tender',
-  'निर्माण|भवन|नक्शा|नक्शे|अतिक्रमण|कब्जा|कब्जे|जमीन|भूमि|खेत|खसरा|अनुमति|लाइसेंस|एफआईआर|शिकायत|नोटिस|नामांतरण|दुकान|पट्टा|पट्टे',
+  `construction|building|plan|encroachment|land|plot|permission|licence|license|fir|complaint|
+   notice|mutation|factory|shop|borewell|wall|tender`,
+  `निर्माण|भवन|नक्शा|नक्शे|अतिक्रमण|कब्जा|कब्जे|जमीन|भूमि|खेत|खसरा|अनुमति|लाइसेंस|एफआईआर|शिकायत|नोटिस|नामांतरण|
+   दुकान|पट्टा|पट्टे`,
 );
 
 const RELATION_RECORD = matchAny(

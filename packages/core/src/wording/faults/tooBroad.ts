@@ -11,15 +11,19 @@ import { THIRD_PARTY_PERSONAL } from './thirdPartyPersonal';
 
 const UNIVERSAL = matchWords(
   'all|every|each|entire|whole|complete|full|whatever|whatsoever|everything|anything',
-  'सभी|सब|समस्त|सारा|सारी|सारे|संपूर्ण|तमाम|हर|हरेक|प्रत्येक|पूरा|पूरी|पूरे|सबका|सबकी|sabi, जो|जितने|जितनी|जितना कुछ? भी',
+  `सभी|सब|समस्त|सारा|सारी|सारे|संपूर्ण|तमाम|हर|हरेक|प्रत्येक|पूरा|पूरी|पूरे|सबका|सबकी|sabi,
+   जो|जितने|जितनी|जितना कुछ? भी`,
 );
 
 /** Classes of record that name no subject. */
 const GENERIC_RECORD = matchWords(
-  `information|info|record|document|file|paper|data|detail|correspondence|letter|email|communication|noting|order|circular|
-   report|bill|voucher|tender|contract|complaint|application|decision|register|scheme|work|activity|transaction|material|minute|notification|agreement|account|purchase|payment|expenditure`,
-  `सूचना|सूचनाएं|जानकारी|जानकारियां|रिकॉर्ड|अभिलेख|अभिलेखों|दस्तावेज|दस्तावेजों|कागज|कागजों|कागजात|फाइल|फाइलें|फाइलों|पत्रावली|
-   पत्रावलियों|पत्राचार|पंजियों|नस्तियों|सूचनाओं|जानकारियों|कागजातों|रिपोर्टों|निविदाओं|बैठकों|आंकड़े|पत्र|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
+  `information|info|record|document|file|paper|data|detail|correspondence|letter|email|
+   communication|noting|order|circular|report|bill|voucher|tender|contract|complaint|application|
+   decision|register|scheme|work|activity|transaction|material|minute|notification|agreement|
+   account|purchase|payment|expenditure`,
+  `सूचना|सूचनाएं|जानकारी|जानकारियां|रिकॉर्ड|अभिलेख|अभिलेखों|दस्तावेज|दस्तावेजों|कागज|कागजों|कागजात|फाइल|फाइलें|
+   फाइलों|पत्रावली|पत्रावलियों|पत्राचार|पंजियों|नस्तियों|सूचनाओं|जानकारियों|कागजातों|रिपोर्टों|निविदाओं|बैठकों|आंकड़े|
+   पत्र|पत्रों|डाटा|डेटा|विवरण|ब्यौरा|ब्योरा|आदेश|आदेशों|परिपत्रों|बिल|बिलों|वाउचर|टेंडर|शिकायतों|आवेदनों|रजिस्टर|
    रजिस्टरों|योजनाओं|योजना|कार्यों|कामों|काम|हिसाब|लेखा|खर्च|खर्चों|filo`,
 );
 
@@ -31,7 +35,8 @@ const ONE_WHOLE_RECORD = matchWords('complete|full|entire|whole', 'पूरी|
 const EVERY_RECORD = matchAny(
   UNIVERSAL.notOverlapping(ONE_WHOLE_RECORD).concat(GENERIC_RECORD, 3),
   matchWords(
-    'everything|anything, a to z, total data|record|information, whatever is|you, all that you|is, any and all',
+    `everything|anything, a to z, total data|record|information, whatever is|you,
+     all that you|is, any and all`,
     'सबकुछ, सब कुछ|kuch, कच्चा चिट्ठा',
   ),
 );
@@ -51,8 +56,9 @@ const UNTIL_NOW = matchWords(
 
 const UNLIMITED_PERIOD = matchAny(
   matchWords(
-    `since|from the|its|their? very|date|time|day? of? its? inception|independence|beginning|establishment|formation|creation|start|founding,
-     ever|decade, from day one, all|every the? past|previous? year|time`,
+    `since|from the|its|their? very|date|time|day? of? its? inception|independence|beginning|
+     establishment|formation|creation|start|founding, ever|decade, from day one,
+     all|every the? past|previous? year|time`,
     `आजादी|स्वतंत्रता|स्थापना|गठन|शुरू|शुरुआत|प्रारंभ|आरंभ काल|होने? से, आजादी|स्वतंत्रता|स्थापना|गठन के बाद|समय,
      सभी|सारे|सब वर्षों|सालों|साल, कभी भी, दशकों`,
   ),
@@ -72,16 +78,18 @@ const UNLIMITED_PERIOD = matchAny(
 );
 
 const OFFICE = matchWords(
-  `department|ministry|office|branch|state|district|village|panchayat|school|college|university|hospital|bank|station|
-   psu|zone|division|court|municipality|corporation|city|authority|body|unit|institution`,
-  `विभाग|विभागों|मंत्रालय|मंत्रालयों|कार्यालय|कार्यालयों|दफ्तरों|शाखा|शाखाओं|राज्यों|जिले|जिलों|जनपदों|गांव|गांवों|पंचायत|पंचायतों|
-   स्कूल|स्कूलों|विद्यालयों|अस्पताल|अस्पतालों|बैंकों|थाने|थानों|स्टेशनों|तहसीलों|निकायों|schoolo`,
+  `department|ministry|office|branch|state|district|village|panchayat|school|college|university|
+   hospital|bank|station|psu|zone|division|court|municipality|corporation|city|authority|body|
+   unit|institution`,
+  `विभाग|विभागों|मंत्रालय|मंत्रालयों|कार्यालय|कार्यालयों|दफ्तरों|शाखा|शाखाओं|राज्यों|जिले|जिलों|जनपदों|गांव|गांवों|
+   पंचायत|पंचायतों|स्कूल|स्कूलों|विद्यालयों|अस्पताल|अस्पतालों|बैंकों|थाने|थानों|स्टेशनों|तहसीलों|निकायों|schoolo`,
 );
 
 const UNLIMITED_AREA = matchAny(
   matchWords(
-    `across|throughout|over|around the? india|country|nation|state, entire|whole of? the? india|country|nation|state,
-     in the country, in india, nationwide|countrywide, pan india`,
+    `across|throughout|over|around the? india|country|nation|state,
+     entire|whole of? the? india|country|nation|state, in the country, in india,
+     nationwide|countrywide, pan india`,
     `देश|भारत|राज्य|प्रदेश भर, देशभर|प्रदेशभर, पूरे|संपूर्ण|समस्त|सारे उत्तर|मध्य? देश|भारत|राज्य|प्रदेश|india|state,
      देश|भारत|राज्य|प्रदेश|india|state के|की|में सभी|सब|हर|समस्त|सारे|प्रत्येक`,
   ),
@@ -95,8 +103,9 @@ const UNLIMITED_AREA = matchAny(
 const PERIOD_OR_REFERENCE = matchAny(
   NUMBER.notOverlapping(UNLIMITED_PERIOD),
   matchWords(
-    `january|february|march|april|june|july|august|september|october|november|december|dated|currently,
-     last|this|current|previous|past one|two|three|six? financial|academic? year|month|week|quarter`,
+    `january|february|march|april|june|july|august|september|october|november|december|dated|
+     currently, last|this|current|previous|past one|two|three|six? financial|academic? year|
+     month|week|quarter`,
     `जनवरी|फरवरी|मार्च|अप्रैल|जून|जुलाई|अगस्त|सितंबर|अक्टूबर|नवंबर|दिसंबर|वर्तमान,
      पिछले|इस|गत|चालू एक|दो|तीन|छह? वित्तीय? साल|वर्ष|महीने|माह|सप्ताह`,
   ),
@@ -105,9 +114,11 @@ const PERIOD_OR_REFERENCE = matchAny(
 const SINGLE_MATTER = matchAny(
   FIRST_PERSON_POSSESSIVE,
   matchWords(
-    `said|above|aforesaid|enclosed|thereon, that|this|same period, by|to|against me,
-     this|that|these|those connection|account|work|file|case|complaint|application|tender|order|project|road|decision|matter|claim|meeting|inquiry|contract|plot|payment`,
-    'उक्त|उपरोक्त|उपर्युक्त|संलग्न, इस|उस|इन कार्य|कार्यों|काम|फाइल|मामले|प्रकरण|शिकायत|आवेदन|टेंडर|आदेश|सड़क|बैठक|जांच',
+    `said|above|aforesaid|enclosed|thereon, that|this|same period, by|to|against me, this|that|
+     these|those connection|account|work|file|case|complaint|application|tender|order|project|
+     road|decision|matter|claim|meeting|inquiry|contract|plot|payment`,
+    `उक्त|उपरोक्त|उपर्युक्त|संलग्न,
+     इस|उस|इन कार्य|कार्यों|काम|फाइल|मामले|प्रकरण|शिकायत|आवेदन|टेंडर|आदेश|सड़क|बैठक|जांच`,
   ),
   matchWords(
     'no|number|plot|survey|khasra|fir|order|file|tender',

@@ -1,6 +1,7 @@
+import { countWords } from '../../jurisdictions/wordLimit';
 import { DO_REQUEST, GIVE_REQUEST, HINDI_QUESTION_WORD, PASSIVE_REQUEST } from '../faults/grammar';
 import { matchAny } from '../matching/pattern';
-import { containsPattern, countWords, type Rewriters } from './rewriter';
+import { containsPattern, type Rewriters } from './rewriter';
 
 /** The sentence forms and replacement wording of Hindi in one script. */
 interface HindiForms {

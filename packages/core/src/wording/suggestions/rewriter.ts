@@ -10,7 +10,3 @@ export type Rewriters = Partial<Record<WordingFault, Rewriter>>;
 export function containsPattern(text: string, pattern: Pattern): boolean {
   return pattern.findMatches(parseQuestion(text)).length > 0;
 }
-
-export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
-}
