@@ -1,0 +1,60 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CaseCard } from '@/components/cases/CaseCard';
+import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { SPACING } from '@/constants/theme';
+import { useCaseList } from '@/hooks/cases/useCaseList';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCaseActions } from '@/hooks/useCase';
+
+/** The cases in which a first appeal can be filed now, the most urgent first. */
+export function AppealableCases(): ReactElement {
+  const { t } = useTranslation('appeals');
+  const navigation = useAppNavigation();
+  const { reload } = useCaseActions();
+  const { status, records, now } = useCaseList();
+  const appealableRecords = useMemo(
+    () => records.filter((record) => LETTER_DEFINITIONS.firstAppeal.isApplicable(record, now)),
+    [records, now],
+  );
+  const openBuilder = useCallback(
+    (record: CaseRecord) => navigation.navigate('FirstAppeal', { caseId: record.id }),
+    [navigation],
+  );
+  const placeholder = {
+    loading: <SkeletonCards />,
+    failed: <LoadFailure onRetry={() => void reload()} />,
+    ready: (
+      <EmptyPlaceholder
+        icon="layers-outline"
+        title={t('start.empty.title')}
+        message={t('start.empty.message')}
+      />
+    ),
+  }[status];
+  return (
+    <FlashList
+      data={appealableRecords}
+      extraData={now}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => (
+        <View style={{ paddingTop: SPACING.sm }}>
+          <CaseCard record={item} now={now} onPress={openBuilder} />
+        </View>
+      )}
+      ListHeaderComponent={
+        appealableRecords.length > 0 ? <GroupHeading title={t('start.title')} /> : null
+      }
+      ListEmptyComponent={placeholder}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}
+    />
+  );
+}

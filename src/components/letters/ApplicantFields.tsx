@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { FormField } from '@/components/ui/FormField';
+import { RowGroup } from '@/components/ui/SurfaceCard';
+import type { FaultMessages } from '@/hooks/letters/useFaultMessages';
+import type { Applicant } from '@/stores/applicantStore';
+
+/** For a form whose values include an `Applicant`. */
+export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactElement {
+  const { t } = useTranslation('letters');
+  const { control } = useFormContext<Applicant>();
+  const { value: isBpl, onChange: setIsBpl } = useController({ control, name: 'bpl' }).field;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="applicantName"
+        label={t('applicant.name')}
+        error={errors.applicantNameRequired}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        multiline
+        control={control}
+        name="address"
+        label={t('applicant.address')}
+        hint={t('applicant.addressHint')}
+        error={errors.addressRequired}
+        autoComplete="street-address"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="place"
+        label={t('applicant.place')}
+        hint={t('applicant.placeHint')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('applicant.phone')}
+        autoComplete="tel"
+        inputMode="tel"
+      />
+      <FormField
+        control={control}
+        name="email"
+        label={t('applicant.email')}
+        autoComplete="email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <RowGroup>
+        <CheckboxRow
+          label={t('applicant.bpl')}
+          description={t('applicant.bplHint')}
+          checked={isBpl}
+          onChange={setIsBpl}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import type { Action } from '@/components/ui/TextButton';
+import { SPACING } from '@/constants/theme';
+import type { CurrentLetter } from '@/hooks/letters/useLetter';
+import { useLetterExport } from '@/hooks/letters/useLetterExport';
+
+import { ExportGuard } from './ExportGuard';
+
+interface ExportProps {
+  current: CurrentLetter;
+  onFixFaults: () => void;
+}
+
+interface ActionTileProps extends Action {
+  icon: IconName;
+  disabled?: boolean;
+}
+
+function ActionTile({ label, icon, onPress, disabled }: ActionTileProps): ReactElement {
+  return (
+    <SurfaceCard
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={{ flex: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm }}
+    >
+      <Icon name={icon} color="primary" />
+      <AppText variant="label" align="center">
+        {label}
+      </AppText>
+    </SurfaceCard>
+  );
+}
+
+export function ExportTiles({ current, onFixFaults }: ExportProps): ReactElement {
+  const { t } = useTranslation('letters');
+  const { exportLetter, pendingMethod } = useLetterExport(current);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ExportGuard faults={current.faults} onFixFaults={onFixFaults}>
+        {(guardExport) => (
+          <Row align="stretch">
+            <ActionTile
+              icon="document-text-outline"
+              label={t('export.pdf')}
+              disabled={pendingMethod === 'sharePdf' || pendingMethod === 'printPdf'}
+              onPress={guardExport(() => setIsSheetOpen(true))}
+            />
+            <ActionTile
+              icon="share-social-outline"
+              label={t('export.shareText')}
+              onPress={guardExport(() => exportLetter('shareText'))}
+            />
+            <ActionTile
+              icon="copy-outline"
+              label={t('export.copyText')}
+              onPress={guardExport(() => exportLetter('copyText'))}
+            />
+          </Row>
+        )}
+      </ExportGuard>
+      {isSheetOpen && (
+        <ActionSheet
+          title={t('export.pdfTitle')}
+          onClose={() => setIsSheetOpen(false)}
+          actions={[
+            {
+              icon: 'share-outline',
+              label: t('export.sharePdf'),
+              caption: t('export.sharePdfCaption'),
+              onPress: () => exportLetter('sharePdf'),
+            },
+            {
+              icon: 'print-outline',
+              label: t('export.printPdf'),
+              caption: t('export.printPdfCaption'),
+              onPress: () => exportLetter('printPdf'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+/** The PDF in one press, for a screen's footer. */
+export function PdfButtons({ current, onFixFaults }: ExportProps): ReactElement {
+  const { t } = useTranslation('letters');
+  const { exportLetter, pendingMethod } = useLetterExport(current);
+  return (
+    <ExportGuard faults={current.faults} onFixFaults={onFixFaults}>
+      {(guardExport) => (
+        <>
+          <Button
+            variant="outlined"
+            icon="print-outline"
+            label={t('export.printPdf')}
+            busy={pendingMethod === 'printPdf'}
+            onPress={guardExport(() => exportLetter('printPdf'))}
+          />
+          <Button
+            grow
+            icon="share-outline"
+            label={t('export.sharePdf')}
+            busy={pendingMethod === 'sharePdf'}
+            onPress={guardExport(() => exportLetter('sharePdf'))}
+          />
+        </>
+      )}
+    </ExportGuard>
+  );
+}

@@ -1,0 +1,52 @@
+import { findFirstEvent } from '@arzi/core/cases/timeline';
+import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useCaseText } from '@/hooks/cases/useCaseText';
+import { type LetterSource, useLetter } from '@/hooks/letters/useLetter';
+import { LETTER_FORM_ROUTES } from '@/hooks/letters/useOpenLetter';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
+
+import { ExportTiles, PdfButtons } from './ExportActions';
+import { HowToFile } from './HowToFile';
+import { LetterCard } from './LetterCard';
+
+export function LetterDetail(source: LetterSource): ReactElement {
+  const { record, kind } = source;
+  const { t } = useTranslation('letters');
+  const navigation = useAppNavigation();
+  const { title } = useCaseText(record);
+  const now = useNow();
+  const current = useLetter(source);
+  const { isApplicable, filingEventType } = LETTER_DEFINITIONS[kind];
+  const isSent = Boolean(
+    current.filing ?? (!isApplicable(record, now) && findFirstEvent(record, filingEventType)),
+  );
+  const openForm = (): void => navigation.popTo(LETTER_FORM_ROUTES[kind], { caseId: record.id });
+  return (
+    <Screen
+      title={t(`kind.${kind}.header`)}
+      caption={title}
+      footer={<PdfButtons current={current} onFixFaults={openForm} />}
+    >
+      {isSent && !current.filing && <InlineNotice message={t('rebuiltCopy')} />}
+      {!isSent && (
+        <Button
+          compact
+          variant="tinted"
+          icon="options-outline"
+          label={t(`kind.${kind}.openForm`)}
+          onPress={openForm}
+        />
+      )}
+      <LetterCard caseId={record.id} current={current} />
+      <ExportTiles current={current} onFixFaults={openForm} />
+      {!isSent && <HowToFile {...source} />}
+    </Screen>
+  );
+}

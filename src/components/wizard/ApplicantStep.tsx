@@ -1,0 +1,43 @@
+import { FEE_MODES } from '@arzi/core/cases/feeModes';
+import { findJurisdiction, type Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ApplicantFields } from '@/components/letters/ApplicantFields';
+import { FeeFields } from '@/components/letters/FeeFields';
+import { FeeRow } from '@/components/letters/FeeRow';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { RowGroup } from '@/components/ui/SurfaceCard';
+import type { DraftValues } from '@/hooks/wizard/draftValues';
+import { useDraftErrors } from '@/hooks/wizard/useDraftErrors';
+
+import { StepHeading } from './StepHeading';
+
+interface ApplicantStepProps {
+  jurisdictions: readonly Jurisdiction[];
+  showsErrors: boolean;
+}
+
+export function ApplicantStep({ jurisdictions, showsErrors }: ApplicantStepProps): ReactElement {
+  const { t } = useTranslation(['wizard', 'letters']);
+  const { control } = useFormContext<DraftValues>();
+  const [level, stateCode, isBpl] = useWatch({ control, name: ['level', 'stateCode', 'bpl'] });
+  const errors = useDraftErrors(showsErrors);
+  const jurisdiction = findJurisdiction(jurisdictions, level, stateCode);
+  return (
+    <>
+      <StepHeading title={t('applicant.title')} caption={t('applicant.caption')} />
+      <ApplicantFields errors={errors} />
+      <GroupHeading title={t('letters:fee.title')} />
+      <RowGroup>
+        <FeeRow
+          feeRule="applicationFee"
+          rule={jurisdiction?.applicationFee}
+          isBelowPovertyLine={isBpl}
+        />
+      </RowGroup>
+      {!isBpl && <FeeFields jurisdiction={jurisdiction} modes={FEE_MODES} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { type ReactElement, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ExportTiles } from '@/components/letters/ExportActions';
+import { HowToFile } from '@/components/letters/HowToFile';
+import { LetterCard } from '@/components/letters/LetterCard';
+import { type LetterSource, useLetter } from '@/hooks/letters/useLetter';
+import { applyDraftValues, type DraftValues } from '@/hooks/wizard/draftValues';
+
+interface ReviewStepProps {
+  storedRecord: CaseRecord;
+  jurisdictions: readonly Jurisdiction[];
+  flushForm: () => Promise<boolean>;
+  onFixFaults: () => void;
+}
+
+/** The letter is built from the form, so it can be exported even when saving fails. */
+export function ReviewStep({
+  storedRecord,
+  jurisdictions,
+  flushForm,
+  onFixFaults,
+}: ReviewStepProps): ReactElement {
+  const values = useWatch() as DraftValues;
+  const record = useMemo(() => applyDraftValues(storedRecord, values), [storedRecord, values]);
+  const source: LetterSource = { record, kind: 'request', jurisdictions };
+  const current = useLetter(source);
+  return (
+    <>
+      <LetterCard caseId={record.id} current={current} flushForm={flushForm} />
+      <ExportTiles current={current} onFixFaults={onFixFaults} />
+      <HowToFile {...source} flushForm={flushForm} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { formatDate } from '@arzi/core/dates/formatDate';
+import type { LetterFault } from '@arzi/core/letters/letterDefinitions';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/hooks/useLanguage';
+
+export type FaultMessages = Partial<Record<LetterFault['code'], string>>;
+
+/** Returns a function that translates faults, keyed by their codes. */
+export function useFaultMessages(): (faults: LetterFault[]) => FaultMessages {
+  const { t } = useTranslation('letters');
+  const language = useLanguage();
+
+  function getMessage(fault: LetterFault): string {
+    if ('limit' in fault)
+      return t(`fault.${fault.code}`, { total: fault.count, limit: fault.limit });
+    if (fault.code !== 'prematureAppeal') return t(`fault.${fault.code}`);
+    return fault.replyDate
+      ? t('fault.prematureAppeal', { date: formatDate(fault.replyDate, language) })
+      : t('fault.requestNotFiled');
+  }
+
+  return (faults) => Object.fromEntries(faults.map((fault) => [fault.code, getMessage(fault)]));
+}

@@ -1,0 +1,62 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { CaseEvent } from '@arzi/core/cases/eventSchema';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { createLetterContext } from '@arzi/core/letters/commonParts';
+import type { Letter } from '@arzi/core/letters/letter';
+import {
+  LETTER_DEFINITIONS,
+  type LetterFault,
+  type WritableLetterKind,
+} from '@arzi/core/letters/letterDefinitions';
+import { parseLetterText } from '@arzi/core/letters/parseText';
+import {
+  findFiledLetter,
+  type ResolvedLetter,
+  resolveLetter,
+} from '@arzi/core/letters/savedLetters';
+import { useMemo } from 'react';
+
+import { useNow } from '@/hooks/useNow';
+
+export interface LetterSource {
+  record: CaseRecord;
+  kind: WritableLetterKind;
+  jurisdictions: readonly Jurisdiction[];
+  /** Selects the copy filed with this event. */
+  eventId?: string;
+}
+
+export interface CurrentLetter extends ResolvedLetter {
+  kind: WritableLetterKind;
+  generated: Letter;
+  /** What stops the export. */
+  faults: LetterFault[];
+  /** Present when this is the read-only copy kept at filing. */
+  filing?: CaseEvent;
+}
+
+/** The filed copy once the case has moved past the letter; until then the edit or generated text. */
+export function useLetter({ record, kind, jurisdictions, eventId }: LetterSource): CurrentLetter {
+  const now = useNow();
+  return useMemo(() => {
+    const { build, isApplicable, validateExport } = LETTER_DEFINITIONS[kind];
+    const generated = build(record, createLetterContext(record, jurisdictions, now));
+    const filed =
+      record.filedLetters.find((letter) => letter.eventId === eventId) ??
+      (isApplicable(record, now) ? undefined : findFiledLetter(record, kind));
+    if (!filed) {
+      const faults = validateExport(record, now);
+      return { ...resolveLetter(record, kind, generated), kind, generated, faults };
+    }
+    return {
+      kind,
+      generated,
+      letter: parseLetterText(filed.text, filed.language),
+      text: filed.text,
+      isEdited: false,
+      isOutdated: false,
+      faults: [],
+      filing: record.events.find(({ id }) => id === filed.eventId),
+    };
+  }, [record, kind, jurisdictions, eventId, now]);
+}

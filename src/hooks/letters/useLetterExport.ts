@@ -1,0 +1,49 @@
+import { renderLetterHtml } from '@arzi/core/letters/renderHtml';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useStores';
+import type { PdfDocument } from '@/services/platform/services';
+import { showToast } from '@/services/toast';
+
+import type { CurrentLetter } from './useLetter';
+
+type ExportMethod = 'sharePdf' | 'printPdf' | 'shareText' | 'copyText';
+
+interface LetterExport {
+  exportLetter: (method: ExportMethod) => void;
+  pendingMethod: ExportMethod | undefined;
+}
+
+export function useLetterExport({ kind, letter, text, filing }: CurrentLetter): LetterExport {
+  const { t } = useTranslation('letters');
+  const { documentExporter } = useServices();
+  const [pendingMethod, setPendingMethod] = useState<ExportMethod>();
+
+  function createPdfDocument(): PdfDocument {
+    // The portals reject a file name that has spaces.
+    const name = kind.replace(/[A-Z]/g, '-$&').toLowerCase();
+    return {
+      html: renderLetterHtml(letter),
+      fileName: `rti-${name}-${(filing ?? getNow()).date}.pdf`,
+    };
+  }
+
+  async function runExport(method: ExportMethod): Promise<void> {
+    if (method === 'shareText') return documentExporter.shareText(text);
+    if (method !== 'copyText') return documentExporter[method](createPdfDocument());
+    if (!(await setStringAsync(text))) throw new Error('setStringAsync returned false');
+    showToast('success', t('export.copied'));
+  }
+
+  function exportLetter(method: ExportMethod): void {
+    setPendingMethod(method);
+    void runExport(method)
+      .catch(() => showToast('error', t(`export.failure.${method}`)))
+      .finally(() => setPendingMethod(undefined));
+  }
+
+  return { exportLetter, pendingMethod };
+}

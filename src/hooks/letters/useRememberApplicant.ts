@@ -1,0 +1,22 @@
+import { useRef } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { useRecord } from '@/hooks/useRecord';
+import { type Applicant, createApplicantStore, pickApplicant } from '@/stores/applicantStore';
+
+/**
+ * Returns a function that stores a form's applicant for the next request, if it differs from what
+ * the form last held. Opening an older case therefore does not replace the remembered applicant.
+ */
+export function useRememberApplicant(
+  initialValues: Applicant,
+): (values: Applicant) => Promise<void> {
+  const { update } = useRecord(createApplicantStore);
+  const previousValues = useRef(initialValues);
+  return async (values) => {
+    const applicant = pickApplicant(values);
+    if (shallow(applicant, pickApplicant(previousValues.current))) return;
+    await update(() => applicant);
+    previousValues.current = applicant;
+  };
+}

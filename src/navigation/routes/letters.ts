@@ -1,0 +1,28 @@
+import type { LetterKind } from '@arzi/core/letters/letterKinds';
+
+import type { RouteTable } from '@/navigation/routeTable';
+
+export type LettersParamList = {
+  /** Without params, resumes the unfinished draft if there is one. */
+  DraftWizard: { caseId?: string; start?: 'new' } | undefined;
+  AppealStart: undefined;
+  FirstAppeal: { caseId: string };
+  /** `eventId` selects the copy that was filed with that event. */
+  Letter: { caseId: string; kind: LetterKind; eventId?: string };
+  LetterEditor: { caseId: string; kind: LetterKind };
+};
+
+export const LETTERS_ROUTES: RouteTable<LettersParamList> = {
+  DraftWizard: { path: 'draft/:caseId?', load: () => import('@/screens/wizard/DraftWizardScreen') },
+  AppealStart: { path: 'appeals', load: () => import('@/screens/appeals/AppealStartScreen') },
+  FirstAppeal: {
+    path: 'first-appeal/:caseId',
+    load: () => import('@/screens/appeals/FirstAppealScreen'),
+  },
+  Letter: { path: 'letters/:caseId/:kind', load: () => import('@/screens/letters/LetterScreen') },
+  LetterEditor: {
+    path: 'letters/:caseId/:kind/edit',
+    load: () => import('@/screens/letters/LetterEditorScreen'),
+    slidesUp: true,
+  },
+};
