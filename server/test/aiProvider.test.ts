@@ -1,4 +1,7 @@
-import { expect, it } from 'vitest';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { expect, it, onTestFinished } from 'vitest';
 
 import { connectProvider } from './support/ai';
 import { expectError, setUpBackend } from './support/backend';
@@ -86,6 +89,10 @@ it.each([
     (reply) => reply.writeHead(200, { 'content-type': 'application/json' }).write('{'),
   ],
 ])('answers 504 when the provider hangs before the %s', async (_, respond) => {
-  const { user } = await connectProvider(backend, { respond, overrides: { aiTimeoutMs: 200 } });
+  const { user } = await connectProvider(backend, { respond, overrides: { aiTimeoutMs: 1_000 } });
+  // fetch holds abort signals weakly, so the timeout must also survive garbage collection.
+  setFlagsFromString('--expose-gc');
+  const collectionTimer = setInterval(runInNewContext('gc'), 100);
+  onTestFinished(() => clearInterval(collectionTimer));
   expectError(await user.post('/ai/explain', { text: 'Text' }), 504, 'upstreamTimeout');
 });

@@ -53,7 +53,8 @@ export function createAiProvider(
     maxRetries: 0,
     logLevel: 'off',
     // Following a redirect would send the input to a host that the user did not consent to.
-    fetchOptions: { redirect: 'error' },
+    // Not 'error': with it, Node's fetch ignores an abort of the body after garbage collection.
+    fetchOptions: { redirect: 'manual' },
   });
   let timeout: { signal: AbortSignal; endTimeMs: number } | undefined;
 
