@@ -11,8 +11,8 @@ import { DAY_MS, HOUR_MS } from '../time';
 import { createToolMessages } from './prompts';
 import { type AiProvider, createAiProvider } from './provider';
 import { extractQuestions } from './questions';
+import { selectReferenceArticles } from './referenceArticles';
 
-const REFERENCE_ARTICLE_COUNT = 3;
 const HOURLY_FAILURE_ALLOWANCE = 30;
 
 /**
@@ -51,7 +51,7 @@ export async function runTool(
 
   return runWithinLimit(dependencies, quota, email, async () => {
     const input = await readInput(provider);
-    const articles = content.searchArticles(input, language).slice(0, REFERENCE_ARTICLE_COUNT);
+    const articles = selectReferenceArticles(content, tool, input, language);
     const messages = createToolMessages(tool, input, language, articles);
     const text = await provider.completeChat(model, messages);
     return {

@@ -16,6 +16,7 @@ export interface Pack {
 export interface Content {
   courses: Localized<Course[]>;
   packs: Pack[];
+  findArticle: (articleId: string, language: Language) => Article | undefined;
   /** The curated articles that match `text`, best first. */
   searchArticles: (text: string, language: Language) => Article[];
 }

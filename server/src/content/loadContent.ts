@@ -50,6 +50,7 @@ export function loadContent(): Content {
       z.array(courseSchema).parse(readContentJson(`courses.${language}`)),
     ),
     packs,
+    findArticle: (articleId, language) => articlesById[language].get(articleId),
     searchArticles: (text, language) =>
       search
         .searchArticles(text)

@@ -7,7 +7,7 @@ export const course = createCourse();
 function createArticle(id, title) {
   return {
     id,
-    topic: 'decisions',
+    topic: 'drafting',
     title,
     summary: title,
     sections: ['19'],
@@ -44,6 +44,7 @@ export const content = {
     hi: [{ ...course, title: 'आरटीआई की बुनियाद' }, strictCourse],
   },
   packs: [{ manifestEntry, fileBytes, articles }],
+  findArticle: (articleId, language) => articles[language].find(({ id }) => id === articleId),
   searchArticles: (text, language) => (/appeal|ration|अपील/.test(text) ? articles[language] : []),
 };
 
