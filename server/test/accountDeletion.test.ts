@@ -43,7 +43,7 @@ it('answers writes that race the deletion with 200 or 401 and keeps none', async
 
 it.each([
   ['en', 'Delete your Arzi account', 'Code to delete your Arzi account', 'Account deleted'],
-  ['hi', 'अपना Arzi खाता हटाएँ', 'आपका Arzi खाता हटाने का कोड', 'खाता हटा दिया गया'],
+  ['hi', 'अपना अर्ज़ी खाता हटाएँ', 'आपका अर्ज़ी खाता हटाने का कोड', 'खाता हटा दिया गया'],
 ])(
   'deletes through the %s page, without scripts',
   async (language, title, subject, resultTitle) => {

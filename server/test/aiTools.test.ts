@@ -100,6 +100,20 @@ describe('quota', () => {
   });
 });
 
+it('fails while the stand-in is switched to failure', async () => {
+  const user = await (await backend.createApi()).signIn();
+  const switchUrl = new URL('/failure', backend.services.environment.AI_BASE_URL);
+  for (const [method, statusCode] of [
+    ['PUT', 502],
+    ['DELETE', 200],
+  ]) {
+    await fetch(switchUrl, { method });
+    for (const tool of AI_TOOLS) {
+      expect((await user.post(`/ai/${tool}`, createToolPayload(tool))).statusCode).toBe(statusCode);
+    }
+  }
+});
+
 describe('configuration', () => {
   it('answers 503 for every tool without a provider', async () => {
     const names = Object.keys(backend.services.environment).filter((name) =>

@@ -1,5 +1,7 @@
-import { expect, it } from 'vitest';
+import { createTransport } from 'nodemailer';
+import { expect, it, onTestFinished } from 'vitest';
 
+import { startInbox } from '../../dev/backend/inbox';
 import { parseConfig } from '../src/config';
 import { createSmtpOptions } from '../src/mail/mailer';
 
@@ -62,4 +64,14 @@ it.each([
   ['smtps://a%40b:p%2Fw@mail.test', { secure: true, auth: { user: 'a@b', pass: 'p/w' } }],
 ])('derives the SMTP options of %s', (smtpUrl, expected) => {
   expect(createSmtpOptions(smtpUrl)).toMatchObject(expected);
+});
+
+it("sends nothing with a remote host's options to a server that lacks STARTTLS", async () => {
+  const inbox = await startInbox();
+  onTestFinished(inbox.close);
+  const { host, port } = createSmtpOptions(inbox.smtpUrl);
+  const transport = createTransport({ ...createSmtpOptions('smtp://mail.test'), host, port });
+  const mail = { from: 'mail@arzi.test', to: 'asha@example.org', text: 'Text' };
+  await expect(transport.sendMail(mail)).rejects.toMatchObject({ code: 'ETLS' });
+  expect(inbox.listMessages()).toEqual([]);
 });

@@ -24,7 +24,7 @@ describe('codes', () => {
   });
 
   it.each([
-    ['hi-IN,hi;q=0.9,en;q=0.8', 'आपका Arzi साइन-इन कोड', '10 मिनट'],
+    ['hi-IN,hi;q=0.9,en;q=0.8', 'आपका अर्ज़ी साइन-इन कोड', '10 मिनट'],
     ['hi;q=0.5,en', 'Your Arzi sign-in code', '10 minutes'],
     ['ta', 'Your Arzi sign-in code', '10 minutes'],
   ])('writes plain-text mail for Accept-Language %s', async (header, subject, lifetime) => {

@@ -29,7 +29,7 @@ const ENGLISH_WORDING = {
 const WORDING: Localized<typeof ENGLISH_WORDING> = {
   en: ENGLISH_WORDING,
   hi: {
-    title: 'अपना Arzi खाता हटाएँ',
+    title: 'अपना अर्ज़ी खाता हटाएँ',
     consequences:
       'इससे आपका ईमेल पता, कोर्स की प्रगति और प्रमाणपत्र हमारे सर्वर से हट जाएँगे। आपके प्रमाणपत्रों का सत्यापन नहीं हो सकेगा। हटाया गया खाता वापस नहीं मिलेगा।',
     localData: 'आपके मामले केवल आपके फ़ोन में रहते हैं, उन पर कोई असर नहीं होगा।',
@@ -40,7 +40,7 @@ const WORDING: Localized<typeof ENGLISH_WORDING> = {
     deleteAccount: 'मेरा खाता हटाएँ',
     restart: 'नया कोड पाएँ',
     deletedTitle: 'खाता हटा दिया गया',
-    deleted: 'Arzi के पास अब इस ईमेल पते का कोई खाता नहीं है।',
+    deleted: 'अर्ज़ी के पास अब इस ईमेल पते का कोई खाता नहीं है।',
     errors: {
       invalidRequest: 'ईमेल पता इस तरह लिखें: name@example.com',
       invalidCode: 'यह कोड गलत है या इसका समय बीत चुका है। कोड जाँचें या नया कोड पाएँ।',

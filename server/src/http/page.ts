@@ -45,7 +45,7 @@ button:active { opacity: .8 }
 
 const FOOTERS: Localized = {
   en: 'Arzi is an independent, unofficial guide to the Right to Information Act. It is not tied to any government body.',
-  hi: 'Arzi सूचना का अधिकार अधिनियम की एक स्वतंत्र, गैर-सरकारी मार्गदर्शिका है। इसका किसी सरकारी संस्था से संबंध नहीं है।',
+  hi: 'अर्ज़ी ऐप सूचना का अधिकार अधिनियम की एक स्वतंत्र, गैर-सरकारी मार्गदर्शिका है। इसका किसी सरकारी संस्था से संबंध नहीं है।',
 };
 
 export const UNAVAILABLE_MESSAGES: Localized = {
