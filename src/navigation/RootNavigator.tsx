@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
 import HomeScreen from '@/screens/home/HomeScreen';
@@ -20,17 +21,20 @@ const Tabs = createBottomTabNavigator();
 
 function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator
-      tabBar={(tabBarProps) => <PillTabBar {...tabBarProps} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      {Object.entries<RouteDefinition>(TAB_ROUTES).map(([name, { load }]) => (
-        <Tabs.Screen key={name} name={name}>
-          {() => <LazyScreen isTabRoot load={load} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={(tabBarProps) => <PillTabBar {...tabBarProps} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        {Object.entries<RouteDefinition>(TAB_ROUTES).map(([name, { load }]) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => <LazyScreen isTabRoot load={load} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      <NotificationHost />
+    </>
   );
 }
 

@@ -9,7 +9,7 @@ import { useReportedSave } from '@/hooks/useReportedSave';
 import { showToast } from '@/services/toast';
 import type { CaseUpdate } from '@/stores/caseStore';
 
-import { useNotificationState } from './useNotificationState';
+import { useDeliveryRequest } from './useDeliveryRequest';
 
 /** Each action reports a failed write to the user, and resolves to whether it was stored. */
 interface ReminderActions {
@@ -21,7 +21,7 @@ interface ReminderActions {
 export function useReminderActions(caseId: string): ReminderActions {
   const { t } = useTranslation(['reminders', 'common']);
   const { updateCase } = useCaseActions();
-  const { requestPermission } = useNotificationState();
+  const requestDelivery = useDeliveryRequest();
   const reportSave = useReportedSave();
   const writeUpdate = (update: CaseUpdate): Promise<boolean> =>
     reportSave(updateCase(caseId, update));
@@ -45,7 +45,10 @@ export function useReminderActions(caseId: string): ReminderActions {
     setDone,
     async storeReminder(reminder) {
       const isStored = await writeUpdate((record) => saveReminder(record, reminder));
-      if (isStored) void requestPermission();
+      if (isStored) {
+        showToast('success', t('saved'));
+        void requestDelivery();
+      }
       return isStored;
     },
     async deleteReminder(reminder) {

@@ -11,7 +11,7 @@ import { useState } from 'react';
 
 import { getNow, useNow } from '@/hooks/useNow';
 
-import { useNotificationState } from './useNotificationState';
+import { useDeliveryRequest } from './useDeliveryRequest';
 
 export interface ReminderOfferState {
   options: { reminder: SuggestedReminder; state: ReminderState; isAccepted: boolean }[];
@@ -28,7 +28,7 @@ export function useReminderOffer(
   changed: CaseRecord | undefined,
 ): ReminderOfferState {
   const now = useNow();
-  const { requestPermission } = useNotificationState();
+  const requestDelivery = useDeliveryRequest();
   const [choices, setChoices] = useState<Partial<Record<DeadlineKind, boolean>>>({});
   const options = changed
     ? suggestRemindersForChange(previous, changed, now).map((reminder) => ({
@@ -52,7 +52,7 @@ export function useReminderOffer(
       return { ...record, reminders: [...record.reminders, ...additions] };
     },
     requestPermission() {
-      if (acceptedKinds.length > 0) void requestPermission();
+      if (acceptedKinds.length > 0) void requestDelivery();
     },
   };
 }

@@ -1,0 +1,86 @@
+import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
+import { type CaseDeadline, selectNextDeadlines } from '@arzi/core/deadlines/nextDeadlines';
+import { getUrgency } from '@arzi/core/deadlines/timeLeft';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { DeadlineChip, URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
+import { DateTile } from '@/components/ui/DateTile';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/SurfaceCard';
+import { TextButton } from '@/components/ui/TextButton';
+import type { CaseList } from '@/hooks/cases/useCaseList';
+import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+/** Below this window width, divided by the font scale, the chip goes under the title. */
+const MIN_WIDTH_FOR_TRAILING_CHIP = 360;
+
+function DeadlineRow({
+  record,
+  deadline,
+  now,
+}: CaseDeadline & { now: LocalDateTime }): ReactElement {
+  const navigation = useAppNavigation();
+  const { title } = useCaseText(record);
+  const { formatLabel } = useDeadlineText();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_CHIP;
+  const chip = <DeadlineChip deadline={deadline} now={now} />;
+  return (
+    <ListRow
+      title={title}
+      caption={formatLabel(deadline, now)}
+      leading={
+        <DateTile date={deadline.date} tone={URGENCY_STYLES[getUrgency(deadline, now)].tone} />
+      }
+      trailing={isNarrow ? undefined : chip}
+      onPress={() => navigation.navigate('CaseDetail', { caseId: record.id })}
+    >
+      {isNarrow && <Row>{chip}</Row>}
+    </ListRow>
+  );
+}
+
+export function NextDeadlines({ records, now }: Pick<CaseList, 'records' | 'now'>): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useAppNavigation();
+  const { entries, omittedOverdueCount } = useMemo(
+    () => selectNextDeadlines(records, now),
+    [records, now],
+  );
+  const openCases = (): void => navigation.popTo('Tabs', { screen: 'Cases' });
+  return (
+    <>
+      <GroupHeading
+        title={t('deadlines.title')}
+        action={{ label: t('common:action.seeAll'), onPress: openCases }}
+      />
+      <RowGroup>
+        {entries.map((entry) => (
+          <DeadlineRow key={entry.record.id} {...entry} now={now} />
+        ))}
+        {entries.length === 0 && (
+          <ListRow
+            icon="calendar-outline"
+            tone="neutral"
+            title={t('deadlines.noneTitle')}
+            caption={t('deadlines.none')}
+          />
+        )}
+        {omittedOverdueCount > 0 && (
+          <TextButton
+            icon="alert-circle"
+            tone="red"
+            label={t('deadlines.moreOverdue', { count: omittedOverdueCount })}
+            onPress={openCases}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

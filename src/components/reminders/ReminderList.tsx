@@ -1,0 +1,106 @@
+import { listReminders, type ReminderEntry } from '@arzi/core/reminders/listReminders';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ChipScroller, CountChip } from '@/components/ui/CountChip';
+import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { Column } from '@/components/ui/Layout';
+import { RowGroup } from '@/components/ui/SurfaceCard';
+import { SPACING } from '@/constants/theme';
+import type { CaseList } from '@/hooks/cases/useCaseList';
+import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import { DeliveryNotice } from './DeliveryNotice';
+import { ReminderRow } from './ReminderRow';
+
+/** An ended reminder needs no attention, so only its own case lists it. */
+const FILTERS = [
+  { name: 'due', tone: 'amber', statuses: ['due'] },
+  { name: 'upcoming', tone: 'primary', statuses: ['upcoming', 'paused'] },
+  { name: 'done', tone: 'neutral', statuses: ['done'] },
+] as const;
+
+function ReminderCard({ entry }: { entry: ReminderEntry }): ReactElement {
+  const navigation = useAppNavigation();
+  const { title } = useCaseText(entry.record);
+  return (
+    <Column style={{ paddingTop: SPACING.sm }}>
+      <RowGroup>
+        <ReminderRow
+          entry={entry}
+          caseTitle={title}
+          onPress={() =>
+            navigation.navigate('CaseDetail', { caseId: entry.record.id, tab: 'reminders' })
+          }
+        />
+      </RowGroup>
+    </Column>
+  );
+}
+
+export function ReminderList({ records, now }: Pick<CaseList, 'records' | 'now'>): ReactElement {
+  const { t } = useTranslation('reminders');
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const groups = useMemo(() => {
+    const entries = listReminders(records, now);
+    return FILTERS.map((filter) => ({
+      ...filter,
+      entries: entries.filter(({ state }) =>
+        filter.statuses.some((status) => status === state.status),
+      ),
+    }));
+  }, [records, now]);
+  const firstFilledGroup = groups.find(({ entries }) => entries.length > 0);
+  const [filterName, setFilterName] = useState(firstFilledGroup?.name ?? 'upcoming');
+
+  if (!firstFilledGroup) {
+    return (
+      <EmptyPlaceholder
+        icon="notifications-outline"
+        title={t('empty.title')}
+        message={t('empty.all')}
+        action={{
+          label: t('empty.openCases'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Cases' }),
+        }}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={groups.find(({ name }) => name === filterName)?.entries}
+      keyExtractor={({ record, reminder }) => `${record.id}/${reminder.id}`}
+      renderItem={({ item }) => <ReminderCard entry={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.md,
+        paddingBottom: insets.bottom + SPACING.lg,
+      }}
+      ListHeaderComponent={
+        <Column gap="sm">
+          <DeliveryNotice />
+          <ChipScroller label={t('filter')}>
+            {groups.map(({ name, tone, entries }) => (
+              <CountChip
+                key={name}
+                label={t(`status.${name}`)}
+                count={entries.length}
+                dotTone={tone}
+                selected={name === filterName}
+                onPress={() => setFilterName(name)}
+              />
+            ))}
+          </ChipScroller>
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyPlaceholder icon="checkmark-done-outline" title={t(`empty.${filterName}`)} />
+      }
+    />
+  );
+}
