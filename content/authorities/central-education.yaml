@@ -142,6 +142,7 @@ delhi-university:
     hi: दिल्ली विश्वविद्यालय
   shortName: DU
   replaces: [central-university]
+  stateCode: DL
   aliases: delhi $university, दिल्ली $university, डीयू, du sol, du $college, du $admission, du se, du
     ki, du ke, du me, from du, in du
 jnu:
@@ -151,6 +152,7 @@ jnu:
     hi: जवाहरलाल नेहरू विश्वविद्यालय
   shortName: JNU
   replaces: [central-university]
+  stateCode: DL
   aliases: जेएनयू
 bhu:
   level: central
@@ -175,6 +177,7 @@ jamia:
     hi: जामिया मिल्लिया इस्लामिया
   shortName: JMI
   replaces: [central-university]
+  stateCode: DL
   aliases: jamia, जामिया
 allahabad-university:
   level: central

@@ -294,6 +294,10 @@ delhi-police:
   pioDesignation:
     en: Additional Deputy Commissioner of Police
     hi: अपर पुलिस उपायुक्त
+  trap:
+    en: Delhi Police is under the Union Home Ministry. Use the national portal, not Delhi’s.
+    hi: दिल्ली पुलिस केंद्रीय गृह मंत्रालय के अधीन है। राष्ट्रीय पोर्टल का उपयोग करें, दिल्ली के पोर्टल
+      का नहीं।
   replaces: [police, traffic-police]
   stateCode: DL
   isStateDefault: true
@@ -342,6 +346,7 @@ safdarjung-hospital:
     en: Safdarjung Hospital
     hi: सफदरजंग अस्पताल
   replaces: [district-hospital]
+  stateCode: DL
   aliases: safdarjung, safdarjang, सफदरजंग
 rml-hospital:
   level: central
@@ -413,6 +418,7 @@ dmrc:
     en: Delhi Metro Rail Corporation
     hi: दिल्ली मेट्रो रेल निगम
   shortName: DMRC
+  stateCode: DL
   aliases: delhi metro, दिल्ली मेट्रो
 central-labour-commissioner:
   level: central

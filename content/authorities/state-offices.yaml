@@ -305,7 +305,8 @@ animal-husbandry:
   terms:
     defining: veterinary, vet, pashupalan, पशुपालन, $cattle $hospital, $cattle $doctor, $cattle
       vaccination, $cattle टीका, $cattle टीकाकरण, $cattle $treatment, $cattle $subsidy, $cattle
-      $insurance, dairy, डेयरी, poultry, gaushala, गौशाला, गोशाला, lumpy, लंपी
+      $insurance, gaushala, गौशाला, गोशाला, lumpy, लंपी, dairy $scheme, डेयरी $scheme, dairy
+      $subsidy, डेयरी $subsidy, poultry $subsidy, $cattle palan, $cattle पालन, $cattle $medicine
 fisheries-department:
   level: state
   name:
@@ -412,7 +413,8 @@ state-university:
     hi: उप कुलसचिव (परीक्षा)
   aliases: $university, aktu, vtu, rgpv, jntu, gtu, ccsu, sppu, mdu, davv, csjmu, lnmu, ggsipu, dtu,
     makaut, ktu, osmania, delhi technological $university, semester, sem, सेमेस्टर, anna university,
-    डीएवीवी, एकेटीयू
+    डीएवीवी, एकेटीयू, ba, bsc, bcom, btech, msc, mba, llb, b com, b sc, b tech, b ed, बीए, बीएससी,
+    बीकॉम, बीएड, एमए, बीटेक, स्नातक, graduation
 higher-education:
   level: state
   name:
@@ -578,6 +580,9 @@ high-court:
   pioDesignation:
     en: Deputy Registrar
     hi: उप रजिस्ट्रार
+  trap:
+    en: Each High Court has its own RTI fees, forms and portal. The state’s do not apply.
+    hi: हर उच्च न्यायालय के अपने आरटीआई शुल्क, प्रपत्र और पोर्टल हैं। राज्य के नियम यहाँ लागू नहीं होते।
   replaces: [district-court]
   aliases: highcourt, हाईकोर्ट, हाई कोर्ट
 consumer-commission:

@@ -19,14 +19,14 @@ claimDate:
 startDate:
   type: date
   label:
-    en: Start of the period
-    hi: अवधि की शुरुआत
+    en: First date covered
+    hi: अवधि की पहली तारीख
   example: 2026-04-01
 endDate:
   type: date
   label:
-    en: End of the period
-    hi: अवधि का अंत
+    en: Last date covered
+    hi: अवधि की अंतिम तारीख
   example: 2026-09-30
 retirementDate:
   type: date
@@ -489,8 +489,8 @@ societyName:
 unitName:
   type: text
   label:
-    en: Unit’s name and address
-    hi: इकाई का नाम और पता
+    en: Factory and its location
+    hi: कारखाना और उसका स्थान
   example:
     en: Shree Dyeing Works, Panki
     hi: श्री डाइंग वर्क्स, पनकी
@@ -526,3 +526,9 @@ matter:
   example:
     en: the subject line of your letter
     hi: आपके पत्र का विषय
+pensionAccountNumber:
+  type: identifier
+  label:
+    en: UAN or PPO number
+    hi: UAN या PPO संख्या
+  example: "100234567891"

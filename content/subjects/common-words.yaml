@@ -46,4 +46,12 @@ words: month, months, year, years, day, days, week, weeks, time, times, long, la
   purane, पुराना, पुरानी, पुराने, khud, खुद, der, deri, देर, देरी, kisne, किसने, khatra, खतरा, छूट,
   छुट्टी, chutti, फोटो, photo, तिथि, धारा, आरटीआई, rti, मजबूरी, majburi, mukhya, गणना, पूर्ण,
   निकाली, निकालें, generate, training, trained, posted, stated, parked, landed, locked, तहत, शर्त,
-  कठिन, असर, स्तर, सत्र, हटाया, हटा, trace, भाषा
+  कठिन, असर, स्तर, सत्र, हटाया, हटा, trace, भाषा, ऐसी, ऐसा, ऐसे, aisi, aisa, aise, केवल, keval,
+  kewal, जानी, jani, जाननी, अर्थ, अवश्य, दरें, मीडिया, कठिनाई, पहली, पहला, pehli, pahli, pehla,
+  pahla, लगनी, लगना, लगाना, लगाने, लगानी, lagna, lagane, lagana, chinta, चिंता, टिप्पणी, टिप्पणियों,
+  टिप्पणियां, बंदी, सत्तर, सताते, घटा, विजय, vijay, joshi, लड़की, लड़का, लड़के, ladka, ladke, शराबी,
+  आदत, ढेर, उतार, हवाला, हाजिर, asar, tithi, viz, intimate, intimated, convert, converted, zone,
+  zones, emails, email, art, sleeping, aware, dying, develop, developed, joined, stay, sense, met,
+  ratio, displayed, distributor, escalated, consult, consulted, convenient, convey, conveyed,
+  compound, principle, convince, trip, trips, divide, divided, dare, universal, forty, default,
+  dismiss, stretch, stretches, बैठा, बैठे, बैठी

@@ -8,7 +8,8 @@ claim: claim, clam, klem, daava, क्लेम, दावा, दावे
 withdraw: withdraw, withdrawal, withdrawl, withdrew, withdrawn, nikasi, nikalna, nikalne, nikala,
   nikale, nikal, nikla, nikle, निकासी, निकालना, निकालने, निकाला, निकाले, निकाल, निकल, निकला, निकले
 deduct: deduct, deduction, debited, debit, cut, kata, kate, kati, kat, kaat, kaata, katta, katti,
-  katauti, katoti, कटा, कटे, कटी, कट, काट, काटा, काटे, काटी, काटता, काटती, कटता, कटौती
+  katauti, katoti, कटा, कटे, कटी, कट, काट, काटा, काटे, काटी, काटता, काटती, कटता, कटौती, काटना,
+  काटने, कटवाया, कटने, katna, katne, katwaya
 deposit: deposit, remitted, contribution, jama, anshdan, जमा, अंशदान
 account: account, acount, acct, khata, khate, खाता, खाते, खातों, अकाउंट, एकाउंट
 card: card, kard, कार्ड
@@ -104,7 +105,7 @@ marks: marks, score, scorecard, result, cutoff, merit, rank, percentile, ank, pa
   अंकों, मार्क्स, रिजल्ट, परिणाम, कटऑफ, मेरिट, प्राप्तांक
 marksheet: marksheet, markssheet, marklist, markscard, anksuchi, मार्कशीट, अंकपत्र, अंकसूची, अंकतालिका
 recruitment: recruitment, vacancy, vacancies, selection, appointment, joining, bharti, bharati,
-  niyukti, chayan, bahali, भर्ती, नियुक्ति, चयन, बहाली, वैकेंसी, जॉइनिंग, ज्वाइनिंग
+  niyukti, chayan, bahali, भर्ती, नियुक्ति, चयन, बहाली, वैकेंसी, जॉइनिंग, ज्वाइनिंग, भर्तियों, भरती
 admission: admission, seat, seats, dakhila, pravesh, एडमिशन, दाखिला, दाखिले, प्रवेश, सीट
 school: school, skool, schol, vidyalaya, vidyalay, pathshala, shala, स्कूल, स्कूलों, विद्यालय,
   पाठशाला, शाला
@@ -134,7 +135,7 @@ house: house, home, flat, apartment, property, makan, makaan, ghar, sampatti, �
   संपत्ति, प्रॉपर्टी, हाउस, भवन, घरों, gharon, मकानों, makano, फ्लैटों
 map: map, plan, naksha, naksa, नक्शा, नक्शे, मानचित्र
 road: road, roads, sadak, sarak, sdk, rasta, raste, raasta, marg, सड़क, सड़कें, सड़कों, रोड, रास्ता,
-  रास्ते, मार्ग, sadke, sadko, sadken, rod, सडक
+  रास्ते, मार्ग, sadke, sadko, sadken, rod, सडक, sdak
 street: street, lane, colony, locality, area, ward, sector, layout, gali, mohalla, mohalle, muhalle,
   ilake, basti, गली, गलियों, मोहल्ला, मोहल्ले, मुहल्ले, कॉलोनी, कालोनी, वार्ड, इलाके, बस्ती, स्ट्रीट
 light: light, lights, lamp, lamps, bulb, batti, lait, लाइट, लाइटें, लाईट, बत्ती, बत्तियां, बल्ब

@@ -11,7 +11,8 @@ ignored: pradhan mantri, प्रधान मंत्री, delhi public sch
   $certificate, $death $certificate submitted, $death $certificate $deposit, $death $certificate
   पत्र $deposit, $death $certificate patra $deposit, submitted $birth $certificate, gave $birth
   $certificate, submitted $caste $certificate, submitted $income $certificate, submitted $disabled
-  $certificate, submitted $aadhaar, gave $aadhaar, submitted $pan, submitted fir
+  $certificate, submitted $aadhaar, gave $aadhaar, submitted $pan, submitted fir, fir bhi, fir se,
+  fir b, fir maine, fir hamne, fir bola, fir unhone, aur fir, to fir
 states:
   AP: andhra, आंध्र, visakhapatnam, vizag, vijayawada, guntur, tirupati, nellore, kurnool, kakinada,
     rajahmundry, anantapur, kadapa, chittoor, विशाखापत्तनम, विजयवाड़ा, तिरुपति

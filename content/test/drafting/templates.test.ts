@@ -3,6 +3,7 @@ import { preparePortalText } from '@arzi/core/drafting/portalText';
 import { fillTemplate, findUnfilledBlanks } from '@arzi/core/drafting/template';
 import { countWords } from '@arzi/core/jurisdictions/wordLimit';
 import { LANGUAGES } from '@arzi/core/language';
+import { checkWording } from '@arzi/core/wording/checkWording';
 import { expect, it } from 'vitest';
 
 import { compileDrafting } from '../../build/drafting/buildDrafting';
@@ -38,6 +39,14 @@ it.each(templates)('$subjectId fills cleanly and fits every limit', (template) =
   }
   const englishText = fillWithExamples(template, 'en').join('\n');
   expect(preparePortalText(englishText, jurisdictions[0].portalLimits).problems).toEqual([]);
+});
+
+it.each(LANGUAGES)('has no %s question that draws a wording hint, filled or not', (language) => {
+  const questions = templates.flatMap((template) => [
+    ...fillTemplate(template, language),
+    ...fillWithExamples(template, language),
+  ]);
+  expect(questions.filter((question) => checkWording(question).length > 0)).toEqual([]);
 });
 
 it.each([

@@ -16,11 +16,12 @@ questions:
     hi: उस तारीख को ऐसे अनुरोध के लिए मान्य दस्तावेज़ों की सूची वाले परिपत्र की प्रति।
 sharedQuestionIds: [timeLimit]
 terms:
-  defining: $aadhaar $correction, $aadhaar enrolment, $aadhaar enrollment, $aadhaar biometric,
-    $aadhaar address, $aadhaar dob, $aadhaar $birth, $aadhaar जन्मतिथि, $aadhaar janmtithi, $aadhaar
-    deactivated, $aadhaar suspended, $aadhaar generated, $aadhaar $card $apply, baal $aadhaar, बाल
-    आधार, $aadhaar $phone, $aadhaar $name, $aadhaar पता, $aadhaar pata, $aadhaar pvc, $aadhaar
-    cancelled, $aadhaar authentication history, $aadhaar operator
-  strong: $aadhaar, $aadhaar $card, urn, enrolment id, uid
+  defining: $aadhaar enrolment, $aadhaar enrollment, $aadhaar biometric, $aadhaar dob, $aadhaar
+    जन्मतिथि, $aadhaar janmtithi, $aadhaar deactivated, $aadhaar suspended, $aadhaar generated,
+    $aadhaar $card $apply, baal $aadhaar, बाल आधार, $aadhaar pvc, $aadhaar cancelled, $aadhaar
+    authentication history, $aadhaar operator, $aadhaar me $name, $aadhaar में $name, $aadhaar $card
+    $correction
+  strong: $aadhaar, $aadhaar $card, urn, enrolment id, uid, $aadhaar $correction, $aadhaar $name,
+    $aadhaar address, $aadhaar $phone, $aadhaar $birth
   weak: biometric, fingerprint, बायोमेट्रिक
   supporting: $correction, $phone, $name, address

@@ -20,7 +20,7 @@ questions:
 sharedQuestionIds: [timeLimit]
 terms:
   defining: $passport, $police $verification $complete, $verification ho gaya, $verification हो गया,
-    $police report $complete, $police report sent
+    $police report $complete, $police report sent, $passport $office
   strong: ecr, ecnr, pcc, re issue
   weak: reissue
   supporting: tatkal, printing, granted, review, dispatch

@@ -7,7 +7,7 @@ trap:
   hi: उत्तर पुस्तिकाएँ नष्ट होने से पहले आवेदन करें। आरटीआई से प्रति मिलती है, पुनर्मूल्यांकन नहीं
     होता।
 questions:
-  - en: A certified copy of my evaluated answer book in {paperName} for {examName}, roll number
+  - en: A certified copy of my evaluated {paperName} answer book in {examName}, roll number
       {rollNumber}.
     hi: "{examName} में अनुक्रमांक {rollNumber} की {paperName} की मेरी जाँची हुई उत्तर पुस्तिका की
       प्रमाणित प्रति।"

@@ -19,6 +19,7 @@ inheritsTermsFrom: [state-answer-sheet]
 terms:
   defining: neet, नीट, jee, जेईई, jee mains, cuet, सीयूईटी, ugc net, csir net, net $exam, net jrf,
     यूजीसी नेट, नेट $exam, cmat, nit ka $exam, जेईई मेन, josaa, all india quota, mcc counselling,
-    net $certificate, नेट जेआरएफ, medical entrance, engineering entrance, aissee, gpat
+    net $certificate, नेट जेआरएफ, medical entrance, engineering entrance, aissee, gpat, net $marks,
+    नेट $marks, net answer key
   strong: entrance $exam, प्रवेश परीक्षा, percentile, response sheet
   weak: omr, ओएमआर

@@ -8,7 +8,7 @@ trap:
   hi: उत्तर पुस्तिकाएँ नष्ट होने से पहले आवेदन करें। निजी कॉलेज के लिए उससे संबद्ध विश्वविद्यालय से
     पूछें।
 questions:
-  - en: A certified copy of my evaluated answer book in {paperName} for {examName}, roll number
+  - en: A certified copy of my evaluated {paperName} answer book in {examName}, roll number
       {rollNumber}.
     hi: "{examName} में अनुक्रमांक {rollNumber} की {paperName} की मेरी जाँची हुई उत्तर पुस्तिका की
       प्रमाणित प्रति।"
@@ -18,11 +18,11 @@ questions:
       examination.
     hi: इस परीक्षा की मेरी अंकतालिका और प्रमाण पत्र या डिग्री जारी करने या भेजने की प्रविष्टि की प्रति।
 terms:
-  defining: $board $exam, $board $marksheet, $board $marks, $board $copy, high school $marksheet, हाई
-    स्कूल $marksheet, हाई स्कूल सनद, high school $certificate, हाई स्कूल $exam, madhyamik $exam, 10
-    th $certificate, 12 th $certificate, sslc, $university answer sheet, $university $exam $copy,
+  defining: $board $exam, $board $marksheet, $board $marks, high school $marksheet, हाई स्कूल
+    $marksheet, हाई स्कूल सनद, high school $certificate, हाई स्कूल $exam, madhyamik $exam, 10 th
+    $certificate, 12 th $certificate, sslc, $university answer sheet, $university $exam $copy,
     $university revaluation, $university $copy, semester $copy, semester answer, $board paper,
-    $board पेपर
+    $board पेपर, $board की $copy, $board ki $copy
   strong: $marksheet, mark sheet, marks card, answer sheet, answersheet, answer book, answer script,
     answer $copy, uttar pustika, उत्तर पुस्तिका, आंसर शीट, revaluation, reevaluation, rechecking,
     recheck, retotalling, scrutiny, पुनर्मूल्यांकन, स्क्रूटनी, matric, मैट्रिक, intermediate, inter,
@@ -31,6 +31,6 @@ terms:
     supplementary, सप्लीमेंट्री, पूरक $exam, practical $marks, प्रैक्टिकल, internal $marks, grace
     $marks, evaluated, मूल्यांकन, कॉपियां, रीचेकिंग, रिचेकिंग, पुनर्गणना, 10 vi, 12 vi, dasvin,
     दसवी, बारहवी, madhyamik, higher secondary, हायर सेकेंडरी, $copy check, $copy जांच, $copy dekhni,
-    $copy देखनी, back paper, बैक पेपर
+    $copy देखनी, back paper, बैक पेपर, $board $copy
   weak: $marks, $exam, फेल, maths, physics, chemistry, गणित, पेपर, question paper, my paper
   supporting: fail, $correction

@@ -25,7 +25,8 @@ terms:
     $exam, दरोगा $recruitment, daroga $recruitment, vdo $exam, gram sevak $recruitment, cet $marks,
     pet $marks, naib tehsildar $exam, forest guard $recruitment, वनरक्षक, staff nurse $recruitment,
     je $recruitment, judicial service, शिक्षक पात्रता, dsc $exam, trb, home guard $recruitment,
-    होमगार्ड $recruitment
+    होमगार्ड $recruitment, $recruitment $exam, अधिकारी भर्ती, सहायक भर्ती, $recruitment पेपर, ग्राम
+    विकास अधिकारी $recruitment
   strong: $recruitment, cut off, cutoff, कट ऑफ, कटऑफ, prelims, mains, interview, इंटरव्यू,
     साक्षात्कार, merit $list, मेरिट, answer key, उत्तर कुंजी, roster, प्रारंभिक $exam, मुख्य $exam,
     physical test, paper leak, पेपर लीक, document $verification, दस्तावेज $verification, admit card,
@@ -33,6 +34,6 @@ terms:
     प्रतियोगी, written $exam, लिखित $exam, typing test, skill test, reserve $list, wait $list,
     प्रतीक्षा $list, वेटिंग $list, advertisement, advt, विज्ञापन, vacant posts, रिक्त पद, खाली पद,
     assistant professor, मेन्स, प्रीलिम्स, आंसर की, normalisation, shortlisted, key objections,
-    selected candidates, चयनित, age relaxation, offer letter
+    selected candidates, चयनित, age relaxation, offer letter, $recruitment $marks
   weak: $marks, $exam, omr, constable, naukri, नौकरी, job, waiting $list, candidate, अभ्यर्थी, selected
   supporting: post, clerk

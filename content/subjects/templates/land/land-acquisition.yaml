@@ -22,5 +22,6 @@ terms:
     taken, $land चली, $land chali, $land highway, $land हाईवे, $land expressway, $land एक्सप्रेसवे,
     $land गई $compensation, rehabilitation resettlement, पुनर्वास, विस्थापित, visthapit, displaced,
     डूब क्षेत्र, submerged $land, solatium, $house widening $compensation, $house $compensation
-    $road, land pooling
+    $road, land pooling, $land ring road, $land रिंग रोड, $land bypass, $land बाईपास, $land
+    corridor, $land कॉरिडोर, $land widening, $land चौड़ीकरण, $land airport
   supporting: $compensation, $land, award

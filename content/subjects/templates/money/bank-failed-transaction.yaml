@@ -23,7 +23,8 @@ questions:
 terms:
   defining: atm, एटीएम, upi, यूपीआई, neft, rtgs, imps, debit $card, credit $card, क्रेडिट कार्ड, डेबिट
     कार्ड, net banking, netbanking, transaction failed, aeps, $illegal transaction, wrong $account,
-    galat $account, गलत $account, cash dispensed, cloned, skimming, auto debit, nach, ecs
+    galat $account, गलत $account, cash dispensed, cloned, skimming, auto debit, nach, ecs, $account
+    $aadhaar $withdraw, $account $money $deduct, $account fraud, $account फ्रॉड
   strong: transaction, ट्रांजेक्शन, लेनदेन, $account $deduct, $account $withdraw, phonepe, gpay,
     google pay, chargeback, $money $transfer $account, $account $money गायब, $account $money gayab,
     otp, ओटीपी, debited, फोनपे, गूगल पे, bhim, swipe

@@ -23,9 +23,9 @@ terms:
     154, 154 rectification, section 154, section 245, 80 c, 80 g, 12 a registration, tax evasion, कर
     चोरी, टैक्स चोरी, tep, ais mismatch, advance $tax, faceless, cit appeal, cit appeals, itat,
     efiling, e filing, ito, return processed, $refund reissue, husband $income, पति $income, 15 g,
-    15 h, capital gains
+    15 h, capital gains, ay $refund, $pan return, $pan रिटर्न
   strong: $tax $refund, $tax return, $tax demand, रिटर्न, return filed, rectification, intimation,
     $tax notice, $tax $deduct, assessee, taxpayer, करदाता, scrutiny notice, demand notice, return
-    $refund, return bhara, return file
+    $refund, return bhara, return file, ay
   weak: $tax, ay
   supporting: $refund

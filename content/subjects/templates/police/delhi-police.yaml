@@ -3,9 +3,9 @@ title:
   hi: दिल्ली पुलिस में शिकायत या एफआईआर
 authorityIds: [delhi-police]
 trap:
-  en: Delhi Police is under the Union Home Ministry. Use the national portal, not Delhi’s.
-  hi: दिल्ली पुलिस केंद्रीय गृह मंत्रालय के अधीन है। राष्ट्रीय पोर्टल का उपयोग करें, दिल्ली के पोर्टल
-    का नहीं।
+  en: Delhi Police is a central authority, so use the national portal and name the district or unit.
+  hi: दिल्ली पुलिस केंद्रीय प्राधिकरण है, इसलिए राष्ट्रीय पोर्टल का उपयोग करें और ज़िले या इकाई का नाम
+    लिखें।
 questions:
   - en: A copy of the daily diary entry of my complaint of {complaintDate} (number {complaintNumber}) at
       {policeStation} police station.

@@ -34,7 +34,8 @@ terms:
     रोजनामचा, lockup, हवालात, encounter, $vehicle seized, $vehicle जब्त, $vehicle सीज, $phone lost,
     $phone kho, $phone खो, $phone गुम, $phone gum, chor, चोर, चोरों, thief, thieves, stole, robbed,
     satta, सट्टा, जुआ, gambling, मारा पीटा, jaan se marne, जान से मारने, ncr $copy, csr $copy,
-    दुष्कर्म, $vehicle cheen, chain cheen, चेन छीन
+    दुष्कर्म, $vehicle cheen, chain cheen, चेन छीन, cybercrime, साइबरक्राइम, suspicious $death,
+    संदिग्ध मौत, sandigdh maut, online scam, telegram, टेलीग्राम, sextortion, honey trap
   strong: $police, thagi, ठगी, dhamki, धमकी, threatening, cheated, धोखाधड़ी, loot, लूट, छीन, छिन,
     छीना, chhin, arrest, giraftar, गिरफ्तार, गिरफ्तारी, accused, aropi, आरोपी, custody, हिरासत,
     beaten, पीटा, harassment, investigation, विवेचना, dcp, attacked, हमला, instagram, facebook,
@@ -43,7 +44,8 @@ terms:
     gali galoch, गाली, abused, goons, gunde, गुंडे, गुंडों, criminal, crime, अपराध, seized, fasa,
     फंसा, फंसाया, प्रताड़ित, उत्पीड़न, ganja, गांजा, नशा, nasha, bail, जमानत, summons, warrant,
     वारंट, dsp, dgp, acp office, sub inspector, io, mahila cell, women cell, chit fund, चिटफंड,
-    cheen, chheen, chheena, cheena, chhina
+    cheen, chheen, chheena, cheena, chhina, scam, संदिग्ध, फरार, farar, absconding, गवाह, gawah,
+    witness, bayan, बयान, lathi, लाठी, firing, गोली, चाकू, stabbed, trespass, भगा, bhaga
   weak: constable, inspector, सिपाही, accident, दुर्घटना, missing, jhagda, झगड़ा, sasural, ससुराल, in
-    laws, case, केस, fight, ladai, लड़ाई
+    laws, case, केस, fight, ladai, लड़ाई, मौत, maut
   supporting: fraud

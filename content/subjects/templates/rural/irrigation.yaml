@@ -16,9 +16,9 @@ questions:
     hi: इस काम की माप पुस्तिका की प्रविष्टियों और भुगतान किए गए बिलों की प्रतियाँ।
 terms:
   defining: canal, nahar, nehar, नहर, नहरों, irrigation, sinchai, sichai, सिंचाई, rajwaha, रजबहा,
-    राजवाहा, dam, बांध, embankment, तटबंध, $government tubewell, $government नलकूप, $government
-    ट्यूबवेल, checkdam, चेकडैम, lift irrigation, tail end, टेल, sluice, barrage, बैराज, anicut,
-    कुलाबा, गूल, water course, बाराबंदी, warabandi, खेत $water, khet $water, fields $water, $crop
-    $water, नहरी, nahri, minor canal, distributary, tank bund, जलाशय
-  strong: नलकूप, tubewell, ट्यूबवेल, reservoir, माइनर, desilting
+    राजवाहा, बांध, embankment, तटबंध, $government tubewell, $government नलकूप, $government ट्यूबवेल,
+    checkdam, चेकडैम, lift irrigation, tail end, टेल, sluice, barrage, बैराज, anicut, कुलाबा, गूल,
+    water course, बाराबंदी, warabandi, खेत $water, khet $water, fields $water, $crop $water, नहरी,
+    nahri, minor canal, distributary, tank bund, जलाशय, dam $water, dam gates, dam $construct
+  strong: नलकूप, tubewell, ट्यूबवेल, reservoir, माइनर, desilting, dam
   supporting: $water, $land, $crop, $farmer

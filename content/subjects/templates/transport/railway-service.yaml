@@ -26,7 +26,8 @@ terms:
     ठहराव, $train halt, $train track, $train पटरी, $train line, $train लाइन, $train quarter, $train
     colony, $train कॉलोनी, $train gate, rail neer, shatabdi, शताब्दी एक्सप्रेस, duronto, memu, demu,
     irctc food, general coach, जनरल डिब्बा, goods shed, parcel van, parcel $office, fell $train,
-    $train गिर
+    $train गिर, प्लेटफार्म, प्लेटफॉर्म, station platform, platform $ticket, platform number, $train
+    में, $train me, in train, in the train, on the train, $train $water, $train $dirty
   strong: $train, platform, प्लेटफार्म, प्लेटफॉर्म, berth, sleeper, स्लीपर, escalator, junction
     station, जंक्शन, foot overbridge, waiting room, coolie, कुली, डिब्बे, dibbe, बोगी, bogie, fatak,
     फाटक, पटरी, patri, एक्सप्रेस, passenger, पैसेंजर

@@ -23,6 +23,7 @@ terms:
     पुष्टाहार, pmmvy, matru vandana, matritva, मातृ वंदना, मातृत्व, take home ration, poshan, पोषण,
     balwadi, बालवाड़ी, aganwadi, aganbadi, आगनबाड़ी, आगनवाड़ी, आंगन बाड़ी, angan wadi, panjiri,
     पंजीरी, daliya, दलिया, supplementary nutrition, thr, गर्भवती $money, pregnant $money, pregnancy
-    $money, pehle $child 5000, creche
+    $money, pehle $child 5000, creche, anganwadi $recruitment, आंगनवाड़ी $recruitment, आंगनबाड़ी
+    $recruitment, anganbadi $recruitment
   strong: maternity benefit, sahayika, सहायिका, सेविका, sevika, malnutrition, कुपोषण
   weak: pregnant, गर्भवती, garbhvati

@@ -22,5 +22,5 @@ terms:
     उपकरण, sandhya suraksha, shravan bal, palanhar, पालनहार, ignoaps, oap, $pension $sarpanch,
     $pension $panchayat, welfare $pension, $farmer $pension, वृद्धापेंशन, vridhapension, कल्याणी
     $pension
-  strong: $pension, $widow
+  strong: $pension, $widow, $pension $money, $pension $account, $pension $bank, $pension $account $bank
   weak: $elderly, $disabled, वृद्धाश्रम

@@ -12,9 +12,9 @@ trap:
     हैं।
 questions:
   - en: A copy of the calculation sheet for my pension under the Employees' Pension Scheme, for service
-      with {employerName} (UAN {uan}) (PPO {ppoNumber}).
-    hi: "{employerName} में सेवा के लिए कर्मचारी पेंशन योजना में मेरी पेंशन (UAN {uan}) (PPO
-      {ppoNumber}) के गणना पत्रक की प्रति।"
+      with {employerName} (UAN or PPO {pensionAccountNumber}).
+    hi: "{employerName} में सेवा के लिए कर्मचारी पेंशन योजना में मेरी पेंशन (UAN या PPO
+      {pensionAccountNumber}) के गणना पत्रक की प्रति।"
   - en: A copy of the service history and pensionable salary record used for this pension.
     hi: इस पेंशन के लिए उपयोग किए गए सेवा विवरण और पेंशन योग्य वेतन के रिकॉर्ड की प्रति।
   - en: A copy of my pension payment order, or of the note rejecting or returning my claim.

@@ -20,7 +20,8 @@ questions:
     hi: मेरी सेवा पुस्तिका की प्रमाणित प्रति।
 sharedQuestionIds: [officer]
 terms:
-  defining: $retired $teacher, $state $government $pension, $state $government $retired, $teacher $pension
+  defining: $retired $teacher, $state $government $pension, $state $government $retired, $teacher
+    $pension, provisional $pension, अनंतिम $pension
   strong: $retired, $retired $pension, gratuity, ग्रेच्युटी, gpf, जीपीएफ, ppo, पीपीओ, commutation,
     family $pension, पारिवारिक $pension, parivarik $pension, फैमिली $pension, leave encashment, life
     $certificate, jeevan pramaan, जीवन प्रमाण, terminal benefits, pensionary, ops, purani $pension,

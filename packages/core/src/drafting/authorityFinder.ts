@@ -25,7 +25,7 @@ export interface AuthoritySuggestion {
 
 const MAX_SUGGESTION_COUNT = 5;
 /** A candidate below this share of the best score is noise. */
-const MIN_SCORE_RATIO = 0.3;
+const MIN_SCORE_RATIO = 0.25;
 
 const DEFAULT_PIO_DESIGNATIONS: Record<AuthorityLevel, Localized> = {
   central: { en: 'Central Public Information Officer', hi: 'केंद्रीय लोक सूचना अधिकारी' },

@@ -1,6 +1,12 @@
-import { findOccurrences, indexPositions } from './findOccurrences';
+import { findOccurrences, indexPositions, type Occurrence } from './findOccurrences';
 import { type ProblemWord, readProblemWords } from './problemWords';
-import { isTopic, type RoutingIndex, type Target, TERM_WEIGHTS } from './routingIndex';
+import {
+  type IndexedTerm,
+  isTopic,
+  type RoutingIndex,
+  type Target,
+  TERM_WEIGHTS,
+} from './routingIndex';
 
 export interface TermMatch extends Target {
   weight: number;
@@ -19,37 +25,41 @@ const ROLE_FACTORS = { landmark: 0.3, payee: 0.5 };
 /** A guessed word must not select an authority or a state. */
 const MIN_NAME_CERTAINTY = 0.8;
 
+function createMatch(
+  target: Target,
+  termWeight: number,
+  { positions, certainty, gap }: Occurrence,
+  words: ProblemWord[],
+): TermMatch {
+  const roles = positions.map((position) => words[position]?.role);
+  const role = findMatchRole(target, roles);
+  const lengthFactor = 1 + BONUS_PER_EXTRA_WORD * (positions.length - 1);
+  const contextFactor = GAP_FACTOR ** gap * (role ? ROLE_FACTORS[role] : 1);
+  const weight = termWeight * certainty * lengthFactor * contextFactor;
+  return {
+    ...target,
+    positions,
+    role,
+    weight,
+    isSupporting: termWeight === TERM_WEIGHTS.supporting,
+  };
+}
+
+/** Repeating a term adds no evidence, so only its best occurrence is kept. */
 function findRawMatches(words: ProblemWord[], index: RoutingIndex): TermMatch[] {
   const positionsByFeature = indexPositions(words);
+  function matchTerm(feature: number, term: IndexedTerm): TermMatch[] {
+    const [targetIndex, termWeight, isOrdered, ...otherFeatures] = term;
+    const target = index.targets[targetIndex];
+    if (!target || !otherFeatures.every((other) => positionsByFeature.has(other))) return [];
+    return findOccurrences({ words, positionsByFeature }, feature, otherFeatures, isOrdered === 1)
+      .filter(({ certainty }) => isTopic(target) || certainty >= MIN_NAME_CERTAINTY)
+      .map((occurrence) => createMatch(target, termWeight, occurrence, words))
+      .sort(compareWeights)
+      .slice(0, 1);
+  }
   return [...positionsByFeature.keys()].flatMap((feature) =>
-    (index.termsByFeature[feature] ?? []).flatMap(
-      ([targetIndex, termWeight, isOrdered, ...otherFeatures]) => {
-        const target = index.targets[targetIndex];
-        if (!target || !otherFeatures.every((other) => positionsByFeature.has(other))) return [];
-        const lengthFactor = 1 + BONUS_PER_EXTRA_WORD * otherFeatures.length;
-        return (
-          findOccurrences({ words, positionsByFeature }, feature, otherFeatures, isOrdered === 1)
-            .filter(({ certainty }) => isTopic(target) || certainty >= MIN_NAME_CERTAINTY)
-            .map(({ positions, certainty, gap }): TermMatch => {
-              const role = findMatchRole(
-                target,
-                positions.map((position) => words[position]?.role),
-              );
-              const contextFactor = GAP_FACTOR ** gap * (role ? ROLE_FACTORS[role] : 1);
-              return {
-                ...target,
-                positions,
-                role,
-                isSupporting: termWeight === TERM_WEIGHTS.supporting,
-                weight: termWeight * certainty * lengthFactor * contextFactor,
-              };
-            })
-            // Repeating a term adds no evidence, so only its best occurrence counts.
-            .sort(compareWeights)
-            .slice(0, 1)
-        );
-      },
-    ),
+    (index.termsByFeature[feature] ?? []).flatMap((term) => matchTerm(feature, term)),
   );
 }
 

@@ -37,6 +37,8 @@ const MIN_CROSS_SCRIPT_KEY_LENGTH = 5;
 const MIN_RELIABLE_CORRECTION_LENGTH = 8;
 const MIN_CORRECTED_WORD_LENGTH = 5;
 
+const ANUSVARA = '\u0902';
+
 const LANDMARK_PREPOSITIONS = new Set(['near', 'behind', 'opposite', 'beside', 'front']);
 const LANDMARK_POSTPOSITIONS = new Set(
   tokenizeText('paas pas samne saamne peeche piche bagal पास सामने पीछे बगल'),
@@ -101,7 +103,8 @@ function readWord(word: string, isEnglishText: boolean, index: RoutingIndex): Pr
   if (isStopWord(word) || exactFeatures?.length === 0) {
     return { isStopWord: isStopWord(word), readings: exact, phraseReadings: exact };
   }
-  const stem = createReadings(index.featuresByKey[getStemKey(word)], CERTAINTIES.stem);
+  const stemFeatures = index.featuresByKey[getStemKey(word)];
+  const stem = createReadings(stemFeatures, CERTAINTIES.stem);
   if (exact.size + stem.size > 0) {
     // A phrase may be indexed in only one script, although this word is known in the other.
     const soundKey = getSoundKey(word);
@@ -112,7 +115,10 @@ function readWord(word: string, isEnglishText: boolean, index: RoutingIndex): Pr
       ...stem,
       ...exact,
     ]);
-    return { isStopWord: false, readings: exact.size > 0 ? exact : stem, phraseReadings };
+    // Only a plural ending is safe to remove from a lone Hindi word: लगाना is not a form of लगान.
+    const isStemReliable = !isDevanagari(word) || word.endsWith(ANUSVARA);
+    const inexact = isStemReliable ? stem : createReadings(stemFeatures, CERTAINTIES.doubtful);
+    return { isStopWord: false, readings: exact.size > 0 ? exact : inexact, phraseReadings };
   }
   const guesses = listGuesses(word, isEnglishText && !isDevanagari(word), index);
   const [best] = guesses;

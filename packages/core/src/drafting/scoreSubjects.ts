@@ -12,7 +12,7 @@ export interface Candidate {
 
 /** Each further match counts for less, so that many weak terms do not outweigh a defining one. */
 const NEXT_MATCH_FACTOR = 0.6;
-const NEXT_AUTHORITY_FACTOR = 0.65;
+const NEXT_AUTHORITY_FACTOR = 0.55;
 const INHERITED_FACTOR = 0.9;
 /** For a name that could mean several subjects, or is only an alternative for this one. */
 const UNSUPPORTED_NAME_FACTOR = 0.4;
