@@ -1,0 +1,14 @@
+import type { CatalogueEntry } from '@arzi/core/guide/article';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusTag } from '@/components/ui/StatusTag';
+
+export function OfflineTag({ entry }: { entry: CatalogueEntry }): ReactElement {
+  const { t } = useTranslation('guide');
+  return entry.packId ? (
+    <StatusTag tone="neutral" icon="cloud-download-outline" label={t('article.notDownloaded')} />
+  ) : (
+    <StatusTag tone="primary" icon="cloud-done-outline" label={t('article.offline')} />
+  );
+}

@@ -1,0 +1,27 @@
+import type { CatalogueEntry } from '@arzi/core/guide/article';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { useArticle } from '@/hooks/guide/useArticle';
+
+import { ArticleContent } from './ArticleContent';
+import { ArticleHeading } from './ArticleHeading';
+import { ArticleNotDownloaded } from './ArticleNotDownloaded';
+import { BookmarkButton } from './BookmarkButton';
+
+export function ArticleReader({ entry }: { entry: CatalogueEntry }): ReactElement {
+  const { t } = useTranslation('guide');
+  const state = useArticle(entry);
+  return (
+    <Screen title={t(`topic.${entry.topic}.title`)} trailing={<BookmarkButton articleId={entry.id} />}>
+      <ArticleHeading entry={entry} />
+      {state.status === 'ready' && <ArticleContent article={state.article} />}
+      {state.status === 'loading' && <SkeletonCards />}
+      {state.status === 'failed' && <LoadFailure onRetry={state.retry} />}
+      {state.status === 'notDownloaded' && <ArticleNotDownloaded entry={entry} />}
+    </Screen>
+  );
+}

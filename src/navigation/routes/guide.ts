@@ -1,0 +1,17 @@
+import type { Topic } from '@arzi/core/guide/article';
+
+import type { RouteTable } from '@/navigation/routeTable';
+
+export type GuideParamList = {
+  ArticleList: { topic: Topic };
+  Article: { articleId: string };
+  Search: undefined;
+  Bookmarks: undefined;
+};
+
+export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
+  ArticleList: { path: 'topic/:topic', load: () => import('@/screens/guide/ArticleListScreen') },
+  Article: { path: 'article/:articleId', load: () => import('@/screens/guide/ArticleScreen') },
+  Search: { path: 'search', load: () => import('@/screens/guide/SearchScreen') },
+  Bookmarks: { path: 'bookmarks', load: () => import('@/screens/guide/BookmarksScreen') },
+};
