@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
 import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 
 import { ArticleCard } from './ArticleCard';
+import { CalculatorRow } from './calculator/CalculatorRow';
 import { DecisionFilters } from './DecisionFilters';
 import { PendingContent } from './PendingContent';
 
@@ -27,6 +29,7 @@ export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
         data={entries && filterEntries(entries, filter)}
         renderItem={({ item }) => <ArticleCard hidesTopic entry={item} />}
         contentContainerStyle={contentStyle}
+ListHeaderComponent={topic === 'deadlines' ? <RowGroup><CalculatorRow /></RowGroup> : undefined}
         ListEmptyComponent={
           entries ? (
             <EmptyPlaceholder

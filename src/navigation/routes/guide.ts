@@ -7,6 +7,7 @@ export type GuideParamList = {
   Article: { articleId: string };
   Search: undefined;
   Bookmarks: undefined;
+  DeadlineCalculator: undefined;
 };
 
 export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
@@ -14,4 +15,5 @@ export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
   Article: { path: 'article/:articleId', load: () => import('@/screens/guide/ArticleScreen') },
   Search: { path: 'search', load: () => import('@/screens/guide/SearchScreen') },
   Bookmarks: { path: 'bookmarks', load: () => import('@/screens/guide/BookmarksScreen') },
+  DeadlineCalculator: { path: 'calculator', load: () => import('@/screens/guide/DeadlineCalculatorScreen') },
 };

@@ -2,11 +2,13 @@ import { TOPICS } from '@arzi/core/guide/article';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CalculatorRow } from '@/components/guide/calculator/CalculatorRow';
 import { GuideSearchButton } from '@/components/guide/GuideSearchButton';
 import { TopicCard } from '@/components/guide/TopicCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ShortcutGrid } from '@/components/ui/ShortcutCard';
+import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -27,6 +29,7 @@ export default function TopicsScreen(): ReactElement {
           <TopicCard key={topic} topic={topic} articleCount={catalogue?.filter((entry) => entry.topic === topic).length} />
         ))}
       </ShortcutGrid>
+<RowGroup><CalculatorRow /></RowGroup>
     </Screen>
   );
 }

@@ -1,0 +1,46 @@
+import type { Deadline } from '@arzi/core/deadlines/deadline';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeadlineChip } from '@/components/deadlines/DeadlineChip';
+import { DeadlineWorking } from '@/components/deadlines/DeadlineWorking';
+import { AppText } from '@/components/ui/AppText';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup, SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
+
+export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): ReactElement {
+  const { t } = useTranslation(['guide', 'deadlines']);
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const { formatDateTime, formatSummary } = useDeadlineText();
+  return (
+    <>
+      <GroupHeading title={t('calculator.results')} />
+      {deadlines.map((deadline) => {
+        const { kind, date, time } = deadline;
+        return (
+          <SurfaceCard key={kind} testID={`deadline-${kind}`}>
+            <Row justify="space-between" wrap>
+              <AppText variant="label" color="onSurfaceVariant">
+                {t(`deadlines:kind.${kind}.name`)}
+              </AppText>
+              <DeadlineChip deadline={deadline} now={now} />
+            </Row>
+            <AppText role="heading" aria-live="polite" variant="headline">
+              {date ? formatDateTime({ date, time }) : formatSummary(deadline, now)}
+            </AppText>
+            <DeadlineWorking deadline={deadline} now={now} />
+          </SurfaceCard>
+        );
+      })}
+      <RowGroup>
+        <ListRow icon="folder-open-outline" title={t('calculator.track')} caption={t('calculator.trackCaption')} onPress={() => navigation.navigate('CaseEditor')} />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { calculateStageDeadlines, CALCULATOR_STAGES, type CalculatorInput } from '@arzi/core/deadlines/calculator';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalculatorFields } from '@/components/guide/calculator/CalculatorFields';
+import { CalculatorResults } from '@/components/guide/calculator/CalculatorResults';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+
+const EMPTY_INPUT: CalculatorInput = {
+  stage: 'request',
+  dates: {},
+  receiptTime: '',
+  flags: { lifeOrLiberty: false, viaApio: false, thirdParty: false },
+  isDecisionExtended: false,
+};
+
+export default function DeadlineCalculatorScreen(): ReactElement {
+  const { t } = useTranslation('guide');
+  const [input, setInput] = useState(EMPTY_INPUT);
+  const { deadlines, faults } = calculateStageDeadlines(input);
+  const updateInput = (changes: Partial<CalculatorInput>): void => setInput((previous) => ({ ...previous, ...changes }));
+  return (
+    <Screen title={t('calculator.title')}>
+      <FieldFrame label={t('calculator.stageLabel')}>
+        <SegmentedControl
+          label={t('calculator.stageLabel')}
+          options={CALCULATOR_STAGES.map((value) => ({ value, label: t(`calculator.stage.${value}`) }))}
+          value={input.stage}
+          onChange={(stage) => updateInput({ stage })}
+        />
+      </FieldFrame>
+      <CalculatorFields input={input} faults={faults} onChange={updateInput} />
+      {deadlines.length > 0 ? (
+        <CalculatorResults deadlines={deadlines} />
+      ) : (
+        <InlineNotice message={t(faults.length > 0 ? 'calculator.invalid' : `calculator.prompt.${input.stage}`)} />
+      )}
+    </Screen>
+  );
+}
