@@ -10,7 +10,9 @@ const bookmarkListSchema = z.object({ bookmarks: z.array(bookmarkSchema) });
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 type BookmarkList = z.infer<typeof bookmarkListSchema>;
 
-export function createBookmarkStore({ services }: StoreRegistry): StoreApi<RecordState<BookmarkList>> {
+export function createBookmarkStore({
+  services,
+}: StoreRegistry): StoreApi<RecordState<BookmarkList>> {
   return createRecordStore<BookmarkList>(services.keyValueStore, {
     key: 'bookmarks',
     schemaVersion: 1,

@@ -21,17 +21,32 @@ interface ArticleCardProps {
   findHighlights?: SearchResponse['findHighlights'];
 }
 
-export const ArticleCard = memo(function ArticleCard({ entry, hidesTopic, hasCornerButton, findHighlights }: ArticleCardProps): ReactElement {
+export const ArticleCard = memo(function ArticleCard({
+  entry,
+  hidesTopic,
+  hasCornerButton,
+  findHighlights,
+}: ArticleCardProps): ReactElement {
   const { t } = useTranslation('guide');
   const openArticle = useOpenArticle();
   const { id, title, summary, sections, decision } = entry;
   return (
     <SurfaceCard onPress={() => openArticle(id)}>
       <Column gap="xs">
-        <HighlightedText variant="title" text={title} findHighlights={findHighlights} style={hasCornerButton && { marginRight: SPACING.xxl }} />
+        <HighlightedText
+          variant="title"
+          text={title}
+          findHighlights={findHighlights}
+          style={hasCornerButton && { marginRight: SPACING.xxl }}
+        />
         {decision && (
           <Column>
-            <HighlightedText variant="label" tone="pink" text={decision.caseName} findHighlights={findHighlights} />
+            <HighlightedText
+              variant="label"
+              tone="pink"
+              text={decision.caseName}
+              findHighlights={findHighlights}
+            />
             <AppText variant="caption" color="onSurfaceMuted">
               {[
                 decision.court,
@@ -41,7 +56,12 @@ export const ArticleCard = memo(function ArticleCard({ entry, hidesTopic, hasCor
             </AppText>
           </Column>
         )}
-        <HighlightedText variant="secondary" color="onSurfaceVariant" text={summary} findHighlights={findHighlights} />
+        <HighlightedText
+          variant="secondary"
+          color="onSurfaceVariant"
+          text={summary}
+          findHighlights={findHighlights}
+        />
       </Column>
       <ArticleTags entry={entry} hidesTopic={hidesTopic} />
     </SurfaceCard>

@@ -19,7 +19,9 @@ export function ArticleTags({ entry, hidesTopic }: ArticleTagsProps): ReactEleme
   const { t } = useTranslation('guide');
   return (
     <Row wrap>
-      {!hidesTopic && <StatusTag label={t(`topic.${entry.topic}.name`)} {...TOPIC_STYLES[entry.topic]} />}
+      {!hidesTopic && (
+        <StatusTag label={t(`topic.${entry.topic}.name`)} {...TOPIC_STYLES[entry.topic]} />
+      )}
       <OfflineTag entry={entry} />
       <AppText variant="caption" color="onSurfaceMuted" style={{ marginLeft: 'auto' }}>
         {t('article.readingTime', { minuteCount: entry.readingMinutes })}

@@ -42,7 +42,12 @@ export function BookmarkRow({ entry, onRemove }: BookmarkRowProps): ReactElement
     >
       <ArticleCard hasCornerButton entry={entry} />
       <View style={styles.removeButton}>
-        <IconButton plain icon="trash-outline" label={t('bookmarks.removeNamed', { title: entry.title })} onPress={() => void onRemove()} />
+        <IconButton
+          plain
+          icon="trash-outline"
+          label={t('bookmarks.removeNamed', { title: entry.title })}
+          onPress={() => void onRemove()}
+        />
       </View>
     </Swipeable>
   );

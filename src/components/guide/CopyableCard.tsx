@@ -22,7 +22,11 @@ export function CopyableCard({ text, copyLabel, children }: CopyableCardProps): 
       <Column>
         <Divider />
         <Row justify="flex-end">
-          <TextButton icon="copy-outline" label={copyLabel ?? t('copy.label')} onPress={() => void copyText(text)} />
+          <TextButton
+            icon="copy-outline"
+            label={copyLabel ?? t('copy.label')}
+            onPress={() => void copyText(text)}
+          />
         </Row>
       </Column>
     </SurfaceCard>

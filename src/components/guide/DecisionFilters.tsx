@@ -15,7 +15,9 @@ interface DecisionFiltersProps {
 
 export function DecisionFilters({ entries, filter, onChange }: DecisionFiltersProps): ReactElement {
   const { t } = useTranslation('guide');
-  const citedSections = SECTIONS.filter((section) => filterEntries(entries, { section }).length > 0);
+  const citedSections = SECTIONS.filter(
+    (section) => filterEntries(entries, { section }).length > 0,
+  );
   return (
     <Column style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm }}>
       <ChipScroller label={t('filter.forum')}>
@@ -33,7 +35,9 @@ export function DecisionFilters({ entries, filter, onChange }: DecisionFiltersPr
         {[undefined, ...citedSections].map((section) => (
           <CountChip
             key={section ?? 'all'}
-            label={section ? t('sections', { count: 1, numbers: section }) : t('filter.allSections')}
+            label={
+              section ? t('sections', { count: 1, numbers: section }) : t('filter.allSections')
+            }
             selected={filter.section === section}
             onPress={() => onChange({ ...filter, section })}
           />

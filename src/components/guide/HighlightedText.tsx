@@ -11,7 +11,11 @@ interface HighlightedTextProps extends Omit<ComponentProps<typeof AppText>, 'chi
   findHighlights?: SearchResponse['findHighlights'];
 }
 
-export function HighlightedText({ text, findHighlights, ...textProps }: HighlightedTextProps): ReactElement {
+export function HighlightedText({
+  text,
+  findHighlights,
+  ...textProps
+}: HighlightedTextProps): ReactElement {
   const { colors, tones } = useTheme();
   const { fontFamily } = useTextStyle('bodyStrong', text);
   const highlightStyle = { fontFamily, color: colors.onSurface, backgroundColor: tones.amber.tint };

@@ -5,6 +5,9 @@ import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import type { LazyValue } from '@/hooks/useLazyValue';
 
 /** The loading or failed state of a `LazyValue`. */
-export function PendingContent({ hasFailed, retry }: Omit<LazyValue<unknown>, 'value'>): ReactElement {
+export function PendingContent({
+  hasFailed,
+  retry,
+}: Omit<LazyValue<unknown>, 'value'>): ReactElement {
   return hasFailed ? <LoadFailure onRetry={retry} /> : <SkeletonCards />;
 }

@@ -22,14 +22,22 @@ export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
   const entries = catalogue.value?.filter((entry) => entry.topic === topic);
   return (
     <>
-      {entries && topic === 'decisions' && <DecisionFilters entries={entries} filter={filter} onChange={setFilter} />}
+      {entries && topic === 'decisions' && (
+        <DecisionFilters entries={entries} filter={filter} onChange={setFilter} />
+      )}
       <FlatList
         // Remounting returns a newly filtered list to its first row.
         key={`${filter.forum}:${filter.section}`}
         data={entries && filterEntries(entries, filter)}
         renderItem={({ item }) => <ArticleCard hidesTopic entry={item} />}
         contentContainerStyle={contentStyle}
-ListHeaderComponent={topic === 'deadlines' ? <RowGroup><CalculatorRow /></RowGroup> : undefined}
+        ListHeaderComponent={
+          topic === 'deadlines' ? (
+            <RowGroup>
+              <CalculatorRow />
+            </RowGroup>
+          ) : undefined
+        }
         ListEmptyComponent={
           entries ? (
             <EmptyPlaceholder

@@ -13,7 +13,9 @@ export type ArticleState =
 /** Loads the whole article for a catalogue entry. */
 export function useArticle({ id, topic, packId }: CatalogueEntry): ArticleState {
   const language = useLanguage();
-  const { value, hasFailed, retry } = useLazyValue(packId ? undefined : ARTICLE_LOADERS[topic][language]);
+  const { value, hasFailed, retry } = useLazyValue(
+    packId ? undefined : ARTICLE_LOADERS[topic][language],
+  );
   if (packId) return { status: 'notDownloaded', packId };
   const article = value?.find((candidate) => candidate.id === id);
   if (article) return { status: 'ready', article };

@@ -38,11 +38,15 @@ export function useBookmarks(): BookmarkAccess {
     reload,
     articleIds: value.bookmarks.map(({ articleId }) => articleId),
     async addBookmark(articleId) {
-      const isSaved = await replaceBookmark(articleId, [{ articleId, savedAt: new Date().toISOString() }]);
+      const isSaved = await replaceBookmark(articleId, [
+        { articleId, savedAt: new Date().toISOString() },
+      ]);
       if (isSaved) showToast('success', t('bookmarks.added'));
     },
     async removeBookmark(articleId) {
-      const removedBookmarks = value.bookmarks.filter((bookmark) => bookmark.articleId === articleId);
+      const removedBookmarks = value.bookmarks.filter(
+        (bookmark) => bookmark.articleId === articleId,
+      );
       const isSaved = await replaceBookmark(articleId, []);
       if (isSaved) {
         showToast('success', t('bookmarks.removed'), {

@@ -15,5 +15,8 @@ export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
   Article: { path: 'article/:articleId', load: () => import('@/screens/guide/ArticleScreen') },
   Search: { path: 'search', load: () => import('@/screens/guide/SearchScreen') },
   Bookmarks: { path: 'bookmarks', load: () => import('@/screens/guide/BookmarksScreen') },
-  DeadlineCalculator: { path: 'calculator', load: () => import('@/screens/guide/DeadlineCalculatorScreen') },
+  DeadlineCalculator: {
+    path: 'calculator',
+    load: () => import('@/screens/guide/DeadlineCalculatorScreen'),
+  },
 };

@@ -3,12 +3,17 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { RouteTable } from '@/navigation/routeTable';
 
 import { CASES_ROUTES, type CasesParamList } from './cases';
+import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
 import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
 import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
 
-type StackParamList = CasesParamList & LettersParamList & RemindersParamList & SettingsParamList;
+type StackParamList = CasesParamList &
+  GuideParamList &
+  LettersParamList &
+  RemindersParamList &
+  SettingsParamList;
 
 export type RootParamList = StackParamList & {
   Onboarding: undefined;
@@ -18,6 +23,7 @@ export type RootParamList = StackParamList & {
 /** The screens pushed over the tabs. */
 export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...CASES_ROUTES,
+  ...GUIDE_ROUTES,
   ...LETTERS_ROUTES,
   ...REMINDERS_ROUTES,
   ...SETTINGS_ROUTES,

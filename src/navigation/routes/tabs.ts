@@ -2,10 +2,12 @@ import type { RouteTable } from '@/navigation/routeTable';
 
 export type TabParamList = {
   Home: undefined;
+  Topics: undefined;
   Cases: undefined;
 };
 
 /** The tabs after Home, which loads at launch, in the order of the tab bar. */
 export const TAB_ROUTES: RouteTable<Omit<TabParamList, 'Home'>> = {
+  Topics: { path: 'topics', load: () => import('@/screens/guide/TopicsScreen') },
   Cases: { path: 'cases', load: () => import('@/screens/cases/CaseDeskScreen') },
 };

@@ -18,7 +18,13 @@ export default function ArticleListScreen(): ReactElement {
       scrollable={false}
       title={t(`topic.${topic}.title`)}
       caption={t(`topic.${topic}.description`)}
-      trailing={<IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />}
+      trailing={
+        <IconButton
+          icon="search-outline"
+          label={t('search.title')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
     >
       <TopicArticles key={topic} topic={topic} />
     </Screen>

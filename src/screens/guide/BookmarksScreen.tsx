@@ -31,18 +31,27 @@ export default function BookmarksScreen(): ReactElement {
         icon="bookmark-outline"
         title={t('bookmarks.emptyTitle')}
         message={t('bookmarks.emptyMessage')}
-        action={{ label: t('topics.title'), onPress: () => navigation.popTo('Tabs', { screen: 'Topics' }) }}
+        action={{
+          label: t('topics.title'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Topics' }),
+        }}
       />
     );
   }
 
   return (
-    <Screen scrollable={false} title={t('bookmarks.title')} caption={entries.length > 0 ? t('bookmarks.swipeHint') : undefined}>
+    <Screen
+      scrollable={false}
+      title={t('bookmarks.title')}
+      caption={entries.length > 0 ? t('bookmarks.swipeHint') : undefined}
+    >
       {/* Here rather than around the app, so that the gesture library is not loaded at launch. */}
       <GestureHandlerRootView>
         <FlatList
           data={entries}
-          renderItem={({ item }) => <BookmarkRow entry={item} onRemove={() => removeBookmark(item.id)} />}
+          renderItem={({ item }) => (
+            <BookmarkRow entry={item} onRemove={() => removeBookmark(item.id)} />
+          )}
           contentContainerStyle={contentStyle}
           ListEmptyComponent={renderPlaceholder()}
         />

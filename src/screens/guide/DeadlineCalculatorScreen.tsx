@@ -1,4 +1,8 @@
-import { calculateStageDeadlines, CALCULATOR_STAGES, type CalculatorInput } from '@arzi/core/deadlines/calculator';
+import {
+  calculateStageDeadlines,
+  CALCULATOR_STAGES,
+  type CalculatorInput,
+} from '@arzi/core/deadlines/calculator';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,13 +25,17 @@ export default function DeadlineCalculatorScreen(): ReactElement {
   const { t } = useTranslation('guide');
   const [input, setInput] = useState(EMPTY_INPUT);
   const { deadlines, faults } = calculateStageDeadlines(input);
-  const updateInput = (changes: Partial<CalculatorInput>): void => setInput((previous) => ({ ...previous, ...changes }));
+  const updateInput = (changes: Partial<CalculatorInput>): void =>
+    setInput((previous) => ({ ...previous, ...changes }));
   return (
     <Screen title={t('calculator.title')}>
       <FieldFrame label={t('calculator.stageLabel')}>
         <SegmentedControl
           label={t('calculator.stageLabel')}
-          options={CALCULATOR_STAGES.map((value) => ({ value, label: t(`calculator.stage.${value}`) }))}
+          options={CALCULATOR_STAGES.map((value) => ({
+            value,
+            label: t(`calculator.stage.${value}`),
+          }))}
           value={input.stage}
           onChange={(stage) => updateInput({ stage })}
         />
@@ -36,7 +44,9 @@ export default function DeadlineCalculatorScreen(): ReactElement {
       {deadlines.length > 0 ? (
         <CalculatorResults deadlines={deadlines} />
       ) : (
-        <InlineNotice message={t(faults.length > 0 ? 'calculator.invalid' : `calculator.prompt.${input.stage}`)} />
+        <InlineNotice
+          message={t(faults.length > 0 ? 'calculator.invalid' : `calculator.prompt.${input.stage}`)}
+        />
       )}
     </Screen>
   );

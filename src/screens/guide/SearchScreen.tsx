@@ -33,7 +33,12 @@ export default function SearchScreen(): ReactElement {
         <QueryField autoFocus label={t('search.label')} value={text} onChangeText={setText} />
       </View>
       {/* The key returns to the top, and collapses the results, for each new query. */}
-      <ScrollView key={query} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={contentStyle}>
+      <ScrollView
+        key={query}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+      >
         {query.length >= MIN_QUERY_LENGTH ? (
           <SearchResults query={query} isOnline={isOnline} onSelectSuggestion={selectSuggestion} />
         ) : (

@@ -21,15 +21,27 @@ export default function TopicsScreen(): ReactElement {
       isTabRoot
       title={t('topics.title')}
       caption={t('topics.caption')}
-      trailing={<IconButton icon="bookmark-outline" label={t('bookmarks.title')} onPress={() => navigation.navigate('Bookmarks')} />}
+      trailing={
+        <IconButton
+          icon="bookmark-outline"
+          label={t('bookmarks.title')}
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
+      }
     >
       <GuideSearchButton />
       <ShortcutGrid>
         {TOPICS.map((topic) => (
-          <TopicCard key={topic} topic={topic} articleCount={catalogue?.filter((entry) => entry.topic === topic).length} />
+          <TopicCard
+            key={topic}
+            topic={topic}
+            articleCount={catalogue?.filter((entry) => entry.topic === topic).length}
+          />
         ))}
       </ShortcutGrid>
-<RowGroup><CalculatorRow /></RowGroup>
+      <RowGroup>
+        <CalculatorRow />
+      </RowGroup>
     </Screen>
   );
 }

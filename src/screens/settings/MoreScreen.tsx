@@ -7,11 +7,17 @@ import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export default function MoreScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'guide']);
   const navigation = useAppNavigation();
   return (
     <Screen title={t('more.title')} leading="close">
       <RowGroup>
+        <ListRow
+          icon="bookmark-outline"
+          title={t('guide:bookmarks.title')}
+          caption={t('guide:bookmarks.caption')}
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
         <ListRow
           icon="settings-outline"
           title={t('title')}

@@ -6,7 +6,11 @@ import { findFirstEvent } from '../cases/timeline';
 import { type EventFault, validateEvent } from '../cases/validateEvent';
 import type { CalendarDate, LocalDateTime, TimeOfDay } from '../dates/calendarDate';
 import { DEFAULT_LANGUAGE } from '../language';
-import { calculateDecisionDeadline, calculateFirstAppealDeadline, calculateSecondAppealDeadline } from './appealDeadlines';
+import {
+  calculateDecisionDeadline,
+  calculateFirstAppealDeadline,
+  calculateSecondAppealDeadline,
+} from './appealDeadlines';
 import type { Deadline } from './deadline';
 import { calculateReplyDeadline } from './replyDeadline';
 
@@ -38,7 +42,12 @@ export interface Calculation {
   faults: EventFault[];
 }
 
-function buildEvents({ stage, dates, receiptTime, isDecisionExtended }: CalculatorInput): CaseEvent[] {
+function buildEvents({
+  stage,
+  dates,
+  receiptTime,
+  isDecisionExtended,
+}: CalculatorInput): CaseEvent[] {
   return STAGE_EVENT_TYPES[stage].flatMap((type): CaseEvent[] => {
     const date = dates[type];
     if (!date) return [];
@@ -53,9 +62,16 @@ function buildEvents({ stage, dates, receiptTime, isDecisionExtended }: Calculat
 
 /** Runs the deadline engine on a temporary case that has only the events of one stage. */
 export function calculateStageDeadlines(input: CalculatorInput): Calculation {
-  let record: CaseRecord = createCase({ id: 'calculator', createdAt: new Date(0).toISOString(), language: DEFAULT_LANGUAGE, ...input.flags });
+  let record: CaseRecord = createCase({
+    id: 'calculator',
+    createdAt: new Date(0).toISOString(),
+    language: DEFAULT_LANGUAGE,
+    ...input.flags,
+  });
   for (const event of buildEvents(input)) {
-    const faults = validateEvent(record, event, MAX_DATE_TIME).filter(({ code }) => code !== 'missingPrerequisite');
+    const faults = validateEvent(record, event, MAX_DATE_TIME).filter(
+      ({ code }) => code !== 'missingPrerequisite',
+    );
     if (faults.length > 0) return { deadlines: [], faults };
     record = { ...record, events: [...record.events, event] };
   }

@@ -14,7 +14,10 @@ export function findEntries(catalogue: CatalogueEntry[], articleIds: string[]): 
   return articleIds.flatMap((articleId) => catalogue.find(({ id }) => id === articleId) ?? []);
 }
 
-export function filterEntries(entries: CatalogueEntry[], { forum, section }: DecisionFilter): CatalogueEntry[] {
+export function filterEntries(
+  entries: CatalogueEntry[],
+  { forum, section }: DecisionFilter,
+): CatalogueEntry[] {
   return entries.filter(
     ({ decision, sections }) =>
       (!forum || decision?.forum === forum) && (!section || sections.includes(section)),

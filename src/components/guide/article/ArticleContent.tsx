@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 
+import { ArticleActionButton } from './ArticleActionButton';
 import { OfficialSources } from './OfficialSources';
 import { RelatedArticles } from './RelatedArticles';
 
@@ -19,6 +20,7 @@ export function ArticleContent({ article }: { article: Article }): ReactElement 
   return (
     <>
       <MarkdownBody markdown={article.body} />
+      <ArticleActionButton action={article.action} />
       <OfficialSources sources={article.sources} />
       <RelatedArticles articleIds={article.relatedIds} />
       <Column style={{ padding: SPACING.sm }}>

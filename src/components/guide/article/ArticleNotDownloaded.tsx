@@ -11,7 +11,11 @@ export function ArticleNotDownloaded({ entry }: { entry: CatalogueEntry }): Reac
   return (
     <>
       <AppText variant="article">{entry.summary}</AppText>
-      <EmptyPlaceholder icon="cloud-offline-outline" title={t('article.unavailableTitle')} message={t('article.unavailableMessage')} />
+      <EmptyPlaceholder
+        icon="cloud-offline-outline"
+        title={t('article.unavailableTitle')}
+        message={t('article.unavailableMessage')}
+      />
     </>
   );
 }

@@ -16,7 +16,10 @@ export function ArticleReader({ entry }: { entry: CatalogueEntry }): ReactElemen
   const { t } = useTranslation('guide');
   const state = useArticle(entry);
   return (
-    <Screen title={t(`topic.${entry.topic}.title`)} trailing={<BookmarkButton articleId={entry.id} />}>
+    <Screen
+      title={t(`topic.${entry.topic}.title`)}
+      trailing={<BookmarkButton articleId={entry.id} />}
+    >
       <ArticleHeading entry={entry} />
       {state.status === 'ready' && <ArticleContent article={state.article} />}
       {state.status === 'loading' && <SkeletonCards />}

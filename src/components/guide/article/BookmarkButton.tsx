@@ -8,8 +8,17 @@ export function BookmarkButton({ articleId }: { articleId: string }): ReactEleme
   const { t } = useTranslation('guide');
   const { articleIds, addBookmark, removeBookmark } = useBookmarks();
   return articleIds.includes(articleId) ? (
-    <IconButton icon="bookmark" tone="primary" label={t('bookmarks.remove')} onPress={() => void removeBookmark(articleId)} />
+    <IconButton
+      icon="bookmark"
+      tone="primary"
+      label={t('bookmarks.remove')}
+      onPress={() => void removeBookmark(articleId)}
+    />
   ) : (
-    <IconButton icon="bookmark-outline" label={t('bookmarks.add')} onPress={() => void addBookmark(articleId)} />
+    <IconButton
+      icon="bookmark-outline"
+      label={t('bookmarks.add')}
+      onPress={() => void addBookmark(articleId)}
+    />
   );
 }

@@ -17,7 +17,10 @@ export function DecisionFacts({ decision }: { decision: Decision }): ReactElemen
     { label: t('decision.citation'), value: decision.citation },
   ].filter(({ value }) => value);
   return (
-    <CopyableCard copyLabel={t('decision.copy')} text={[decision.caseName, ...facts.map(({ value }) => value)].join(', ')}>
+    <CopyableCard
+      copyLabel={t('decision.copy')}
+      text={[decision.caseName, ...facts.map(({ value }) => value)].join(', ')}
+    >
       <AppText variant="title" tone="pink">
         {decision.caseName}
       </AppText>

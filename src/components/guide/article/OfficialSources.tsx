@@ -29,7 +29,14 @@ export function OfficialSources({ sources }: { sources: SourceRef[] }): ReactEle
         </AppText>
       </Row>
       {sources.map(({ label, url, kind }) => (
-        <ListRow key={label} role="link" icon={SOURCE_ICONS[kind]} title={label} caption={new URL(url).hostname.replace(/^www\./, '')} onPress={() => openLink(url)} />
+        <ListRow
+          key={label}
+          role="link"
+          icon={SOURCE_ICONS[kind]}
+          title={label}
+          caption={new URL(url).hostname.replace(/^www\./, '')}
+          onPress={() => openLink(url)}
+        />
       ))}
     </RowGroup>
   );

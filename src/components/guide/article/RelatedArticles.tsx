@@ -19,7 +19,13 @@ export function RelatedArticles({ articleIds }: { articleIds: string[] }): React
       <GroupHeading title={t('article.related')} />
       <RowGroup>
         {entries.map(({ id, topic, title, decision }) => (
-          <ListRow key={id} {...TOPIC_STYLES[topic]} title={title} caption={decision?.caseName ?? t(`topic.${topic}.name`)} onPress={() => openArticle(id)} />
+          <ListRow
+            key={id}
+            {...TOPIC_STYLES[topic]}
+            title={title}
+            caption={decision?.caseName ?? t(`topic.${topic}.name`)}
+            onPress={() => openArticle(id)}
+          />
         ))}
       </RowGroup>
     </>

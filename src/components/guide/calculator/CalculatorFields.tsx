@@ -46,9 +46,18 @@ export function CalculatorFields({ input, faults, onChange }: CalculatorFieldsPr
       return (
         <>
           {renderDateField('received')}
-          <CaseFlagFields flags={flags} onChange={(changes) => onChange({ flags: { ...flags, ...changes } })} />
+          <CaseFlagFields
+            flags={flags}
+            onChange={(changes) => onChange({ flags: { ...flags, ...changes } })}
+          />
           {flags.lifeOrLiberty && (
-            <DateField clearable mode="time" label={t('calculator.time')} value={input.receiptTime} onChange={(receiptTime) => onChange({ receiptTime })} />
+            <DateField
+              clearable
+              mode="time"
+              label={t('calculator.time')}
+              value={input.receiptTime}
+              onChange={(receiptTime) => onChange({ receiptTime })}
+            />
           )}
           {showsMoreDates ? (
             <>
@@ -57,7 +66,11 @@ export function CalculatorFields({ input, faults, onChange }: CalculatorFieldsPr
               {!!(dates.feeDemanded || dates.feePaid) && renderDateField('feePaid')}
             </>
           ) : (
-            <TextButton icon="add-circle-outline" label={t('calculator.moreDates')} onPress={() => setShowsMoreDates(true)} />
+            <TextButton
+              icon="add-circle-outline"
+              label={t('calculator.moreDates')}
+              onPress={() => setShowsMoreDates(true)}
+            />
           )}
         </>
       );
@@ -72,7 +85,10 @@ export function CalculatorFields({ input, faults, onChange }: CalculatorFieldsPr
             <RowGroup>
               <CheckboxRow
                 label={t('calculator.extended')}
-                description={t('calculator.extendedDescription', PERIODS.extendedFirstAppealDecision)}
+                description={t(
+                  'calculator.extendedDescription',
+                  PERIODS.extendedFirstAppealDecision,
+                )}
                 checked={input.isDecisionExtended}
                 onChange={(isDecisionExtended) => onChange({ isDecisionExtended })}
               />

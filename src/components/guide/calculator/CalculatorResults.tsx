@@ -39,7 +39,12 @@ export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): Rea
         );
       })}
       <RowGroup>
-        <ListRow icon="folder-open-outline" title={t('calculator.track')} caption={t('calculator.trackCaption')} onPress={() => navigation.navigate('CaseEditor')} />
+        <ListRow
+          icon="folder-open-outline"
+          title={t('calculator.track')}
+          caption={t('calculator.trackCaption')}
+          onPress={() => navigation.navigate('CaseEditor')}
+        />
       </RowGroup>
     </>
   );

@@ -7,5 +7,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 export function CalculatorRow(): ReactElement {
   const { t } = useTranslation('guide');
   const navigation = useAppNavigation();
-  return <ListRow icon="calculator-outline" tone="amber" title={t('calculator.title')} caption={t('calculator.caption')} onPress={() => navigation.navigate('DeadlineCalculator')} />;
+  return (
+    <ListRow
+      icon="calculator-outline"
+      tone="amber"
+      title={t('calculator.title')}
+      caption={t('calculator.caption')}
+      onPress={() => navigation.navigate('DeadlineCalculator')}
+    />
+  );
 }

@@ -17,7 +17,13 @@ export function MarkdownLink({ url, label, variant }: MarkdownLinkProps): ReactN
   const articleId = parseArticleLink(url);
   if (!articleId) return label;
   return (
-    <AppText role="link" variant={variant} color="primary" style={{ textDecorationLine: 'underline' }} onPress={() => openArticle(articleId)}>
+    <AppText
+      role="link"
+      variant={variant}
+      color="primary"
+      style={{ textDecorationLine: 'underline' }}
+      onPress={() => openArticle(articleId)}
+    >
       {label}
     </AppText>
   );

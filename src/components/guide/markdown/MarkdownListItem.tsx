@@ -23,7 +23,10 @@ export function MarkdownListItem({ itemNumber, children }: MarkdownListItemProps
       <Column
         align="center"
         justify="center"
-        style={[{ minHeight: lineHeight }, isBullet ? styles.bullet : [styles.badge, { minWidth: lineHeight }]]}
+        style={[
+          { minHeight: lineHeight },
+          isBullet ? styles.bullet : [styles.badge, { minWidth: lineHeight }],
+        ]}
       >
         {isBullet ? (
           <ToneDot tone="primary" />
@@ -42,5 +45,10 @@ export function MarkdownListItem({ itemNumber, children }: MarkdownListItemProps
 
 const useStyles = createStylesHook(({ colors }) => ({
   bullet: { paddingHorizontal: SPACING.xs },
-  badge: { borderRadius: RADII.pill, borderWidth: 1, borderColor: colors.outlineVariant, backgroundColor: colors.primaryTint },
+  badge: {
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.primaryTint,
+  },
 }));

@@ -19,8 +19,11 @@ interface ColumnSize {
 }
 
 function measureColumn(table: ASTNode, columnIndex: number): ColumnSize {
-  const texts = getTableRows(table).flatMap((row) => row.children[columnIndex] ?? []).map(getPlainText);
-  const getMaxLength = (values: string[]): number => Math.max(...values.map(({ length }) => length));
+  const texts = getTableRows(table)
+    .flatMap((row) => row.children[columnIndex] ?? [])
+    .map(getPlainText);
+  const getMaxLength = (values: string[]): number =>
+    Math.max(...values.map(({ length }) => length));
   const wordLength = getMaxLength(texts.flatMap((text) => text.split(' ')));
   return {
     flexBasis: wordLength * CHARACTER_WIDTH * PixelRatio.getFontScale() + 2 * CELL_PADDING,
@@ -29,12 +32,23 @@ function measureColumn(table: ASTNode, columnIndex: number): ColumnSize {
 }
 
 /** Fills the available width, and scrolls sideways only when words would otherwise break. */
-export function MarkdownTable({ table, children }: PropsWithChildren<{ table: ASTNode }>): ReactElement {
+export function MarkdownTable({
+  table,
+  children,
+}: PropsWithChildren<{ table: ASTNode }>): ReactElement {
   const styles = useStyles();
   const headerCells = getTableRows(table)[0]?.children ?? [];
-  const width = headerCells.reduce((sum, { index }) => sum + measureColumn(table, index).flexBasis, 0);
+  const width = headerCells.reduce(
+    (sum, { index }) => sum + measureColumn(table, index).flexBasis,
+    0,
+  );
   return (
-    <ScrollView horizontal persistentScrollbar style={styles.frame} contentContainerStyle={{ width, flexGrow: 1 }}>
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      style={styles.frame}
+      contentContainerStyle={{ width, flexGrow: 1 }}
+    >
       <View role="table" style={styles.table}>
         {children}
       </View>
@@ -42,7 +56,10 @@ export function MarkdownTable({ table, children }: PropsWithChildren<{ table: AS
   );
 }
 
-export function MarkdownTableRow({ isHeader, children }: PropsWithChildren<{ isHeader: boolean }>): ReactElement {
+export function MarkdownTableRow({
+  isHeader,
+  children,
+}: PropsWithChildren<{ isHeader: boolean }>): ReactElement {
   const styles = useStyles();
   return (
     <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
@@ -51,10 +68,17 @@ export function MarkdownTableRow({ isHeader, children }: PropsWithChildren<{ isH
   );
 }
 
-export function MarkdownTableCell({ cell, table, children }: PropsWithChildren<{ cell: ASTNode; table: ASTNode | undefined }>): ReactElement {
+export function MarkdownTableCell({
+  cell,
+  table,
+  children,
+}: PropsWithChildren<{ cell: ASTNode; table: ASTNode | undefined }>): ReactElement {
   const styles = useStyles();
   return (
-    <View role={cell.type === 'th' ? 'columnheader' : 'cell'} style={[styles.cell, table && measureColumn(table, cell.index)]}>
+    <View
+      role={cell.type === 'th' ? 'columnheader' : 'cell'}
+      style={[styles.cell, table && measureColumn(table, cell.index)]}
+    >
       {children}
     </View>
   );

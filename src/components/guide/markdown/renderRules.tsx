@@ -39,7 +39,11 @@ const renderHeading: RenderFunction = (node, children) => (
 );
 
 const renderCell: RenderFunction = (node, children, parents) => (
-  <MarkdownTableCell key={node.key} cell={node} table={parents.find(({ type }) => type === 'table')}>
+  <MarkdownTableCell
+    key={node.key}
+    cell={node}
+    table={parents.find(({ type }) => type === 'table')}
+  >
     {children}
   </MarkdownTableCell>
 );
@@ -68,7 +72,12 @@ export const RENDER_RULES: RenderRules = {
     </AppText>
   ),
   link: (node, _children, parents) => (
-    <MarkdownLink key={node.key} url={String(node.attributes.href)} label={getPlainText(node)} variant={getVariants(parents).strong} />
+    <MarkdownLink
+      key={node.key}
+      url={String(node.attributes.href)}
+      label={getPlainText(node)}
+      variant={getVariants(parents).strong}
+    />
   ),
   bullet_list: renderList,
   ordered_list: renderList,

@@ -4,7 +4,9 @@ const LIST_TYPES = ['ordered_list', 'bullet_list'];
 
 /** The number of `item`, or undefined when `list` is not ordered. */
 export function getItemNumber(item: ASTNode, list: ASTNode | undefined): number | undefined {
-  return list?.type === 'ordered_list' ? Number(list.attributes.start ?? 1) + item.index : undefined;
+  return list?.type === 'ordered_list'
+    ? Number(list.attributes.start ?? 1) + item.index
+    : undefined;
 }
 
 /** The text of `node` without markup. Paragraph breaks and list markers are kept. */

@@ -33,7 +33,11 @@ export function CuratedResults({ query, onSelectSuggestion }: CuratedResultsProp
   if (entries.length === 0) {
     return (
       <>
-        <EmptyPlaceholder icon="search-outline" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+        <EmptyPlaceholder
+          icon="search-outline"
+          title={t('search.emptyTitle')}
+          message={t('search.emptyMessage')}
+        />
         <SearchSuggestions onSelect={onSelectSuggestion} />
       </>
     );
@@ -47,7 +51,13 @@ export function CuratedResults({ query, onSelectSuggestion }: CuratedResultsProp
         <ArticleCard key={entry.id} entry={entry} findHighlights={findHighlights} />
       ))}
       {hiddenCount > 0 && (
-        <Button compact variant="outlined" trailingIcon="chevron-down" label={t('search.showMore', { hiddenCount })} onPress={() => setIsExpanded(true)} />
+        <Button
+          compact
+          variant="outlined"
+          trailingIcon="chevron-down"
+          label={t('search.showMore', { hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </>
   );

@@ -10,11 +10,17 @@ interface SearchResultsProps extends ComponentProps<typeof CuratedResults> {
 }
 
 /** The groups of results for a debounced `query` of at least `MIN_QUERY_LENGTH` characters. */
-export function SearchResults({ query, isOnline, onSelectSuggestion }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  query,
+  isOnline,
+  onSelectSuggestion,
+}: SearchResultsProps): ReactElement {
   const { t } = useTranslation('guide');
   return (
     <>
-      {!isOnline && <InlineNotice tone="neutral" icon="cloud-offline-outline" message={t('search.offline')} />}
+      {!isOnline && (
+        <InlineNotice tone="neutral" icon="cloud-offline-outline" message={t('search.offline')} />
+      )}
       <CuratedResults query={query} onSelectSuggestion={onSelectSuggestion} />
     </>
   );

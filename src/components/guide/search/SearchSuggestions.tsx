@@ -6,7 +6,11 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Row } from '@/components/ui/Layout';
 import { useSearchSuggestions } from '@/hooks/guide/useGuideSearch';
 
-export function SearchSuggestions({ onSelect }: { onSelect: (query: string) => void }): ReactElement | null {
+export function SearchSuggestions({
+  onSelect,
+}: {
+  onSelect: (query: string) => void;
+}): ReactElement | null {
   const { t } = useTranslation('guide');
   const suggestions = useSearchSuggestions();
   if (suggestions.length === 0) return null;
