@@ -1,4 +1,3 @@
-import { PAYMENT_MODES } from '@arzi/core/cases/feeModes';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -42,7 +41,7 @@ export function AppellateAuthorityFields({
       <RowGroup>
         <FeeRow feeRule="firstAppealFee" rule={feeRule} />
       </RowGroup>
-      {feeRule?.value !== 0 && <FeeFields jurisdiction={jurisdiction} modes={PAYMENT_MODES} />}
+      {feeRule?.value !== 0 && <FeeFields jurisdiction={jurisdiction} />}
     </>
   );
 }

@@ -12,7 +12,6 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DeadlineCard } from '@/components/deadlines/DeadlineCard';
 import { ApplicantFields } from '@/components/letters/ApplicantFields';
 import type { LetterData } from '@/components/letters/LetterDataLoader';
 import { AutosaveScreen } from '@/components/ui/AutosaveScreen';
@@ -30,6 +29,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 
 import { AppealContents } from './AppealContents';
+import { AppealDeadline } from './AppealDeadline';
 import { AppealGrounds } from './AppealGrounds';
 import { AppellateAuthorityFields } from './AppellateAuthorityFields';
 
@@ -88,7 +88,7 @@ export function FirstAppealBuilder({
               message={t('alreadyFiled', { date: formatDate(appealFiledOn, language) })}
             />
           ) : (
-            deadline && <DeadlineCard record={storedRecord} deadline={deadline} />
+            deadline && <AppealDeadline caseId={record.id} deadline={deadline} />
           )}
           {delay && (
             <>

@@ -1,4 +1,4 @@
-import type { FeeMode } from '@arzi/core/cases/feeModes';
+import { FEE_MODES, type FeeMode, PAYMENT_MODES } from '@arzi/core/cases/feeModes';
 import { isFeeModeEstablished, type Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { joinSentences } from '@arzi/core/letters/blocks';
 import type { ReactElement } from 'react';
@@ -17,16 +17,23 @@ interface FeeValues {
 
 interface FeeFieldsProps {
   jurisdiction: Jurisdiction | undefined;
-  modes: readonly FeeMode[];
+  /** The jurisdiction's accepted modes are known for this fee only. */
+  isApplicationFee?: boolean;
 }
 
 /** The mode and number of a payment, for a form with `FeeValues`. Established modes come first. */
-export function FeeFields({ jurisdiction, modes }: FeeFieldsProps): ReactElement {
+export function FeeFields({ jurisdiction, isApplicationFee }: FeeFieldsProps): ReactElement {
   const { t } = useTranslation('letters');
   const language = useLanguage();
   const { control } = useFormContext<FeeValues>();
   const { value: feeMode, onChange } = useController({ control, name: 'feeMode' }).field;
-  const isEstablished = (mode: FeeMode): boolean => isFeeModeEstablished(jurisdiction, mode);
+  const modes: readonly FeeMode[] = isApplicationFee ? FEE_MODES : PAYMENT_MODES;
+  const applicationHint = joinSentences(
+    jurisdiction?.feeModes.note?.[language],
+    jurisdiction?.feeModes.confidence === 'singleSource' && t('fee.singleSourceModes'),
+  );
+  const isEstablished = (mode: FeeMode): boolean =>
+    !isApplicationFee || isFeeModeEstablished(jurisdiction, mode);
   const options = [
     ...modes.filter(isEstablished),
     ...modes.filter((mode) => !isEstablished(mode)),
@@ -39,10 +46,7 @@ export function FeeFields({ jurisdiction, modes }: FeeFieldsProps): ReactElement
     <>
       <SelectField
         label={t('fee.modeLabel')}
-        hint={joinSentences(
-          jurisdiction?.feeModes.note?.[language],
-          jurisdiction?.feeModes.confidence === 'singleSource' && t('fee.singleSourceModes'),
-        )}
+        hint={isApplicationFee ? applicationHint : t('fee.appealModeHint')}
         options={options}
         value={feeMode}
         onChange={onChange}

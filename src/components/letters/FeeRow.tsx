@@ -23,6 +23,7 @@ export function FeeRow({ feeRule, rule, isBelowPovertyLine }: FeeRowProps): Reac
   if (isBelowPovertyLine && feeRule === 'applicationFee') {
     return <ListRow icon="wallet-outline" title={t('fee.free')} caption={t('fee.bplCaption')} />;
   }
+  const statedFee = rule?.value ?? null;
   const name = t(`fee.name.${feeRule}`);
   const amount = rule && listRuleValues(rule).map(formatRupees).join(t('fee.separator'));
   const title = amount ? t('fee.amount', { name, amount }) : t('fee.unknown', { name });
@@ -32,7 +33,9 @@ export function FeeRow({ feeRule, rule, isBelowPovertyLine }: FeeRowProps): Reac
       title={rule?.value === 0 && !rule.alternatives ? t('fee.free') : title}
       caption={joinSentences(
         rule ? rule.note?.[language] : t('fee.noState'),
-        (rule?.value ?? null) === null && t('fee.blankAmount'),
+        statedFee === null
+          ? t('fee.blankAmount')
+          : rule?.alternatives && t('fee.statedAmount', { amount: formatRupees(statedFee) }),
         feeRule === 'applicationFee' && t('fee.bplHint'),
       )}
     >

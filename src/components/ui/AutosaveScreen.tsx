@@ -1,11 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Autosave } from '@/hooks/useAutosave';
 
 import { SaveFailureNotice, SaveIndicator } from './SaveIndicator';
 import { Screen } from './Screen';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+/** The least width at which the header fits its title, the labelled indicator and a button. */
+const FULL_HEADER_WIDTH = 385;
 
 interface AutosaveScreenProps extends ComponentProps<typeof Screen> {
   autosave: Autosave<never>;
@@ -20,6 +23,8 @@ export function AutosaveScreen({
   ...screenProps
 }: AutosaveScreenProps): ReactElement {
   const { status, flush } = autosave;
+  const { width, fontScale } = useWindowDimensions();
+  const isHeaderNarrow = Boolean(trailing) && width / fontScale < FULL_HEADER_WIDTH;
   return (
     <>
       <Screen
@@ -27,7 +32,7 @@ export function AutosaveScreen({
         trailing={
           <>
             <View style={{ flexShrink: 1 }}>
-              <SaveIndicator status={status} />
+              <SaveIndicator status={status} iconOnly={isHeaderNarrow} />
             </View>
             {trailing}
           </>

@@ -1,27 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Autosave } from '@/hooks/useAutosave';
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
 
+import { Icon } from './Icon';
 import { InlineNotice } from './InlineNotice';
 import { StatusTag } from './StatusTag';
 
 type AutosaveState = Pick<Autosave<never>, 'status' | 'error' | 'flush'>;
 
 /** The header tag of a form that saves as the user types. */
-export function SaveIndicator({ status }: Pick<AutosaveState, 'status'>): ReactElement | null {
+export function SaveIndicator({
+  status,
+  iconOnly,
+}: Pick<AutosaveState, 'status'> & { iconOnly?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   if (status === 'idle') return null;
   const icon = ({ saving: 'sync', saved: 'checkmark-circle', failed: 'alert-circle' } as const)[
     status
   ];
+  const label = t(`save.${status}`);
+  const tone = status === 'failed' ? 'red' : 'primary';
+  if (!iconOnly) return <StatusTag label={label} tone={tone} icon={icon} />;
   return (
-    <StatusTag
-      label={t(`save.${status}`)}
-      tone={status === 'failed' ? 'red' : 'primary'}
-      icon={icon}
-    />
+    <View accessible role="img" aria-label={label}>
+      <Icon name={icon} tone={tone} />
+    </View>
   );
 }
 

@@ -1,4 +1,3 @@
-import { FEE_MODES } from '@arzi/core/cases/feeModes';
 import { findJurisdiction, type Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -37,7 +36,7 @@ export function ApplicantStep({ jurisdictions, showsErrors }: ApplicantStepProps
           isBelowPovertyLine={isBpl}
         />
       </RowGroup>
-      {!isBpl && <FeeFields jurisdiction={jurisdiction} modes={FEE_MODES} />}
+      {!isBpl && <FeeFields jurisdiction={jurisdiction} isApplicationFee />}
     </>
   );
 }

@@ -16,7 +16,11 @@ export function useRememberApplicant(
   return async (values) => {
     const applicant = pickApplicant(values);
     if (shallow(applicant, pickApplicant(previousValues.current))) return;
-    await update(() => applicant);
-    previousValues.current = applicant;
+    try {
+      await update(() => applicant);
+      previousValues.current = applicant;
+    } catch {
+      // The case already holds these values, and the next save retries this copy.
+    }
   };
 }
