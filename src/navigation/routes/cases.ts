@@ -2,7 +2,7 @@ import type { EventType } from '@arzi/core/cases/eventSchema';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
-export const CASE_TABS = ['timeline', 'notes', 'reminders'] as const;
+export const CASE_TABS = ['timeline', 'letters', 'notes', 'reminders'] as const;
 
 export type CaseTab = (typeof CASE_TABS)[number];
 

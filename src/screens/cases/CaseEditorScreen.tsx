@@ -15,6 +15,6 @@ export default function CaseEditorScreen(): ReactElement {
       </CaseLoader>
     );
   }
-  const nextRoute = 'CaseDetail';
+  const nextRoute = params?.then === 'firstAppeal' ? 'FirstAppeal' : 'CaseDetail';
   return <FiledCaseForm onSaved={(caseId) => navigation.replace(nextRoute, { caseId })} />;
 }

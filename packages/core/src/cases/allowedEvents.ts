@@ -1,5 +1,6 @@
 import type { LocalDateTime } from '../dates/calendarDate';
 import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
+import { calculateReplyDeadline } from '../deadlines/replyDeadline';
 import { getStatus, getWholeTransfers } from './caseFacts';
 import type { CaseRecord } from './caseSchema';
 import { EVENT_RULES, EVENT_TYPES } from './eventRules';
@@ -16,7 +17,10 @@ function isEventAllowed(record: CaseRecord, type: EventType, now: LocalDateTime)
       // One receipt for each office that has held the request.
       return eventCount <= (direction === 'outgoing' ? getWholeTransfers(record).length : 0);
     case 'feePaid':
-      return eventCount < filterEvents(record, 'feeDemanded').length;
+      return (
+        eventCount < filterEvents(record, 'feeDemanded').length ||
+        calculateReplyDeadline(record)?.working.pause !== undefined
+      );
     case 'firstAppealFiled':
       return !isFirstAppealPremature(record, now);
     case 'secondAppealFiled':

@@ -5,6 +5,7 @@ import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import type { CaseList } from '@/hooks/cases/useCaseList';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 
 interface CaseDeskPlaceholderProps extends Pick<CaseList, 'status'> {
@@ -19,6 +20,7 @@ export function CaseDeskPlaceholder({
   onClearFilter,
 }: CaseDeskPlaceholderProps): ReactElement {
   const { t } = useTranslation('cases');
+  const navigation = useAppNavigation();
   const { reload } = useCaseActions();
   if (status === 'loading') return <SkeletonCards />;
   if (status === 'failed') return <LoadFailure onRetry={() => void reload()} />;
@@ -36,6 +38,7 @@ export function CaseDeskPlaceholder({
       icon="folder-open-outline"
       title={t('desk.empty.title')}
       message={t('desk.empty.message')}
+      action={{ label: t('desk.empty.action'), onPress: () => navigation.navigate('DraftWizard') }}
     />
   );
 }

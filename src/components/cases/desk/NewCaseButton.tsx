@@ -18,6 +18,12 @@ export function NewCaseButton(): ReactElement {
           onClose={() => setIsOpen(false)}
           actions={[
             {
+              icon: 'create-outline',
+              label: t('new.draft'),
+              caption: t('new.draftCaption'),
+              onPress: () => navigation.navigate('DraftWizard', { start: 'new' }),
+            },
+            {
               icon: 'mail-outline',
               tone: 'blue',
               label: t('new.record'),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseHeading } from '@/components/cases/CaseHeading';
 import { CaseNotes } from '@/components/cases/notes/CaseNotes';
+import { CaseLetters } from '@/components/letters/CaseLetters';
 import { CaseReminders } from '@/components/reminders/CaseReminders';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { Button } from '@/components/ui/Button';
@@ -67,6 +68,7 @@ export function CaseDetail({ record, tab, onTabChange }: CaseDetailProps): React
         onChange={onTabChange}
       />
       {tab === 'timeline' && <CaseOverview record={record} />}
+      {tab === 'letters' && <CaseLetters record={record} />}
       <CaseNotes record={record} isVisible={tab === 'notes'} />
       {tab === 'reminders' && <CaseReminders record={record} />}
       {isReopening && <ReopenCaseDialog record={record} onClose={() => setIsReopening(false)} />}

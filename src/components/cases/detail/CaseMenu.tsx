@@ -36,6 +36,13 @@ export function CaseMenu({
       caption: t('editor.editCaption'),
       onPress: () => navigation.navigate('CaseEditor', { caseId }),
     },
+    status === 'draft' &&
+      record.direction === 'outgoing' && {
+        icon: 'create-outline',
+        label: t('editor.editRequest'),
+        caption: t('editor.editRequestCaption'),
+        onPress: () => navigation.navigate('DraftWizard', { caseId }),
+      },
     status === 'closed'
       ? { icon: 'arrow-undo-outline', label: t('reopen.action'), onPress: onReopen }
       : {

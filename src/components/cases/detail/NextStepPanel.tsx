@@ -1,6 +1,8 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { copyToNewDraft } from '@arzi/core/cases/copyToNewDraft';
 import { type AvailableAction, getAvailableActions } from '@arzi/core/deadlines/availableActions';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
+import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +14,11 @@ import type { Action } from '@/components/ui/TextButton';
 import { useEventText } from '@/hooks/cases/useEventText';
 import { useNextStepText } from '@/hooks/cases/useNextStepText';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useOpenLetter } from '@/hooks/letters/useOpenLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCaseActions } from '@/hooks/useCase';
 import { useNow } from '@/hooks/useNow';
+import { useReportedSave } from '@/hooks/useReportedSave';
 
 export function NextStepPanel({
   record,
@@ -25,11 +30,19 @@ export function NextStepPanel({
   const { t } = useTranslation(['nextStep', 'cases']);
   const navigation = useAppNavigation();
   const now = useNow();
+  const openLetter = useOpenLetter();
+  const { addCases } = useCaseActions();
+  const reportSave = useReportedSave();
   const { getEventText } = useEventText(record.direction);
   const { formatTimeLeft } = useDeadlineText();
   const describeNextStep = useNextStepText();
   const step = getNextStep(record, now);
   const caseId = record.id;
+
+  async function openCopy(): Promise<void> {
+    const copy = copyToNewDraft(record, randomUUID(), new Date().toISOString());
+    if (await reportSave(addCases([copy]))) navigation.navigate('DraftWizard', { caseId: copy.id });
+  }
 
   function getButtonProps(action: AvailableAction): Action & { icon?: IconName } {
     switch (action.type) {
@@ -38,7 +51,25 @@ export function NextStepPanel({
           label: getEventText(action.eventType, 'action'),
           onPress: () => navigation.navigate('EventEditor', { caseId, type: action.eventType }),
         };
-      default:
+      case 'writeLetter':
+        return {
+          icon: 'create-outline',
+          label: t(`action.${action.letterKind}`),
+          onPress: () => openLetter(record, action.letterKind),
+        };
+      case 'editDraft':
+        return {
+          icon: 'create-outline',
+          label: t('action.editDraft'),
+          onPress: () => navigation.navigate('DraftWizard', { caseId }),
+        };
+      case 'copyToNewDraft':
+        return {
+          icon: 'copy-outline',
+          label: t('action.copyToNewDraft'),
+          onPress: () => void openCopy(),
+        };
+      case 'reopenCase':
         return { label: t('cases:reopen.action'), onPress: onReopen };
     }
   }
@@ -50,7 +81,6 @@ export function NextStepPanel({
     <HeroPanel overline={overline} {...describeNextStep(step, now)}>
       <Row wrap>
         {getAvailableActions(step.actions)
-          .filter(({ type }) => type === 'addEvent' || type === 'reopenCase')
           .map(getButtonProps)
           .map((buttonProps, index) => (
             <Button

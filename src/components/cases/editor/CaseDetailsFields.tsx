@@ -1,9 +1,10 @@
 import type { CaseFormValues } from '@arzi/core/cases/caseForm';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/ui/FormField';
+import { JurisdictionFields } from '@/components/wizard/JurisdictionFields';
 
 export function CaseDetailsFields({ control }: { control: Control<CaseFormValues> }): ReactElement {
   const { t } = useTranslation('cases');
@@ -20,6 +21,11 @@ export function CaseDetailsFields({ control }: { control: Control<CaseFormValues
         name="authorityName"
         autoCapitalize="words"
         label={t('editor.authorityName')}
+      />
+      <Controller
+        control={control}
+        name="jurisdiction"
+        render={({ field }) => <JurisdictionFields value={field.value} onChange={field.onChange} />}
       />
       <FormField
         control={control}
