@@ -66,6 +66,12 @@ describe('checkWording', () => {
     },
   );
 
+  it('does not read the label of an unfilled blank', () => {
+    expect(
+      checkWording('All bills from [[Start of the period]] to [[End of the period]].'),
+    ).toEqual([]);
+  });
+
   it('returns spans inside any text, and only suggestions that fit and have no fault', () => {
     fc.assert(
       fc.property(textArbitrary, (text) => {

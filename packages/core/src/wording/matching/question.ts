@@ -1,3 +1,4 @@
+import { findUnfilledBlanks } from '../../drafting/template';
 import type { Language, Localized } from '../../language';
 import { isDevanagari, normalizeText, type TextRange } from '../../search/text';
 import { getDevanagariKey, getEnglishKey, getRomanKey } from './wordKeys';
@@ -50,9 +51,18 @@ function isSentenceBreak(previousWord: string, separator: string, word: string):
   return separator.includes('.') && !ABBREVIATION.test(previousWord) && !NUMBER.test(word);
 }
 
+/** An unfilled blank stands for a date or reference; its label ("Start of the period") is not the user's wording. */
+function replaceBlanksWithDigits(text: string): string {
+  return findUnfilledBlanks(text).reduce(
+    (result, { start, end }) =>
+      result.slice(0, start) + '0'.repeat(end - start) + result.slice(end),
+    text,
+  );
+}
+
 /** Splits `text` into tokens that keep their offsets, sentence and clause. */
 export function parseQuestion(text: string): Question {
-  const matches = [...text.matchAll(WORD)];
+  const matches = [...replaceBlanksWithDigits(text).matchAll(WORD)];
   const words = matches.map(([word]) => normalizeText(word));
   const hasHindi = words.some((word) => isDevanagari(word) || ROMAN_HINDI_FUNCTION_WORD.test(word));
   let sentenceIndex = 0;
