@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { parseApiUrl } from './src/config/apiUrl';
 
 const APPLICATION_ID = 'app.arzi.rti';
 const BRAND_COLOR = '#346556';
@@ -28,6 +29,9 @@ const config: ExpoConfig = {
     },
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  extra: {
+    apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, process.env.NODE_ENV === 'production'),
   },
   plugins: [
     './plugins/withBackupExclusion.ts',

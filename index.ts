@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
@@ -13,6 +14,7 @@ import { expoSecretStore } from '@/services/platform/expoSecretStore';
 import type { Services } from '@/services/platform/services';
 
 const services: Services = {
+  apiUrl: Constants.expoConfig?.extra?.apiUrl as string | undefined,
   keyValueStore: AsyncStorage,
   fileStore: expoFileStore,
   secretStore: expoSecretStore,

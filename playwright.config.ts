@@ -1,9 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { API_PORT, API_URL, WEB_PORT, WEB_URL } from './e2e/support/addresses';
 import { getChromiumLaunchOptions } from './e2e/support/chromium';
-
-/** The first of ten consecutive loopback ports that the browser tests may use. */
-const WEB_PORT = Number(process.env.E2E_PORT ?? 4310);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,7 +11,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: `http://127.0.0.1:${WEB_PORT}`,
+    baseURL: WEB_URL,
+    storageState: {
+      cookies: [],
+      origins: [{ origin: WEB_URL, localStorage: [{ name: 'apiUrl', value: API_URL }] }],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
@@ -25,6 +27,13 @@ export default defineConfig({
     {
       command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${WEB_PORT}`,
       port: WEB_PORT,
+    },
+    {
+      command: 'node --import tsx e2e/support/runBackend.ts',
+      env: { HOST: '127.0.0.1', PORT: String(API_PORT), PUBLIC_URL: API_URL },
+      url: `${API_URL}/health`,
+      timeout: 120_000,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
   ],
 });

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import type { Services } from '@/services/platform/services';
 
+import { getBrowserApiUrl } from './browser/apiUrl';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
 import { createBrowserNotifier } from './browser/browserNotifier';
@@ -16,6 +17,7 @@ import { prefetchChunksAfterLaunch } from './browser/prefetchChunks';
 import { withSampleCases } from './sampleCases/withSampleCases';
 
 const services: Services = {
+  apiUrl: getBrowserApiUrl(),
   keyValueStore: withSampleCases(browserKeyValueStore),
   fileStore: browserFileStore,
   secretStore: browserSecretStore,

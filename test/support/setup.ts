@@ -3,6 +3,8 @@ import './seedPropertyTests';
 
 import { configure } from '@testing-library/react-native';
 
+import { useNetInfo } from '../fakes/fakeNetInfo';
+
 // With a cold cache, the first use of a screen includes transforming its modules.
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -13,4 +15,9 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  digestStringAsync: async (algorithm, text) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('../fakes/fakeNetInfo'));
+
+beforeEach(() => useNetInfo.setState({ isConnected: true }));

@@ -5,12 +5,16 @@ import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
 import { createCaseStore } from '@/stores/caseStore';
 import { createProfileStore } from '@/stores/profileStore';
+import { createSessionStore } from '@/stores/sessionStore';
 import { createStoreRegistry, type StoreRegistry } from '@/stores/storeRegistry';
 
 /** Starts the reads that Home needs, so that they overlap the first render. */
 function startStores(services: Services): StoreRegistry {
   const registry = createStoreRegistry(services);
-  registry.resolve(createProfileStore);
+  registry.resolve(createProfileStore).subscribe(({ value: profile }) => {
+    // The iOS keychain outlives a reinstall. Loading the session deletes a token left there.
+    if (!profile.disclaimerAcceptedAt) registry.resolve(createSessionStore);
+  });
   registry.resolve(createCaseStore);
   // After a failure the files stay in the private cache until the next launch.
   services.fileStore.clearCache().catch(() => undefined);

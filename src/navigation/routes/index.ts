@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
+import { ACCOUNT_ROUTES, type AccountParamList } from './account';
 import { CASES_ROUTES, type CasesParamList } from './cases';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
@@ -9,7 +10,8 @@ import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
 import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
 
-type StackParamList = CasesParamList &
+type StackParamList = AccountParamList &
+  CasesParamList &
   GuideParamList &
   LettersParamList &
   RemindersParamList &
@@ -22,6 +24,7 @@ export type RootParamList = StackParamList & {
 
 /** The screens pushed over the tabs. */
 export const STACK_ROUTES: RouteTable<StackParamList> = {
+  ...ACCOUNT_ROUTES,
   ...CASES_ROUTES,
   ...GUIDE_ROUTES,
   ...LETTERS_ROUTES,

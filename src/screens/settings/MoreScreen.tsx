@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflinePacksRow } from '@/components/packs/OfflinePacksRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
@@ -18,6 +19,7 @@ export default function MoreScreen(): ReactElement {
           caption={t('guide:bookmarks.caption')}
           onPress={() => navigation.navigate('Bookmarks')}
         />
+        <OfflinePacksRow />
         <ListRow
           icon="settings-outline"
           title={t('title')}

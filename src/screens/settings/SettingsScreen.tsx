@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from '@/components/account/AccountSection';
 import { DeleteLocalDataRow } from '@/components/settings/DeleteLocalDataRow';
 import { PreferenceFields } from '@/components/settings/PreferenceFields';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -16,6 +17,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen title={t('header')}>
       <GroupHeading title={t('preferences')} />
       <PreferenceFields />
+      <AccountSection />
       <GroupHeading title={t('data.title')} />
       <RowGroup>
         <DeleteLocalDataRow />

@@ -61,6 +61,8 @@ export interface DatePickerProps {
 
 /** Everything that a browser or a test must replace. The entry point passes it to `App`. */
 export interface Services {
+  /** The API server's address. Without one, every request fails as `notConfigured`. */
+  apiUrl: string | undefined;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   secretStore: SecretStore;

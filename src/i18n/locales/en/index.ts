@@ -1,3 +1,4 @@
+export { default as account } from './account.json';
 export { default as appeals } from './appeals.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
@@ -6,7 +7,9 @@ export { default as events } from './events.json';
 export { default as guide } from './guide.json';
 export { default as home } from './home.json';
 export { default as letters } from './letters.json';
+export { default as liveSearch } from './liveSearch.json';
 export { default as nextStep } from './nextStep.json';
+export { default as packs } from './packs.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as wizard } from './wizard.json';

@@ -1,0 +1,42 @@
+import type { VerifyRequest } from '@arzi/core/api/auth';
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { useApiMutation } from '@/hooks/useApi';
+import {
+  deleteAccount,
+  requestSignInCode,
+  revokeToken,
+  verifySignInCode,
+} from '@/services/api/account';
+
+import { useSession } from './useSession';
+
+export function useRequestCode(): UseMutationResult<void, Error, string> {
+  return useApiMutation(requestSignInCode);
+}
+
+export function useVerifyCode(): UseMutationResult<void, Error, VerifyRequest> {
+  const { startSession } = useSession();
+  return useApiMutation(async (client, request: VerifyRequest) => {
+    const { token, userId } = await verifySignInCode(client, request);
+    await startSession({ token, account: { userId, email: request.email } });
+  });
+}
+
+/** Does not wait for the server. A token that could not be revoked expires there. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { endSession } = useSession();
+  return useApiMutation((client) => {
+    revokeToken(client).catch(() => undefined);
+    return endSession();
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { getToken, invalidateToken } = useSession();
+  return useApiMutation(async (client) => {
+    const token = await getToken();
+    await deleteAccount(client);
+    await invalidateToken(token);
+  });
+}

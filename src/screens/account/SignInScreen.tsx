@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeStep } from '@/components/account/CodeStep';
+import { EmailStep } from '@/components/account/EmailStep';
+import { useSession } from '@/hooks/account/useSession';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { showToast } from '@/services/toast';
+
+export default function SignInScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { t } = useTranslation('account');
+  const { account } = useSession();
+  const [{ step, email }, setProgress] = useState<{ step: 'email' | 'code'; email: string }>({
+    step: 'email',
+    email: '',
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!account) return;
+      showToast('success', t('signedInAs', { email: account.email }));
+      navigation.goBack();
+    }, [account, navigation, t]),
+  );
+
+  return step === 'email' ? (
+    <EmailStep
+      defaultEmail={email}
+      onContinue={(address) => setProgress({ step: 'code', email: address })}
+    />
+  ) : (
+    <CodeStep email={email} onBack={() => setProgress({ step: 'email', email })} />
+  );
+}
