@@ -9,18 +9,27 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 export function NoCases({ isOfficer }: { isOfficer: boolean }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  const draftAction = {
+    label: t('empty.startDraft'),
+    onPress: (): void => navigation.navigate('DraftWizard'),
+  };
+  const recordAction = {
+    label: t(isOfficer ? 'empty.recordIncoming' : 'empty.recordCase'),
+    onPress: (): void => navigation.navigate('CaseEditor'),
+  };
+  const secondaryAction = isOfficer ? draftAction : recordAction;
   return (
     <RowGroup>
       <EmptyPlaceholder
         icon="folder-open-outline"
         title={t('empty.title')}
         message={t(isOfficer ? 'empty.authorityMessage' : 'empty.message')}
-        action={{ label: t('empty.startDraft'), onPress: () => navigation.navigate('DraftWizard') }}
+        action={isOfficer ? recordAction : draftAction}
       />
       <ListRow
-        icon={isOfficer ? 'download-outline' : 'paper-plane-outline'}
-        title={t(isOfficer ? 'empty.recordIncoming' : 'empty.recordCase')}
-        onPress={() => navigation.navigate('CaseEditor')}
+        icon={isOfficer ? 'create-outline' : 'paper-plane-outline'}
+        title={secondaryAction.label}
+        onPress={secondaryAction.onPress}
       />
     </RowGroup>
   );

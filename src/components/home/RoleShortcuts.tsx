@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TOPIC_STYLES } from '@/components/guide/topicStyles';
 import { ShortcutCard, ShortcutGrid } from '@/components/ui/ShortcutCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Role } from '@/stores/profileStore';
@@ -45,15 +46,36 @@ export function RoleShortcuts({ userRole, openCaseCount }: RoleShortcutsProps): 
         <ShortcutGrid>
           {casesShortcut}
           <ShortcutCard
-            icon="trending-up-outline"
-            tone="violet"
+            {...TOPIC_STYLES.appeals}
             label={t('shortcut.appeals')}
             caption={t('shortcut.appealsCaption')}
             onPress={() => navigation.navigate('AppealStart')}
           />
+          <ShortcutCard
+            {...TOPIC_STYLES.decisions}
+            label={t('shortcut.decisions')}
+            caption={t('shortcut.decisionsCaption')}
+            onPress={() => navigation.navigate('ArticleList', { topic: 'decisions' })}
+          />
         </ShortcutGrid>
       );
     case 'authority':
-      return <ShortcutGrid>{casesShortcut}</ShortcutGrid>;
+      return (
+        <ShortcutGrid>
+          <ShortcutCard
+            {...TOPIC_STYLES.authorities}
+            label={t('shortcut.duties')}
+            caption={t('shortcut.dutiesCaption')}
+            onPress={() => navigation.navigate('ArticleList', { topic: 'authorities' })}
+          />
+          <ShortcutCard
+            {...TOPIC_STYLES.deadlines}
+            label={t('shortcut.timelines')}
+            caption={t('shortcut.timelinesCaption')}
+            onPress={() => navigation.navigate('Article', { articleId: 'officer-reply-timelines' })}
+          />
+          {casesShortcut}
+        </ShortcutGrid>
+      );
   }
 }

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/SurfaceCard';
+import { SPACING } from '@/constants/theme';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -28,7 +30,9 @@ export function UnfinishedDraft({ record }: { record: CaseRecord }): ReactElemen
           caption={progressText}
           onPress={() => navigation.navigate('DraftWizard', { caseId: record.id })}
         >
-          <ProgressBar label={progressText} fraction={step / STEP_COUNT} />
+          <Column style={{ paddingVertical: SPACING.xs }}>
+            <ProgressBar label={progressText} fraction={step / STEP_COUNT} />
+          </Column>
         </ListRow>
       </RowGroup>
     </>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -53,11 +53,11 @@ export function InlineNotice({
             </AppText>
           ) : null}
           {actions && (
-            <Row wrap style={styles.actions}>
+            <View style={styles.actions}>
               {actions.map((action) => (
                 <TextButton key={action.label} tone={tone} {...action} />
               ))}
-            </Row>
+            </View>
           )}
         </Column>
       </Row>
@@ -68,5 +68,11 @@ export function InlineNotice({
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADII.button },
-  actions: { columnGap: SPACING.xl, rowGap: 0, marginBottom: -SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    rowGap: 0,
+    marginBottom: -SPACING.sm,
+  },
 });

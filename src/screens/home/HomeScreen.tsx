@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnreadableCasesNotice } from '@/components/cases/desk/UnreadableCasesNotice';
+import { DailyCardPanel } from '@/components/guide/DailyCardPanel';
+import { GuideSearchButton } from '@/components/guide/GuideSearchButton';
 import { HomeReminderBanner } from '@/components/home/HomeReminderBanner';
 import { NextDeadlines } from '@/components/home/NextDeadlines';
 import { NoCases } from '@/components/home/NoCases';
@@ -44,7 +46,9 @@ export default function HomeScreen(): ReactElement {
         />
       }
     >
+      <GuideSearchButton />
       {latestDue && <HomeReminderBanner dueCount={dueCount} latestDue={latestDue} />}
+      <DailyCardPanel />
       <RoleShortcuts userRole={role} openCaseCount={openCaseCount} />
       {status === 'loading' && <SkeletonCards count={1} />}
       {status === 'failed' && <LoadFailure onRetry={() => void reload()} />}
