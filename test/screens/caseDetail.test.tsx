@@ -1,5 +1,7 @@
+import { NEXT_STEP_ACTIONS } from '@arzi/core/deadlines/nextStepActions';
 import { screen } from '@testing-library/react-native';
 
+import { NEXT_STEP_CASES, NEXT_STEP_NOW } from '../fixtures/nextStepCases';
 import { addEvent, expectDeadline, renderCaseDetail } from '../support/caseDetail';
 import { advanceTime, enterText, press } from '../support/renderApp';
 
@@ -199,3 +201,13 @@ test('a returned request is copied into a new draft', async () => {
     draft: { questions: readCase().draft.questions },
   });
 });
+
+test.each(Object.keys(NEXT_STEP_ACTIONS))(
+  'the next step %s has its text and its button',
+  async (kind) => {
+    const [caseFields, expectedText, expectedButton] = NEXT_STEP_CASES[kind];
+    await renderCaseDetail({ now: NEXT_STEP_NOW, tab: 'notes', ...caseFields });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  },
+);

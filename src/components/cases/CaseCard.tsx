@@ -5,6 +5,7 @@ import { getNextStep } from '@arzi/core/deadlines/nextStep';
 import { findCurrentDeadline, getPrimaryDeadline } from '@arzi/core/deadlines/openDeadlines';
 import { getUrgency } from '@arzi/core/deadlines/timeLeft';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DeadlineChip } from '@/components/deadlines/DeadlineChip';
 import { AppText } from '@/components/ui/AppText';
@@ -48,6 +49,7 @@ export const CaseCard = memo(function CaseCard({
   now,
   onPress,
 }: CaseCardProps): ReactElement {
+  const { t } = useTranslation('deadlines');
   const { tones } = useTheme();
   const { formatSummary } = useDeadlineText();
   const describeNextStep = useNextStepText();
@@ -71,7 +73,11 @@ export const CaseCard = memo(function CaseCard({
         <Row justify="space-between" wrap>
           <SummaryLine
             icon="calendar-outline"
-            text={formatSummary(deadline, now)}
+            text={
+              deadline.isEstimate
+                ? t('estimate', { text: formatSummary(deadline, now) })
+                : formatSummary(deadline, now)
+            }
             isOverdue={isOverdue}
           />
           <DeadlineChip deadline={deadline} now={now} />

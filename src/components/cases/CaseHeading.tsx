@@ -21,9 +21,9 @@ export function CaseHeading({
   const numberOfLines = isCard ? 2 : undefined;
   return (
     <Column>
-      <Row align="flex-start">
+      <Row align="flex-start" justify="space-between" wrap={!isCard} style={{ rowGap: 0 }}>
         <AppText
-          grow
+          grow={isCard}
           role={isCard ? undefined : 'heading'}
           variant={isCard ? 'title' : 'headline'}
           numberOfLines={numberOfLines}

@@ -18,7 +18,7 @@ function findTransferringOffice(record: CaseRecord, transfer: CaseEvent): string
 
 /** The lines under an event's title on the timeline. */
 export function useEventDetails(record: CaseRecord, event: CaseEvent): string[] {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'deadlines']);
   const { formatDateTime } = useDeadlineText();
   const summaryParts = [
     formatDateTime(event),
@@ -44,5 +44,6 @@ export function useEventDetails(record: CaseRecord, event: CaseEvent): string[] 
       t('detail.complianceDate', { date: formatDateTime({ date: event.complianceDate }) }),
     event.referenceNumber && t('detail.reference', { number: event.referenceNumber }),
     event.remarks,
+    event.type === 'hearingScheduled' && t('deadlines:confirm'),
   ].flatMap((line) => line || []);
 }

@@ -17,12 +17,14 @@ export function useNextStepText(): (
       date: hasDate(deadline) ? formatDateTime(deadline, now) : undefined,
       availableFrom: availableFrom && formatDateTime({ date: availableFrom }, now),
     };
-    const description = t(`step.${kind}.description`, dates);
+    const sentences = [
+      t(`step.${kind}.description`, dates),
+      penalty && t('penalty', { amount: formatRupees(penalty.amountInr) }),
+      deadline?.isEstimate && t('estimate'),
+    ];
     return {
       headline: t(`step.${kind}.headline`, dates),
-      description: penalty
-        ? `${description} ${t('penalty', { amount: formatRupees(penalty.amountInr) })}`
-        : description,
+      description: sentences.filter(Boolean).join(' '),
     };
   };
 }

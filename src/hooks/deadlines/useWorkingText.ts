@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 
+import { useDeadlineText } from './useDeadlineText';
+
 export interface WorkingLine {
   label: string;
   value: string;
@@ -22,6 +24,7 @@ interface WorkingText {
 export function useWorkingText(deadline: Deadline): WorkingText {
   const { t } = useTranslation('deadlines');
   const language = useLanguage();
+  const { formatDateTime } = useDeadlineText();
   const { start, steps, computedDate, pause, earlierReadingDate, laterReadingDate } =
     deadline.working;
   const formatMediumDate = (date: CalendarDate): string => formatDate(date, language, 'medium');
@@ -45,20 +48,19 @@ export function useWorkingText(deadline: Deadline): WorkingText {
 
   const startLine = {
     label: t(`start.${start.source}`, { defaultValue: t('start.other') }),
-    value: formatMediumDate(start.date),
+    value: formatDateTime({ date: start.date, time: deadline.time }),
   };
   const lines = steps.length > 0 ? [startLine, ...steps.map(describeStep)] : [];
-  const equation = t('withSection', {
-    text: `${lines.map(({ value }) => value).join(' ')} = ${formatMediumDate(computedDate)}`,
-    section: steps.map(({ section }) => section).join(', '),
-  });
+  const equation = `${lines.map(({ value }) => value).join(' ')} = ${formatMediumDate(computedDate)}`;
   if (deadline.isEdited) {
     lines.push({ label: t('computedDate'), value: formatMediumDate(computedDate) });
   }
   const notes = [
     deadline.isEdited && t('note.edited'),
     deadline.isProjection &&
-      t(start.source === 'reply' ? 'note.withoutReply' : 'note.withoutDecision'),
+      t(start.source === 'reply' ? 'note.withoutReply' : 'note.withoutDecision', {
+        section: steps[0]?.section,
+      }),
     deadline.isEstimate && !deadline.isProjection && t('note.estimate'),
     pause && t('note.paused', { count: pause.remainingDayCount, section: FEE_PAUSE_SECTION }),
     earlierReadingDate && t('note.earlierReading', { date: formatMediumDate(earlierReadingDate) }),

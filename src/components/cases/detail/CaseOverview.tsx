@@ -1,6 +1,6 @@
 import { getQuestions, getStatus } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { getOpenDeadlines } from '@arzi/core/deadlines/openDeadlines';
+import { findCurrentDeadline } from '@arzi/core/deadlines/openDeadlines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,8 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
+import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useNow } from '@/hooks/useNow';
 
 import { CaseTimeline } from './CaseTimeline';
 
@@ -19,9 +21,9 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('cases');
   const applyUpdate = useCaseUpdate(record.id);
   const questions = getQuestions(record);
-  const isReplyEdited = getOpenDeadlines(record).some(
-    ({ kind, isEdited }) => kind === 'reply' && isEdited,
-  );
+  const now = useNow();
+  const { formatSummary } = useDeadlineText();
+  const reply = findCurrentDeadline(record, 'reply', now);
   return (
     <>
       <CaseTimeline record={record} />
@@ -30,7 +32,13 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
           flags={record}
           onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
         >
-          {isReplyEdited && <InlineNotice message={t('flags.edited')} />}
+          {reply && (
+            <InlineNotice
+              icon="calendar-outline"
+              title={formatSummary(reply, now)}
+              message={reply.isEdited ? t('flags.edited') : undefined}
+            />
+          )}
         </CaseFlagFields>
       )}
       {questions.length > 0 && (

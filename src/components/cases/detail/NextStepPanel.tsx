@@ -2,6 +2,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { copyToNewDraft } from '@arzi/core/cases/copyToNewDraft';
 import { type AvailableAction, getAvailableActions } from '@arzi/core/deadlines/availableActions';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
+import type { NextStepKind } from '@arzi/core/deadlines/nextStepActions';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 import { useNow } from '@/hooks/useNow';
 import { useReportedSave } from '@/hooks/useReportedSave';
+
+/** The deadline that these steps mention is not a limit for the action in their headline. */
+const STEPS_WITHOUT_COUNTDOWN: readonly NextStepKind[] = [
+  'payFee',
+  'resendRequest',
+  'awaitSecondAppealWindow',
+];
 
 export function NextStepPanel({
   record,
@@ -74,9 +82,10 @@ export function NextStepPanel({
     }
   }
 
-  const overline = step.deadline
-    ? `${t('overline')} · ${formatTimeLeft(step.deadline, now)}`
-    : t('overline');
+  const overline =
+    step.deadline && !STEPS_WITHOUT_COUNTDOWN.includes(step.kind)
+      ? `${t('overline')} · ${formatTimeLeft(step.deadline, now)}`
+      : t('overline');
   return (
     <HeroPanel overline={overline} {...describeNextStep(step, now)}>
       <Row wrap>
