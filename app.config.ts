@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { parseApiUrl } from './src/config/apiUrl';
+import { validateApiUrl } from './src/config/apiUrl';
 
 const APPLICATION_ID = 'app.arzi.rti';
 const BRAND_COLOR = '#346556';
@@ -30,9 +30,6 @@ const config: ExpoConfig = {
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  extra: {
-    apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, process.env.NODE_ENV === 'production'),
-  },
   plugins: [
     './plugins/withBackupExclusion.ts',
     'expo-font',
@@ -52,4 +49,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because Expo loads this module once, before it sets NODE_ENV and reads .env.
+export default function getConfig(): ExpoConfig {
+  validateApiUrl(process.env.EXPO_PUBLIC_API_URL, process.env.NODE_ENV === 'production');
+  return config;
+}

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
@@ -14,7 +13,7 @@ import { expoSecretStore } from '@/services/platform/expoSecretStore';
 import type { Services } from '@/services/platform/services';
 
 const services: Services = {
-  apiUrl: Constants.expoConfig?.extra?.apiUrl as string | undefined,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
   keyValueStore: AsyncStorage,
   fileStore: expoFileStore,
   secretStore: expoSecretStore,

@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// A release bundle inlines the address, so a cached transform must not outlive a change of it.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 module.exports = config;
