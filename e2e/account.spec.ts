@@ -2,14 +2,10 @@ import { createEmailAddress, readLatestMail, signIn } from './support/account';
 import { API_URL } from './support/addresses';
 import { enterText, expect, getVisibleText, openApp, press, test } from './support/app';
 
-function pressRow(page, title) {
-  return page.getByRole('button', { name: title }).click();
-}
-
 /** Returns the `{ token, userId }` that the server issued. */
 async function signInFromSettings(page, email) {
   const response = page.waitForResponse(`${API_URL}/auth/verify`);
-  await pressRow(page, 'Sign in');
+  await press(page, /Sign in/);
   await signIn(page, email);
   return (await response).json();
 }
@@ -27,7 +23,7 @@ test('a session survives a reload, and signing out revokes its token', async ({ 
   await expect(getVisibleText(page, email)).toBeVisible();
   expect(await getTokenStatus(session)).toBe(200);
 
-  await pressRow(page, 'Sign out');
+  await press(page, /Sign out/);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect.poll(() => getTokenStatus(session)).toBe(401);
 });
@@ -36,7 +32,7 @@ test('a deleted account is gone from the server', async ({ page }) => {
   const email = createEmailAddress();
   await openApp(page, { path: 'settings' });
   const session = await signInFromSettings(page, email);
-  await pressRow(page, 'Delete account');
+  await press(page, /Delete account/);
   await press(page, 'Delete');
   await expect(getVisibleText(page, 'Account deleted')).toBeVisible();
   expect(await getTokenStatus(session)).toBe(401);

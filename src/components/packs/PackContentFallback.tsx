@@ -7,9 +7,8 @@ import { LoadFailure } from '@/components/ui/LoadFailure';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { PackContent } from '@/hooks/packs/usePackContent';
-import { usePackActions } from '@/hooks/packs/usePacks';
 
-import { DownloadStatus } from './DownloadStatus';
+import { DownloadPackButton } from './DownloadPackButton';
 
 interface PackContentFallbackProps {
   packId: string;
@@ -22,7 +21,6 @@ export function PackContentFallback({
   content: { failure, retry },
 }: PackContentFallbackProps): ReactElement {
   const { t } = useTranslation(['packs', 'common']);
-  const { downloadPack } = usePackActions();
   if (!failure) return <SkeletonCards />;
   if (failure === 'storage') return <LoadFailure onRetry={retry} />;
   return (
@@ -35,13 +33,7 @@ export function PackContentFallback({
       {failure === 'server' ? (
         <Button label={t('common:action.retry')} onPress={retry} />
       ) : (
-        <DownloadStatus packId={packId}>
-          <Button
-            icon="cloud-download-outline"
-            label={t('downloadPack')}
-            onPress={() => void downloadPack(packId)}
-          />
-        </DownloadStatus>
+        <DownloadPackButton packId={packId} />
       )}
     </SurfaceCard>
   );

@@ -17,8 +17,6 @@ export function LiveResults({ query }: { query: string }): ReactElement | null {
   const openLink = useOpenLink();
   const search = useLiveSearch(query);
   if (search.status === 'disabled') return null;
-  if (search.status === 'offline')
-    return <InlineNotice tone="neutral" icon="cloud-offline-outline" message={t('offline')} />;
   if (search.status === 'failed')
     return (
       <InlineNotice

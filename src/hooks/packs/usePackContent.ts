@@ -1,4 +1,4 @@
-import type { Article } from '@arzi/core/guide/article';
+import type { Article, CatalogueEntry } from '@arzi/core/guide/article';
 import type { PackFile } from '@arzi/core/guide/pack';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
@@ -21,13 +21,14 @@ export interface PackContent<Value> {
 function usePackContent<Value>(
   isSource: (pack: InstalledPack) => boolean,
   selectValue: (pack: PackFile) => Value | undefined,
-  remoteOptions: ApiQueryOptions<Value>,
+  { enabled = true, ...remoteOptions }: ApiQueryOptions<Value>,
 ): PackContent<Value> {
   const isOnline = useIsOnline();
   const { readPack } = usePackActions();
   const installedPacks = useInstalledPacks();
+  const canLoad = enabled && installedPacks !== undefined;
   // The index is in download order, so the last match has the newest text.
-  const source = installedPacks?.filter(isSource).pop();
+  const source = canLoad ? installedPacks.filter(isSource).pop() : undefined;
   const local = useQuery(
     {
       queryKey: ['installedPack', source?.sha256],
@@ -37,11 +38,11 @@ function usePackContent<Value>(
     },
     useAppQueryClient(),
   );
-  const remote = useApiQuery({ ...remoteOptions, enabled: !!installedPacks && !source });
+  const remote = useApiQuery({ ...remoteOptions, enabled: canLoad && !source });
 
   const value = local.data ?? remote.data;
   const retry = (): void => void (source ? local : remote).refetch();
-  if (value || !installedPacks) return { value, failure: undefined, retry };
+  if (value || !canLoad) return { value, failure: undefined, retry };
   if (source) return { value, failure: local.isError ? 'storage' : undefined, retry };
   if (!isOnline) return { value, failure: 'offline', retry };
   return { value, failure: remote.isError ? 'server' : undefined, retry };
@@ -58,12 +59,17 @@ export function usePackFile(packId: string): PackContent<PackFile> {
   );
 }
 
-export function usePackArticle(packId: string, articleId: string): PackContent<Article> {
+/** Loads nothing for a bundled article, which has no `packId`. */
+export function usePackArticle({
+  id: articleId,
+  packId = '',
+}: CatalogueEntry): PackContent<Article> {
   const language = useLanguage();
   return usePackContent<Article>(
     ({ articleIds }) => articleIds.includes(articleId),
     (pack) => pack.articles[language].find(({ id }) => id === articleId),
     {
+      enabled: packId !== '',
       queryKey: ['packArticle', articleId, language],
       queryFn: (client, signal) => fetchPackArticle(client, packId, articleId, signal),
     },

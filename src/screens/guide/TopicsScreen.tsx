@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CalculatorRow } from '@/components/guide/calculator/CalculatorRow';
 import { GuideSearchButton } from '@/components/guide/GuideSearchButton';
 import { TopicCard } from '@/components/guide/TopicCard';
+import { OfflinePacksRow } from '@/components/packs/OfflinePacksRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ShortcutGrid } from '@/components/ui/ShortcutCard';
@@ -41,6 +42,7 @@ export default function TopicsScreen(): ReactElement {
       </ShortcutGrid>
       <RowGroup>
         <CalculatorRow />
+        <OfflinePacksRow />
       </RowGroup>
     </Screen>
   );

@@ -2,6 +2,9 @@ import type { CatalogueEntry } from '@arzi/core/guide/article';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PackContentFallback } from '@/components/packs/PackContentFallback';
+import { PackOffer } from '@/components/packs/PackOffer';
+import { AppText } from '@/components/ui/AppText';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
@@ -9,7 +12,6 @@ import { useArticle } from '@/hooks/guide/useArticle';
 
 import { ArticleContent } from './ArticleContent';
 import { ArticleHeading } from './ArticleHeading';
-import { ArticleNotDownloaded } from './ArticleNotDownloaded';
 import { BookmarkButton } from './BookmarkButton';
 
 export function ArticleReader({ entry }: { entry: CatalogueEntry }): ReactElement {
@@ -22,9 +24,15 @@ export function ArticleReader({ entry }: { entry: CatalogueEntry }): ReactElemen
     >
       <ArticleHeading entry={entry} />
       {state.status === 'ready' && <ArticleContent article={state.article} />}
+      {state.status === 'ready' && <PackOffer entry={entry} />}
       {state.status === 'loading' && <SkeletonCards />}
       {state.status === 'failed' && <LoadFailure onRetry={state.retry} />}
-      {state.status === 'notDownloaded' && <ArticleNotDownloaded entry={entry} />}
+      {state.status === 'notDownloaded' && (
+        <>
+          <PackContentFallback packId={state.packId} content={state.content} />
+          <AppText variant="article">{entry.summary}</AppText>
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LiveResults } from '@/components/search/LiveResults';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 
 import { CuratedResults } from './CuratedResults';
@@ -22,6 +23,7 @@ export function SearchResults({
         <InlineNotice tone="neutral" icon="cloud-offline-outline" message={t('search.offline')} />
       )}
       <CuratedResults query={query} onSelectSuggestion={onSelectSuggestion} />
+      {isOnline && <LiveResults query={query} />}
     </>
   );
 }
