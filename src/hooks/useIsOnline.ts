@@ -1,9 +1,7 @@
-import { configure, useNetInfo } from '@react-native-community/netinfo';
+import { useStore } from 'zustand';
 
-// By default NetInfo polls a Google URL. `configure` drops existing listeners, so it runs first.
-configure({ reachabilityShouldRun: () => false });
+import { connectionStore } from '@/services/connection';
 
-/** True while the state is unknown. `isInternetReachable` is meaningless without the polling. */
 export function useIsOnline(): boolean {
-  return useNetInfo().isConnected !== false;
+  return useStore(connectionStore, (state) => state.isOnline);
 }

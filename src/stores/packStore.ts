@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/services/api/apiError';
 import { downloadPackJson, fetchPackManifest } from '@/services/api/packs';
+import { connectionStore, waitForReconnection } from '@/services/connection';
 import {
   deletePackFile,
   type InstalledPack,
@@ -21,12 +22,13 @@ import type { StoreRegistry } from './storeRegistry';
 export type DownloadFailure = 'network' | 'damaged' | 'storage';
 
 export type PackDownload =
-  { status: 'running'; fraction: number } | { status: 'failed'; reason: DownloadFailure };
+  | { status: 'waiting' | 'running'; fraction: number }
+  | { status: 'failed'; reason: DownloadFailure };
 
 export interface PackState {
   /** By pack id. A completed or cancelled download has no entry. */
   downloads: Partial<Record<string, PackDownload>>;
-  /** Installs the server's current version. Never rejects: a failure is reported in `downloads`. */
+  /** Installs the server's current version, once online. A failure is reported only in `downloads`. */
   downloadPack: (packId: string) => Promise<void>;
   cancelDownload: (packId: string) => void;
   deletePack: (packId: string) => Promise<void>;
@@ -53,7 +55,7 @@ export function createPackStore({
   const controllers = new Map<string, AbortController>();
 
   function setDownload(packId: string, download: PackDownload | undefined): void {
-    if (download?.status !== 'running') controllers.delete(packId);
+    if (!download || download.status === 'failed') controllers.delete(packId);
     store.setState(({ downloads }) => ({ downloads: { ...downloads, [packId]: download } }));
   }
 
@@ -88,6 +90,10 @@ export function createPackStore({
     const reportProgress = (fraction: number): void =>
       reportDownload({ status: 'running', fraction });
 
+    if (!connectionStore.getState().isOnline) {
+      reportDownload({ status: 'waiting', fraction: 0 });
+      await waitForReconnection();
+    }
     reportProgress(0);
     try {
       const client = resolve(createSessionApiClient);

@@ -1,10 +1,15 @@
-import { act } from '@testing-library/react-native';
-import { create } from 'zustand';
-
 // Replaces @react-native-community/netinfo. Every test starts online.
-export const useNetInfo = create(() => ({ isConnected: true }));
+import { act } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
+
+export const netInfoStore = createStore(() => ({ isConnected: true }));
 export const configure = jest.fn();
 
+export function addEventListener(listener) {
+  listener(netInfoStore.getState());
+  return netInfoStore.subscribe(listener);
+}
+
 export async function setOnline(isConnected) {
-  await act(async () => useNetInfo.setState({ isConnected }));
+  await act(async () => netInfoStore.setState({ isConnected }));
 }

@@ -119,19 +119,20 @@ describe('a pack article', () => {
     expect(api.history.get.map(({ headers }) => headers.Authorization)).toEqual([undefined]);
   });
 
-  test('offers Download pack offline, and opens when the connection returns', async () => {
+  test('offers Download pack offline, which starts when the connection returns', async () => {
     await setOnline(false);
-    const { api } = await openWithServer(ARTICLE_PATH);
+    const { api, files } = await openWithServer(ARTICLE_PATH);
     expect(await screen.findByText('Available when online')).toBeOnTheScreen();
-    api.onGet('/packs').networkError();
     await press('Download pack');
-    expect(await screen.findByText(/^Could not download/)).toBeOnTheScreen();
+    await press('Cancel');
+    await press('Download pack');
+    expect(await screen.findByText(/^Waiting for a connection/)).toBeOnTheScreen();
+    expect(api.history.get).toEqual([]);
 
-    servePack(api);
     await setOnline(true);
     expect(await screen.findByText('First edition.')).toBeOnTheScreen();
-    await press('Download pack');
-    await waitFor(() => expect(screen.queryByText('Download pack')).toBeNull());
+    await waitFor(() => expect(files.has(PACK_PATH)).toBe(true));
+    expect(api.history.get.filter(({ url }) => url === '/packs/decisions')).toHaveLength(1);
   });
 
   test('can be retried after a timeout', async () => {

@@ -3,7 +3,7 @@ import './seedPropertyTests';
 
 import { configure } from '@testing-library/react-native';
 
-import { useNetInfo } from '../fakes/fakeNetInfo';
+import { netInfoStore } from '../fakes/fakeNetInfo';
 
 // With a cold cache, the first use of a screen includes transforming its modules.
 configure({ asyncUtilTimeout: 30_000 });
@@ -20,4 +20,4 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('../fakes/fakeNetInfo'));
 
-beforeEach(() => useNetInfo.setState({ isConnected: true }));
+beforeEach(() => netInfoStore.setState({ isConnected: true }));

@@ -19,7 +19,7 @@ export function DownloadStatus({ packId, children }: DownloadStatusProps): React
   const { t } = useTranslation(['packs', 'common']);
   const download = usePackDownload(packId);
   const { cancelDownload } = usePackActions();
-  if (download?.status !== 'running') {
+  if (!download || download.status === 'failed') {
     return (
       <Column gap="sm">
         <ErrorText message={download && t(`failure.${download.reason}`)} />
@@ -27,7 +27,10 @@ export function DownloadStatus({ packId, children }: DownloadStatusProps): React
       </Column>
     );
   }
-  const label = t('downloading', { percentage: Math.round(download.fraction * 100) });
+  const label =
+    download.status === 'waiting'
+      ? t('waiting')
+      : t('downloading', { percentage: Math.round(download.fraction * 100) });
   return (
     <Row gap="lg">
       <Column grow gap="xs">
