@@ -1,0 +1,91 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { SPACING } from '@/constants/theme';
+import type { AiRequest } from '@/hooks/ai/useAiRequest';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { hasErrorCode } from '@/services/api/apiError';
+
+import { BlockerNotice, FailureNotice } from './RequestNotices';
+import { ToolResult } from './ToolResult';
+
+interface ToolScreenProps {
+  request: AiRequest;
+  /** Replaced by Cancel while the request is pending. */
+  footer: ReactNode;
+  /** The tool's input. */
+  children: ReactNode;
+}
+
+/** What the six tools share around their input: notices, progress, the result and the sign-in prompt. */
+export function ToolScreen({ request, footer, children }: ToolScreenProps): ReactElement {
+  const { t } = useTranslation(['ai', 'common']);
+  const navigation = useAppNavigation();
+  const { tool, providerName, blocker, isPending, result, error } = request;
+  const scrollRef = useRef<ScrollView>(null);
+  const scrolledResultId = useRef<number>(undefined);
+
+  function scrollToNewResult({ nativeEvent }: LayoutChangeEvent): void {
+    if (scrolledResultId.current === result?.id) return;
+    scrolledResultId.current = result?.id;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.md });
+  }
+
+  const pendingFooter = (
+    <>
+      <Button
+        variant="outlined"
+        label={t('common:action.cancel')}
+        onPress={request.cancelRequest}
+      />
+      <Button grow busy label={t('input.pending')} onPress={request.cancelRequest} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`tool.${tool}.name`)}
+      caption={t(`tool.${tool}.caption`)}
+      scrollRef={scrollRef}
+      footer={isPending ? pendingFooter : footer}
+    >
+      {blocker ? <BlockerNotice blocker={blocker} /> : <FailureNotice error={error} />}
+      {children}
+      {!blocker && (
+        <AppText variant="caption" color="onSurfaceMuted">
+          {providerName ? t('input.namedRecipient', { providerName }) : t('input.recipient')}
+        </AppText>
+      )}
+      {isPending && <SkeletonCards count={1} />}
+      {result && (
+        <Column
+          key={result.id}
+          gap="md"
+          style={isPending && { display: 'none' }}
+          onLayout={scrollToNewResult}
+        >
+          <ToolResult tool={tool} response={result} />
+        </Column>
+      )}
+      {hasErrorCode(error, 'unauthenticated') && (
+        <ConfirmDialog
+          icon="person-outline"
+          tone="primary"
+          title={t('signIn.title')}
+          message={t('signIn.message')}
+          cancelLabel={t('signIn.decline')}
+          confirmLabel={t('signIn.confirm')}
+          onClose={request.clearError}
+          onConfirm={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { AiResponse, AiTool } from '@arzi/core/api/ai';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useApiMutation } from '@/hooks/useApi';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { type AiInput, runAiTool } from '@/services/api/ai';
+import { hasErrorCode } from '@/services/api/apiError';
+import { showToast } from '@/services/toast';
+
+import { useAiProvider } from './useAiProvider';
+
+export interface AiRequest {
+  tool: AiTool;
+  providerName: string | null | undefined;
+  /** Why nothing can be sent at present. */
+  blocker: 'offline' | 'notConfigured' | undefined;
+  isPending: boolean;
+  /** The latest answer, which a later failure leaves in place. `id` differs for each answer. */
+  result: (AiResponse & { id: number }) | undefined;
+  error: Error | null;
+  sendInput: (input: AiInput | Promise<AiInput>) => void;
+  cancelRequest: () => void;
+  clearError: () => void;
+}
+
+/** Mount it only after consent: it asks the server for the provider's name. Unmounting cancels. */
+export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => void): AiRequest {
+  const { t } = useTranslation('ai');
+  const { providerName } = useAiProvider();
+  const connectionBlocker = useIsOnline() ? undefined : 'offline';
+  const [result, setResult] = useState<AiRequest['result']>();
+  const abortController = useRef<AbortController>(undefined);
+
+  const { mutate, isPending, error, reset } = useApiMutation(
+    async (client, input: AiInput | Promise<AiInput>) => {
+      abortController.current = new AbortController();
+      const { signal } = abortController.current;
+      return runAiTool(client, tool, await input, signal);
+    },
+    {
+      gcTime: 0,
+      onSuccess(response) {
+        setResult((previous) => ({ ...response, id: (previous?.id ?? 0) + 1 }));
+        AccessibilityInfo.announceForAccessibility(t('result.ready'));
+      },
+      onError(failure) {
+        if (!hasErrorCode(failure, 'unauthenticated', 'cancelled')) {
+          showToast('error', t('failure.toast'));
+        }
+      },
+      onSettled: (_response, failure) => onSettled?.(failure),
+    },
+  );
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  return {
+    tool,
+    providerName,
+    blocker: providerName === null ? 'notConfigured' : connectionBlocker,
+    isPending,
+    result,
+    error,
+    sendInput: mutate,
+    cancelRequest: () => abortController.current?.abort(),
+    clearError: reset,
+  };
+}

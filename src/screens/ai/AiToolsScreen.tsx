@@ -1,0 +1,1 @@
+export { ToolGrid as default } from '@/components/ai/ToolGrid';
