@@ -7,6 +7,7 @@ import type { Services } from '@/services/platform/services';
 import { getBrowserApiUrl } from './browser/apiUrl';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
+import { browserMediaCache } from './browser/browserMediaCache';
 import { createBrowserNotifier } from './browser/browserNotifier';
 import {
   browserFileStore,
@@ -20,6 +21,7 @@ const services: Services = {
   apiUrl: getBrowserApiUrl(),
   keyValueStore: withSampleCases(browserKeyValueStore),
   fileStore: browserFileStore,
+  mediaCache: browserMediaCache,
   secretStore: browserSecretStore,
   documentExporter: browserDocumentExporter,
   notifier: createBrowserNotifier(),

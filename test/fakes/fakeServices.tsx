@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { createFakeMediaCache } from './fakeMediaCache';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeFileStore, createFakeKeyValueStore, createFakeSecretStore } from './fakeStorage';
 
@@ -17,6 +18,7 @@ export function createFakeServices() {
   return {
     keyValueStore: createFakeKeyValueStore(),
     fileStore: createFakeFileStore(),
+    mediaCache: createFakeMediaCache(),
     secretStore: createFakeSecretStore(),
     documentExporter: {
       sharePdf: jest.fn(async () => {}),

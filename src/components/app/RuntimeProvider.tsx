@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { type AppRuntime, AppRuntimeContext } from '@/hooks/useStores';
+import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
 import { createCaseStore } from '@/stores/caseStore';
@@ -17,7 +18,7 @@ function startStores(services: Services): StoreRegistry {
   });
   registry.resolve(createCaseStore);
   // After a failure the files stay in the private cache until the next launch.
-  services.fileStore.clearCache().catch(() => undefined);
+  clearCacheAtLaunch(services).catch(() => undefined);
   return registry;
 }
 

@@ -8,11 +8,14 @@ import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
 
 interface BottomSheetProps {
   title: string;
+  caption?: string;
+  /** Shown before the title. */
+  leading?: ReactNode;
   onClose: () => void;
   /** Stays above the scrolling content. */
   header?: ReactNode;
@@ -24,6 +27,8 @@ interface BottomSheetProps {
 /** Open while it is mounted. */
 export function BottomSheet({
   title,
+  caption,
+  leading,
   onClose,
   header,
   footer,
@@ -36,10 +41,18 @@ export function BottomSheet({
     <Overlay label={title} placement="flex-end" onClose={onClose}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <View style={styles.handle} />
-        <Row style={styles.titleRow}>
-          <AppText grow role="heading" variant="headline">
-            {title}
-          </AppText>
+        <Row gap="md" style={styles.titleRow}>
+          {leading}
+          <Column grow>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            {caption ? (
+              <AppText variant="secondary" color="onSurfaceVariant">
+                {caption}
+              </AppText>
+            ) : null}
+          </Column>
           <IconButton icon="close" label={t('action.close')} onPress={onClose} />
         </Row>
         {header}

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { RouteTable } from '@/navigation/routeTable';
 
 import { ACCOUNT_ROUTES, type AccountParamList } from './account';
+import { AI_ROUTES, type AiParamList } from './ai';
 import { CASES_ROUTES, type CasesParamList } from './cases';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
@@ -11,6 +12,7 @@ import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
 
 type StackParamList = AccountParamList &
+  AiParamList &
   CasesParamList &
   GuideParamList &
   LettersParamList &
@@ -25,6 +27,7 @@ export type RootParamList = StackParamList & {
 /** The screens pushed over the tabs. */
 export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...ACCOUNT_ROUTES,
+  ...AI_ROUTES,
   ...CASES_ROUTES,
   ...GUIDE_ROUTES,
   ...LETTERS_ROUTES,

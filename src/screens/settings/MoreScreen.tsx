@@ -8,11 +8,17 @@ import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export default function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'guide']);
+  const { t } = useTranslation(['settings', 'guide', 'ai']);
   const navigation = useAppNavigation();
   return (
     <Screen title={t('more.title')} leading="close">
       <RowGroup>
+        <ListRow
+          icon="sparkles-outline"
+          title={t('ai:title')}
+          caption={t('ai:entry.more')}
+          onPress={() => navigation.navigate('AiTools')}
+        />
         <ListRow
           icon="bookmark-outline"
           title={t('guide:bookmarks.title')}

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { MediaCache } from './mediaCache';
 import type { Notifier } from './notifier';
 
 export interface KeyValueStore {
@@ -65,6 +66,7 @@ export interface Services {
   apiUrl: string | undefined;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  mediaCache: MediaCache;
   secretStore: SecretStore;
   documentExporter: DocumentExporter;
   notifier: Notifier;

@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as ai } from './ai.json';
 export { default as appeals } from './appeals.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
