@@ -1,10 +1,12 @@
 // Lets Expo load the TypeScript plugins in plugins/.
 import 'tsx/cjs';
 
+import { LANGUAGES } from '@arzi/core/language';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { validateApiUrl } from './src/config/apiUrl';
+import { ios as permissionReasons } from './src/i18n/locales/en/native.json';
 
 const APPLICATION_ID = 'app.arzi.rti';
 const BRAND_COLOR = '#346556';
@@ -19,7 +21,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, `./src/i18n/locales/${language}/native.json`]),
+  ),
+  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -35,6 +40,21 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    // Its `microphonePermission: false` would block recording in the whole app.
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionReasons.NSCameraUsageDescription,
+        photosPermission: permissionReasons.NSPhotoLibraryUsageDescription,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: permissionReasons.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
+      },
+    ],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     [

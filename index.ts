@@ -8,6 +8,7 @@ import { App } from '@/App';
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { expoDocumentExporter } from '@/services/platform/expoDocumentExporter';
 import { expoFileStore } from '@/services/platform/expoFileStore';
+import { expoMediaCache } from '@/services/platform/expoMediaCache';
 import { createExpoNotifier } from '@/services/platform/expoNotifier';
 import { expoSecretStore } from '@/services/platform/expoSecretStore';
 import type { Services } from '@/services/platform/services';
@@ -16,6 +17,7 @@ const services: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   keyValueStore: AsyncStorage,
   fileStore: expoFileStore,
+  mediaCache: expoMediaCache,
   secretStore: expoSecretStore,
   documentExporter: expoDocumentExporter,
   notifier: createExpoNotifier(),
