@@ -12,6 +12,7 @@ import {
 export type LoadStatus = 'loading' | 'ready' | 'failed';
 
 export interface RecordState<Value> extends LoadedRecord<Value> {
+  format: RecordFormat<Value>;
   status: LoadStatus;
   reload: () => Promise<void>;
   /** Applies `getNextValue` to the latest value. The state changes only after the write succeeds. */
@@ -30,6 +31,7 @@ export function createRecordStore<Value>(
   }
 
   const store: StoreApi<RecordState<Value>> = createStore((set, get) => ({
+    format,
     status: 'loading',
     value: format.createDefault(),
     reload: () => writeQueue.runExclusive(loadValue).catch(() => set({ status: 'failed' })),

@@ -2,7 +2,12 @@ import { CASE_SCHEMA_VERSION, type CaseRecord, caseSchema } from '@arzi/core/cas
 
 import type { KeyValueStore } from '@/services/platform/services';
 
-import { decodeRecord, type UnreadableReason, WriteRefusedError } from './storedRecord';
+import {
+  type DecodedRecord,
+  decodeRecord,
+  type UnreadableReason,
+  WriteRefusedError,
+} from './storedRecord';
 
 const KEY_PREFIX = 'case:';
 
@@ -22,6 +27,16 @@ export function getCaseKey(caseId: string): string {
   return KEY_PREFIX + caseId;
 }
 
+/** The case id in `key`, or undefined for the key of any other record. */
+export function parseCaseKey(key: string): string | undefined {
+  return key.startsWith(KEY_PREFIX) ? key.slice(KEY_PREFIX.length) : undefined;
+}
+
+export function decodeCase(caseId: string, json: string): DecodedRecord<CaseRecord> {
+  const decoded = decodeRecord(json, caseSchema, CASE_SCHEMA_VERSION);
+  return 'value' in decoded && decoded.value.id !== caseId ? { reason: 'damaged' } : decoded;
+}
+
 export async function readAllCases(keyValueStore: KeyValueStore): Promise<LoadedCases> {
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   // On Android one bad row fails the whole batch.
@@ -36,9 +51,8 @@ export async function readAllCases(keyValueStore: KeyValueStore): Promise<Loaded
   const unreadableCases = new Map<string, UnreadableReason>();
   for (const [key, json] of rows) {
     const caseId = key.slice(KEY_PREFIX.length);
-    const decoded = decodeRecord(json ?? '', caseSchema, CASE_SCHEMA_VERSION);
+    const decoded = decodeCase(caseId, json ?? '');
     if ('reason' in decoded) unreadableCases.set(caseId, decoded.reason);
-    else if (decoded.value.id !== caseId) unreadableCases.set(caseId, 'damaged');
     else cases.set(caseId, decoded.value);
   }
   return { cases, unreadableCases };

@@ -4,6 +4,8 @@ import type { KeyValueStore } from '@/services/platform/services';
 
 import { decodeRecord, type UnreadableReason, WriteRefusedError } from './storedRecord';
 
+export const DAMAGED_KEY_PREFIX = 'damaged:';
+
 /** An object stored under one key, such as the profile or the bookmarks. */
 export interface RecordFormat<Value> {
   key: string;
@@ -44,7 +46,7 @@ export async function writeRecord<Value>(
   }
   if (unreadableReason === 'damaged') {
     await keyValueStore.setItem(
-      `damaged:${key}:${Date.now()}`,
+      `${DAMAGED_KEY_PREFIX}${key}:${Date.now()}`,
       (await keyValueStore.getItem(key)) ?? '',
     );
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '../attachments/attachmentSchema';
 import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
 import { LANGUAGES } from '../language';
 import { APPEAL_GROUNDS } from '../letters/appealGrounds';
@@ -97,6 +98,7 @@ export const caseSchema = z.object({
   /** The text in the note field that has not been added as a note yet. */
   pendingNoteText: z.string(),
   reminders: z.array(reminderSchema),
+  attachments: z.array(attachmentSchema).optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_ATTACHMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_ATTACHMENT_NAME_LENGTH = 255;
+
+/** Describes an immutable file that is stored outside the case record. */
+export const attachmentSchema = z.object({
+  /** Becomes part of a file name, so it can hold no path separator. */
+  id: z.string().regex(/^[a-z0-9-]{1,64}$/),
+  /** When it names no event of the case, the attachment belongs to the case as a whole. */
+  eventId: z.string().optional(),
+  kind: z.enum(['photo', 'pdf']),
+  name: z.string(),
+  byteCount: z.int().min(1).max(MAX_ATTACHMENT_BYTES),
+  createdAt: z.iso.datetime(),
+});
+
+export type Attachment = z.infer<typeof attachmentSchema>;
