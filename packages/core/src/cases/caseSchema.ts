@@ -6,7 +6,7 @@ import { LANGUAGES } from '../language';
 import { APPEAL_GROUNDS } from '../letters/appealGrounds';
 import { LETTER_KINDS } from '../letters/letterKinds';
 import { reminderSchema } from '../reminders/reminderSchema';
-import { calendarDateSchema, caseEventSchema } from './eventSchema';
+import { calendarDateSchema, caseEventSchema, refusalGroundsSchema } from './eventSchema';
 import { FEE_MODES, PAYMENT_MODES } from './feeModes';
 
 // These schemas check structure only, so that text which breaks a form rule is still stored.
@@ -18,6 +18,11 @@ const languageSchema = z.enum(LANGUAGES);
 const letterKindSchema = z.enum(LETTER_KINDS);
 
 const questionSchema = z.object({ id: z.string(), text: z.string() });
+
+const questionOutcomeSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal(['answered', 'incomplete', 'unanswered']) }),
+  z.object({ status: z.literal('refused'), grounds: refusalGroundsSchema }),
+]);
 
 /** The request. In an incoming case, the applicant is the person who sent it. */
 const draftSchema = z.object({
@@ -91,6 +96,8 @@ export const caseSchema = z.object({
   /** In order of entry, which carries no meaning. */
   events: z.array(caseEventSchema),
   deadlineOverrides: z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema),
+  /** What the reply did with each question, by question id. */
+  questionOutcomes: z.record(z.string(), questionOutcomeSchema).optional(),
   firstAppealForm: firstAppealFormSchema.optional(),
   letterEdits: z.partialRecord(letterKindSchema, letterEditSchema),
   filedLetters: z.array(filedLetterSchema),
@@ -110,6 +117,7 @@ export type AuthorityLevel = CaseRecord['level'];
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftStep = Draft['step'];
 export type Question = z.infer<typeof questionSchema>;
+export type QuestionOutcome = z.infer<typeof questionOutcomeSchema>;
 export type FirstAppealForm = z.infer<typeof firstAppealFormSchema>;
 export type FiledLetter = z.infer<typeof filedLetterSchema>;
 export type Note = z.infer<typeof noteSchema>;

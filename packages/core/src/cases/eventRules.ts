@@ -46,6 +46,11 @@ export const EVENT_RULES: Record<EventType, EventRule> = {
     prerequisites: ['secondAppealFiled', 'complaintFiled'],
     isRepeatable: true,
   },
+  nonComplianceReported: {
+    prerequisites: ['firstAppealDecided', 'secondAppealDecided'],
+    isRepeatable: true,
+    direction: 'outgoing',
+  },
   closed: {},
 };
 

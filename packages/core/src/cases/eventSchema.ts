@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { REFUSAL_GROUNDS } from './refusalGrounds';
+
 export const calendarDateSchema = z.iso.date();
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const refusalGroundsSchema = z.array(z.enum(REFUSAL_GROUNDS));
 
 export const FILING_METHODS = ['post', 'byHand', 'online'] as const;
 export const REPLY_OUTCOMES = ['supplied', 'partlySupplied', 'refused', 'returned'] as const;
@@ -42,13 +45,24 @@ export const caseEventSchema = z.discriminatedUnion('type', [
     /** Only some questions moved, so the clock of this case keeps running. */
     isPartial: z.boolean().optional(),
   }),
-  z.object({ ...letterFields, type: z.literal('feeDemanded'), amountInr }),
+  z.object({
+    ...letterFields,
+    type: z.literal('feeDemanded'),
+    amountInr,
+    pageCount: z.number().optional(),
+    /** Charges that the rules list besides ordinary pages, such as maps, discs or inspection. */
+    otherChargesInr: amountInr,
+    /** The notice bills for something that the rules do not list, such as staff time. */
+    hasUnlistedCharges: z.boolean().optional(),
+  }),
   z.object({ ...commonFields, type: z.literal('feePaid'), amountInr }),
   z.object({ ...letterFields, type: z.literal('interimReplied') }),
   z.object({
     ...letterFields,
     type: z.literal('replied'),
     outcome: z.enum(REPLY_OUTCOMES).optional(),
+    /** Grounds that are not tied to a question. Read them with `listCitedGrounds`. */
+    refusalGrounds: refusalGroundsSchema.optional(),
   }),
   z.object({
     ...letterFields,
@@ -77,6 +91,7 @@ export const caseEventSchema = z.discriminatedUnion('type', [
       'secondAppealFiled',
       'secondAppealReturned',
       'complaintFiled',
+      'nonComplianceReported',
       'closed',
     ]),
   }),

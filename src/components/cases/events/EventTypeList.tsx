@@ -36,6 +36,7 @@ const EVENT_STYLES: Record<EventType, { icon: IconName; tone: Tone }> = {
   hearingScheduled: { icon: 'calendar-outline', tone: 'violet' },
   firstAppealDecided: { icon: 'reader-outline', tone: 'pink' },
   secondAppealFiled: { icon: 'layers-outline', tone: 'violet' },
+  nonComplianceReported: { icon: 'alert-circle-outline', tone: 'amber' },
   secondAppealReturned: { icon: 'arrow-undo-outline', tone: 'violet' },
   secondAppealDecided: { icon: 'reader-outline', tone: 'pink' },
   closed: { icon: 'archive-outline', tone: 'neutral' },
