@@ -7,6 +7,7 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { expoDocumentExporter } from '@/services/platform/expoDocumentExporter';
+import { expoFileExchange } from '@/services/platform/expoFileExchange';
 import { expoFileStore } from '@/services/platform/expoFileStore';
 import { expoMediaCache } from '@/services/platform/expoMediaCache';
 import { createExpoNotifier } from '@/services/platform/expoNotifier';
@@ -20,6 +21,7 @@ const services: Services = {
   mediaCache: expoMediaCache,
   secretStore: expoSecretStore,
   documentExporter: expoDocumentExporter,
+  fileExchange: expoFileExchange,
   notifier: createExpoNotifier(),
   DatePicker: NativeDatePicker,
   openSystemSettings: openSettings,

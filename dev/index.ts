@@ -7,6 +7,7 @@ import type { Services } from '@/services/platform/services';
 import { getBrowserApiUrl } from './browser/apiUrl';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
+import { browserFileExchange } from './browser/browserFileExchange';
 import { browserMediaCache } from './browser/browserMediaCache';
 import { createBrowserNotifier } from './browser/browserNotifier';
 import {
@@ -24,6 +25,7 @@ const services: Services = {
   mediaCache: browserMediaCache,
   secretStore: browserSecretStore,
   documentExporter: browserDocumentExporter,
+  fileExchange: browserFileExchange,
   notifier: createBrowserNotifier(),
   DatePicker: BrowserDatePicker,
   openSystemSettings: () =>

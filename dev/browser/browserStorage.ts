@@ -22,6 +22,10 @@ export const browserKeyValueStore: KeyValueStore = {
 export const browserFileStore: FileStore = {
   readFile: async (path) => (await get<Uint8Array<ArrayBuffer>>(path, files)) ?? null,
   writeFile: (path, bytes) => set(path, bytes, files),
+  listFiles: async (directoryPath) =>
+    (await keys<string>(files))
+      .filter((path) => path.startsWith(`${directoryPath}/`))
+      .map((path) => path.slice(directoryPath.length + 1)),
   deleteFile: (path) => del(path, files),
   deleteAllFiles: () => clear(files),
   // Picked and recorded files are blobs, which the browser releases with the page.

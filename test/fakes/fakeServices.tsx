@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeMediaCache } from './fakeMediaCache';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeFileStore, createFakeKeyValueStore, createFakeSecretStore } from './fakeStorage';
@@ -25,6 +26,7 @@ export function createFakeServices() {
       printPdf: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
     },
+    fileExchange: createFakeFileExchange(),
     notifier: createFakeNotifier(),
     DatePicker: FakeDatePicker,
     openSystemSettings: jest.fn(async () => {}),

@@ -1,3 +1,5 @@
+import { basename, dirname } from 'node:path';
+
 /** An in-memory `KeyValueStore`. Each method is a mock, so a test can make it fail. */
 export function createFakeKeyValueStore(entries = new Map<string, string>()) {
   return {
@@ -16,6 +18,11 @@ export function createFakeFileStore(files = new Map<string, Uint8Array>()) {
     files,
     readFile: jest.fn(async (path) => files.get(path) ?? null),
     writeFile: jest.fn(async (path, bytes) => void files.set(path, bytes)),
+    listFiles: jest.fn(async (directoryPath) =>
+      [...files.keys()]
+        .filter((path) => dirname(path) === directoryPath)
+        .map((path) => basename(path)),
+    ),
     deleteFile: jest.fn(async (path) => void files.delete(path)),
     deleteAllFiles: jest.fn(async () => files.clear()),
     clearCache: jest.fn(async () => {}),

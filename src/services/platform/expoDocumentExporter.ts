@@ -27,6 +27,13 @@ async function createPdfFile({ html, fileName }: PdfDocument): Promise<File> {
   return namedFile;
 }
 
+export async function openPrintDialog(uri: string): Promise<void> {
+  await printAsync({ uri }).catch((error: Error & { code?: string }) => {
+    // iOS rejects when the user closes the dialog without printing.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
+}
+
 export const expoDocumentExporter: DocumentExporter = {
   async sharePdf(pdfDocument) {
     // The receiving app may read the file after this resolves, so `clearCache` deletes it later.
@@ -35,10 +42,7 @@ export const expoDocumentExporter: DocumentExporter = {
   },
   async printPdf(pdfDocument) {
     const { uri } = await createPdfFile(pdfDocument);
-    await printAsync({ uri }).catch((error: Error & { code?: string }) => {
-      // iOS rejects when the user closes the dialog without printing.
-      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-    });
+    await openPrintDialog(uri);
   },
   async shareText(message) {
     await Share.share({ message });

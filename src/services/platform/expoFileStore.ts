@@ -2,8 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './services';
 
+export const OUTGOING_DIRECTORY_NAME = 'Outgoing';
+
 /** Where Expo's modules and this app leave copies of the user's documents, photos and recordings. */
 const CACHE_DIRECTORY_NAMES = [
+  OUTGOING_DIRECTORY_NAME,
   'Print',
   'ImagePicker',
   'ImageManipulator',
@@ -41,6 +44,11 @@ export const expoFileStore: FileStore = {
     }
     await temporaryFile.move(new File(getRootDirectory(), path), { overwrite: true });
   },
+  listFiles: (directoryPath) =>
+    runAsync(() => {
+      const directory = new Directory(getRootDirectory(), directoryPath);
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    }),
   deleteFile: (path) => runAsync(() => deleteEntry(new File(getRootDirectory(), path))),
   deleteAllFiles: () => runAsync(() => deleteEntry(getRootDirectory())),
   clearCache: () =>

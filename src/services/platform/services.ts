@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { FileExchange } from './fileExchange';
 import type { MediaCache } from './mediaCache';
 import type { Notifier } from './notifier';
 
@@ -18,6 +19,8 @@ export interface FileStore {
   readFile(path: string): Promise<Uint8Array<ArrayBuffer> | null>;
   /** A failed write leaves the previous content in place. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** The names of the files in a directory, which need not exist. */
+  listFiles(directoryPath: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
   /** Deletes the temporary copies left by printing, sharing, picking and recording. */
@@ -69,6 +72,7 @@ export interface Services {
   mediaCache: MediaCache;
   secretStore: SecretStore;
   documentExporter: DocumentExporter;
+  fileExchange: FileExchange;
   notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
