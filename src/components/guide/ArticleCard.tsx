@@ -19,6 +19,8 @@ interface ArticleCardProps {
   /** Keeps the title clear of a button that the parent places over the top right corner. */
   hasCornerButton?: boolean;
   findHighlights?: SearchResponse['findHighlights'];
+  /** Replaces opening the article. */
+  onPress?: () => void;
 }
 
 export const ArticleCard = memo(function ArticleCard({
@@ -26,12 +28,13 @@ export const ArticleCard = memo(function ArticleCard({
   hidesTopic,
   hasCornerButton,
   findHighlights,
+  onPress,
 }: ArticleCardProps): ReactElement {
   const { t } = useTranslation('guide');
   const openArticle = useOpenArticle();
   const { id, title, summary, sections, decision } = entry;
   return (
-    <SurfaceCard onPress={() => openArticle(id)}>
+    <SurfaceCard onPress={onPress ?? (() => openArticle(id))}>
       <Column gap="xs">
         <HighlightedText
           variant="title"

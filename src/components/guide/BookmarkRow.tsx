@@ -1,5 +1,5 @@
 import type { CatalogueEntry } from '@arzi/core/guide/article';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Layout';
 import { RADII, SPACING } from '@/constants/theme';
+import { useOpenArticle } from '@/hooks/guide/useOpenArticle';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { ArticleCard } from './ArticleCard';
@@ -22,6 +23,9 @@ interface BookmarkRowProps {
 export function BookmarkRow({ entry, onRemove }: BookmarkRowProps): ReactElement {
   const { t } = useTranslation('guide');
   const styles = useStyles();
+  const openArticle = useOpenArticle();
+  // The card moves with the pointer, so the release that ends a swipe can also count as a press.
+  const isSwipingRef = useRef(false);
 
   async function removeOrClose(swipeable: Swipeable): Promise<void> {
     if (!(await onRemove())) swipeable.close();
@@ -30,6 +34,8 @@ export function BookmarkRow({ entry, onRemove }: BookmarkRowProps): ReactElement
   return (
     <Swipeable
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={(_direction, swipeable) => void removeOrClose(swipeable)}
       renderRightActions={() => (
         <Column aria-hidden gap="xs" align="center" justify="center" style={styles.swipeAction}>
@@ -40,7 +46,13 @@ export function BookmarkRow({ entry, onRemove }: BookmarkRowProps): ReactElement
         </Column>
       )}
     >
-      <ArticleCard hasCornerButton entry={entry} />
+      <ArticleCard
+        hasCornerButton
+        entry={entry}
+        onPress={() => {
+          if (!isSwipingRef.current) openArticle(entry.id);
+        }}
+      />
       <View style={styles.removeButton}>
         <IconButton
           plain

@@ -12,7 +12,10 @@ export function DecisionFacts({ decision }: { decision: Decision }): ReactElemen
   const { t } = useTranslation('guide');
   const language = useLanguage();
   const facts = [
-    { label: t('decision.court'), value: decision.court },
+    {
+      label: t(decision.forum === 'commission' ? 'decision.commission' : 'decision.court'),
+      value: decision.court,
+    },
     { label: t('decision.decidedOn'), value: formatDecisionDate(decision, language) },
     { label: t('decision.citation'), value: decision.citation },
   ].filter(({ value }) => value);

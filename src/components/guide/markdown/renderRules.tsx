@@ -51,7 +51,7 @@ const renderCell: RenderFunction = (node, children, parents) => (
 /** A rule's `parents` are ordered from the nearest to the root. */
 export const RENDER_RULES: RenderRules = {
   body: (node, children) => (
-    <Column key={node.key} gap="md" testID="markdown-body">
+    <Column key={node.key} gap="md" testID="markdown-body" style={{ marginBottom: SPACING.sm }}>
       {children}
     </Column>
   ),
