@@ -2,7 +2,6 @@ import catalogue from '@arzi/content/guide/catalogue.en.json';
 import dailyCards from '@arzi/content/guide/daily-cards.en.json';
 import { TOPICS } from '@arzi/core/guide/article';
 import { LANGUAGES } from '@arzi/core/language';
-import { useNetInfo } from '@react-native-community/netinfo';
 import { act, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
@@ -11,11 +10,9 @@ import { Linking } from 'react-native';
 
 import { RESOURCES } from '@/i18n/i18n';
 
+import { setOnline } from '../fakes/fakeNetInfo';
 import { advanceTime, enterText, press, readStoredRecord, renderApp } from '../support/renderApp';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
@@ -25,7 +22,7 @@ const SECOND_APPEAL_TITLE = 'How to file a second appeal';
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 
-beforeEach(() => jest.mocked(useNetInfo).mockReturnValue({ isConnected: false }));
+beforeEach(() => setOnline(false));
 
 describe('browsing', () => {
   test('a topic leads to an article, its links, its sources and its action', async () => {
@@ -119,7 +116,8 @@ describe('an article', () => {
     async (language) => {
       const parser = new MarkdownIt();
       const copyLabel = RESOURCES[language].guide.copy.label;
-      const removeSpaces = (text) => text.replace(/\s/g, '');
+      // Icons are private-use characters.
+      const normalizeText = (text) => text.replace(/[\s\p{Private_Use}]/gu, '');
       const articles = TOPICS.flatMap((topic) =>
         jest.requireActual(`@arzi/content/guide/articles/${topic}.${language}.json`),
       );
@@ -139,7 +137,7 @@ describe('an article', () => {
           )
           .join('');
         expect(await screen.findByTestId('markdown-body')).toHaveTextContent(expectedText, {
-          normalizer: removeSpaces,
+          normalizer: normalizeText,
         });
       }
       expect(consoleError).not.toHaveBeenCalled();
