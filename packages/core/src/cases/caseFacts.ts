@@ -22,6 +22,8 @@ export interface CaseFacts {
   appealFiledOn?: CalendarDate;
 }
 
+export type NumberedQuestion = Question & { number: number };
+
 export interface Office {
   name: string;
   address: string;
@@ -75,9 +77,18 @@ export function getJurisdictionCode(
   return record.level === 'central' ? 'IN' : record.stateCode;
 }
 
-/** The questions that have text; an empty field in the form is not a question. */
-export function getQuestions(record: { draft: { questions: Question[] } }): Question[] {
-  return record.draft.questions.filter((question) => question.text.trim());
+/** Every question of the request; an empty field in the form is not a question. */
+export function getRequestQuestions(record: {
+  draft: { questions: Question[] };
+}): NumberedQuestion[] {
+  return record.draft.questions
+    .filter((question) => question.text.trim())
+    .map((question, index) => ({ ...question, number: question.number ?? index + 1 }));
+}
+
+/** The questions that this case covers. A part of a split request keeps their original numbers. */
+export function getQuestions(record: { draft: { questions: Question[] } }): NumberedQuestion[] {
+  return getRequestQuestions(record).filter((question) => !question.isInOtherPart);
 }
 
 /** The office that holds the request after any transfers, with the number that it assigned. */
@@ -87,10 +98,13 @@ export function getCurrentOffice(record: CaseRecord): Office {
   const receipts = filterEvents(record, 'received').filter(
     (receipt) => arrival && receipt.date >= arrival.date,
   );
+  const assignment = record.assignment?.transferId === transfer?.id ? record.assignment : undefined;
+  const authorityName = transfer ? transfer.officeName : record.authorityName;
+  const address = transfer ? transfer.officeAddress : record.draft.officeAddress;
   return {
-    name: transfer ? (transfer.officeName ?? '') : record.authorityName,
-    address: transfer ? (transfer.officeAddress ?? '') : record.draft.officeAddress,
-    referenceNumber: [arrival, ...receipts, transfer]
+    name: [assignment?.unitName.trim(), authorityName].filter(Boolean).join(', '),
+    address: assignment?.address.trim() || (address ?? ''),
+    referenceNumber: [arrival, ...receipts, transfer, assignment]
       .map((event) => event?.referenceNumber?.trim())
       .findLast(Boolean),
   };

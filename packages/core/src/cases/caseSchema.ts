@@ -4,7 +4,8 @@ import { attachmentSchema } from '../attachments/attachmentSchema';
 import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
 import { LANGUAGES } from '../language';
 import { APPEAL_GROUNDS } from '../letters/appealGrounds';
-import { LETTER_KINDS } from '../letters/letterKinds';
+import { LETTER_KINDS, OFFICER_LETTER_KINDS } from '../letters/letterKinds';
+import { officerFormSchema } from '../letters/officer/officerSchema';
 import { reminderSchema } from '../reminders/reminderSchema';
 import { calendarDateSchema, caseEventSchema, refusalGroundsSchema } from './eventSchema';
 import { FEE_MODES, PAYMENT_MODES } from './feeModes';
@@ -17,7 +18,23 @@ const timestampSchema = z.iso.datetime();
 const languageSchema = z.enum(LANGUAGES);
 const letterKindSchema = z.enum(LETTER_KINDS);
 
-const questionSchema = z.object({ id: z.string(), text: z.string() });
+const questionSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  /** The applicant's own number in an incoming request. When absent, the position gives it. */
+  number: z.number().optional(),
+  /** Every part of a split request stores all the questions, and marks those of other parts. */
+  isInOtherPart: z.boolean().optional(),
+});
+
+/** The unit that holds a part within one public authority. It does not affect the reply clock. */
+const assignmentSchema = z.object({
+  unitName: z.string(),
+  address: z.string(),
+  referenceNumber: z.string(),
+  /** The transfer that brought the request to that authority. A later one ends the assignment. */
+  transferId: z.string().optional(),
+});
 
 const questionOutcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal(['answered', 'incomplete', 'unanswered']) }),
@@ -82,7 +99,9 @@ const noteSchema = z.object({ id: z.string(), text: z.string(), createdAt: times
 export const caseSchema = z.object({
   schemaVersion: z.literal(CASE_SCHEMA_VERSION),
   id: z.string(),
+  /** The case from which this part was split, which may have been deleted. */
   parentCaseId: z.string().optional(),
+  assignment: assignmentSchema.optional(),
   direction: z.enum(['outgoing', 'incoming']),
   title: z.string(),
   authorityName: z.string(),
@@ -99,6 +118,7 @@ export const caseSchema = z.object({
   /** What the reply did with each question, by question id. */
   questionOutcomes: z.record(z.string(), questionOutcomeSchema).optional(),
   firstAppealForm: firstAppealFormSchema.optional(),
+  officerForms: z.partialRecord(z.enum(OFFICER_LETTER_KINDS), officerFormSchema).optional(),
   letterEdits: z.partialRecord(letterKindSchema, letterEditSchema),
   filedLetters: z.array(filedLetterSchema),
   notes: z.array(noteSchema),
