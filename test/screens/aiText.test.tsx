@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { createDeferredReply, createErrorReply } from '../fakes/fakeApi';
 import { setOnline } from '../fakes/fakeNetInfo';
+import { PACK_ARTICLE, servePack } from '../fixtures/packs';
 import { buildCase } from '../fixtures/storedData';
 import {
   acceptSignInPrompt,
@@ -245,5 +246,55 @@ describe('drafted questions', () => {
     expect(readStoredCases(services).map(getTexts)).toEqual([
       [...getTexts(unfinishedCase), ...questions],
     ]);
+  });
+});
+
+describe('entry points', () => {
+  test('AI Check sends the questions and nothing else of the case', async () => {
+    const { getAiRequests } = await renderAiTools('draft/road-repair', {
+      cases: [buildCase()],
+      consentKinds: [],
+    });
+    await press('AI Check');
+    await press('Allow');
+    await press('Check questions');
+    await screen.findByText(AI_LABEL);
+    expect(getAiRequests().map(({ url, data }) => [url, JSON.parse(data)])).toEqual([
+      ['/ai/check', { text: '1. Provide a copy of the work order for the Ward 12 road.' }],
+    ]);
+    await press('Go back');
+    expect(screen.getByText('Step 4 of 4')).toBeOnTheScreen();
+  });
+
+  async function openArticle(body) {
+    const context = await renderAiTools(`article/${PACK_ARTICLE.id}`, {
+      prepareApi: (api) => servePack(api, { body }),
+    });
+    return () => context.getAiRequests().map(({ data }) => JSON.parse(data).text);
+  }
+
+  test('Explain takes an article as plain text', async () => {
+    const getSentTexts = await openArticle(
+      '## Steps\n\n1. Cite **8(1)(c)**.\n2. [Appeal](article:first-appeal).\n\n| Fee | Days |\n|---|---|\n| ₹10 | 30 |',
+    );
+    await press('Explain');
+    await press('Explain this text');
+    await screen.findByText(AI_LABEL);
+    expect(getSentTexts()).toEqual([
+      `${PACK_ARTICLE.title}\n\nSteps\n1. Cite 8(1)(c).\n2. Appeal.\n\nFee | Days\n₹10 | 30`,
+    ]);
+  });
+
+  test('Translate offers an article over 8,000 characters in parts that hold all of it', async () => {
+    const body = ['a', 'b', 'c'].map((letter) => letter.repeat(3000)).join('\n\n');
+    const getSentTexts = await openArticle(body);
+    await press('Translate');
+    expect(await screen.findByText(/so it is in 2 parts/)).toBeOnTheScreen();
+    for (const part of ['Part 1', 'Part 2']) {
+      await press(part, 'radio');
+      await press('Translate this text');
+      await screen.findByText(AI_LABEL);
+    }
+    expect(getSentTexts().join('\n\n')).toBe(`${PACK_ARTICLE.title}\n\n${body}`);
   });
 });

@@ -15,6 +15,7 @@ export async function renderAiTools(
     reply = () => [200, AI_RESPONSE],
     aiProviderName = 'Example AI',
     records = {},
+    prepareApi = undefined,
     ...options
   } = {},
 ) {
@@ -30,6 +31,7 @@ export async function renderAiTools(
   api.onPost('/auth/request-code').reply(204);
   api.onPost('/auth/verify').reply(200, { token: 'token-2', userId: TEST_ACCOUNT.userId });
   api.onPost(/^\/ai\/(?!report)/).reply(reply);
+  prepareApi?.(api);
   await renderApp({ services, path });
   const getAiRequests = () => api.history.post.filter(({ url }) => url.startsWith('/ai/'));
   return { api, services, getAiRequests };

@@ -1,27 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShortcutCard, ShortcutGrid } from '@/components/ui/ShortcutCard';
+import { Button } from '@/components/ui/Button';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-import { TOOL_STYLES } from './toolStyles';
-
-const ARTICLE_TOOLS = ['explain', 'translate'] as const;
+const ARTICLE_TOOLS = [
+  { tool: 'explain', icon: 'sparkles-outline', variant: 'filled' },
+  { tool: 'translate', icon: 'language-outline', variant: 'outlined' },
+] as const;
 
 export function ArticleAiActions({ articleId }: { articleId: string }): ReactElement {
   const { t } = useTranslation('ai');
   const navigation = useAppNavigation();
   return (
-    <ShortcutGrid>
-      {ARTICLE_TOOLS.map((tool) => (
-        <ShortcutCard
+    <>
+      {ARTICLE_TOOLS.map(({ tool, ...buttonProps }) => (
+        <Button
           key={tool}
-          {...TOOL_STYLES[tool]}
+          grow
+          {...buttonProps}
           label={t(`tool.${tool}.name`)}
-          caption={t('entry.article')}
           onPress={() => navigation.navigate('AiTool', { tool, articleId })}
         />
       ))}
-    </ShortcutGrid>
+    </>
   );
 }

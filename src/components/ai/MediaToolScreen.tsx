@@ -48,7 +48,9 @@ export function MediaToolScreen({
         />
       )}
       {children}
-      {error && !file && <InlineNotice icon="trash-outline" message={t(`tool.${tool}.deleted`)} />}
+      {error && !file && (
+        <InlineNotice tone="neutral" icon="trash-outline" message={t(`tool.${tool}.deleted`)} />
+      )}
     </ToolScreen>
   );
 }

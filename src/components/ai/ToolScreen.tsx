@@ -30,11 +30,11 @@ export function ToolScreen({ request, footer, children }: ToolScreenProps): Reac
   const navigation = useAppNavigation();
   const { tool, providerName, blocker, isPending, result, error } = request;
   const scrollRef = useRef<ScrollView>(null);
-  const scrolledResultId = useRef<number>(undefined);
+  const scrolledResult = useRef(result);
 
   function scrollToNewResult({ nativeEvent }: LayoutChangeEvent): void {
-    if (scrolledResultId.current === result?.id) return;
-    scrolledResultId.current = result?.id;
+    if (scrolledResult.current === result) return;
+    scrolledResult.current = result;
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.md });
   }
 
@@ -56,21 +56,17 @@ export function ToolScreen({ request, footer, children }: ToolScreenProps): Reac
       scrollRef={scrollRef}
       footer={isPending ? pendingFooter : footer}
     >
-      {blocker ? <BlockerNotice blocker={blocker} /> : <FailureNotice error={error} />}
+      <BlockerNotice blocker={blocker} />
       {children}
-      {!blocker && (
+      <FailureNotice error={error} />
+      {!blocker && !result && (
         <AppText variant="caption" color="onSurfaceMuted">
           {providerName ? t('input.namedRecipient', { providerName }) : t('input.recipient')}
         </AppText>
       )}
       {isPending && <SkeletonCards count={1} />}
       {result && (
-        <Column
-          key={result.id}
-          gap="md"
-          style={isPending && { display: 'none' }}
-          onLayout={scrollToNewResult}
-        >
+        <Column gap="md" onLayout={scrollToNewResult}>
           <ToolResult tool={tool} response={result} />
         </Column>
       )}
@@ -82,7 +78,7 @@ export function ToolScreen({ request, footer, children }: ToolScreenProps): Reac
           message={t('signIn.message')}
           cancelLabel={t('signIn.decline')}
           confirmLabel={t('signIn.confirm')}
-          onClose={request.clearError}
+          onClose={request.resetRequest}
           onConfirm={() => navigation.navigate('SignIn')}
         />
       )}

@@ -87,7 +87,7 @@ export function VoiceTool(): ReactElement {
             busy={status === 'starting'}
             disabled={!!blocker}
             onPress={() => {
-              request.clearError();
+              request.resetRequest();
               startRecording();
             }}
           />

@@ -1,29 +1,17 @@
-import { createCase } from '@arzi/core/cases/createCase';
 import { findUnfinishedDraft } from '@arzi/core/cases/unfinishedDraft';
-import { findJurisdiction, getDefaultFeeMode } from '@arzi/core/jurisdictions/jurisdiction';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
 import type { LetterData } from '@/components/letters/LetterDataLoader';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useAppRuntime } from '@/hooks/useStores';
+import { createRequestDraft } from '@/hooks/wizard/createRequestDraft';
 import { createCaseStore } from '@/stores/caseStore';
 
 import { DraftWizard } from './DraftWizard';
 
 function NewDraftWizard({ jurisdictions, rememberedApplicant }: LetterData): ReactElement {
   const language = useLanguage();
-  const [record] = useState(() =>
-    createCase({
-      id: randomUUID(),
-      createdAt: new Date().toISOString(),
-      language,
-      draft: {
-        ...rememberedApplicant,
-        feeMode: getDefaultFeeMode(findJurisdiction(jurisdictions, 'central')),
-      },
-    }),
-  );
+  const [record] = useState(() => createRequestDraft(jurisdictions, rememberedApplicant, language));
   return <DraftWizard initialRecord={record} jurisdictions={jurisdictions} />;
 }
 

@@ -3,6 +3,7 @@ import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { AiCheckButton } from '@/components/ai/AiCheckButton';
 import { ExportTiles } from '@/components/letters/ExportActions';
 import { HowToFile } from '@/components/letters/HowToFile';
 import { LetterCard } from '@/components/letters/LetterCard';
@@ -31,6 +32,7 @@ export function ReviewStep({
     <>
       <LetterCard caseId={record.id} current={current} flushForm={flushForm} />
       <ExportTiles current={current} onFixFaults={onFixFaults} />
+      <AiCheckButton caseId={record.id} flushForm={flushForm} />
       <HowToFile {...source} flushForm={flushForm} />
     </>
   );

@@ -1,5 +1,5 @@
 import type { AiResponse, AiTool } from '@arzi/core/api/ai';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -17,12 +17,12 @@ export interface AiRequest {
   /** Why nothing can be sent at present. */
   blocker: 'offline' | 'notConfigured' | undefined;
   isPending: boolean;
-  /** The latest answer, which a later failure leaves in place. `id` differs for each answer. */
-  result: (AiResponse & { id: number }) | undefined;
+  result: AiResponse | undefined;
   error: Error | null;
   sendInput: (input: AiInput | Promise<AiInput>) => void;
   cancelRequest: () => void;
-  clearError: () => void;
+  /** Clears the result or error. */
+  resetRequest: () => void;
 }
 
 /** Mount it only after consent: it asks the server for the provider's name. Unmounting cancels. */
@@ -30,10 +30,9 @@ export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => 
   const { t } = useTranslation('ai');
   const { providerName } = useAiProvider();
   const connectionBlocker = useIsOnline() ? undefined : 'offline';
-  const [result, setResult] = useState<AiRequest['result']>();
   const abortController = useRef<AbortController>(undefined);
 
-  const { mutate, isPending, error, reset } = useApiMutation(
+  const { mutate, isPending, data, error, reset } = useApiMutation(
     async (client, input: AiInput | Promise<AiInput>) => {
       abortController.current = new AbortController();
       const { signal } = abortController.current;
@@ -41,10 +40,7 @@ export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => 
     },
     {
       gcTime: 0,
-      onSuccess(response) {
-        setResult((previous) => ({ ...response, id: (previous?.id ?? 0) + 1 }));
-        AccessibilityInfo.announceForAccessibility(t('result.ready'));
-      },
+      onSuccess: () => AccessibilityInfo.announceForAccessibility(t('result.ready')),
       onError(failure) {
         if (!hasErrorCode(failure, 'unauthenticated', 'cancelled')) {
           showToast('error', t('failure.toast'));
@@ -60,10 +56,10 @@ export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => 
     providerName,
     blocker: providerName === null ? 'notConfigured' : connectionBlocker,
     isPending,
-    result,
+    result: data,
     error,
     sendInput: mutate,
     cancelRequest: () => abortController.current?.abort(),
-    clearError: reset,
+    resetRequest: reset,
   };
 }

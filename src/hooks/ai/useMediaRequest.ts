@@ -39,7 +39,7 @@ export function useMediaRequest(tool: AiMediaTool): MediaRequest {
   }, [file, mediaCache]);
 
   async function attachFile(newFile: MediaFile): Promise<void> {
-    request.clearError();
+    request.resetRequest();
     let isAccepted = false;
     try {
       const exceedsLimit = (await mediaCache.getByteCount(newFile.uri)) > MAX_UPLOAD_BYTES;

@@ -2,6 +2,7 @@ import type { CatalogueEntry } from '@arzi/core/guide/article';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArticleAiActions } from '@/components/ai/ArticleAiActions';
 import { PackContentFallback } from '@/components/packs/PackContentFallback';
 import { PackOffer } from '@/components/packs/PackOffer';
 import { AppText } from '@/components/ui/AppText';
@@ -20,6 +21,7 @@ export function ArticleReader({ entry }: { entry: CatalogueEntry }): ReactElemen
   return (
     <Screen
       title={t(`topic.${entry.topic}.title`)}
+      footer={state.status === 'ready' && <ArticleAiActions articleId={entry.id} />}
       trailing={<BookmarkButton articleId={entry.id} />}
     >
       <ArticleHeading entry={entry} />
