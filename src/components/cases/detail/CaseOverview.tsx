@@ -45,9 +45,9 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
         <>
           <GroupHeading title={t('detail.questions')} />
           <SurfaceCard>
-            {questions.map(({ id, text }, index) => (
+            {questions.map(({ id, number, text }) => (
               <Row key={id} align="baseline">
-                <AppText variant="bodyStrong">{`${index + 1}.`}</AppText>
+                <AppText variant="bodyStrong">{`${number}.`}</AppText>
                 <AppText grow selectable color="onSurfaceVariant">
                   {text}
                 </AppText>
