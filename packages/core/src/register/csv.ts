@@ -1,0 +1,54 @@
+import Papa from 'papaparse';
+
+export interface CsvRow {
+  /** The row's number in a spreadsheet, from 1. Empty rows count; line breaks in a cell do not. */
+  rowNumber: number;
+  /** Without trailing empty cells. */
+  cells: string[];
+  hasQuoteError: boolean;
+}
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+/**
+ * Text that a spreadsheet would run as a formula, or rewrite as a number or date (00731, a 12-digit
+ * number, 12/2026). Leading apostrophes match too, so that removing one on import is lossless.
+ */
+const NEEDS_APOSTROPHE_PATTERN =
+  /^['\s\p{Cc}\p{Cf}]*(?:[=+\-@＝＋－＠]|(?:0\d+|\d{12,}|\d{1,4}[/-]\d{1,4}|\d\d?[/-]\d\d?[/-]\d{2,4})$)/u;
+
+/** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
+export function formatCsv(rows: (string | number)[][]): Uint8Array {
+  const text = Papa.unparse(rows, { quotes: true, escapeFormulae: NEEDS_APOSTROPHE_PATTERN });
+  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
+}
+
+function cleanCell(cell: string): string {
+  if (!cell) return cell;
+  const isEscaped = cell.startsWith("'") && NEEDS_APOSTROPHE_PATTERN.test(cell);
+  return (isEscaped ? cell.slice(1) : cell)
+    .normalize('NFC')
+    .replace(/[^\S\n]/g, ' ')
+    .replace(/[^\P{Cc}\n]/gu, '')
+    .trim();
+}
+
+/** The first `maxRowCount` rows that have a value. `text` must use `\n` line ends. */
+export function parseCsv(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
+  // Papa Parse reads a quotation mark that follows a space as text, and then splits the field.
+  const paddedFieldPattern = new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(`${text.replace(paddedFieldPattern, '$1$2')}\n`, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      rowNumber += 1;
+      const cells = data.map(cleanCell);
+      cells.length = cells.findLastIndex(Boolean) + 1;
+      if (cells.length > 0) rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}

@@ -1,0 +1,56 @@
+import type { EventType } from '../cases/eventSchema';
+
+/** What a column can hold, in the column order of an export. */
+export const REGISTER_FIELDS = [
+  'title',
+  'authorityName',
+  'applicantName',
+  'referenceNumber',
+  'status',
+  'nextDeadline',
+  'filedOn',
+  'receivedOn',
+  'transferredOn',
+  'transferredTo',
+  'replyOn',
+  'outcome',
+  'firstAppealOn',
+  'firstOrderOn',
+  'secondAppealOn',
+  'secondOrderOn',
+  'closedOn',
+  'level',
+  'direction',
+  'remarks',
+  'caseId',
+] as const;
+
+export type RegisterField = (typeof REGISTER_FIELDS)[number];
+
+/** Deadlines are computed, never imported. Only `remarks` and `ignored` can have several columns. */
+export type ColumnTarget = Exclude<RegisterField, 'nextDeadline'> | 'ignored';
+
+export const COLUMN_TARGETS: readonly ColumnTarget[] = [
+  'ignored',
+  ...REGISTER_FIELDS.filter((field) => field !== 'nextDeadline'),
+];
+
+/** Each event follows its prerequisites. */
+export const DATE_FIELD_EVENTS = {
+  filedOn: 'filed',
+  receivedOn: 'received',
+  transferredOn: 'transferred',
+  replyOn: 'replied',
+  firstAppealOn: 'firstAppealFiled',
+  firstOrderOn: 'firstAppealDecided',
+  secondAppealOn: 'secondAppealFiled',
+  secondOrderOn: 'secondAppealDecided',
+  closedOn: 'closed',
+} as const satisfies Partial<Record<RegisterField, EventType>>;
+
+export type DateField = keyof typeof DATE_FIELD_EVENTS;
+
+export const DATE_FIELDS = Object.keys(DATE_FIELD_EVENTS) as DateField[];
+
+/** A row needs one of these to be recognisable on the Case Desk. */
+export const NAME_FIELDS = ['title', 'authorityName', 'applicantName', 'referenceNumber'] as const;

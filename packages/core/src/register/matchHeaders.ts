@@ -1,0 +1,99 @@
+import { normalizeText } from '../search/text';
+import { type ColumnTarget, REGISTER_FIELDS } from './fields';
+import { toComparisonKey } from './parseChoice';
+import { REGISTER_WORDING } from './wording';
+
+const MAX_HEADER_LENGTH = 120;
+
+const DATE = 'date|dated|dt|on|when|तारीख|दिनांक|तिथि';
+const NUMBER = 'no|number|num|id|संख्या|सं|क्रमांक|नंबर|नं';
+const REPLY =
+  'reply|replied|response|responded|answer|answered|disposal|disposed|supplied|furnished|provided|जवाब|उत्तर|निस्तारण|निपटान|निराकरण|देने';
+const APPEAL = 'appeal|appealed|fa|faa|अपील';
+const SECOND_APPEAL = 'second appeal|2 nd appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
+const ORDER = 'order|decision|decided|disposal|reply|आदेश|निर्णय|फैसला|फैसले';
+const TRANSFER = 'transfer|transferred|अंतरण|अंतरित|हस्तांतरण';
+const APPLICANT = 'applicant|applicants|requester|client|आवेदक|आवेदनकर्ता|प्रार्थी';
+const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
+
+/**
+ * A header matches a rule if it has a word of each group. The first matching rule decides, and of
+ * two columns with one target the earlier rule wins. `^` and `$` anchor a word to the whole header.
+ */
+const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
+  ['ignored', '^(?:s|sl|sr|serial) ?(?:n|no|number)?$|^no$|^क्रम? ?(?:सं|स|संख्या)?$|^क्रमांक$'],
+  ['remarks', 'due|deadline|last date|expected|days|hearing|reminder|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|नियत|अंतिम|देय|सीमा|सुनवाई|शुल्क|पता|फोन|मोबाइल'],
+  ['secondOrderOn', SECOND_APPEAL, ORDER, DATE],
+  ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|appeal$|अपील$`],
+  ['firstOrderOn', APPEAL, ORDER, DATE],
+  ['firstAppealOn', APPEAL, `${DATE}|filed|^first appeal$|^प्रथम अपील$`],
+  ['remarks', `${APPEAL}|appellate|अपीलीय`],
+  ['transferredOn', TRANSFER, DATE],
+  ['transferredTo', TRANSFER, 'to|को|किसे'],
+  ['replyOn', REPLY, DATE],
+  ['replyOn', '^replied$|^reply (?:received|sent)$'],
+  ['receivedOn', 'received|receipt|delivered|delivery|प्राप्ति|प्राप्त|मिलने', `${DATE}|^received$`],
+  ['filedOn', 'filed|filing|submitted|submission|applied|दाखिल|जमा|दायर', `${DATE}|^filed$|^submitted$`],
+  ['filedOn', `${REQUEST}|sent|posted|posting|registration|भेजने`, DATE],
+  ['filedOn', `^(?:${DATE})$`],
+  ['remarks', 'date|तारीख|दिनांक|तिथि'],
+  ['referenceNumber', 'registration|regn|reg|reference|ref|पंजीकरण|पंजीयन|संदर्भ|रजिस्ट्रेशन'],
+  ['referenceNumber', `${REQUEST}|diary|file|case|receipt|acknowledgement|डायरी|फाइल`, NUMBER],
+  ['status', 'status|स्थिति'],
+  ['outcome', 'outcome|result|decision|परिणाम|नतीजा|निर्णय'],
+  ['remarks', 'remark|remarks|note|notes|comment|comments|टिप्पणी|टिप्पणियाँ|अभ्युक्ति|कैफियत'],
+  ['applicantName', APPLICANT],
+  ['authorityName', 'authority|प्राधिकरण|प्राधिकारी'],
+  ['authorityName', 'department|dept|office|ministry|organisation|organization|विभाग|कार्यालय|मंत्रालय'],
+  ['title', 'subject|title|topic|विषय|शीर्षक'],
+  ['title', `matter|description|particulars|details|sought|विवरण|माँगी|वांछित|^(?:${REQUEST}|case)$`],
+  ['applicantName', '^name$|^नाम$'],
+  ['level', 'level|jurisdiction|central state|स्तर'],
+];
+
+const EXPORT_RULES = Object.values(REGISTER_WORDING).flatMap(({ header }) =>
+  REGISTER_FIELDS.map((field): [ColumnTarget, string] => [
+    field === 'nextDeadline' ? 'ignored' : field,
+    `^${toComparisonKey(header[field])}$`,
+  ]),
+);
+
+/** Official registers have one column for both, which the rule for addresses would take. */
+const NAME_AND_ADDRESS_RULES: typeof KEYWORD_RULES = [
+  ['applicantName', APPLICANT, 'name|नाम', 'address|पता'],
+  ['authorityName', 'public authority|office|प्राधिकरण|कार्यालय', 'name|नाम', 'address|पता'],
+];
+
+const RULES = [...EXPORT_RULES, ...NAME_AND_ADDRESS_RULES, ...KEYWORD_RULES].map(
+  ([target, ...groups]) => ({
+    target,
+    patterns: groups.map((words) => new RegExp(`(?:^| )(?:${normalizeText(words)})(?: |$)`)),
+  }),
+);
+
+function findRuleIndex(header: string): number {
+  if (!header || header.length > MAX_HEADER_LENGTH) return -1;
+  const keys = [header, header.replace(/([a-z])([A-Z])/g, '$1 $2')].map(toComparisonKey);
+  return RULES.findIndex(({ patterns }) =>
+    keys.some((key) => patterns.every((pattern) => pattern.test(key))),
+  );
+}
+
+/** The target of each header: undefined if it is unknown or another header fits its target better. */
+export function matchHeaders(headers: readonly string[]): (ColumnTarget | undefined)[] {
+  const targets: (ColumnTarget | undefined)[] = headers.map(() => undefined);
+  const matches = headers
+    .map((header, columnIndex) => ({ columnIndex, ruleIndex: findRuleIndex(header) }))
+    .sort((left, right) => left.ruleIndex - right.ruleIndex || left.columnIndex - right.columnIndex);
+  for (const { columnIndex, ruleIndex } of matches) {
+    const target = RULES[ruleIndex]?.target;
+    if (target && (isRepeatableTarget(target) || !targets.includes(target))) {
+      targets[columnIndex] = target;
+    }
+  }
+  return targets;
+}
+
+export function isRepeatableTarget(target: ColumnTarget): boolean {
+  return target === 'remarks' || target === 'ignored';
+}

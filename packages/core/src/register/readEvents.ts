@@ -1,0 +1,65 @@
+import type { CaseRecord } from '../cases/caseSchema';
+import type { CaseEvent } from '../cases/eventSchema';
+import { findFirstEvent, getTimeline } from '../cases/timeline';
+import { closeCase, saveEvent } from '../cases/updateCase';
+import { type EventFaultCode, validateEvent } from '../cases/validateEvent';
+import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
+import type { RowFault } from './faults';
+import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } from './fields';
+import { parseChoice } from './parseChoice';
+import { parseDate } from './parseDate';
+
+/** The cells of one row that have a value, by the target of their column. */
+export type RowValues = Partial<Record<ColumnTarget, string>>;
+
+type DateFault = Omit<Extract<RowFault, { field: unknown }>, 'rowNumber'>;
+
+/** `prematureAppeal` is absent: a register omits the fee demand or urgency that allowed an appeal. */
+const DATE_FAULT_CODES: Partial<Record<EventFaultCode, DateFault['code']>> = {
+  invalidValue: 'invalidDate',
+  inFuture: 'inFuture',
+  beforeAct: 'beforeAct',
+  beforePrerequisite: 'outOfOrder',
+  missingPrerequisite: 'missingAppeal',
+};
+
+function buildEvent(field: DateField, date: CalendarDate, values: RowValues): CaseEvent {
+  const type = DATE_FIELD_EVENTS[field];
+  const commonFields = { id: type, date };
+  if (type === 'transferred') return { ...commonFields, type, officeName: values.transferredTo };
+  if (type !== 'replied') return { ...commonFields, type };
+  return { ...commonFields, type, outcome: parseChoice('outcome', values.outcome ?? values.status ?? '') };
+}
+
+/** Adds an event for each date in `values` to `blankRecord`, which has none. */
+export function readEvents(
+  blankRecord: CaseRecord,
+  values: RowValues,
+  now: LocalDateTime,
+): CaseRecord | DateFault {
+  let record = blankRecord;
+  for (const field of DATE_FIELDS) {
+    const value = values[field];
+    if (!value) continue;
+    const parsed = parseDate(value);
+    if (parsed.kind === 'blank') continue;
+    if (parsed.kind !== 'date') {
+      return { code: parsed.kind === 'invalid' ? 'invalidDate' : 'monthFirst', field, value };
+    }
+    // An incoming case starts with its receipt.
+    const isReceipt = field === 'filedOn' && record.direction === 'incoming';
+    const event = buildEvent(isReceipt ? 'receivedOn' : field, parsed.date, values);
+    // The reference number is that of the office which holds the request.
+    if (record.events.length === 0 || (field === 'transferredOn' && record.direction === 'outgoing')) {
+      event.referenceNumber = values.referenceNumber;
+    }
+    const code = validateEvent(record, event, now)
+      .map((fault) => DATE_FAULT_CODES[fault.code])
+      .find(Boolean);
+    if (code) return { code, field, value };
+    record = saveEvent(record, event);
+  }
+  const isClosed = parseChoice('status', values.status ?? '') === 'closed';
+  const lastEvent = isClosed && !findFirstEvent(record, 'closed') && getTimeline(record).at(-1);
+  return lastEvent ? closeCase(record, 'closed', lastEvent.date) : record;
+}

@@ -1,0 +1,79 @@
+import type { CaseStatus } from '../cases/caseFacts';
+import type { AuthorityLevel, CaseDirection } from '../cases/caseSchema';
+import type { ReplyOutcome } from '../cases/eventSchema';
+import type { Localized } from '../language';
+import type { RegisterField } from './fields';
+
+/** The fields whose cells hold one of a fixed set of values. */
+export interface Choices {
+  status: CaseStatus;
+  outcome: ReplyOutcome;
+  level: AuthorityLevel;
+  direction: CaseDirection;
+}
+
+type RegisterWording = { header: Record<RegisterField, string> } & {
+  [Field in keyof Choices]: Record<Choices[Field], string>;
+};
+
+/** The text of an exported file. The importer reads it back in every language. */
+export const REGISTER_WORDING: Localized<RegisterWording> = {
+  en: {
+    header: {
+      title: 'Subject',
+      authorityName: 'Public authority',
+      applicantName: 'Applicant',
+      referenceNumber: 'Reference number',
+      status: 'Status',
+      nextDeadline: 'Next deadline',
+      filedOn: 'Date filed',
+      receivedOn: 'Date the office received it',
+      transferredOn: 'Transfer date',
+      transferredTo: 'Transferred to',
+      replyOn: 'Reply date',
+      outcome: 'Reply outcome',
+      firstAppealOn: 'First appeal date',
+      firstOrderOn: 'First appeal order date',
+      secondAppealOn: 'Second appeal date',
+      secondOrderOn: 'Commission order date',
+      closedOn: 'Date closed',
+      level: 'Central or State',
+      direction: 'Sent or incoming',
+      remarks: 'Notes',
+      caseId: 'Arzi ID',
+    },
+    status: { draft: 'Draft', filed: 'Filed', replied: 'Replied', firstAppeal: 'First appeal', secondAppeal: 'Second appeal', closed: 'Closed' },
+    outcome: { supplied: 'All information given', partlySupplied: 'Only part given', refused: 'Refused', returned: 'Request sent back' },
+    level: { central: 'Central', state: 'State' },
+    direction: { outgoing: 'Sent', incoming: 'Incoming' },
+  },
+  hi: {
+    header: {
+      title: 'विषय',
+      authorityName: 'लोक प्राधिकरण',
+      applicantName: 'आवेदक',
+      referenceNumber: 'संदर्भ संख्या',
+      status: 'स्थिति',
+      nextDeadline: 'अगली समय-सीमा',
+      filedOn: 'आवेदन की तारीख',
+      receivedOn: 'कार्यालय को मिलने की तारीख',
+      transferredOn: 'अंतरण की तारीख',
+      transferredTo: 'किसे अंतरित किया',
+      replyOn: 'जवाब की तारीख',
+      outcome: 'जवाब का नतीजा',
+      firstAppealOn: 'प्रथम अपील की तारीख',
+      firstOrderOn: 'प्रथम अपील के आदेश की तारीख',
+      secondAppealOn: 'द्वितीय अपील की तारीख',
+      secondOrderOn: 'आयोग के आदेश की तारीख',
+      closedOn: 'बंद करने की तारीख',
+      level: 'केंद्र या राज्य',
+      direction: 'भेजा या प्राप्त',
+      remarks: 'नोट',
+      caseId: 'अर्ज़ी आईडी',
+    },
+    status: { draft: 'मसौदा', filed: 'जमा', replied: 'जवाब आया', firstAppeal: 'प्रथम अपील', secondAppeal: 'द्वितीय अपील', closed: 'बंद' },
+    outcome: { supplied: 'पूरी सूचना दी गई', partlySupplied: 'अधूरी सूचना दी गई', refused: 'मना किया गया', returned: 'आवेदन लौटाया गया' },
+    level: { central: 'केंद्र', state: 'राज्य' },
+    direction: { outgoing: 'भेजा गया', incoming: 'प्राप्त आवेदन' },
+  },
+};
