@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AuthenticationResult, DeviceSecurity } from '@/services/platform/deviceSecurity';
+
+import { createRecordStore, type RecordState } from './recordStore';
+import type { StoreRegistry } from './storeRegistry';
+
+export const LOCK_DELAY_MINUTES = [0, 1, 5] as const;
+
+const appLockSettingsSchema = z.object({
+  isEnabled: z.boolean(),
+  /** How long the app may stay in the background before it locks. */
+  delayMinutes: z.literal(LOCK_DELAY_MINUTES),
+});
+
+export type AppLockSettings = z.infer<typeof appLockSettingsSchema>;
+
+export function createAppLockSettingsStore({
+  services,
+}: StoreRegistry): StoreApi<RecordState<AppLockSettings>> {
+  return createRecordStore<AppLockSettings>(services.keyValueStore, {
+    key: 'appLock',
+    schemaVersion: 1,
+    schema: appLockSettingsSchema,
+    createDefault: () => ({ isEnabled: false, delayMinutes: 0 }),
+  });
+}
+
+/** Settings that cannot be read count as enabled: unlocking needs nothing from them. */
+export function isLockEnabled(state: RecordState<AppLockSettings>): boolean {
+  return state.value.isEnabled || state.status === 'failed' || state.unreadableReason !== undefined;
+}
+
+export function isAccessGranted(result: AuthenticationResult): boolean {
+  return result === 'success' || result === 'noPasscode';
+}
+
+/** Kept in memory only, and meaningful only while the lock is enabled. */
+export interface AppLockState {
+  isLocked: boolean;
+  isAuthenticating: boolean;
+  /** True at launch and after the user left the app; a dismissed prompt does not open again. */
+  isPromptDue: boolean;
+  lastResult?: AuthenticationResult;
+  authenticate: DeviceSecurity['authenticate'];
+  enterBackground: () => void;
+  enterForeground: () => void;
+}
+
+export function createAppLockStore(registry: StoreRegistry): StoreApi<AppLockState> {
+  const settingsStore = registry.resolve(createAppLockSettingsStore);
+  let backgroundedAt: number | undefined;
+  let wasBackgroundedDuringPrompt = false;
+
+  return createStore((set, get) => ({
+    isLocked: true,
+    isAuthenticating: false,
+    isPromptDue: true,
+
+    async authenticate(prompt) {
+      if (get().isAuthenticating) return 'cancelled';
+      wasBackgroundedDuringPrompt = false;
+      set({ isAuthenticating: true, isPromptDue: false, lastResult: undefined });
+      const lastResult = await registry.services.deviceSecurity.authenticate(prompt);
+      const isLocked = !isAccessGranted(lastResult) && (get().isLocked || wasBackgroundedDuringPrompt);
+      set({ isAuthenticating: false, isLocked, lastResult });
+      return lastResult;
+    },
+
+    enterBackground() {
+      // Android's passcode prompt is another activity, so it sends the app to the background.
+      if (get().isAuthenticating) wasBackgroundedDuringPrompt = true;
+      else backgroundedAt ??= Date.now();
+    },
+
+    enterForeground() {
+      if (backgroundedAt === undefined) return;
+      const elapsedMinutes = (Date.now() - backgroundedAt) / 60_000;
+      backgroundedAt = undefined;
+      const { delayMinutes } = settingsStore.getState().value;
+      // A negative interval means that the clock was set back.
+      if (get().isLocked || elapsedMinutes < 0 || elapsedMinutes >= delayMinutes) {
+        set({ isLocked: true, isPromptDue: true, lastResult: undefined });
+      }
+    },
+  }));
+}
