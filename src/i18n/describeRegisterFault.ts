@@ -12,7 +12,11 @@ export function describeFileFault(t: TFunction<'register'>, fault: FileFault): s
   return t(`fileFault.${fault.code}`, { replace: fault });
 }
 
-export function describeRowFault(t: TFunction<'register'>, fault: RowFault, language: Language): string {
+export function describeRowFault(
+  t: TFunction<'register'>,
+  fault: RowFault,
+  language: Language,
+): string {
   const replace =
     'field' in fault
       ? { field: REGISTER_WORDING[language].header[fault.field], value: truncateCell(fault.value) }

@@ -63,7 +63,8 @@ export function createAppLockStore(registry: StoreRegistry): StoreApi<AppLockSta
       wasBackgroundedDuringPrompt = false;
       set({ isAuthenticating: true, isPromptDue: false, lastResult: undefined });
       const lastResult = await registry.services.deviceSecurity.authenticate(prompt);
-      const isLocked = !isAccessGranted(lastResult) && (get().isLocked || wasBackgroundedDuringPrompt);
+      const isLocked =
+        !isAccessGranted(lastResult) && (get().isLocked || wasBackgroundedDuringPrompt);
       set({ isAuthenticating: false, isLocked, lastResult });
       return lastResult;
     },

@@ -12,9 +12,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   if (status === 'visible' && !hasBeenVisible) setHasBeenVisible(true);
   if (status === 'loading') return null;
   const cover =
-    status === 'visible' ? null : (
-      <LockCover isLocked={status === 'locked'} onUnlock={unlock} />
-    );
+    status === 'visible' ? null : <LockCover isLocked={status === 'locked'} onUnlock={unlock} />;
   return (
     <CoverContext value={cover}>
       <Concealable>{hasBeenVisible && children}</Concealable>

@@ -54,7 +54,12 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactElement 
       </Column>
       {isLocked && lastResult === 'failed' && <InlineNotice tone="red" message={t('failed')} />}
       {isLocked && (
-        <Button label={t('locked.unlock')} icon="finger-print" busy={isAuthenticating} onPress={onUnlock} />
+        <Button
+          label={t('locked.unlock')}
+          icon="finger-print"
+          busy={isAuthenticating}
+          onPress={onUnlock}
+        />
       )}
     </ScrollView>
   );

@@ -5,7 +5,11 @@ import { AppState, BackHandler, Keyboard } from 'react-native';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useAppStore, useServices } from '@/hooks/useStores';
 import { deferToasts, showToast } from '@/services/toast';
-import { createAppLockSettingsStore, createAppLockStore, isLockEnabled } from '@/stores/appLockStore';
+import {
+  createAppLockSettingsStore,
+  createAppLockStore,
+  isLockEnabled,
+} from '@/stores/appLockStore';
 
 import { useAuthenticate } from './useAuthenticate';
 

@@ -14,7 +14,11 @@ import { Platform } from 'react-native';
 
 import type { DeviceSecurity } from './deviceSecurity';
 
-const CANCELLATION_ERRORS: LocalAuthenticationError[] = ['user_cancel', 'system_cancel', 'app_cancel'];
+const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'app_cancel',
+];
 const MAX_BLUR_INTENSITY = 1;
 
 export const expoDeviceSecurity: DeviceSecurity = {

@@ -33,7 +33,8 @@ export function getRequestKey(record: CaseRecord): string {
 export function getReferenceKey(record: CaseRecord): string | undefined {
   const { referenceNumber = '' } = getCurrentOffice(record);
   if (!/\p{Nd}/u.test(referenceNumber)) return undefined;
-  const partyName = record.direction === 'incoming' ? record.draft.applicantName : record.authorityName;
+  const partyName =
+    record.direction === 'incoming' ? record.draft.applicantName : record.authorityName;
   return buildKey([getCaseFacts(record).filedOn, referenceNumber, partyName]);
 }
 

@@ -19,7 +19,8 @@ export type RowFault = { rowNumber: number } & (
   | { code: 'totalsRow' | 'repeatedHeader' | 'missingDate' | 'missingName' | 'tooLong' }
   | { code: 'repeatedRow'; firstRowNumber: number }
   | {
-      code: 'invalidDate' | 'monthFirst' | 'inFuture' | 'beforeAct' | 'outOfOrder' | 'missingAppeal';
+      code:
+        'invalidDate' | 'monthFirst' | 'inFuture' | 'beforeAct' | 'outOfOrder' | 'missingAppeal';
       field: RegisterField;
       value: string;
     }

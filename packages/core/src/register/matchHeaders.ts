@@ -22,7 +22,10 @@ const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
  */
 const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['ignored', '^(?:s|sl|sr|serial) ?(?:n|no|number)?$|^no$|^क्रम? ?(?:सं|स|संख्या)?$|^क्रमांक$'],
-  ['remarks', 'due|deadline|last date|expected|days|hearing|reminder|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|नियत|अंतिम|देय|सीमा|सुनवाई|शुल्क|पता|फोन|मोबाइल'],
+  [
+    'remarks',
+    'due|deadline|last date|expected|days|hearing|reminder|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|नियत|अंतिम|देय|सीमा|सुनवाई|शुल्क|पता|फोन|मोबाइल',
+  ],
   ['secondOrderOn', SECOND_APPEAL, ORDER, DATE],
   ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|appeal$|अपील$`],
   ['firstOrderOn', APPEAL, ORDER, DATE],
@@ -33,7 +36,11 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['replyOn', REPLY, DATE],
   ['replyOn', '^replied$|^reply (?:received|sent)$'],
   ['receivedOn', 'received|receipt|delivered|delivery|प्राप्ति|प्राप्त|मिलने', `${DATE}|^received$`],
-  ['filedOn', 'filed|filing|submitted|submission|applied|दाखिल|जमा|दायर', `${DATE}|^filed$|^submitted$`],
+  [
+    'filedOn',
+    'filed|filing|submitted|submission|applied|दाखिल|जमा|दायर',
+    `${DATE}|^filed$|^submitted$`,
+  ],
   ['filedOn', `${REQUEST}|sent|posted|posting|registration|भेजने`, DATE],
   ['filedOn', `^(?:${DATE})$`],
   ['remarks', 'date|तारीख|दिनांक|तिथि'],
@@ -44,7 +51,10 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['remarks', 'remark|remarks|note|notes|comment|comments|टिप्पणी|टिप्पणियाँ|अभ्युक्ति|कैफियत'],
   ['applicantName', APPLICANT],
   ['authorityName', 'authority|प्राधिकरण|प्राधिकारी'],
-  ['authorityName', 'department|dept|office|ministry|organisation|organization|विभाग|कार्यालय|मंत्रालय'],
+  [
+    'authorityName',
+    'department|dept|office|ministry|organisation|organization|विभाग|कार्यालय|मंत्रालय',
+  ],
   ['title', 'subject|title|topic|विषय|शीर्षक'],
   ['title', `matter|description|particulars|details|sought|विवरण|माँगी|वांछित|^(?:${REQUEST}|case)$`],
   ['applicantName', '^name$|^नाम$'],
@@ -84,7 +94,9 @@ export function matchHeaders(headers: readonly string[]): (ColumnTarget | undefi
   const targets: (ColumnTarget | undefined)[] = headers.map(() => undefined);
   const matches = headers
     .map((header, columnIndex) => ({ columnIndex, ruleIndex: findRuleIndex(header) }))
-    .sort((left, right) => left.ruleIndex - right.ruleIndex || left.columnIndex - right.columnIndex);
+    .sort(
+      (left, right) => left.ruleIndex - right.ruleIndex || left.columnIndex - right.columnIndex,
+    );
   for (const { columnIndex, ruleIndex } of matches) {
     const target = RULES[ruleIndex]?.target;
     if (target && (isRepeatableTarget(target) || !targets.includes(target))) {

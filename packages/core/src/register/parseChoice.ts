@@ -5,7 +5,8 @@ import { type Choices, REGISTER_WORDING } from './wording';
 const SYNONYMS: { [Field in keyof Choices]: Partial<Record<Choices[Field], string>> } = {
   status: { closed: 'case closed|withdrawn|समाप्त' },
   outcome: {
-    supplied: 'supplied|provided|given|answered|information supplied|information provided|सूचना दी गई',
+    supplied:
+      'supplied|provided|given|answered|information supplied|information provided|सूचना दी गई',
     partlySupplied: 'partial|partly supplied|partly provided|partially provided|आंशिक',
     refused: 'rejected|denied|अस्वीकृत|अस्वीकार|खारिज',
     returned: 'returned|वापस',
@@ -27,7 +28,9 @@ const CHOICES_BY_SPELLING = new Map(
     [SYNONYMS, ...Object.values(REGISTER_WORDING)]
       .flatMap((source) => Object.entries(source[field]))
       .flatMap(([choice, spellings]) =>
-        spellings.split('|').map((text): [string, string] => [`${field} ${toComparisonKey(text)}`, choice]),
+        spellings
+          .split('|')
+          .map((text): [string, string] => [`${field} ${toComparisonKey(text)}`, choice]),
       ),
   ),
 );

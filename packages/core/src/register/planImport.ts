@@ -60,7 +60,8 @@ export function planImport(
   for (const result of results) {
     const { rowNumber } = result;
     if ('code' in result) {
-      if (result.code === 'monthFirst') return { code: 'monthFirst', rowNumber, value: result.value };
+      if (result.code === 'monthFirst')
+        return { code: 'monthFirst', rowNumber, value: result.value };
       faults.push(result);
       continue;
     }
@@ -81,5 +82,11 @@ export function readRegister(
 ): ImportPlan | FileFault {
   const table = readTable(bytes);
   if ('code' in table) return table;
-  return findMappingFault(table) ?? planImport(table.rows.map((row) => readRow(row, table, options)), storedCases);
+  return (
+    findMappingFault(table) ??
+    planImport(
+      table.rows.map((row) => readRow(row, table, options)),
+      storedCases,
+    )
+  );
 }

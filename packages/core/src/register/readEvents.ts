@@ -28,7 +28,11 @@ function buildEvent(field: DateField, date: CalendarDate, values: RowValues): Ca
   const commonFields = { id: type, date };
   if (type === 'transferred') return { ...commonFields, type, officeName: values.transferredTo };
   if (type !== 'replied') return { ...commonFields, type };
-  return { ...commonFields, type, outcome: parseChoice('outcome', values.outcome ?? values.status ?? '') };
+  return {
+    ...commonFields,
+    type,
+    outcome: parseChoice('outcome', values.outcome ?? values.status ?? ''),
+  };
 }
 
 /** Adds an event for each date in `values` to `blankRecord`, which has none. */
@@ -50,7 +54,10 @@ export function readEvents(
     const isReceipt = field === 'filedOn' && record.direction === 'incoming';
     const event = buildEvent(isReceipt ? 'receivedOn' : field, parsed.date, values);
     // The reference number is that of the office which holds the request.
-    if (record.events.length === 0 || (field === 'transferredOn' && record.direction === 'outgoing')) {
+    if (
+      record.events.length === 0 ||
+      (field === 'transferredOn' && record.direction === 'outgoing')
+    ) {
       event.referenceNumber = values.referenceNumber;
     }
     const code = validateEvent(record, event, now)

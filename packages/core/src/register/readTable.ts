@@ -47,7 +47,11 @@ function findHeader(rows: CsvRow[]): CsvRow | undefined {
 function findLayout(text: string, delimiters: string[]): { delimiter: string; header?: CsvRow } {
   return delimiters
     .map((delimiter) => {
-      const rows = parseCsv(text.slice(0, HEADER_SEARCH_LENGTH), delimiter, HEADER_SEARCH_ROW_COUNT);
+      const rows = parseCsv(
+        text.slice(0, HEADER_SEARCH_LENGTH),
+        delimiter,
+        HEADER_SEARCH_ROW_COUNT,
+      );
       const header = findHeader(rows);
       const headerScore = header ? countKnownHeaders(header) * HEADER_SEARCH_ROW_COUNT : 0;
       return { delimiter, header, score: headerScore + rows.filter(hasDate).length };
@@ -69,7 +73,10 @@ function parseTable(fileText: string): RegisterTable | FileFault {
   // Excel does not display the `sep=` line, so it has no row number.
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE_PATTERN.exec(fileText) ?? [];
   const text = fileText.slice(separatorLine.length);
-  const { delimiter, header } = findLayout(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
+  const { delimiter, header } = findLayout(
+    text,
+    declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
+  );
   const allRows = parseCsv(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
   // An unclosed quotation mark takes the following rows into its cell.
   const misquotedRow = allRows.find((row) => row.hasQuoteError);
@@ -82,12 +89,19 @@ function parseTable(fileText: string): RegisterTable | FileFault {
   if (firstValues.length > MAX_COLUMN_COUNT) {
     return { code: 'tooManyColumns', limit: MAX_COLUMN_COUNT };
   }
-  const columns = firstValues.map(([index, firstValue]) => ({ index, firstValue, header: header?.cells[index] ?? '' }));
+  const columns = firstValues.map(([index, firstValue]) => ({
+    index,
+    firstValue,
+    header: header?.cells[index] ?? '',
+  }));
   const targets = matchHeaders(columns.map((column) => column.header));
   return {
     header,
     rows,
-    columns: columns.map((column, position) => ({ ...column, target: targets[position] ?? 'remarks' })),
+    columns: columns.map((column, position) => ({
+      ...column,
+      target: targets[position] ?? 'remarks',
+    })),
   };
 }
 
