@@ -33,7 +33,11 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // expo-screen-capture declares it to detect screenshots, which Arzi does not do.
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
   },
   plugins: [
     './plugins/withBackupExclusion.ts',
@@ -55,6 +59,7 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
+    ['expo-local-authentication', { faceIDPermission: 'Arzi uses Face ID to unlock your cases.' }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     [

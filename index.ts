@@ -6,6 +6,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
+import { expoDeviceSecurity } from '@/services/platform/expoDeviceSecurity';
 import { expoDocumentExporter } from '@/services/platform/expoDocumentExporter';
 import { expoFileExchange } from '@/services/platform/expoFileExchange';
 import { expoFileStore } from '@/services/platform/expoFileStore';
@@ -23,6 +24,7 @@ const services: Services = {
   documentExporter: expoDocumentExporter,
   fileExchange: expoFileExchange,
   notifier: createExpoNotifier(),
+  deviceSecurity: expoDeviceSecurity,
   DatePicker: NativeDatePicker,
   openSystemSettings: openSettings,
 };

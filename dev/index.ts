@@ -6,6 +6,7 @@ import type { Services } from '@/services/platform/services';
 
 import { getBrowserApiUrl } from './browser/apiUrl';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
+import { browserDeviceSecurity } from './browser/browserDeviceSecurity';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
 import { browserFileExchange } from './browser/browserFileExchange';
 import { browserMediaCache } from './browser/browserMediaCache';
@@ -27,6 +28,7 @@ const services: Services = {
   documentExporter: browserDocumentExporter,
   fileExchange: browserFileExchange,
   notifier: createBrowserNotifier(),
+  deviceSecurity: browserDeviceSecurity,
   DatePicker: BrowserDatePicker,
   openSystemSettings: () =>
     Promise.resolve(

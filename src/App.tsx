@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { PreferencesProvider } from '@/components/app/PreferencesProvider';
 import { RenderFailure } from '@/components/app/RenderFailure';
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
+import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/platform/services';
@@ -13,14 +14,13 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <RuntimeProvider services={services}>
       <PreferencesProvider>
-        <SafeAreaProvider
-          initialMetrics={initialWindowMetrics}
-          style={{ justifyContent: 'center' }}
-        >
-          <ErrorBoundary FallbackComponent={RenderFailure}>
-            <RootNavigator />
-          </ErrorBoundary>
-          <ToastHost />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppLockGate>
+            <ErrorBoundary FallbackComponent={RenderFailure}>
+              <RootNavigator />
+            </ErrorBoundary>
+            <ToastHost />
+          </AppLockGate>
         </SafeAreaProvider>
       </PreferencesProvider>
     </RuntimeProvider>

@@ -28,6 +28,10 @@ export function createFakeServices() {
     },
     fileExchange: createFakeFileExchange(),
     notifier: createFakeNotifier(),
+    deviceSecurity: {
+      authenticate: jest.fn(async () => 'success'),
+      setHiddenInAppSwitcher: jest.fn(async () => {}),
+    },
     DatePicker: FakeDatePicker,
     openSystemSettings: jest.fn(async () => {}),
   };

@@ -4,6 +4,7 @@ import { type AppRuntime, AppRuntimeContext } from '@/hooks/useStores';
 import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
+import { createAppLockSettingsStore } from '@/stores/appLockStore';
 import { createCaseStore } from '@/stores/caseStore';
 import { createProfileStore } from '@/stores/profileStore';
 import { createSessionStore } from '@/stores/sessionStore';
@@ -12,6 +13,7 @@ import { createStoreRegistry, type StoreRegistry } from '@/stores/storeRegistry'
 /** Starts the reads that Home needs, so that they overlap the first render. */
 function startStores(services: Services): StoreRegistry {
   const registry = createStoreRegistry(services);
+  registry.resolve(createAppLockSettingsStore);
   registry.resolve(createProfileStore).subscribe(({ value: profile }) => {
     // The iOS keychain outlives a reinstall. Loading the session deletes a token left there.
     if (!profile.disclaimerAcceptedAt) registry.resolve(createSessionStore);

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { BackHandler, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+
+import { Concealable, CoverContext } from './Concealable';
 
 interface OverlayProps {
   label: string;
@@ -13,6 +15,7 @@ interface OverlayProps {
 /** A modal layer over a scrim. A tap on the scrim and Android's back button both close it. */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
+  const isConcealed = useContext(CoverContext) !== null;
   return (
     <Modal
       transparent
@@ -20,20 +23,22 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={isConcealed ? () => BackHandler.exitApp() : onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: placement, backgroundColor: colors.scrim }}
-      >
-        {children}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
-        />
-      </KeyboardAvoidingView>
+      <Concealable>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, justifyContent: placement, backgroundColor: colors.scrim }}
+        >
+          {children}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
+          />
+        </KeyboardAvoidingView>
+      </Concealable>
     </Modal>
   );
 }

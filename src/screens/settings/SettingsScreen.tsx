@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '@/components/account/AccountSection';
+import { AppLockSection } from '@/components/appLock/AppLockSection';
 import { DeleteLocalDataRow } from '@/components/settings/DeleteLocalDataRow';
 import { PreferenceFields } from '@/components/settings/PreferenceFields';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -18,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
       <GroupHeading title={t('preferences')} />
       <PreferenceFields />
       <AccountSection />
+      <AppLockSection />
       <GroupHeading title={t('data.title')} />
       <RowGroup>
         <DeleteLocalDataRow />

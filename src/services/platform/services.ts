@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { DeviceSecurity } from './deviceSecurity';
 import type { FileExchange } from './fileExchange';
 import type { MediaCache } from './mediaCache';
 import type { Notifier } from './notifier';
@@ -74,6 +75,7 @@ export interface Services {
   documentExporter: DocumentExporter;
   fileExchange: FileExchange;
   notifier: Notifier;
+  deviceSecurity: DeviceSecurity;
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => Promise<void>;

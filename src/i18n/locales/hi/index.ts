@@ -1,6 +1,7 @@
 export { default as account } from './account.json';
 export { default as ai } from './ai.json';
 export { default as appeals } from './appeals.json';
+export { default as appLock } from './appLock.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
 export { default as deadlines } from './deadlines.json';
@@ -11,6 +12,7 @@ export { default as letters } from './letters.json';
 export { default as liveSearch } from './liveSearch.json';
 export { default as nextStep } from './nextStep.json';
 export { default as packs } from './packs.json';
+export { default as register } from './register.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as wizard } from './wizard.json';
