@@ -1,5 +1,7 @@
 import { getCaseFacts, getCurrentOffice, getWholeTransfers } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
+import { listCitedGrounds } from '../cases/questionOutcomes';
+import { isRefusalClause } from '../cases/refusalGrounds';
 import { findFirstEvent } from '../cases/timeline';
 import { type CalendarDate, compareDates, type LocalDateTime } from '../dates/calendarDate';
 import { getPrimaryDeadline } from '../deadlines/openDeadlines';
@@ -45,6 +47,8 @@ function getCell(
       const outcome = findFirstEvent(record, 'replied')?.outcome;
       return outcome && wording.outcome[outcome];
     }
+    case 'clauses':
+      return listCitedGrounds(record).filter(isRefusalClause).join(', ');
     case 'level':
       return wording.level[record.level];
     case 'direction':
@@ -64,7 +68,7 @@ export function isInRegister(record: CaseRecord): boolean {
 }
 
 /** One row per request, oldest first. Dates are ISO 8601, which Excel reads alike in any locale. */
-export function exportRegister(records: readonly CaseRecord[], options: ExportOptions): Uint8Array {
+export function exportRegister(records: readonly CaseRecord[], options: ExportOptions): Uint8Array<ArrayBuffer> {
   const getFilingDate = (record: CaseRecord): string => getCaseFacts(record).filedOn ?? '';
   const rows = records
     .filter(isInRegister)

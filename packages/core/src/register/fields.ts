@@ -14,6 +14,7 @@ export const REGISTER_FIELDS = [
   'transferredTo',
   'replyOn',
   'outcome',
+  'clauses',
   'firstAppealOn',
   'firstOrderOn',
   'secondAppealOn',

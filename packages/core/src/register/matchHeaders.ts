@@ -46,6 +46,7 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['remarks', 'date|तारीख|दिनांक|तिथि'],
   ['referenceNumber', 'registration|regn|reg|reference|ref|पंजीकरण|पंजीयन|संदर्भ|रजिस्ट्रेशन'],
   ['referenceNumber', `${REQUEST}|diary|file|case|receipt|acknowledgement|डायरी|फाइल`, NUMBER],
+  ['clauses', 'section|sections|clause|clauses|exemption|exemptions|धारा'],
   ['status', 'status|स्थिति'],
   ['outcome', 'outcome|result|decision|परिणाम|नतीजा|निर्णय'],
   ['remarks', 'remark|remarks|note|notes|comment|comments|टिप्पणी|टिप्पणियाँ|अभ्युक्ति|कैफियत'],

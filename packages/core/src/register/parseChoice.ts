@@ -42,7 +42,3 @@ export function parseChoice<Field extends keyof Choices>(
 ): Choices[Field] | undefined {
   return CHOICES_BY_SPELLING.get(`${field} ${toComparisonKey(text)}`) as Choices[Field] | undefined;
 }
-
-export function isChoiceField(field: string): field is keyof Choices {
-  return field in SYNONYMS;
-}

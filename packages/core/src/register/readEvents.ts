@@ -7,6 +7,7 @@ import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
 import type { RowFault } from './faults';
 import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } from './fields';
 import { parseChoice } from './parseChoice';
+import { parseClauses } from './parseClauses';
 import { parseDate } from './parseDate';
 
 /** The cells of one row that have a value, by the target of their column. */
@@ -28,11 +29,9 @@ function buildEvent(field: DateField, date: CalendarDate, values: RowValues): Ca
   const commonFields = { id: type, date };
   if (type === 'transferred') return { ...commonFields, type, officeName: values.transferredTo };
   if (type !== 'replied') return { ...commonFields, type };
-  return {
-    ...commonFields,
-    type,
-    outcome: parseChoice('outcome', values.outcome ?? values.status ?? ''),
-  };
+  const outcome = parseChoice('outcome', values.outcome ?? values.status ?? '');
+  const refusalGrounds = values.clauses ? parseClauses(values.clauses) : undefined;
+  return { ...commonFields, type, outcome, refusalGrounds };
 }
 
 /** Adds an event for each date in `values` to `blankRecord`, which has none. */

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import type { ImportSettings } from '@/hooks/register/useImportPlan';
+
+export interface ImportSettingsProps {
+  settings: ImportSettings;
+  onChange: (settings: ImportSettings) => void;
+}
+
+/** What a register seldom states: who sent the requests, and to which government. */
+export function ImportDefaults({ settings, onChange }: ImportSettingsProps): ReactElement {
+  const { t } = useTranslation(['register', 'cases']);
+  return (
+    <SurfaceCard>
+      <FieldFrame label={t('preview.direction.label')}>
+        <SegmentedControl
+          label={t('preview.direction.label')}
+          options={(['outgoing', 'incoming'] as const).map((value) => ({ value, label: t(`preview.direction.${value}`) }))}
+          value={settings.direction}
+          onChange={(direction) => onChange({ ...settings, direction })}
+        />
+      </FieldFrame>
+      <FieldFrame label={t('preview.level')}>
+        <SegmentedControl
+          label={t('preview.level')}
+          options={(['central', 'state'] as const).map((value) => ({ value, label: t(`cases:level.${value}`) }))}
+          value={settings.level}
+          onChange={(level) => onChange({ ...settings, level })}
+        />
+      </FieldFrame>
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,36 @@
+import { exportRegister, isInRegister } from '@arzi/core/register/exportRegister';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useCaseList } from '@/hooks/cases/useCaseList';
+import { useShareCsv } from '@/hooks/register/useShareCsv';
+import { useLanguage } from '@/hooks/useLanguage';
+
+export function RegisterExport(): ReactElement {
+  const { t } = useTranslation('register');
+  const language = useLanguage();
+  const { records, now } = useCaseList();
+  const { isSharing, shareCsv } = useShareCsv();
+  const [includesNotes, setIncludesNotes] = useState(false);
+  const count = records.filter(isInRegister).length;
+  if (count === 0) return <InlineNotice message={t('export.empty')} />;
+  return (
+    <SurfaceCard>
+      <AppText>{t('export.summary', { count })}</AppText>
+      <CheckboxRow label={t('export.includeNotes')} checked={includesNotes} onChange={setIncludesNotes} />
+      <Button
+        variant="outlined"
+        icon="share-outline"
+        label={t('export.action')}
+        busy={isSharing}
+        onPress={() => void shareCsv(`arzi-register-${now.date}.csv`, () => exportRegister(records, { language, now, includesNotes }))}
+      />
+      <AppText variant="caption" color="onSurfaceMuted">{t('export.notBackup')}</AppText>
+    </SurfaceCard>
+  );
+}

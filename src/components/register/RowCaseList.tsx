@@ -1,0 +1,42 @@
+import { getCurrentOffice } from '@arzi/core/cases/caseFacts';
+import { getTimeline } from '@arzi/core/cases/timeline';
+import { formatDate } from '@arzi/core/dates/formatDate';
+import type { RowCase } from '@arzi/core/register/readRow';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CaseHeading } from '@/components/cases/CaseHeading';
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/Layout';
+import { SPACING } from '@/constants/theme';
+import { useEventText } from '@/hooks/cases/useEventText';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { PagedRows } from './PagedRows';
+
+function RowCaseSummary({ rowNumber, record }: RowCase): ReactElement {
+  const { t } = useTranslation('register');
+  const language = useLanguage();
+  const { getEventText } = useEventText(record.direction);
+  const { referenceNumber } = getCurrentOffice(record);
+  return (
+    <Column gap="xs" style={{ paddingVertical: SPACING.md }}>
+      <AppText variant="caption" color="onSurfaceMuted" numberOfLines={2}>
+        {[t('row', { rowNumber }), referenceNumber].filter(Boolean).join(' · ')}
+      </AppText>
+      <CaseHeading record={record} variant="card" />
+      {getTimeline(record).map((event) => (
+        <Row key={event.id}>
+          <AppText variant="secondary" color="onSurfaceVariant" grow>
+            {getEventText(event.type, 'title')}
+          </AppText>
+          <AppText variant="label">{formatDate(event.date, language, 'medium')}</AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function RowCaseList({ rows }: { rows: RowCase[] }): ReactElement {
+  return <PagedRows items={rows} renderItem={(row) => <RowCaseSummary key={row.rowNumber} {...row} />} />;
+}
