@@ -16,16 +16,25 @@ interface ColumnMappingProps {
 
 export function ColumnMapping({ table, onChange }: ColumnMappingProps): ReactElement {
   const { t } = useTranslation('register');
-  const labels: Record<ColumnTarget, string> = { ...REGISTER_WORDING[useLanguage()].header, ignored: t('columns.ignored') };
+  const labels: Record<ColumnTarget, string> = {
+    ...REGISTER_WORDING[useLanguage()].header,
+    ignored: t('columns.ignored'),
+  };
   const options = COLUMN_TARGETS.map((value) => ({ value, label: labels[value] }));
   return (
     <>
-      <AppText variant="secondary" color="onSurfaceMuted">{t('columns.hint')}</AppText>
+      <AppText variant="secondary" color="onSurfaceMuted">
+        {t('columns.hint')}
+      </AppText>
       {table.columns.map(({ index, header, firstValue, target }) => (
         <SelectField
           key={index}
           label={truncateCell(header) || t('columns.unnamed', { columnNumber: index + 1 })}
-          hint={firstValue ? t('columns.example', { value: truncateCell(firstValue) }) : t('columns.empty')}
+          hint={
+            firstValue
+              ? t('columns.example', { value: truncateCell(firstValue) })
+              : t('columns.empty')
+          }
           options={options}
           value={target}
           onChange={(newTarget) => onChange(assignColumn(table, index, newTarget))}

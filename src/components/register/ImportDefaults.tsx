@@ -19,7 +19,10 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
       <FieldFrame label={t('preview.direction.label')}>
         <SegmentedControl
           label={t('preview.direction.label')}
-          options={(['outgoing', 'incoming'] as const).map((value) => ({ value, label: t(`preview.direction.${value}`) }))}
+          options={(['outgoing', 'incoming'] as const).map((value) => ({
+            value,
+            label: t(`preview.direction.${value}`),
+          }))}
           value={settings.direction}
           onChange={(direction) => onChange({ ...settings, direction })}
         />
@@ -27,7 +30,10 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
       <FieldFrame label={t('preview.level')}>
         <SegmentedControl
           label={t('preview.level')}
-          options={(['central', 'state'] as const).map((value) => ({ value, label: t(`cases:level.${value}`) }))}
+          options={(['central', 'state'] as const).map((value) => ({
+            value,
+            label: t(`cases:level.${value}`),
+          }))}
           value={settings.level}
           onChange={(level) => onChange({ ...settings, level })}
         />

@@ -17,7 +17,15 @@ export function ImportInstructions(): ReactElement {
   return (
     <RowGroup>
       {INSTRUCTIONS.map(({ name, icon }) => (
-        <FactRow key={name} icon={icon} title={t(`import.${name}.title`)} text={t(`import.${name}.text`, { rowLimit: MAX_ROW_COUNT, sizeLimit: MAX_FILE_MEGABYTES })} />
+        <FactRow
+          key={name}
+          icon={icon}
+          title={t(`import.${name}.title`)}
+          text={t(`import.${name}.text`, {
+            rowLimit: MAX_ROW_COUNT,
+            sizeLimit: MAX_FILE_MEGABYTES,
+          })}
+        />
       ))}
     </RowGroup>
   );

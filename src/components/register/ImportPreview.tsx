@@ -18,7 +18,11 @@ interface ImportPreviewProps {
   onChooseAnother: () => void;
 }
 
-export function ImportPreview({ file, onConfirm, onChooseAnother }: ImportPreviewProps): ReactElement {
+export function ImportPreview({
+  file,
+  onConfirm,
+  onChooseAnother,
+}: ImportPreviewProps): ReactElement {
   const { t } = useTranslation('register');
   const { profile } = useProfile();
   const [settings, setSettings] = useState<ImportSettings>({
@@ -29,14 +33,23 @@ export function ImportPreview({ file, onConfirm, onChooseAnother }: ImportPrevie
   const { result, progress } = useImportPlan(settings);
   const plan = result && !('code' in result) ? result : undefined;
   const footer = plan?.newRows.length ? (
-    <Button grow label={t('import.confirm', { count: plan.newRows.length })} disabled={progress !== undefined} onPress={() => onConfirm(plan)} />
+    <Button
+      grow
+      label={t('import.confirm', { count: plan.newRows.length })}
+      disabled={progress !== undefined}
+      onPress={() => onConfirm(plan)}
+    />
   ) : (
-    result && <Button grow variant="outlined" label={t('import.chooseAnother')} onPress={onChooseAnother} />
+    result && (
+      <Button grow variant="outlined" label={t('import.chooseAnother')} onPress={onChooseAnother} />
+    )
   );
   return (
     <Screen title={t('import.header')} caption={file.name} footer={footer}>
       {progress && <ImportProgress label={t('import.checking')} progress={progress} />}
-      {!progress && result && <PlanSummary result={result} headerRowNumber={file.table.header?.rowNumber} />}
+      {!progress && result && (
+        <PlanSummary result={result} headerRowNumber={file.table.header?.rowNumber} />
+      )}
       {result && <PreviewLists plan={plan} settings={settings} onChange={setSettings} />}
     </Screen>
   );

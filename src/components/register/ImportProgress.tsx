@@ -5,11 +5,21 @@ import { HeroPanel } from '@/components/ui/HeroPanel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Progress } from '@/hooks/register/runInBatches';
 
-export function ImportProgress({ label, progress }: { label: string; progress: Progress }): ReactElement {
+export function ImportProgress({
+  label,
+  progress,
+}: {
+  label: string;
+  progress: Progress;
+}): ReactElement {
   const { t } = useTranslation('register');
   return (
     <HeroPanel overline={label} headline={t('import.progress', { ...progress })}>
-      <ProgressBar tone="hero" label={label} fraction={progress.completedCount / progress.totalCount} />
+      <ProgressBar
+        tone="hero"
+        label={label}
+        fraction={progress.completedCount / progress.totalCount}
+      />
     </HeroPanel>
   );
 }

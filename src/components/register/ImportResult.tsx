@@ -11,20 +11,33 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { ImportProgress } from './ImportProgress';
 import { RowFaultList } from './RowFaultList';
 
-export function ImportResult({ run: { plan, status, progress }, onRetry }: { run: ImportRun; onRetry: () => void }): ReactElement {
+export function ImportResult({
+  run: { plan, status, progress },
+  onRetry,
+}: {
+  run: ImportRun;
+  onRetry: () => void;
+}): ReactElement {
   const { t } = useTranslation(['register', 'common']);
   const navigation = useAppNavigation();
   const action = {
     saving: undefined,
     failed: { label: t('common:action.retry'), onPress: onRetry },
-    done: { label: t('import.openDesk'), onPress: () => navigation.popTo('Tabs', { screen: 'Cases' }) },
+    done: {
+      label: t('import.openDesk'),
+      onPress: () => navigation.popTo('Tabs', { screen: 'Cases' }),
+    },
   }[status];
   return (
     <Screen title={t('import.header')} footer={action && <Button grow {...action} />}>
       {status === 'saving' && <ImportProgress label={t('import.saving')} progress={progress} />}
       {status === 'failed' && <InlineNotice tone="red" message={t('import.interrupted')} />}
       {status === 'done' && (
-        <EmptyPlaceholder icon="checkmark-circle-outline" title={t('import.done', { count: plan.newRows.length })} message={t('import.doneMessage')} />
+        <EmptyPlaceholder
+          icon="checkmark-circle-outline"
+          title={t('import.done', { count: plan.newRows.length })}
+          message={t('import.doneMessage')}
+        />
       )}
       {status === 'done' && plan.faults.length > 0 && <RowFaultList faults={plan.faults} />}
     </Screen>

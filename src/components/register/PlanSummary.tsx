@@ -15,7 +15,9 @@ interface PlanSummaryProps {
 export function PlanSummary({ result, headerRowNumber = 1 }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation('register');
   if ('code' in result) {
-    return <InlineNotice tone="red" title={t('import.refused')} message={describeFileFault(t, result)} />;
+    return (
+      <InlineNotice tone="red" title={t('import.refused')} message={describeFileFault(t, result)} />
+    );
   }
   const { newRows, existingRows, faults } = result;
   const emptyHeadline = t(existingRows.length > 0 ? 'preview.nothingNew' : 'preview.noneReadable');
@@ -27,7 +29,9 @@ export function PlanSummary({ result, headerRowNumber = 1 }: PlanSummaryProps): 
   return (
     <HeroPanel
       overline={t('preview.overline')}
-      headline={newRows.length > 0 ? t('preview.newCases', { count: newRows.length }) : emptyHeadline}
+      headline={
+        newRows.length > 0 ? t('preview.newCases', { count: newRows.length }) : emptyHeadline
+      }
       description={sentences.filter(Boolean).join(' ')}
     />
   );

@@ -11,13 +11,27 @@ import { RowCaseList } from './RowCaseList';
 import { RowFaultList } from './RowFaultList';
 
 const LIST_NAMES = ['new', 'faults', 'existing', 'columns'] as const;
-const LIST_TONES = { new: 'green', faults: 'amber', existing: 'neutral', columns: undefined } as const;
+const LIST_TONES = {
+  new: 'green',
+  faults: 'amber',
+  existing: 'neutral',
+  columns: undefined,
+} as const;
 const EMPTY_PLAN: ImportPlan = { newRows: [], faults: [], existingRows: [] };
 
 /** Without a `plan` only the columns show, since correcting them may make the file readable. */
-export function PreviewLists({ plan = EMPTY_PLAN, settings, onChange }: ImportSettingsProps & { plan?: ImportPlan }): ReactElement {
+export function PreviewLists({
+  plan = EMPTY_PLAN,
+  settings,
+  onChange,
+}: ImportSettingsProps & { plan?: ImportPlan }): ReactElement {
   const { t } = useTranslation('register');
-  const counts = { new: plan.newRows.length, faults: plan.faults.length, existing: plan.existingRows.length, columns: settings.table.columns.length };
+  const counts = {
+    new: plan.newRows.length,
+    faults: plan.faults.length,
+    existing: plan.existingRows.length,
+    columns: settings.table.columns.length,
+  };
   const listNames = LIST_NAMES.filter((name) => counts[name] > 0);
   const [selectedName, setSelectedName] = useState(listNames[0]);
   const listName = listNames.find((name) => name === selectedName) ?? listNames[0];
@@ -25,7 +39,14 @@ export function PreviewLists({ plan = EMPTY_PLAN, settings, onChange }: ImportSe
     <>
       <ChipScroller label={t('preview.lists')}>
         {listNames.map((name) => (
-          <CountChip key={name} label={t(`preview.tab.${name}`)} count={counts[name]} dotTone={LIST_TONES[name]} selected={name === listName} onPress={() => setSelectedName(name)} />
+          <CountChip
+            key={name}
+            label={t(`preview.tab.${name}`)}
+            count={counts[name]}
+            dotTone={LIST_TONES[name]}
+            selected={name === listName}
+            onPress={() => setSelectedName(name)}
+          />
         ))}
       </ChipScroller>
       {listName === 'new' && (
@@ -41,7 +62,12 @@ export function PreviewLists({ plan = EMPTY_PLAN, settings, onChange }: ImportSe
           <RowCaseList rows={plan.existingRows} />
         </>
       )}
-      {listName === 'columns' && <ColumnMapping table={settings.table} onChange={(table) => onChange({ ...settings, table })} />}
+      {listName === 'columns' && (
+        <ColumnMapping
+          table={settings.table}
+          onChange={(table) => onChange({ ...settings, table })}
+        />
+      )}
     </>
   );
 }

@@ -22,15 +22,25 @@ export function RegisterExport(): ReactElement {
   return (
     <SurfaceCard>
       <AppText>{t('export.summary', { count })}</AppText>
-      <CheckboxRow label={t('export.includeNotes')} checked={includesNotes} onChange={setIncludesNotes} />
+      <CheckboxRow
+        label={t('export.includeNotes')}
+        checked={includesNotes}
+        onChange={setIncludesNotes}
+      />
       <Button
         variant="outlined"
         icon="share-outline"
         label={t('export.action')}
         busy={isSharing}
-        onPress={() => void shareCsv(`arzi-register-${now.date}.csv`, () => exportRegister(records, { language, now, includesNotes }))}
+        onPress={() =>
+          void shareCsv(`arzi-register-${now.date}.csv`, () =>
+            exportRegister(records, { language, now, includesNotes }),
+          )
+        }
       />
-      <AppText variant="caption" color="onSurfaceMuted">{t('export.notBackup')}</AppText>
+      <AppText variant="caption" color="onSurfaceMuted">
+        {t('export.notBackup')}
+      </AppText>
     </SurfaceCard>
   );
 }

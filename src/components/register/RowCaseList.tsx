@@ -38,5 +38,7 @@ function RowCaseSummary({ rowNumber, record }: RowCase): ReactElement {
 }
 
 export function RowCaseList({ rows }: { rows: RowCase[] }): ReactElement {
-  return <PagedRows items={rows} renderItem={(row) => <RowCaseSummary key={row.rowNumber} {...row} />} />;
+  return (
+    <PagedRows items={rows} renderItem={(row) => <RowCaseSummary key={row.rowNumber} {...row} />} />
+  );
 }

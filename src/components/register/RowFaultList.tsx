@@ -14,11 +14,19 @@ export function RowFaultList({ faults }: { faults: RowFault[] }): ReactElement {
   const language = useLanguage();
   return (
     <>
-      <InlineNotice tone="amber" title={t('preview.faults', { count: faults.length })} message={t('preview.faultsHint')} />
+      <InlineNotice
+        tone="amber"
+        title={t('preview.faults', { count: faults.length })}
+        message={t('preview.faultsHint')}
+      />
       <PagedRows
         items={faults}
         renderItem={(fault) => (
-          <ListRow key={fault.rowNumber} title={t('row', { rowNumber: fault.rowNumber })} caption={describeRowFault(t, fault, language)} />
+          <ListRow
+            key={fault.rowNumber}
+            title={t('row', { rowNumber: fault.rowNumber })}
+            caption={describeRowFault(t, fault, language)}
+          />
         )}
       />
     </>

@@ -23,8 +23,12 @@ function FigureRow({ label, value }: { label: string; value: number }): ReactEle
   const color = value === 0 ? 'onSurfaceMuted' : 'onSurface';
   return (
     <Row accessible style={{ paddingVertical: SPACING.md }}>
-      <AppText grow color={color}>{label}</AppText>
-      <AppText variant="title" color={color}>{value.toLocaleString('en-IN')}</AppText>
+      <AppText grow color={color}>
+        {label}
+      </AppText>
+      <AppText variant="title" color={color}>
+        {value.toLocaleString('en-IN')}
+      </AppText>
     </Row>
   );
 }
@@ -34,7 +38,8 @@ export function Section25Figures(): ReactElement {
   const navigation = useAppNavigation();
   const { getFigureLabel, formatPeriod } = useFigureText();
   const { isSharing, shareCsv } = useShareCsv();
-  const { kind, setKind, periods, period, setPeriodStart, isRunning, groups } = useSection25Figures();
+  const { kind, setKind, periods, period, setPeriodStart, isRunning, groups } =
+    useSection25Figures();
   if (!period) {
     return (
       <Screen title={t('figures.header')}>
@@ -42,7 +47,10 @@ export function Section25Figures(): ReactElement {
           icon="stats-chart-outline"
           title={t('figures.empty.title')}
           message={t('figures.empty.message')}
-          action={{ label: t('import.start'), onPress: () => navigation.navigate('RegisterImport') }}
+          action={{
+            label: t('import.start'),
+            onPress: () => navigation.navigate('RegisterImport'),
+          }}
         />
       </Screen>
     );
@@ -50,16 +58,38 @@ export function Section25Figures(): ReactElement {
   const buildCsv = (): Uint8Array<ArrayBuffer> =>
     formatCsv([
       [t('figures.title'), formatPeriod(period), ''],
-      ...groups.flatMap(({ name, figures }) => figures.map((figure) => [t(`figures.section.${name}`), getFigureLabel(figure), figure.value])),
+      ...groups.flatMap(({ name, figures }) =>
+        figures.map((figure) => [
+          t(`figures.section.${name}`),
+          getFigureLabel(figure),
+          figure.value,
+        ]),
+      ),
     ]);
   return (
     <Screen
       title={t('figures.header')}
       footer={
-        <Button grow icon="share-outline" label={t('figures.export')} busy={isSharing} onPress={() => void shareCsv(`arzi-section-25-${period.start}-to-${period.end}.csv`, buildCsv)} />
+        <Button
+          grow
+          icon="share-outline"
+          label={t('figures.export')}
+          busy={isSharing}
+          onPress={() =>
+            void shareCsv(`arzi-section-25-${period.start}-to-${period.end}.csv`, buildCsv)
+          }
+        />
       }
     >
-      <SegmentedControl label={t('figures.kind.label')} options={REPORTING_PERIOD_KINDS.map((value) => ({ value, label: t(`figures.kind.${value}`) }))} value={kind} onChange={setKind} />
+      <SegmentedControl
+        label={t('figures.kind.label')}
+        options={REPORTING_PERIOD_KINDS.map((value) => ({
+          value,
+          label: t(`figures.kind.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
       <SelectField
         label={t('figures.period')}
         hint={isRunning ? t('figures.running') : undefined}
@@ -71,7 +101,9 @@ export function Section25Figures(): ReactElement {
         <Fragment key={name}>
           <GroupHeading title={t(`figures.section.${name}`)} />
           <RowGroup>
-            {figures.map((figure, index) => <FigureRow key={index} label={getFigureLabel(figure)} value={figure.value} />)}
+            {figures.map((figure, index) => (
+              <FigureRow key={index} label={getFigureLabel(figure)} value={figure.value} />
+            ))}
           </RowGroup>
         </Fragment>
       ))}

@@ -19,6 +19,10 @@ export function useFigureText(): FigureText {
       if ('clause' in figure) return t('figures.clause', { clause: figure.clause });
       return figure.authorityName || t('figures.unnamedAuthority');
     },
-    formatPeriod: ({ start, end }) => t('figures.range', { start: formatDate(start, language, 'medium'), end: formatDate(end, language, 'medium') }),
+    formatPeriod: ({ start, end }) =>
+      t('figures.range', {
+        start: formatDate(start, language, 'medium'),
+        end: formatDate(end, language, 'medium'),
+      }),
   };
 }

@@ -36,7 +36,8 @@ export function useImportPlan(settings: ImportSettings): ImportPlanState {
     const { table, ...defaults } = settings;
 
     function updateState(changes: ImportPlanState): void {
-      if (!controller.signal.aborted) setState((previous) => ({ ...previous, ...changes, settings }));
+      if (!controller.signal.aborted)
+        setState((previous) => ({ ...previous, ...changes, settings }));
     }
 
     async function buildPlan(): Promise<ImportPlan | FileFault> {

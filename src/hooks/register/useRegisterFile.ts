@@ -39,7 +39,9 @@ export function useRegisterFile(): PickState & { pickFile: () => void } {
     const file = await fileExchange.pickFile(PICKABLE_MIME_TYPES);
     if (!file) return {};
     const table = await readPickedFile(file);
-    return 'code' in table ? { errorMessage: describeFileFault(t, table) } : { file: { name: file.name, table } };
+    return 'code' in table
+      ? { errorMessage: describeFileFault(t, table) }
+      : { file: { name: file.name, table } };
   }
 
   return {

@@ -7,6 +7,7 @@ import { AI_ROUTES, type AiParamList } from './ai';
 import { CASES_ROUTES, type CasesParamList } from './cases';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
+import { REGISTER_ROUTES, type RegisterParamList } from './register';
 import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
 import { SETTINGS_ROUTES, type SettingsParamList } from './settings';
 import type { TabParamList } from './tabs';
@@ -16,6 +17,7 @@ type StackParamList = AccountParamList &
   CasesParamList &
   GuideParamList &
   LettersParamList &
+  RegisterParamList &
   RemindersParamList &
   SettingsParamList;
 
@@ -31,6 +33,7 @@ export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...CASES_ROUTES,
   ...GUIDE_ROUTES,
   ...LETTERS_ROUTES,
+  ...REGISTER_ROUTES,
   ...REMINDERS_ROUTES,
   ...SETTINGS_ROUTES,
 };

@@ -8,6 +8,12 @@ export type RegisterParamList = {
 
 export const REGISTER_ROUTES: RouteTable<RegisterParamList> = {
   Register: { path: 'register', load: () => import('@/screens/register/RegisterScreen') },
-  RegisterImport: { path: 'register/import', load: () => import('@/screens/register/RegisterImportScreen') },
-  Section25: { path: 'register/section-25', load: () => import('@/screens/register/Section25Screen') },
+  RegisterImport: {
+    path: 'register/import',
+    load: () => import('@/screens/register/RegisterImportScreen'),
+  },
+  Section25: {
+    path: 'register/section-25',
+    load: () => import('@/screens/register/Section25Screen'),
+  },
 };

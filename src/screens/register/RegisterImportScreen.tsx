@@ -26,9 +26,19 @@ export default function RegisterImportScreen(): ReactElement {
   return (
     <Screen
       title={t('import.header')}
-      footer={<Button grow icon="folder-open-outline" label={t('import.choose')} busy={isReading} onPress={pickFile} />}
+      footer={
+        <Button
+          grow
+          icon="folder-open-outline"
+          label={t('import.choose')}
+          busy={isReading}
+          onPress={pickFile}
+        />
+      }
     >
-      {errorMessage ? <InlineNotice tone="red" title={t('import.refused')} message={errorMessage} /> : null}
+      {errorMessage ? (
+        <InlineNotice tone="red" title={t('import.refused')} message={errorMessage} />
+      ) : null}
       <ImportInstructions />
     </Screen>
   );

@@ -19,19 +19,34 @@ export default function RegisterScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { profile } = useProfile();
   const { records, unreadableCases } = useCaseList();
-  const isOfficer = profile.role === 'authority' || records.some(({ direction }) => direction === 'incoming');
+  const isOfficer =
+    profile.role === 'authority' || records.some(({ direction }) => direction === 'incoming');
   return (
     <AllCasesLoader title={t('header')}>
       <Screen title={t('header')}>
         <UnreadableCasesNotice unreadableCases={unreadableCases} />
-        <HeroPanel overline={t('import.overline')} headline={t('import.headline')} description={t('import.description')}>
-          <Button variant="hero" icon="download-outline" label={t('import.start')} onPress={() => navigation.navigate('RegisterImport')} />
+        <HeroPanel
+          overline={t('import.overline')}
+          headline={t('import.headline')}
+          description={t('import.description')}
+        >
+          <Button
+            variant="hero"
+            icon="download-outline"
+            label={t('import.start')}
+            onPress={() => navigation.navigate('RegisterImport')}
+          />
         </HeroPanel>
         {isOfficer && (
           <>
             <GroupHeading title={t('figures.heading')} />
             <RowGroup>
-              <ListRow icon="stats-chart-outline" title={t('figures.title')} caption={t('figures.caption')} onPress={() => navigation.navigate('Section25')} />
+              <ListRow
+                icon="stats-chart-outline"
+                title={t('figures.title')}
+                caption={t('figures.caption')}
+                onPress={() => navigation.navigate('Section25')}
+              />
             </RowGroup>
           </>
         )}

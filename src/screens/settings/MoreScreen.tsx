@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export default function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'guide', 'ai']);
+  const { t } = useTranslation(['settings', 'guide', 'register', 'ai']);
   const navigation = useAppNavigation();
   return (
     <Screen title={t('more.title')} leading="close">
@@ -26,6 +26,12 @@ export default function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Bookmarks')}
         />
         <OfflinePacksRow />
+        <ListRow
+          icon="swap-vertical-outline"
+          title={t('register:title')}
+          caption={t('register:caption')}
+          onPress={() => navigation.navigate('Register')}
+        />
         <ListRow
           icon="settings-outline"
           title={t('title')}

@@ -30,7 +30,12 @@ function isValueStored(record: CaseRecord, target: ColumnTarget, value = ''): bo
 }
 
 /** The cells that no field of `record` holds, each after its header, split at the note limit. */
-export function collectNotes(record: CaseRecord, cells: string[], columns: Column[], values: RowValues): Note[] {
+export function collectNotes(
+  record: CaseRecord,
+  cells: string[],
+  columns: Column[],
+  values: RowValues,
+): Note[] {
   const lines = columns.flatMap(({ index, header, target }) => {
     const cell = cells[index];
     if (!cell || target === 'ignored' || isValueStored(record, target, values[target])) return [];

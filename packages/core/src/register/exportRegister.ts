@@ -68,7 +68,10 @@ export function isInRegister(record: CaseRecord): boolean {
 }
 
 /** One row per request, oldest first. Dates are ISO 8601, which Excel reads alike in any locale. */
-export function exportRegister(records: readonly CaseRecord[], options: ExportOptions): Uint8Array<ArrayBuffer> {
+export function exportRegister(
+  records: readonly CaseRecord[],
+  options: ExportOptions,
+): Uint8Array<ArrayBuffer> {
   const getFilingDate = (record: CaseRecord): string => getCaseFacts(record).filedOn ?? '';
   const rows = records
     .filter(isInRegister)

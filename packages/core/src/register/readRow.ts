@@ -66,7 +66,8 @@ export function readRow(
   const record = readEvents(blankRecord, values, options.now);
   if ('code' in record) return { rowNumber, ...record };
   const notes = collectNotes(record, cells, columns, values);
-  if (JSON.stringify([values, notes]).length > MAX_ROW_LENGTH) return { rowNumber, code: 'tooLong' };
+  if (JSON.stringify([values, notes]).length > MAX_ROW_LENGTH)
+    return { rowNumber, code: 'tooLong' };
   const id = buildImportedId(cells, record);
   return { rowNumber, record: { ...record, id, notes }, sourceCaseId: values.caseId };
 }

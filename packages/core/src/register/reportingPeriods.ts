@@ -1,6 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 
-import { addCalendarDays, type CalendarDate, toCalendarDate, toInstant } from '../dates/calendarDate';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  toCalendarDate,
+  toInstant,
+} from '../dates/calendarDate';
 
 export const REPORTING_PERIOD_KINDS = ['quarter', 'financialYear', 'calendarYear'] as const;
 

@@ -1,6 +1,12 @@
 import { getCaseFacts } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
-import { type CaseEvent, type EventOf, type EventType, ORDER_OUTCOMES, type OrderOutcome } from '../cases/eventSchema';
+import {
+  type CaseEvent,
+  type EventOf,
+  type EventType,
+  ORDER_OUTCOMES,
+  type OrderOutcome,
+} from '../cases/eventSchema';
 import { listCitedGrounds, listReviewedQuestions } from '../cases/questionOutcomes';
 import { isRefusalClause, REFUSAL_CLAUSES, type RefusalClause } from '../cases/refusalGrounds';
 import { filterEvents, getDispatchDate, getTimeline } from '../cases/timeline';
@@ -8,9 +14,22 @@ import type { CalendarDate } from '../dates/calendarDate';
 import { toComparisonKey } from './parseChoice';
 import type { ReportingPeriod } from './reportingPeriods';
 
-export const DISPOSALS = ['answered', 'partlySupplied', 'refused', 'transferred', 'returned', 'closed'] as const;
+export const DISPOSALS = [
+  'answered',
+  'partlySupplied',
+  'refused',
+  'transferred',
+  'returned',
+  'closed',
+] as const;
 
-const APPEAL_EVENT_TYPES = ['firstAppealFiled', 'firstAppealDecided', 'secondAppealFiled', 'complaintFiled', 'secondAppealDecided'] as const;
+const APPEAL_EVENT_TYPES = [
+  'firstAppealFiled',
+  'firstAppealDecided',
+  'secondAppealFiled',
+  'complaintFiled',
+  'secondAppealDecided',
+] as const;
 
 type Disposal = (typeof DISPOSALS)[number];
 
@@ -25,7 +44,9 @@ type FigureName =
   | OrderOutcome
   | 'furtherFeesInr';
 
-export type Figure = { value: number } & ({ name: FigureName } | { clause: RefusalClause } | { authorityName: string });
+export type Figure = { value: number } & (
+  { name: FigureName } | { clause: RefusalClause } | { authorityName: string }
+);
 
 export interface FigureGroup {
   name: 'requests' | 'grounds' | 'appeals' | 'fees' | 'authorities';
@@ -60,7 +81,10 @@ function countGrounds(refusedCases: CaseRecord[]): Figure[] {
   const groundsByCase = refusedCases.map(listCitedGrounds);
   const grounds = groundsByCase.flat();
   const figures: Figure[] = [
-    ...REFUSAL_CLAUSES.map((clause) => ({ clause, value: grounds.filter((ground) => ground === clause).length })),
+    ...REFUSAL_CLAUSES.map((clause) => ({
+      clause,
+      value: grounds.filter((ground) => ground === clause).length,
+    })),
     { name: 'otherGround', value: grounds.filter((ground) => !isRefusalClause(ground)).length },
     { name: 'unrecordedGround', value: groundsByCase.filter(({ length }) => length === 0).length },
   ];
@@ -74,7 +98,9 @@ function countByAuthority(records: CaseRecord[]): Figure[] {
     const figure = figures.get(key) ?? { authorityName, value: 0 };
     figures.set(key, { ...figure, value: figure.value + 1 });
   }
-  return figures.size > 1 ? [...figures.values()].sort((left, right) => right.value - left.value) : [];
+  return figures.size > 1
+    ? [...figures.values()].sort((left, right) => right.value - left.value)
+    : [];
 }
 
 /** The figures of section 25(3) for the incoming cases among `records`. Empty groups are omitted. */
@@ -84,10 +110,14 @@ export function calculateSection25Figures(
 ): FigureGroup[] {
   const requests = records.flatMap((record) => {
     const receivedOn = getReceiptDate(record);
-    return receivedOn && receivedOn <= end ? { record, receivedOn, disposal: findDisposal(record) } : [];
+    return receivedOn && receivedOn <= end
+      ? { record, receivedOn, disposal: findDisposal(record) }
+      : [];
   });
   const openRequests = requests.filter(({ disposal }) => !disposal || disposal.date >= start);
-  const receivedCases = openRequests.flatMap(({ record, receivedOn }) => (receivedOn >= start ? record : []));
+  const receivedCases = openRequests.flatMap(({ record, receivedOn }) =>
+    receivedOn >= start ? record : [],
+  );
 
   function listCases(state: Disposal | 'pending'): CaseRecord[] {
     return openRequests.flatMap(({ record, disposal }) =>
@@ -103,21 +133,33 @@ export function calculateSection25Figures(
 
   function countAppealEvents(name: (typeof APPEAL_EVENT_TYPES)[number]): Figure[] {
     const outcomes = listEvents(name).map((event) => 'outcome' in event && event.outcome);
-    const outcomeFigures = ORDER_OUTCOMES.map((outcome) => ({ name: outcome, value: outcomes.filter((other) => other === outcome).length }));
+    const outcomeFigures = ORDER_OUTCOMES.map((outcome) => ({
+      name: outcome,
+      value: outcomes.filter((other) => other === outcome).length,
+    }));
     return [{ name, value: outcomes.length }, ...outcomeFigures.filter(({ value }) => value > 0)];
   }
 
-  const feePaise = listEvents('feePaid').reduce((sum, { amountInr = 0 }) => sum + Math.round(amountInr * 100), 0);
+  const feePaise = listEvents('feePaid').reduce(
+    (sum, { amountInr = 0 }) => sum + Math.round(amountInr * 100),
+    0,
+  );
   const groups: FigureGroup[] = [
     {
       name: 'requests',
       figures: [
         { name: 'broughtForward', value: openRequests.length - receivedCases.length },
         { name: 'received', value: receivedCases.length },
-        ...[...DISPOSALS, 'pending' as const].map((name) => ({ name, value: listCases(name).length })),
+        ...[...DISPOSALS, 'pending' as const].map((name) => ({
+          name,
+          value: listCases(name).length,
+        })),
       ],
     },
-    { name: 'grounds', figures: countGrounds([...listCases('refused'), ...listCases('partlySupplied')]) },
+    {
+      name: 'grounds',
+      figures: countGrounds([...listCases('refused'), ...listCases('partlySupplied')]),
+    },
     { name: 'appeals', figures: APPEAL_EVENT_TYPES.flatMap(countAppealEvents) },
     { name: 'fees', figures: [{ name: 'furtherFeesInr', value: feePaise / 100 }] },
     { name: 'authorities', figures: countByAuthority(receivedCases) },

@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+
+import { formatDate } from '../../src/dates/formatDate';
+import { matchHeaders } from '../../src/register/matchHeaders';
+import { parseClauses } from '../../src/register/parseClauses';
+import { parseDate } from '../../src/register/parseDate';
+
+test.each(
+  `04/03/2026|4/3/26|04-03-2026|4.3.2026|04 03 2026|04032026|20260304|2026-03-04|2026/3/4|'04/03/2026
+04-Mar-26|4 MARCH 2026|4th March, 2026|4th of March 2026|March 4th, 2026|Mar. 4 '26|04Mar2026|Wed, 4 Mar 2026
+4 मार्च 2026|०४/०३/२०२६|बुधवार, ४ मार्च २०२६|दिनांक 04.03.2026|4 मार्च 2026, शाम 5 बजे
+04/03/2026 23:59|4/3/2026 12:00:00 AM|4 Mar 2026 at 10.30 a.m.|2026-03-04T00:00:00|2026-03-04 10:15:00 IST
+2026-03-03T18:30:00.000Z|2026-03-04T00:00:00Z|2026-03-04T23:50:00+05:30`.split(/[|\n]/),
+)('reads %s as 4 March 2026', (cell) => {
+  expect(parseDate(cell)).toEqual({ kind: 'date', date: '2026-03-04' });
+});
+
+test.each(['en', 'hi'])(
+  'reads every month name and abbreviation that the app prints in %s',
+  (language) => {
+    for (let month = 1; month <= 12; month += 1) {
+      const date = `2026-${String(month).padStart(2, '0')}-15`;
+      for (const style of ['long', 'medium'])
+        expect(parseDate(formatDate(date, language, style)).date).toBe(date);
+    }
+  },
+);
+
+test.each([
+  ['blank', '|-|—|NA|n/a|Nil|Pending|No reply|not received|लंबित|लम्बित|प्राप्त नहीं'],
+  ['monthFirst', '03/28/2026|3-28-26|12/31/2026 10:00'],
+  [
+    'invalid',
+    '31/04/2026|29/02/2026|13/13/2026|4/3|March 2026|46085|4/3/202|4 Ju 2026|2026-28-03|2026-02-30T00:00:00Z|4/3/26 or 5/3/26',
+  ],
+  ['date', '29/02/2024|1 सितम्बर 2026|1 Sept 2026|1 अक्तूबर 26'],
+])('classifies cells as %s', (kind, cells) => {
+  expect(cells.split('|').filter((cell) => parseDate(cell).kind !== kind)).toEqual([]);
+});
+
+test.each([
+  ['title', 'SUBJECT|Information sought|विषय|माँगी गई सूचना'],
+  ['authorityName', 'public_authority|Department / Office|authorityName|विभाग का नाम'],
+  ['applicantName', "Applicant's name|Name and address of the applicant|आवेदक का नाम व पता"],
+  [
+    'referenceNumber',
+    'Registration no.|Ref|RTI No|Application number|पंजीकरण संख्या|आवेदन क्रमांक|सन्दर्भ',
+  ],
+  [
+    'filedOn',
+    'Date|filedOn|Date of application|Filing date (DD/MM/YYYY)|Registration date|दिनांक|आवेदन तिथि',
+  ],
+  ['receivedOn', 'Date of receipt|Received on|Date of receipt of application|प्राप्ति दिनांक'],
+  [
+    'replyOn',
+    'Reply received on|Date of disposal|Date information supplied|उत्तर की तिथि|जवाब मिलने की तारीख़',
+  ],
+  ['firstAppealOn', 'Date of 1st appeal|First appeal|प्रथम अपील दिनांक'],
+  ['firstOrderOn', 'FAA order date|अपील के निर्णय की तिथि'],
+  ['secondAppealOn', '2nd appeal filed on|द्वितीय अपील'],
+  [
+    'remarks',
+    'Reply due date|Last date for appeal|Fee paid on|Appeal no.|First appellate authority|Postal order no.|Order date|टिप्पणी',
+  ],
+  ['ignored', 'S. No.|Sl No|क्र. सं.|Next deadline'],
+])('maps headers to %s', (target, headers) => {
+  expect(headers.split('|').filter((header) => matchHeaders([header])[0] !== target)).toEqual([]);
+});
+
+test('the more specific of two headers takes the target, in either order', () => {
+  expect(matchHeaders(['Date', 'Date of filing'])).toEqual([undefined, 'filedOn']);
+  expect(matchHeaders(['Date of filing', 'Date'])).toEqual(['filedOn', undefined]);
+});
+
+test.each([
+  ['u/s 8(1)(J), 8(d) and 11', ['8(1)(d)', '8(1)(j)', '11']],
+  ['7(9)', ['7(9)']],
+  ['Section 19, letter of 24/11/2026', []],
+])('reads the clauses of %s', (cell, expected) => {
+  expect(parseClauses(cell)).toEqual(expected);
+});
