@@ -13,10 +13,12 @@ import { expoFileStore } from '@/services/platform/expoFileStore';
 import { expoMediaCache } from '@/services/platform/expoMediaCache';
 import { createExpoNotifier } from '@/services/platform/expoNotifier';
 import { expoSecretStore } from '@/services/platform/expoSecretStore';
+import { watchNetInfoConnection } from '@/services/platform/netInfoConnection';
 import type { Services } from '@/services/platform/services';
 
 const services: Services = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  watchConnection: watchNetInfoConnection,
   keyValueStore: AsyncStorage,
   fileStore: expoFileStore,
   mediaCache: expoMediaCache,

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { watchNetInfoConnection } from '@/services/platform/netInfoConnection';
 import type { Services } from '@/services/platform/services';
 
 import { getBrowserApiUrl } from './browser/apiUrl';
@@ -16,11 +17,13 @@ import {
   browserKeyValueStore,
   browserSecretStore,
 } from './browser/browserStorage';
+import { watchLoopbackConnection } from './browser/loopbackConnection';
 import { prefetchChunksAfterLaunch } from './browser/prefetchChunks';
 import { withSampleCases } from './sampleCases/withSampleCases';
 
 const services: Services = {
   apiUrl: getBrowserApiUrl(),
+  watchConnection: navigator.onLine ? watchNetInfoConnection : watchLoopbackConnection,
   keyValueStore: withSampleCases(browserKeyValueStore),
   fileStore: browserFileStore,
   mediaCache: browserMediaCache,

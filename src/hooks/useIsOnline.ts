@@ -1,7 +1,7 @@
-import { useStore } from 'zustand';
+import { createConnectionStore } from '@/stores/connectionStore';
 
-import { connectionStore } from '@/services/connection';
+import { useAppStore } from './useStores';
 
 export function useIsOnline(): boolean {
-  return useStore(connectionStore, (state) => state.isOnline);
+  return useAppStore(createConnectionStore, (state) => state.isOnline);
 }

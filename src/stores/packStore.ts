@@ -5,7 +5,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/services/api/apiError';
 import { downloadPackJson, fetchPackManifest } from '@/services/api/packs';
-import { connectionStore, waitForReconnection } from '@/services/connection';
 import {
   deletePackFile,
   type InstalledPack,
@@ -15,6 +14,7 @@ import {
   writePackFile,
 } from '@/services/storage/packRepository';
 
+import { createConnectionStore, waitForReconnection } from './connectionStore';
 import { createRecordStore, type RecordState } from './recordStore';
 import { createSessionApiClient } from './sessionApiClient';
 import type { StoreRegistry } from './storeRegistry';
@@ -51,6 +51,7 @@ export function createPackStore({
   services: { fileStore },
   resolve,
 }: StoreRegistry): StoreApi<PackState> {
+  const connectionStore = resolve(createConnectionStore);
   const fileQueue = new Mutex();
   const controllers = new Map<string, AbortController>();
 
@@ -92,7 +93,7 @@ export function createPackStore({
 
     if (!connectionStore.getState().isOnline) {
       reportDownload({ status: 'waiting', fraction: 0 });
-      await waitForReconnection();
+      await waitForReconnection(connectionStore);
     }
     reportProgress(0);
     try {

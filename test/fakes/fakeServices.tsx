@@ -1,5 +1,7 @@
 import { TextInput, View } from 'react-native';
 
+import { watchNetInfoConnection } from '@/services/platform/netInfoConnection';
+
 import { createFakeFileExchange } from './fakeFileExchange';
 import { createFakeMediaCache } from './fakeMediaCache';
 import { createFakeNotifier } from './fakeNotifier';
@@ -17,6 +19,7 @@ function FakeDatePicker({ label, value, onChange, children }) {
 
 export function createFakeServices() {
   return {
+    watchConnection: watchNetInfoConnection,
     keyValueStore: createFakeKeyValueStore(),
     fileStore: createFakeFileStore(),
     mediaCache: createFakeMediaCache(),

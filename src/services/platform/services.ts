@@ -68,6 +68,8 @@ export interface DatePickerProps {
 export interface Services {
   /** The API server's address. Without one, every request fails as `notConfigured`. */
   apiUrl: string | undefined;
+  /** Calls `listener` with the state of the connection, now and on each change. */
+  watchConnection: (listener: (isOnline: boolean) => void) => void;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   mediaCache: MediaCache;
