@@ -4,13 +4,23 @@ import { createProfileStore } from './profileStore';
 import { createSessionStore } from './sessionStore';
 import type { StoreRegistry } from './storeRegistry';
 
-/** The app's one API client, bound to the session and the interface language. */
-export function createSessionApiClient({ services, resolve }: StoreRegistry): ApiClient {
-  const { getToken, invalidateToken } = resolve(createSessionStore).getState();
+/**
+ * The API client, bound to the session and the interface language. With `userId`, it treats the
+ * session of any other account as absent.
+ */
+export function createSessionApiClient(
+  { services, resolve }: StoreRegistry,
+  userId?: string,
+): ApiClient {
+  const sessionStore = resolve(createSessionStore);
+  const { getToken, invalidateToken } = sessionStore.getState();
   return createApiClient({
     baseUrl: services.apiUrl,
     getLanguage: () => resolve(createProfileStore).getState().value.language,
-    getToken,
+    async getToken() {
+      const token = await getToken();
+      return !userId || sessionStore.getState().account?.userId === userId ? token : undefined;
+    },
     onTokenRejected: invalidateToken,
   });
 }

@@ -1,14 +1,11 @@
 import { LANGUAGES } from '@arzi/core/language';
 import type { Course } from '@arzi/core/learning/course';
+import type { CourseSummary } from '@arzi/core/learning/courseSummary';
 
 import { type BuildContext, writeOutput } from '../files';
 import { getArticleIds, readArticles } from '../guide/articles';
 import { estimateReadingMinutes } from '../guide/markdown';
 import { readCourses } from './courses';
-
-interface CourseSummary extends Omit<Course, 'lessons' | 'questions'> {
-  lessons: { id: string; title: string; readingMinutes: number }[];
-}
 
 function toCourseSummary({ id, title, summary, passMark, lessons }: Course): CourseSummary {
   return {
