@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { ProgressSyncHost } from '@/components/learning/ProgressSyncHost';
 import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
@@ -34,6 +35,7 @@ function TabNavigator(): ReactElement {
         ))}
       </Tabs.Navigator>
       <NotificationHost />
+      <ProgressSyncHost />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { VerifyRequest } from '@arzi/core/api/auth';
 import type { UseMutationResult } from '@tanstack/react-query';
 
+import { useProgressOwnership } from '@/hooks/learning/useProgressOwnership';
 import { useApiMutation } from '@/hooks/useApi';
 import {
   deleteAccount,
@@ -26,17 +27,21 @@ export function useVerifyCode(): UseMutationResult<void, Error, VerifyRequest> {
 /** Does not wait for the server. A token that could not be revoked expires there. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { endSession } = useSession();
-  return useApiMutation((client) => {
+  const { hideAccountProgress } = useProgressOwnership();
+  return useApiMutation(async (client) => {
     revokeToken(client).catch(() => undefined);
-    return endSession();
+    await endSession();
+    await hideAccountProgress();
   });
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { getToken, invalidateToken } = useSession();
+  const { account, getToken, invalidateToken } = useSession();
+  const { deleteAccountProgress } = useProgressOwnership();
   return useApiMutation(async (client) => {
     const token = await getToken();
     await deleteAccount(client);
     await invalidateToken(token);
+    if (account) await deleteAccountProgress(account.userId);
   });
 }

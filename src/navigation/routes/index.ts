@@ -6,6 +6,7 @@ import { ACCOUNT_ROUTES, type AccountParamList } from './account';
 import { AI_ROUTES, type AiParamList } from './ai';
 import { CASES_ROUTES, type CasesParamList } from './cases';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
+import { LEARNING_ROUTES, type LearningParamList } from './learning';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
 import { REGISTER_ROUTES, type RegisterParamList } from './register';
 import { REMINDERS_ROUTES, type RemindersParamList } from './reminders';
@@ -16,6 +17,7 @@ type StackParamList = AccountParamList &
   AiParamList &
   CasesParamList &
   GuideParamList &
+  LearningParamList &
   LettersParamList &
   RegisterParamList &
   RemindersParamList &
@@ -32,6 +34,7 @@ export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...AI_ROUTES,
   ...CASES_ROUTES,
   ...GUIDE_ROUTES,
+  ...LEARNING_ROUTES,
   ...LETTERS_ROUTES,
   ...REGISTER_ROUTES,
   ...REMINDERS_ROUTES,

@@ -9,6 +9,7 @@ import { NextDeadlines } from '@/components/home/NextDeadlines';
 import { NoCases } from '@/components/home/NoCases';
 import { RoleShortcuts } from '@/components/home/RoleShortcuts';
 import { UnfinishedDraft } from '@/components/home/UnfinishedDraft';
+import { HomeCourse } from '@/components/learning/HomeCourse';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,7 @@ export default function HomeScreen(): ReactElement {
       {hasNoCases && <NoCases isOfficer={role === 'authority'} />}
       {records.length > 0 && <NextDeadlines records={records} now={now} />}
       {unfinishedDraft && <UnfinishedDraft record={unfinishedDraft} />}
+      {status !== 'loading' && <HomeCourse />}
     </Screen>
   );
 }

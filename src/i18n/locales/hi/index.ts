@@ -11,6 +11,7 @@ export { default as deadlines } from './deadlines.json';
 export { default as events } from './events.json';
 export { default as guide } from './guide.json';
 export { default as home } from './home.json';
+export { default as learning } from './learning.json';
 export { default as letters } from './letters.json';
 export { default as liveSearch } from './liveSearch.json';
 export { default as nextStep } from './nextStep.json';
