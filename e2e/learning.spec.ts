@@ -94,6 +94,30 @@ test('an offline pass is certified after sign-in, verified by code and restored 
   await newPhone.close();
 });
 
+test('an earlier pass is certified although another phone has uploaded a later failure', async ({
+  page,
+  browser,
+}) => {
+  await openApp(page, { path: `course/${COURSE.id}`, now: '2026-04-01T10:00' });
+  await startAssessment(page, 'Asha Verma');
+  await answerAssessment(page, 10);
+
+  const otherPhone = await browser.newPage();
+  await openApp(otherPhone, { path: 'sign-in', now: '2026-04-02T10:00' });
+  const email = await signIn(otherPhone);
+  await otherPhone.goto(`/course/${COURSE.id}`);
+  await startAssessment(otherPhone, 'Asha Verma');
+  await Promise.all([
+    otherPhone.waitForResponse(`${API_URL}/progress/${COURSE.id}`, { timeout: 0 }),
+    answerAssessment(otherPhone, 2),
+  ]);
+  await otherPhone.close();
+
+  await press(page, 'Sign in');
+  await signIn(page, email);
+  await expect(getVisibleText(page, CODE_PATTERN)).toBeVisible();
+});
+
 test('a downloaded book opens offline at the page and text size last used', async ({ page }) => {
   const { title, book, articles } = readContent('packs/citizens-handbook.json');
   const firstArticle = articles.en.find(({ id }) => id === book.chapters[0].articleIds[0]);

@@ -29,7 +29,7 @@ body {
   font: 13pt/1.5 Roboto, 'Helvetica Neue', Arial, 'Noto Sans Devanagari', 'Kohinoor Devanagari', sans-serif;
 }
 main {
-  box-sizing: border-box; min-height: 138vw; padding: 6vw; border: 6pt double #346556; text-align: center;
+  box-sizing: border-box; min-height: 250mm; padding: 10mm; border: 6pt double #346556; text-align: center;
   display: flex; flex-direction: column; justify-content: space-between; gap: 14pt;
 }
 h1, p { margin: 0; }
@@ -38,7 +38,7 @@ h1, .issuer, .label { text-transform: uppercase; letter-spacing: 0.14em; }
 :lang(hi) { letter-spacing: 0 !important; }
 h1 { font-size: 13pt; }
 .issuer { font-size: 26pt; }
-.seal { width: 14vw; margin-top: 14pt; }
+.seal { width: 24mm; margin-top: 14pt; }
 .name { margin: 6pt 0; color: #0D0F0E; font-size: 32pt; font-weight: bold; overflow: hidden; }
 .name.long { font-size: 18pt; }
 hr { width: 48pt; margin: 0 auto 14pt; border: 0; border-top: 2.5pt solid #346556; }
@@ -47,7 +47,7 @@ hr { width: 48pt; margin: 0 auto 14pt; border: 0; border-top: 2.5pt solid #34655
   display: flex; align-items: center; gap: 8pt; padding: 6pt; text-align: left; font-size: 10pt;
   border: 1pt solid #86918C; border-radius: 8pt;
 }
-.verification svg { flex: none; width: 22vw; height: 22vw; }
+.verification svg { flex: none; width: 38mm; height: 38mm; }
 .code { color: #0D0F0E; font-size: 18pt; font-weight: bold; }
 a { color: #346556; font-size: 9pt; }
 .disclaimer { margin-top: 12pt; font-size: 10pt; }
