@@ -25,7 +25,7 @@ const { result } = concurrently(
   [
     {
       name: 'server',
-      command: 'tsx watch --clear-screen=false dev/server.ts',
+      command: 'tsx watch --clear-screen=false dev/server.mts',
       env: { HOST: host, PUBLIC_URL: apiUrl },
     },
     {

@@ -6,7 +6,7 @@ import { createTemporaryDatabase } from '../../dev/backend/databases';
 
 async function runBackend() {
   const database = await createTemporaryDatabase();
-  const server = fork('dev/server.ts', { env: { ...process.env, DATABASE_URL: database.url } });
+  const server = fork('dev/server.mts', { env: { ...process.env, DATABASE_URL: database.url } });
   // Playwright signals the whole process group. This process must outlive the server.
   process.on('SIGTERM', () => {});
   [process.exitCode] = await once(server, 'exit');

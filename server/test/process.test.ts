@@ -75,7 +75,7 @@ describe('production entry point', { timeout: 120_000 }, () => {
 
 describe('development entry point', { timeout: 120_000 }, () => {
   async function startDevelopmentServer(DATABASE_URL) {
-    const instance = startEntryPoint('dev/server.ts', { DATABASE_URL, PORT: '0' });
+    const instance = startEntryPoint('dev/server.mts', { DATABASE_URL, PORT: '0' });
     const [, apiUrl, inboxUrl] = await instance.waitForOutput(/API: (\S+)\nInbox.*: (\S+)\n/);
     return { instance, apiUrl, inboxUrl };
   }

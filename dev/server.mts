@@ -1,3 +1,4 @@
+// An ES module, like the production entry. Loaded as CommonJS, music-metadata rejects every recording.
 import closeWithGrace from 'close-with-grace';
 
 import { buildServer } from '../server/src/buildServer';
