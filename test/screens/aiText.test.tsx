@@ -296,5 +296,10 @@ describe('entry points', () => {
       await screen.findByText(AI_LABEL);
     }
     expect(getSentTexts().join('\n\n')).toBe(`${PACK_ARTICLE.title}\n\n${body}`);
+
+    await enterText('Text to translate', 'Edited');
+    await press('Part 1', 'radio');
+    await press('Part 2', 'radio');
+    expect(screen.getByLabelText('Text to translate')).toHaveDisplayValue('Edited');
   });
 });

@@ -19,10 +19,17 @@ import { TextTool } from './TextTool';
 /** An article over the text limit is offered in parts, so that none of it is dropped. */
 function ArticleParts({ tool, article }: { tool: AiTextTool; article: Article }): ReactElement {
   const { t } = useTranslation('ai');
-  const [parts] = useState(() => splitText(getArticleText(article), MAX_AI_TEXT_LENGTH));
+  const [parts, setParts] = useState(() => splitText(getArticleText(article), MAX_AI_TEXT_LENGTH));
   const [partIndex, setPartIndex] = useState(0);
   return (
-    <TextTool key={partIndex} tool={tool} initialText={parts[partIndex] ?? ''}>
+    <TextTool
+      key={partIndex}
+      tool={tool}
+      initialText={parts[partIndex] ?? ''}
+      onChangeText={(text) =>
+        setParts(parts.map((part, index) => (index === partIndex ? text : part)))
+      }
+    >
       {parts.length > 1 && (
         <InlineNotice
           message={t('input.longArticle', { limit: MAX_AI_TEXT_LENGTH, partCount: parts.length })}

@@ -18,12 +18,18 @@ import { ToolScreen } from './ToolScreen';
 interface TextToolProps {
   tool: AiTextTool;
   initialText: string;
+  onChangeText?: (text: string) => void;
   /** Shown above the field, to say where `initialText` comes from. */
   children?: ReactNode;
 }
 
 /** Sends exactly the text in its field, and only when the button is pressed. */
-export function TextTool({ tool, initialText, children }: TextToolProps): ReactElement {
+export function TextTool({
+  tool,
+  initialText,
+  onChangeText,
+  children,
+}: TextToolProps): ReactElement {
   const { t } = useTranslation('ai');
   const validateLength = useLengthValidator(MAX_AI_TEXT_LENGTH);
   const { control, handleSubmit, getValues, reset } = useForm({
@@ -78,7 +84,10 @@ export function TextTool({ tool, initialText, children }: TextToolProps): ReactE
         placeholder={t(`tool.${tool}.placeholder`)}
         characterLimit={MAX_AI_TEXT_LENGTH}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
         readOnly={request.isPending}
         error={validateLength(value) ?? fieldState.error?.message}
         style={{ minHeight: 200, maxHeight: 280 }}
