@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
+import { PdfTooLargeError } from './PdfTooLargeError';
 import type { DocumentExporter, PdfDocument } from './services';
 
 /** A4 in points. iOS takes its margins from here; Android takes them from the HTML's `@page`. */
@@ -18,12 +19,17 @@ const PAGE_LAYOUT = {
  */
 const IOS_PAGE_STYLE = '<style>@page { margin: 0 !important; }</style>';
 
-async function createPdfFile({ html, fileName }: PdfDocument): Promise<File> {
+async function createPdfFile({
+  html,
+  fileName,
+  maxByteCount = Infinity,
+}: PdfDocument): Promise<File> {
   const pageHtml =
     Platform.OS === 'ios' ? html.replace('</head>', `${IOS_PAGE_STYLE}</head>`) : html;
   const printedFile = new File((await printToFileAsync({ html: pageHtml, ...PAGE_LAYOUT })).uri);
   const namedFile = new File(printedFile.parentDirectory, fileName);
   await printedFile.move(namedFile, { overwrite: true });
+  if (namedFile.size > maxByteCount) throw new PdfTooLargeError(namedFile.size);
   return namedFile;
 }
 

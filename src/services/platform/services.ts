@@ -42,6 +42,8 @@ export interface PdfDocument {
   html: string;
   /** Includes the extension, and contains no user text. */
   fileName: string;
+  /** The export of a larger file rejects with `PdfTooLargeError`. */
+  maxByteCount?: number;
 }
 
 export interface DocumentExporter {

@@ -26,3 +26,23 @@ export interface Authority {
 export function isInstanceOf(authority: Authority, authorityId: string | undefined): boolean {
   return [authority.id, ...(authority.replaces ?? [])].some((id) => id === authorityId);
 }
+
+interface ParsedAuthorityName {
+  authority: Authority;
+  baseName: string;
+  location: string;
+}
+
+/** Reads `text` as a listed name in any language, optionally followed by ", " and a location. */
+export function parseAuthorityName(
+  authorities: readonly Authority[],
+  text: string,
+): ParsedAuthorityName | undefined {
+  for (const authority of authorities) {
+    const baseName = Object.values(authority.name).find((name) =>
+      `${text}, `.startsWith(`${name}, `),
+    );
+    if (baseName) return { authority, baseName, location: text.slice(`${baseName}, `.length) };
+  }
+  return undefined;
+}

@@ -4,7 +4,7 @@ import type { Authority } from './authority';
 import { collectEvidence } from './evidence';
 import { matchTerms } from './matchTerms';
 import type { RoutingIndex } from './routingIndex';
-import { type Candidate, listCandidates } from './scoreSubjects';
+import { listCandidates } from './scoreSubjects';
 import type { Subject } from './subject';
 
 export interface RoutingData {
@@ -32,7 +32,7 @@ const DEFAULT_PIO_DESIGNATIONS: Record<AuthorityLevel, Localized> = {
   state: { en: 'State Public Information Officer', hi: 'राज्य लोक सूचना अधिकारी' },
 };
 
-function getPioDesignation({ subject, authority }: Candidate): Localized {
+function getPioDesignation(subject: Subject, authority: Authority): Localized {
   const [usualId = ''] = subject.authorityIds;
   const isUsualAuthority =
     authority.id === usualId ||
@@ -42,6 +42,21 @@ function getPioDesignation({ subject, authority }: Candidate): Localized {
     authority.pioDesignation ??
     DEFAULT_PIO_DESIGNATIONS[authority.level]
   );
+}
+
+function createSuggestion(
+  subject: Subject,
+  authority: Authority,
+  stateCode?: string,
+): AuthoritySuggestion {
+  return {
+    subject,
+    authority,
+    level: authority.level,
+    stateCode: authority.level === 'state' ? (authority.stateCode ?? stateCode) : undefined,
+    pioDesignation: getPioDesignation(subject, authority),
+    trap: authority.trap ?? subject.trap,
+  };
 }
 
 /**
@@ -61,16 +76,15 @@ export function findAuthorities(data: RoutingData, text: string): AuthoritySugge
         candidates.findIndex((other) => other.authority === authority) === index,
     )
     .slice(0, MAX_SUGGESTION_COUNT)
-    .map((candidate) => {
-      const { subject, authority } = candidate;
-      return {
-        subject,
-        authority,
-        level: authority.level,
-        stateCode:
-          authority.level === 'state' ? (authority.stateCode ?? evidence.stateCode) : undefined,
-        pioDesignation: getPioDesignation(candidate),
-        trap: authority.trap ?? subject.trap,
-      };
-    });
+    .map(({ subject, authority }) => createSuggestion(subject, authority, evidence.stateCode));
+}
+
+/** The authorities that can hold a subject's records, the usual one first. */
+export function listSubjectAuthorities(
+  subject: Subject,
+  authorities: readonly Authority[],
+): AuthoritySuggestion[] {
+  return [...new Set([...subject.authorityIds, ...(subject.ruralAuthorityIds ?? [])])]
+    .flatMap((authorityId) => authorities.filter(({ id }) => id === authorityId))
+    .map((authority) => createSuggestion(subject, authority));
 }

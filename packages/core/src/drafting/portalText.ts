@@ -36,7 +36,7 @@ export interface PortalAttachment {
 }
 
 /** The smaller reading of "1 MB", since portals do not say which they apply. */
-const BYTES_PER_MEGABYTE = 1_000_000;
+export const BYTES_PER_MEGABYTE = 1_000_000;
 
 const ATTACHMENTS: Record<PortalFilingKind, PortalAttachment> = {
   request: {

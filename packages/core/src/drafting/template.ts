@@ -1,5 +1,5 @@
 import { formatDate } from '../dates/formatDate';
-import type { Language, Localized } from '../language';
+import { type Language, type Localized, mapLanguages } from '../language';
 import type { TextRange } from '../search/text';
 
 /** `date` takes a `CalendarDate`. `identifier` is a reference number: no autocorrection. */
@@ -75,4 +75,23 @@ export function findUnfilledBlanks(text: string): UnfilledBlank[] {
 /** Fills every occurrence of the unfilled blank `label`. An empty `value` changes nothing. */
 export function replaceUnfilledBlank(text: string, label: string, value: string): string {
   return text.replaceAll(`[[${label}]]`, (marker) => value.trim() || marker);
+}
+
+/** The blank that has `label` in any language, or a text blank for a label that the user wrote. */
+export function findBlankByLabel(templates: readonly Template[], label: string): Blank {
+  const blank = templates
+    .flatMap(({ blanks }) => blanks)
+    .find((candidate) => Object.values(candidate.label).includes(label));
+  return {
+    id: `[[${label}]]`,
+    type: 'text',
+    label: mapLanguages(() => label),
+    example: mapLanguages(() => ''),
+    ...blank,
+    isOptional: false,
+  };
+}
+
+export function listUnfilledLabels(text: string): string[] {
+  return [...new Set(findUnfilledBlanks(text).map(({ label }) => label))];
 }

@@ -54,6 +54,9 @@ export interface PortalLimits {
   restrictsCharacters?: boolean;
 }
 
+/** A kind of authority that has its own rules or portal. */
+export type SeparateBody = 'court' | 'legislature' | 'electionCommission';
+
 export interface Jurisdiction extends JurisdictionRules {
   /** ISO 3166-2:IN subdivision code, or `UNION_CODE`. */
   code: string;
@@ -63,6 +66,8 @@ export interface Jurisdiction extends JurisdictionRules {
   portalLimits: PortalLimits;
   /** For a union territory on the national portal, its entry in the portal's ministry menu. */
   nationalPortalMinistry?: string;
+  /** Set by `findOfficeJurisdiction`, which marks the rules that do not apply as unknown. */
+  separateBody?: SeparateBody;
 }
 
 /**

@@ -109,10 +109,10 @@ export function findAadhaarNumbers(text: string): TextRange[] {
     .filter(({ start }) => !text.startsWith('+91', start - 1));
 }
 
-/** Replaces the first eight digits of each Aadhaar number with X, keeping the separators. */
-export function maskAadhaar(text: string): string {
+/** Replaces the first eight digits of each number in `ranges` with X, keeping the separators. */
+export function maskAadhaar(text: string, ranges = findAadhaarNumbers(text)): string {
   const maskedOffsets = new Set(
-    findAadhaarNumbers(text).flatMap(({ start, end }) =>
+    ranges.flatMap(({ start, end }) =>
       [...text.slice(start, end).matchAll(/\p{Nd}/gu)]
         .slice(0, MASKED_DIGIT_COUNT)
         .map(({ index }) => start + index),
