@@ -14,6 +14,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  ...jest.requireActual('../fakes/fakeCrypto').fakeCrypto,
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
   digestStringAsync: async (algorithm, text) =>
     jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),

@@ -2,18 +2,17 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { THEMES } from '@/constants/theme';
 import { FONT_ASSETS } from '@/constants/typography';
-import { LanguageContext } from '@/hooks/useLanguage';
 import { useAppStore } from '@/hooks/useStores';
 import { ThemeContext } from '@/hooks/useTheme';
-import { createI18n } from '@/i18n/i18n';
 import { createProfileStore } from '@/stores/profileStore';
+
+import { LanguageProvider } from './LanguageProvider';
 
 /** Provides the user's language and theme. The splash screen stays until they and the fonts load. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
@@ -21,7 +20,6 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[profile.theme === 'system' ? systemScheme : profile.theme];
-  const i18n = useMemo(() => createI18n(profile.language), [profile.language]);
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -30,17 +28,15 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
 
   if (!isReady) return null;
   return (
-    <I18nextProvider i18n={i18n}>
-      <LanguageContext value={profile.language}>
-        <ThemeContext value={theme}>
-          <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-          <View
-            style={{ flex: 1, justifyContent: 'center', backgroundColor: theme.colors.background }}
-          >
-            {status === 'failed' ? <LoadFailure onRetry={() => void reload()} /> : children}
-          </View>
-        </ThemeContext>
-      </LanguageContext>
-    </I18nextProvider>
+    <LanguageProvider language={profile.language}>
+      <ThemeContext value={theme}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <View
+          style={{ flex: 1, justifyContent: 'center', backgroundColor: theme.colors.background }}
+        >
+          {status === 'failed' ? <LoadFailure onRetry={() => void reload()} /> : children}
+        </View>
+      </ThemeContext>
+    </LanguageProvider>
   );
 }

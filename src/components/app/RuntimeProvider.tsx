@@ -5,6 +5,7 @@ import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
 import { createAppLockSettingsStore } from '@/stores/appLockStore';
+import { createAttachmentQueue } from '@/stores/attachmentQueue';
 import { createCaseStore } from '@/stores/caseStore';
 import { createProfileStore } from '@/stores/profileStore';
 import { createSessionStore } from '@/stores/sessionStore';
@@ -19,6 +20,7 @@ function startStores(services: Services): StoreRegistry {
     if (!profile.disclaimerAcceptedAt) registry.resolve(createSessionStore);
   });
   registry.resolve(createCaseStore);
+  registry.resolve(createAttachmentQueue);
   // After a failure the files stay in the private cache until the next launch.
   clearCacheAtLaunch(services).catch(() => undefined);
   return registry;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RestoreRow } from '@/components/backup/RestoreRow';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/SurfaceCard';
@@ -31,6 +32,7 @@ export function NoCases({ isOfficer }: { isOfficer: boolean }): ReactElement {
         title={secondaryAction.label}
         onPress={secondaryAction.onPress}
       />
+      <RestoreRow />
     </RowGroup>
   );
 }

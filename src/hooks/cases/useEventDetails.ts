@@ -16,34 +16,43 @@ function findTransferringOffice(record: CaseRecord, transfer: CaseEvent): string
   return previousTransfer ? previousTransfer.officeName : record.authorityName;
 }
 
-/** The lines under an event's title on the timeline. */
-export function useEventDetails(record: CaseRecord, event: CaseEvent): string[] {
+interface DetailOptions {
+  omitsDate?: boolean;
+  omitsRemarks?: boolean;
+}
+
+/** Returns a function that gives the lines under an event's title. */
+export function useEventDetails(
+  record: CaseRecord,
+): (event: CaseEvent, options?: DetailOptions) => string[] {
   const { t } = useTranslation(['events', 'deadlines']);
   const { formatDateTime } = useDeadlineText();
-  const summaryParts = [
-    formatDateTime(event),
-    'method' in event && event.method && t(`method.${event.method}`),
-    'outcome' in event && event.outcome && t(`outcome.${event.outcome}`),
-    'amountInr' in event && event.amountInr !== undefined && formatRupees(event.amountInr),
-    'isPartial' in event && event.isPartial && t('detail.partial'),
-  ];
-  const sender = event.type === 'transferred' && findTransferringOffice(record, event);
-  const recipient =
-    event.type === 'transferred'
-      ? event.officeName
-      : 'recipientName' in event && event.recipientName;
-  return [
-    summaryParts.filter(Boolean).join(' · '),
-    sender && t('detail.from', { name: sender }),
-    recipient && t('detail.to', { name: recipient }),
-    'letterDate' in event &&
-      event.letterDate &&
-      t('detail.letterDate', { date: formatDateTime({ date: event.letterDate }) }),
-    'complianceDate' in event &&
-      event.complianceDate &&
-      t('detail.complianceDate', { date: formatDateTime({ date: event.complianceDate }) }),
-    event.referenceNumber && t('detail.reference', { number: event.referenceNumber }),
-    event.remarks,
-    event.type === 'hearingScheduled' && t('deadlines:confirm'),
-  ].flatMap((line) => line || []);
+  return (event, { omitsDate, omitsRemarks } = {}) => {
+    const summaryParts = [
+      !omitsDate && formatDateTime(event),
+      'method' in event && event.method && t(`method.${event.method}`),
+      'outcome' in event && event.outcome && t(`outcome.${event.outcome}`),
+      'amountInr' in event && event.amountInr !== undefined && formatRupees(event.amountInr),
+      'isPartial' in event && event.isPartial && t('detail.partial'),
+    ];
+    const sender = event.type === 'transferred' && findTransferringOffice(record, event);
+    const recipient =
+      event.type === 'transferred'
+        ? event.officeName
+        : 'recipientName' in event && event.recipientName;
+    return [
+      summaryParts.filter(Boolean).join(' · '),
+      sender && t('detail.from', { name: sender }),
+      recipient && t('detail.to', { name: recipient }),
+      'letterDate' in event &&
+        event.letterDate &&
+        t('detail.letterDate', { date: formatDateTime({ date: event.letterDate }) }),
+      'complianceDate' in event &&
+        event.complianceDate &&
+        t('detail.complianceDate', { date: formatDateTime({ date: event.complianceDate }) }),
+      event.referenceNumber && t('detail.reference', { number: event.referenceNumber }),
+      !omitsRemarks && event.remarks,
+      event.type === 'hearingScheduled' && t('deadlines:confirm'),
+    ].flatMap((line) => line || []);
+  };
 }

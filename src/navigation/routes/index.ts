@@ -4,6 +4,8 @@ import type { RouteTable } from '@/navigation/routeTable';
 
 import { ACCOUNT_ROUTES, type AccountParamList } from './account';
 import { AI_ROUTES, type AiParamList } from './ai';
+import { ATTACHMENTS_ROUTES, type AttachmentsParamList } from './attachments';
+import { BACKUP_ROUTES, type BackupParamList } from './backup';
 import { CASES_ROUTES, type CasesParamList } from './cases';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LEARNING_ROUTES, type LearningParamList } from './learning';
@@ -15,6 +17,8 @@ import type { TabParamList } from './tabs';
 
 type StackParamList = AccountParamList &
   AiParamList &
+  AttachmentsParamList &
+  BackupParamList &
   CasesParamList &
   GuideParamList &
   LearningParamList &
@@ -32,6 +36,8 @@ export type RootParamList = StackParamList & {
 export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...ACCOUNT_ROUTES,
   ...AI_ROUTES,
+  ...ATTACHMENTS_ROUTES,
+  ...BACKUP_ROUTES,
   ...CASES_ROUTES,
   ...GUIDE_ROUTES,
   ...LEARNING_ROUTES,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { UnreadableCasesNotice } from '@/components/cases/desk/UnreadableCasesNotice';
 import { DailyCardPanel } from '@/components/guide/DailyCardPanel';
 import { GuideSearchButton } from '@/components/guide/GuideSearchButton';
@@ -56,6 +57,7 @@ export default function HomeScreen(): ReactElement {
       <UnreadableCasesNotice unreadableCases={unreadableCases} />
       {hasNoCases && <NoCases isOfficer={role === 'authority'} />}
       {records.length > 0 && <NextDeadlines records={records} now={now} />}
+      <BackupPrompt records={records} today={now.date} />
       {unfinishedDraft && <UnfinishedDraft record={unfinishedDraft} />}
       {status !== 'loading' && <HomeCourse />}
     </Screen>

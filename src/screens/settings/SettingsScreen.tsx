@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '@/components/account/AccountSection';
 import { AppLockSection } from '@/components/appLock/AppLockSection';
+import { BackupSection } from '@/components/backup/BackupSection';
 import { DeleteLocalDataRow } from '@/components/settings/DeleteLocalDataRow';
 import { PreferenceFields } from '@/components/settings/PreferenceFields';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -18,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen title={t('header')}>
       <GroupHeading title={t('preferences')} />
       <PreferenceFields />
+      <BackupSection />
       <AccountSection />
       <AppLockSection />
       <GroupHeading title={t('data.title')} />

@@ -4,6 +4,7 @@ import { findCurrentDeadline } from '@arzi/core/deadlines/openDeadlines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CaseAttachments } from '@/components/attachments/CaseAttachments';
 import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
 import { AppText } from '@/components/ui/AppText';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -27,6 +28,7 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
   return (
     <>
       <CaseTimeline record={record} />
+      <CaseAttachments record={record} />
       {getStatus(record) !== 'closed' && (
         <CaseFlagFields
           flags={record}

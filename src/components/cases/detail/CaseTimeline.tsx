@@ -6,6 +6,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EventAttachments } from '@/components/attachments/EventAttachments';
 import { CaseDeadline } from '@/components/deadlines/DeadlineCard';
 import { DeadlineChip } from '@/components/deadlines/DeadlineChip';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
@@ -61,6 +62,7 @@ export function CaseTimeline({ record }: { record: CaseRecord }): ReactElement {
               ) : (
                 <CaseDeadline record={record} deadline={deadline} />
               )}
+              {event && <EventAttachments record={record} event={event} />}
             </Column>
           </Row>
         );

@@ -23,7 +23,7 @@ export function TimelineEvent({ record, event, children }: TimelineEventProps): 
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
   const { getEventText } = useEventText(record.direction);
-  const detailLines = useEventDetails(record, event);
+  const getEventDetails = useEventDetails(record);
   return (
     <Touchable
       accessibilityHint={t('edit')}
@@ -37,7 +37,7 @@ export function TimelineEvent({ record, event, children }: TimelineEventProps): 
         </Row>
         <Icon name="create-outline" size={16} color="onSurfaceMuted" />
       </Row>
-      {detailLines.map((line, index) => (
+      {getEventDetails(event).map((line, index) => (
         <AppText key={index} variant="caption" color="onSurfaceMuted">
           {line}
         </AppText>

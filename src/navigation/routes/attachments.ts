@@ -1,0 +1,19 @@
+import type { RouteTable } from '@/navigation/routeTable';
+
+export type AttachmentsParamList = {
+  Attachment: { caseId: string; attachmentId: string };
+  AttachmentEditor: { caseId: string; attachmentId: string };
+  CaseFile: { caseId: string };
+};
+
+export const ATTACHMENTS_ROUTES: RouteTable<AttachmentsParamList> = {
+  Attachment: {
+    path: 'case/:caseId/attachment/:attachmentId',
+    load: () => import('@/screens/attachments/AttachmentScreen'),
+  },
+  AttachmentEditor: {
+    path: 'case/:caseId/attachment/:attachmentId/edit',
+    load: () => import('@/screens/attachments/AttachmentEditorScreen'),
+  },
+  CaseFile: { path: 'case/:caseId/file', load: () => import('@/screens/caseFile/CaseFileScreen') },
+};

@@ -1,0 +1,1 @@
+export { BackupForm as default } from '@/components/backup/BackupForm';

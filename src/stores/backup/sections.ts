@@ -1,0 +1,57 @@
+import { BackupError } from '@arzi/core/backup/backupError';
+import { mergeLearners } from '@arzi/core/backup/mergeLearners';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { type DecodedRecord, decodeRecord } from '@/services/storage/storedRecord';
+import { createApplicantStore } from '@/stores/applicantStore';
+import { createBookmarkStore } from '@/stores/bookmarkStore';
+import { createLearningStore } from '@/stores/learningStore';
+import { createReadingStore } from '@/stores/readingStore';
+import type { RecordState } from '@/stores/recordStore';
+import type { StoreRegistry } from '@/stores/storeRegistry';
+
+/** A single-record store that is part of a backup. */
+export interface BackupSection {
+  key: string;
+  isReadable: (text: string) => boolean;
+  /** Returns the write that merges `text` into the store. Throws a `BackupError` if it is unreadable. */
+  prepareMerge: (text: string) => () => Promise<void>;
+}
+
+function createSection<Value>(
+  store: StoreApi<RecordState<Value>>,
+  mergeValues: (local: Value, restored: Value) => Value,
+): BackupSection {
+  const { format, update } = store.getState();
+  const decodeText = (text: string): DecodedRecord<Value> =>
+    decodeRecord(text, format.schema, format.schemaVersion);
+  return {
+    key: format.key,
+    isReadable: (text) => 'value' in decodeText(text),
+    prepareMerge(text) {
+      const decoded = decodeText(text);
+      if ('value' in decoded) return () => update((local) => mergeValues(local, decoded.value));
+      const fault = decoded.reason === 'newer' ? 'newerFormat' : 'damaged';
+      throw new BackupError(fault, `Record "${format.key}" is ${decoded.reason}`);
+    },
+  };
+}
+
+/** An allowlist: the session, consents and settings of a device are neither written nor restored. */
+export function createBackupSections({ resolve }: StoreRegistry): BackupSection[] {
+  return [
+    createSection(resolve(createApplicantStore), (local, restored) =>
+      local.applicantName || local.address ? local : restored,
+    ),
+    createSection(resolve(createBookmarkStore), ({ bookmarks }, restored) => {
+      const articleIds = new Set(bookmarks.map(({ articleId }) => articleId));
+      const additions = restored.bookmarks.filter(({ articleId }) => !articleIds.has(articleId));
+      return { bookmarks: [...bookmarks, ...additions] };
+    }),
+    createSection(resolve(createLearningStore), mergeLearners),
+    createSection(resolve(createReadingStore), (local, restored) => ({
+      ...local,
+      lastPageIds: { ...restored.lastPageIds, ...local.lastPageIds },
+    })),
+  ];
+}
