@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useContext } from 'react';
 import { PixelRatio, ScrollView, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { RADII, SPACING } from '@/constants/theme';
+import { TextScaleContext } from '@/hooks/useTextStyle';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { getPlainText, getTableRows } from './syntaxTree';
@@ -18,7 +19,7 @@ interface ColumnSize {
   flexGrow: number;
 }
 
-function measureColumn(table: ASTNode, columnIndex: number): ColumnSize {
+function measureColumn(table: ASTNode, columnIndex: number, textScale: number): ColumnSize {
   const texts = getTableRows(table)
     .flatMap((row) => row.children[columnIndex] ?? [])
     .map(getPlainText);
@@ -26,7 +27,8 @@ function measureColumn(table: ASTNode, columnIndex: number): ColumnSize {
     Math.max(...values.map(({ length }) => length));
   const wordLength = getMaxLength(texts.flatMap((text) => text.split(' ')));
   return {
-    flexBasis: wordLength * CHARACTER_WIDTH * PixelRatio.getFontScale() + 2 * CELL_PADDING,
+    flexBasis:
+      wordLength * CHARACTER_WIDTH * textScale * PixelRatio.getFontScale() + 2 * CELL_PADDING,
     flexGrow: getMaxLength(texts),
   };
 }
@@ -37,9 +39,10 @@ export function MarkdownTable({
   children,
 }: PropsWithChildren<{ table: ASTNode }>): ReactElement {
   const styles = useStyles();
+  const textScale = useContext(TextScaleContext);
   const headerCells = getTableRows(table)[0]?.children ?? [];
   const width = headerCells.reduce(
-    (sum, { index }) => sum + measureColumn(table, index).flexBasis,
+    (sum, { index }) => sum + measureColumn(table, index, textScale).flexBasis,
     0,
   );
   return (
@@ -74,10 +77,11 @@ export function MarkdownTableCell({
   children,
 }: PropsWithChildren<{ cell: ASTNode; table: ASTNode | undefined }>): ReactElement {
   const styles = useStyles();
+  const textScale = useContext(TextScaleContext);
   return (
     <View
       role={cell.type === 'th' ? 'columnheader' : 'cell'}
-      style={[styles.cell, table && measureColumn(table, cell.index)]}
+      style={[styles.cell, table && measureColumn(table, cell.index, textScale)]}
     >
       {children}
     </View>
