@@ -1,46 +1,65 @@
+import { getQuestions } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
-import { createLetterContext } from '@arzi/core/letters/commonParts';
-import { outlineFirstAppeal } from '@arzi/core/letters/firstAppealLetter';
-import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { isCommissionFiling } from '@arzi/core/letters/addressee';
+import { formatItemLabel, type Optional, toLines } from '@arzi/core/letters/blocks';
+import type { LetterContext } from '@arzi/core/letters/commonParts';
+import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import { type FollowUpKind, updateLetterForm } from '@arzi/core/letters/letterForms';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NumberedList } from '@/components/letters/LetterPreview';
-import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup, SurfaceCard } from '@/components/ui/SurfaceCard';
-import type { FirstAppealValues } from '@/hooks/appeals/useFirstAppealForm';
+import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useNow } from '@/hooks/useNow';
 
 interface AppealContentsProps {
+  kind: FollowUpKind;
   record: CaseRecord;
-  jurisdictions: readonly Jurisdiction[];
+  context: LetterContext;
+  /** The options for relief that `kind` has. */
+  children?: ReactNode;
 }
 
-function StatementCard({ texts }: { texts: string[] }): ReactElement | null {
-  if (texts.length === 0) return null;
+function StatementCard({ texts }: { texts: Optional<string>[] }): ReactElement | null {
+  const items = toLines(...texts).map((text, index) => ({
+    label: formatItemLabel(index + 1),
+    text,
+  }));
+  if (items.length === 0) return null;
   return (
     <SurfaceCard>
-      <NumberedList items={texts.map((text, index) => ({ label: `${index + 1}.`, text }))} />
+      <NumberedList items={items} />
     </SurfaceCard>
   );
 }
 
 /** The facts, relief and enclosures that the letter takes from the case, with fields for more. */
-export function AppealContents({ record, jurisdictions }: AppealContentsProps): ReactElement {
+export function AppealContents({
+  kind,
+  record,
+  context,
+  children,
+}: AppealContentsProps): ReactElement {
   const { t } = useTranslation('appeals');
   const navigation = useAppNavigation();
-  const { control } = useFormContext<FirstAppealValues>();
-  const { value: requestsHearing, onChange } = useController({
-    control,
-    name: 'requestsHearing',
-  }).field;
-  const context = createLetterContext(record, jurisdictions, useNow());
-  const { facts, relief, enclosures } = outlineFirstAppeal(record, context, useLanguage());
+  const { control } = useFormContext<FollowUpValues>();
+  // The user's additions are already on screen, in their own fields.
+  const overrides = {
+    language: useLanguage(),
+    additionalRelief: '',
+    additionalEnclosures: '',
+    lossDescription: '',
+  };
+  const { facts, relief, enclosures } = FOLLOW_UP_DEFINITIONS[kind].outline(
+    updateLetterForm(record, kind, overrides),
+    context,
+  );
   return (
     <>
       <GroupHeading
@@ -51,11 +70,18 @@ export function AppealContents({ record, jurisdictions }: AppealContentsProps): 
         }}
       />
       <StatementCard texts={facts} />
+      {getQuestions(record).length === 0 && (
+        <FormField
+          multiline
+          control={control}
+          name="particulars.requestSummary"
+          label={t('facts.summary')}
+          hint={t('facts.summaryHint')}
+        />
+      )}
       <GroupHeading title={t('relief.title')} />
       <StatementCard texts={relief} />
-      <RowGroup>
-        <CheckboxRow label={t('relief.hearing')} checked={requestsHearing} onChange={onChange} />
-      </RowGroup>
+      {children}
       <FormField
         multiline
         control={control}
@@ -64,6 +90,16 @@ export function AppealContents({ record, jurisdictions }: AppealContentsProps): 
       />
       <GroupHeading title={t('enclosures.title')} caption={t('enclosures.caption')} />
       <StatementCard texts={enclosures} />
+      {isCommissionFiling(kind) && (
+        <RowGroup>
+          <FormCheckbox
+            control={control}
+            name="hasTranslations"
+            label={t('enclosures.translations')}
+            description={t('checklist.translations.description')}
+          />
+        </RowGroup>
+      )}
       <FormField
         multiline
         control={control}

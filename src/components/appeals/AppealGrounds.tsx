@@ -1,78 +1,85 @@
-import { APPEAL_GROUNDS, type AppealGround } from '@arzi/core/letters/appealGrounds';
-import { GROUND_RULES } from '@arzi/core/letters/firstAppealForm';
+import type { DatedDeadline } from '@arzi/core/deadlines/deadline';
+import { PERIODS } from '@arzi/core/deadlines/periods';
+import { toLines } from '@arzi/core/letters/blocks';
+import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import { GROUND_RULES } from '@arzi/core/letters/groundRules';
+import { getLetterForm } from '@arzi/core/letters/letterForms';
+import type { AppealFacts } from '@arzi/core/letters/requestFacts';
+import { listGroundOptions } from '@arzi/core/letters/selectGrounds';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
-import { ErrorText } from '@/components/ui/ErrorText';
+import { CaseFeeCheck } from '@/components/appeals/reply/FeeVerdict';
+import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { FormField } from '@/components/ui/FormField';
-import { GroupHeading } from '@/components/ui/GroupHeading';
-import { Column } from '@/components/ui/Layout';
-import { OptionCard } from '@/components/ui/OptionCard';
-import { RADII, SPACING } from '@/constants/theme';
-import type { FirstAppealValues } from '@/hooks/appeals/useFirstAppealForm';
-import { createStylesHook } from '@/hooks/useTheme';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
-interface AppealGroundsProps {
-  /** The user's choice, or the suggestion from the timeline. */
-  grounds: AppealGround[];
-  error: string | undefined;
+import { AppealDeadline } from './AppealDeadline';
+import type { FollowUpFieldsProps } from './FollowUpBuilder';
+import { GroundList } from './GroundList';
+
+interface AppealGroundsProps extends FollowUpFieldsProps {
+  kind: 'firstAppeal' | 'secondAppeal';
+  facts: AppealFacts;
+  deadline: DatedDeadline | undefined;
 }
 
-export function AppealGrounds({ grounds, error }: AppealGroundsProps): ReactElement {
+/** What both appeals begin with: the deadline, any delay, the review of the reply and the grounds. */
+export function AppealGrounds({
+  kind,
+  record,
+  facts,
+  deadline,
+  errors,
+}: AppealGroundsProps): ReactElement {
   const { t } = useTranslation('appeals');
-  const styles = useStyles();
-  const { control, setValue } = useFormContext<FirstAppealValues>();
+  const { control } = useFormContext<FollowUpValues>();
+  const options = listGroundOptions(facts, getLetterForm(record, kind).groundChoices);
+  const cards = [
+    ...options.filter(({ isSuggested }) => isSuggested),
+    ...options.filter(({ isSuggested }) => !isSuggested),
+  ].map(({ ground, isSelected, questionNumbers }) => ({
+    ground,
+    isSelected,
+    title: t(`ground.${ground}.title`),
+    description: t(`ground.${ground}.description`),
+    precedentId: GROUND_RULES[ground].precedentId,
+    tags: toLines(
+      questionNumbers.length > 0 &&
+        t('grounds.questions', {
+          count: questionNumbers.length,
+          numbers: questionNumbers.join(', '),
+        }),
+      t('grounds.section', { section: GROUND_RULES[ground].section }),
+    ),
+  }));
   return (
     <>
-      <GroupHeading
-        title={t('grounds.title')}
-        caption={t('grounds.selected', { total: grounds.length })}
-      />
-      <Column gap="sm">
-        {APPEAL_GROUNDS.map((ground) => {
-          const isChecked = grounds.includes(ground);
-          const toggledGrounds = isChecked
-            ? grounds.filter((other) => other !== ground)
-            : [...grounds, ground];
-          return (
-            <OptionCard
-              key={ground}
-              role="checkbox"
-              label={t(`grounds.${ground}.title`)}
-              description={isChecked ? t(`grounds.${ground}.description`) : undefined}
-              checked={isChecked}
-              onPress={() => setValue('grounds', toggledGrounds)}
-            >
-              {isChecked && (
-                <AppText variant="tag" color="primary" style={styles.section}>
-                  {t('grounds.section', { section: GROUND_RULES[ground].section })}
-                </AppText>
-              )}
-            </OptionCard>
-          );
-        })}
-        <ErrorText message={error} />
-      </Column>
-      <FormField
-        multiline
-        control={control}
-        name="additionalGrounds"
-        label={t('grounds.additional')}
-        hint={t('grounds.additionalHint')}
-      />
+      {deadline && !FOLLOW_UP_DEFINITIONS[kind].findFiling(record) && (
+        <AppealDeadline caseId={record.id} deadline={deadline} />
+      )}
+      {facts.delay && (
+        <>
+          <InlineNotice
+            tone="amber"
+            title={t('delay.title', { count: facts.delay.dayCount })}
+            message={t('delay.message', { section: PERIODS[kind].section })}
+          />
+          <FormField
+            multiline
+            control={control}
+            name="delayReason"
+            label={t('delay.reason')}
+            hint={t('delay.reasonHint')}
+            error={errors.delayReasonRequired}
+          />
+        </>
+      )}
+      <CaseFeeCheck record={facts.record} />
+      <ReplyReview record={facts.record} />
+      <GroundList title={t('grounds.title')} cards={cards} error={errors.groundRequired} />
     </>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  section: {
-    alignSelf: 'flex-start',
-    marginTop: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.chip,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { FaultMessages } from '@/hooks/letters/useFaultMessages';
@@ -12,7 +12,6 @@ import type { Applicant } from '@/stores/applicantStore';
 export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactElement {
   const { t } = useTranslation('letters');
   const { control } = useFormContext<Applicant>();
-  const { value: isBpl, onChange: setIsBpl } = useController({ control, name: 'bpl' }).field;
   return (
     <>
       <FormField
@@ -57,11 +56,11 @@ export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactEle
         autoCorrect={false}
       />
       <RowGroup>
-        <CheckboxRow
+        <FormCheckbox
+          control={control}
+          name="bpl"
           label={t('applicant.bpl')}
           description={t('applicant.bplHint')}
-          checked={isBpl}
-          onChange={setIsBpl}
         />
       </RowGroup>
     </>

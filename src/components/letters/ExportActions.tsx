@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -24,7 +24,7 @@ interface ActionTileProps extends Action {
   disabled?: boolean;
 }
 
-function ActionTile({ label, icon, onPress, disabled }: ActionTileProps): ReactElement {
+export function ActionTile({ label, icon, onPress, disabled }: ActionTileProps): ReactElement {
   return (
     <SurfaceCard
       aria-label={label}
@@ -40,13 +40,18 @@ function ActionTile({ label, icon, onPress, disabled }: ActionTileProps): ReactE
   );
 }
 
-export function ExportTiles({ current, onFixFaults }: ExportProps): ReactElement {
+/** `children` are further `ActionTile`s for the same row. */
+export function ExportTiles({
+  current,
+  onFixFaults,
+  children,
+}: PropsWithChildren<ExportProps>): ReactElement {
   const { t } = useTranslation('letters');
   const { exportLetter, pendingMethod } = useLetterExport(current);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ExportGuard faults={current.faults} onFixFaults={onFixFaults}>
+      <ExportGuard current={current} onFixFaults={onFixFaults}>
         {(guardExport) => (
           <Row align="stretch">
             <ActionTile
@@ -65,6 +70,7 @@ export function ExportTiles({ current, onFixFaults }: ExportProps): ReactElement
               label={t('export.copyText')}
               onPress={guardExport(() => exportLetter('copyText'))}
             />
+            {children}
           </Row>
         )}
       </ExportGuard>
@@ -97,7 +103,7 @@ export function PdfButtons({ current, onFixFaults }: ExportProps): ReactElement 
   const { t } = useTranslation('letters');
   const { exportLetter, pendingMethod } = useLetterExport(current);
   return (
-    <ExportGuard faults={current.faults} onFixFaults={onFixFaults}>
+    <ExportGuard current={current} onFixFaults={onFixFaults}>
       {(guardExport) => (
         <>
           <Button

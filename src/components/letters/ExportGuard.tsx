@@ -1,25 +1,44 @@
-import type { LetterFault } from '@arzi/core/letters/letterDefinitions';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useFaultMessages } from '@/hooks/letters/useFaultMessages';
+import type { CurrentLetter } from '@/hooks/letters/useLetter';
+
+import { FilingChecklist } from './FilingChecklist';
 
 interface ExportGuardProps {
-  faults: LetterFault[];
+  current: CurrentLetter;
   onFixFaults: () => void;
   /** `guardExport(action)` is a press handler that runs `action` only when there is no fault. */
   children: (guardExport: (action: () => void) => () => void) => ReactNode;
 }
 
-/** Keeps export buttons enabled, and answers a press with what the letter still needs. */
-export function ExportGuard({ faults, onFixFaults, children }: ExportGuardProps): ReactElement {
-  const { t } = useTranslation('letters');
+/** Keeps export buttons enabled, and answers a press with any faults or unticked checklist items. */
+export function ExportGuard({ current, onFixFaults, children }: ExportGuardProps): ReactElement {
+  const { t } = useTranslation(['letters', 'appeals']);
   const getMessages = useFaultMessages();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [pendingExport, setPendingExport] = useState<{ action: () => void }>();
+  const { faults, checklist } = current;
+
+  function startExport(action: () => void): void {
+    if (faults.length > 0) setIsDialogOpen(true);
+    else if (checklist.some(({ isChecked }) => !isChecked)) setPendingExport({ action });
+    else action();
+  }
+
+  function continueExport(action: () => void): void {
+    setPendingExport(undefined);
+    runAfterOverlayCloses(action);
+  }
+
   return (
     <>
-      {children((action) => (faults.length > 0 ? () => setIsDialogOpen(true) : action))}
+      {children((action) => () => startExport(action))}
       {isDialogOpen && (
         <ConfirmDialog
           icon="create-outline"
@@ -30,6 +49,22 @@ export function ExportGuard({ faults, onFixFaults, children }: ExportGuardProps)
           onConfirm={onFixFaults}
           onClose={() => setIsDialogOpen(false)}
         />
+      )}
+      {pendingExport && (
+        <BottomSheet
+          title={t('appeals:checklist.title')}
+          onClose={() => setPendingExport(undefined)}
+          footer={
+            <Button
+              grow
+              label={t('appeals:checklist.continue')}
+              trailingIcon="arrow-forward"
+              onPress={() => continueExport(pendingExport.action)}
+            />
+          }
+        >
+          <FilingChecklist current={current} />
+        </BottomSheet>
       )}
     </>
   );

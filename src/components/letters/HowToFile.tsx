@@ -1,10 +1,7 @@
 import { getAllowedEventTypes } from '@arzi/core/cases/allowedEvents';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import {
-  findJurisdiction,
-  isKnownAbsent,
-  listRuleValues,
-} from '@arzi/core/jurisdictions/jurisdiction';
+import { findJurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { isAddressedToCommission } from '@arzi/core/letters/addressee';
 import { joinSentences } from '@arzi/core/letters/blocks';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
 import type { ReactElement } from 'react';
@@ -18,10 +15,11 @@ import type { LetterSource } from '@/hooks/letters/useLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
-import { useOpenLink } from '@/hooks/useOpenLink';
 
+import { CommissionRow } from './CommissionRow';
 import { ConfidenceTag } from './ConfidenceTag';
 import { FeeRow } from './FeeRow';
+import { PortalRows } from './PortalRows';
 
 interface HowToFileProps extends LetterSource {
   /** For a letter shown inside its form: stores the form before the letter is marked as filed. */
@@ -38,10 +36,11 @@ export function HowToFile({
   const language = useLanguage();
   const navigation = useAppNavigation();
   const now = useNow();
-  const openLink = useOpenLink();
   const { feeRule, filingEventType } = LETTER_DEFINITIONS[kind];
   const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
-  const portalUrls = jurisdiction ? listRuleValues(jurisdiction.portalUrl) : [];
+  const hasFormRule = kind === 'request' || kind === 'firstAppeal' || kind === 'secondAppeal';
+  const formRule = hasFormRule ? jurisdiction?.[`${kind}Form`] : undefined;
+  const rulesTitle = jurisdiction?.rulesTitle.value?.[language];
 
   async function openFilingEditor(): Promise<void> {
     if (flushForm && !(await flushForm())) return;
@@ -59,54 +58,23 @@ export function HowToFile({
             isBelowPovertyLine={record.draft.bpl}
           />
         )}
-        <ListRow icon="mail-outline" title={t('filing.post')} caption={t('filing.postCaption')} />
-        {jurisdiction &&
-          portalUrls.map((url, index) => (
-            <ListRow
-              key={url}
-              role="link"
-              icon="globe-outline"
-              title={
-                jurisdiction.kind === 'union' || jurisdiction.nationalPortalMinistry
-                  ? t('filing.nationalPortal')
-                  : t('filing.statePortal', { state: jurisdiction.name[language] })
-              }
-              caption={
-                index === 0
-                  ? joinSentences(
-                      t(`kind.${kind}.portalHint`),
-                      jurisdiction.portalUrl.note?.[language],
-                    )
-                  : undefined
-              }
-              onPress={() => openLink(url)}
-            >
-              <AppText
-                variant="caption"
-                color="primary"
-                style={{ textDecorationLine: 'underline' }}
-              >
-                {new URL(url).host}
-              </AppText>
-              <ConfidenceTag confidence={jurisdiction.portalUrl.confidence} />
-            </ListRow>
-          ))}
-        {portalUrls.length === 0 && (
+        {formRule?.value && (
           <ListRow
-            icon="globe-outline"
-            tone="neutral"
-            title={
-              jurisdiction
-                ? t(
-                    isKnownAbsent(jurisdiction.portalUrl)
-                      ? 'filing.noPortal'
-                      : 'filing.unknownPortal',
-                  )
-                : t('filing.noState')
-            }
-            caption={t('filing.nationalPortalWarning')}
-          />
+            icon="reader-outline"
+            title={t('filing.form', { name: formRule.value[language] })}
+            caption={joinSentences(
+              t(jurisdiction?.kind === 'union' ? 'filing.centralFormHint' : 'filing.formHint'),
+              formRule.note?.[language],
+            )}
+          >
+            <ConfidenceTag confidence={formRule.confidence} />
+          </ListRow>
         )}
+        <ListRow icon="mail-outline" title={t('filing.post')} caption={t('filing.postCaption')} />
+        {(kind === 'request' || kind === 'firstAppeal') && (
+          <PortalRows kind={kind} jurisdiction={jurisdiction} />
+        )}
+        {isAddressedToCommission(record, kind) && <CommissionRow jurisdiction={jurisdiction} />}
         {getAllowedEventTypes(record, now).includes(filingEventType) && (
           <ListRow
             icon="checkmark-done-outline"
@@ -118,7 +86,10 @@ export function HowToFile({
       </RowGroup>
       {jurisdiction && (
         <AppText variant="caption" color="onSurfaceMuted" align="center">
-          {t('filing.checkedOn', { date: formatDate(jurisdiction.checkedOn, language) })}
+          {joinSentences(
+            rulesTitle && t('filing.rules', { title: rulesTitle }),
+            t('filing.checkedOn', { date: formatDate(jurisdiction.checkedOn, language) }),
+          )}
         </AppText>
       )}
     </>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useCaseText } from '@/hooks/cases/useCaseText';
@@ -13,12 +14,14 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
 
 import { ExportTiles, PdfButtons } from './ExportActions';
+import { FilingChecklist } from './FilingChecklist';
 import { HowToFile } from './HowToFile';
 import { LetterCard } from './LetterCard';
+import { TimingNotice } from './TimingNotice';
 
 export function LetterDetail(source: LetterSource): ReactElement {
   const { record, kind } = source;
-  const { t } = useTranslation('letters');
+  const { t } = useTranslation(['letters', 'appeals']);
   const navigation = useAppNavigation();
   const { title } = useCaseText(record);
   const now = useNow();
@@ -34,6 +37,7 @@ export function LetterDetail(source: LetterSource): ReactElement {
       caption={title}
       footer={<PdfButtons current={current} onFixFaults={openForm} />}
     >
+      <TimingNotice faults={current.faults} />
       {isSent && !current.filing && <InlineNotice message={t('rebuiltCopy')} />}
       {!isSent && (
         <Button
@@ -46,6 +50,12 @@ export function LetterDetail(source: LetterSource): ReactElement {
       )}
       <LetterCard caseId={record.id} current={current} />
       <ExportTiles current={current} onFixFaults={openForm} />
+      {current.checklist.length > 0 && (
+        <>
+          <GroupHeading title={t('appeals:checklist.title')} />
+          <FilingChecklist current={current} />
+        </>
+      )}
       {!isSent && <HowToFile {...source} />}
     </Screen>
   );

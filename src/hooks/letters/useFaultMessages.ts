@@ -1,4 +1,5 @@
 import { formatDate } from '@arzi/core/dates/formatDate';
+import { isTimingFault } from '@arzi/core/letters/appealFaults';
 import type { LetterFault } from '@arzi/core/letters/letterDefinitions';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +15,10 @@ export function useFaultMessages(): (faults: LetterFault[]) => FaultMessages {
   function getMessage(fault: LetterFault): string {
     if ('limit' in fault)
       return t(`fault.${fault.code}`, { total: fault.count, limit: fault.limit });
-    if (fault.code !== 'prematureAppeal') return t(`fault.${fault.code}`);
-    return fault.replyDate
-      ? t('fault.prematureAppeal', { date: formatDate(fault.replyDate, language) })
-      : t('fault.requestNotFiled');
+    if (!isTimingFault(fault)) return t(`fault.${fault.code}`);
+    return fault.date
+      ? t(`fault.${fault.code}`, { date: formatDate(fault.date, language) })
+      : t(`missingStep.${fault.code}`);
   }
 
   return (faults) => Object.fromEntries(faults.map((fault) => [fault.code, getMessage(fault)]));

@@ -1,6 +1,7 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { type ChecklistEntry, getChecklist } from '@arzi/core/letters/checklist';
 import { createLetterContext } from '@arzi/core/letters/commonParts';
 import type { Letter } from '@arzi/core/letters/letter';
 import {
@@ -27,10 +28,13 @@ export interface LetterSource {
 }
 
 export interface CurrentLetter extends ResolvedLetter {
+  caseId: string;
   kind: WritableLetterKind;
   generated: Letter;
   /** What stops the export. */
   faults: LetterFault[];
+  /** The papers to check before export. Empty for a letter that has no checklist or is filed. */
+  checklist: ChecklistEntry[];
   /** Present when this is the read-only copy kept at filing. */
   filing?: CaseEvent;
 }
@@ -44,18 +48,20 @@ export function useLetter({ record, kind, jurisdictions, eventId }: LetterSource
     const filed =
       record.filedLetters.find((letter) => letter.eventId === eventId) ??
       (isApplicable(record, now) ? undefined : findFiledLetter(record, kind));
+    const source = { caseId: record.id, kind, generated };
     if (!filed) {
       const faults = validateExport(record, now);
-      return { ...resolveLetter(record, kind, generated), kind, generated, faults };
+      const checklist = isApplicable(record, now) ? getChecklist(record, kind) : [];
+      return { ...source, ...resolveLetter(record, kind, generated), faults, checklist };
     }
     return {
-      kind,
-      generated,
+      ...source,
       letter: parseLetterText(filed.text, filed.language),
       text: filed.text,
       isEdited: false,
       isOutdated: false,
       faults: [],
+      checklist: [],
       filing: record.events.find(({ id }) => id === filed.eventId),
     };
   }, [record, kind, jurisdictions, eventId, now]);

@@ -9,6 +9,9 @@ import type { RootParamList } from '@/navigation/routes';
 export const LETTER_FORM_ROUTES = {
   request: 'DraftWizard',
   firstAppeal: 'FirstAppeal',
+  secondAppeal: 'SecondAppeal',
+  complaint: 'Complaint',
+  nonCompliance: 'NonCompliance',
 } as const satisfies Record<WritableLetterKind, keyof RootParamList>;
 
 /** Returns a function that opens a letter if it is ready to export, and otherwise its form. */

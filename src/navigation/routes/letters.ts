@@ -7,6 +7,10 @@ export type LettersParamList = {
   DraftWizard: { caseId?: string; start?: 'new' } | undefined;
   AppealStart: undefined;
   FirstAppeal: { caseId: string };
+  SecondAppeal: { caseId: string };
+  Complaint: { caseId: string };
+  NonCompliance: { caseId: string };
+  FeeCheck: { caseId: string };
   /** `eventId` selects the copy that was filed with that event. */
   Letter: { caseId: string; kind: LetterKind; eventId?: string };
   LetterEditor: { caseId: string; kind: LetterKind };
@@ -19,6 +23,16 @@ export const LETTERS_ROUTES: RouteTable<LettersParamList> = {
     path: 'first-appeal/:caseId',
     load: () => import('@/screens/appeals/FirstAppealScreen'),
   },
+  SecondAppeal: {
+    path: 'second-appeal/:caseId',
+    load: () => import('@/screens/appeals/SecondAppealScreen'),
+  },
+  Complaint: { path: 'complaint/:caseId', load: () => import('@/screens/appeals/ComplaintScreen') },
+  NonCompliance: {
+    path: 'non-compliance/:caseId',
+    load: () => import('@/screens/appeals/NonComplianceScreen'),
+  },
+  FeeCheck: { path: 'fee-check/:caseId', load: () => import('@/screens/appeals/FeeCheckScreen') },
   Letter: { path: 'letters/:caseId/:kind', load: () => import('@/screens/letters/LetterScreen') },
   LetterEditor: {
     path: 'letters/:caseId/:kind/edit',

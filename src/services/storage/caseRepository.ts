@@ -58,14 +58,20 @@ export async function readAllCases(keyValueStore: KeyValueStore): Promise<Loaded
   return { cases, unreadableCases };
 }
 
-function getTextLength({
-  draft,
-  firstAppealForm,
-  letterEdits,
-  notes,
-  pendingNoteText,
-}: CaseRecord): number {
-  return JSON.stringify([draft, firstAppealForm, letterEdits, notes, pendingNoteText]).length;
+const TEXT_FIELDS = [
+  'draft',
+  'firstAppealForm',
+  'secondAppealForm',
+  'complaintForm',
+  'nonComplianceForm',
+  'particulars',
+  'letterEdits',
+  'notes',
+  'pendingNoteText',
+] as const;
+
+function getTextLength(record: CaseRecord): number {
+  return JSON.stringify(TEXT_FIELDS.map((field) => record[field])).length;
 }
 
 /** Validates before writing, so that no record is stored which could not be read back. */

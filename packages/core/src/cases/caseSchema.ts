@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments/attachmentSchema';
 import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
 import { LANGUAGES } from '../language';
-import { APPEAL_GROUNDS } from '../letters/appealGrounds';
+import { applicantFormFields } from '../letters/formSchemas';
 import { LETTER_KINDS, OFFICER_LETTER_KINDS } from '../letters/letterKinds';
 import { officerFormSchema } from '../letters/officer/officerSchema';
 import { reminderSchema } from '../reminders/reminderSchema';
 import { calendarDateSchema, caseEventSchema, refusalGroundsSchema } from './eventSchema';
-import { FEE_MODES, PAYMENT_MODES } from './feeModes';
+import { FEE_MODES } from './feeModes';
 
 // These schemas check structure only, so that text which breaks a form rule is still stored.
 
@@ -62,23 +62,6 @@ const draftSchema = z.object({
   language: languageSchema,
 });
 
-const firstAppealFormSchema = z.object({
-  language: languageSchema,
-  officerDesignation: z.string(),
-  /** When empty, the letter uses the address of the office that holds the request. */
-  officeAddress: z.string(),
-  /** Absent until the user chooses; the grounds then follow the timeline. */
-  grounds: z.array(z.enum(APPEAL_GROUNDS)).optional(),
-  additionalGrounds: z.string(),
-  additionalRelief: z.string(),
-  /** One enclosure a line. */
-  additionalEnclosures: z.string(),
-  requestsHearing: z.boolean(),
-  delayReason: z.string(),
-  feeMode: z.enum(PAYMENT_MODES).optional(),
-  feeInstrumentNumber: z.string(),
-});
-
 const letterEditSchema = z.object({
   text: z.string(),
   language: languageSchema,
@@ -117,8 +100,8 @@ export const caseSchema = z.object({
   deadlineOverrides: z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema),
   /** What the reply did with each question, by question id. */
   questionOutcomes: z.record(z.string(), questionOutcomeSchema).optional(),
-  firstAppealForm: firstAppealFormSchema.optional(),
   officerForms: z.partialRecord(z.enum(OFFICER_LETTER_KINDS), officerFormSchema).optional(),
+  ...applicantFormFields,
   letterEdits: z.partialRecord(letterKindSchema, letterEditSchema),
   filedLetters: z.array(filedLetterSchema),
   notes: z.array(noteSchema),
@@ -138,6 +121,5 @@ export type Draft = z.infer<typeof draftSchema>;
 export type DraftStep = Draft['step'];
 export type Question = z.infer<typeof questionSchema>;
 export type QuestionOutcome = z.infer<typeof questionOutcomeSchema>;
-export type FirstAppealForm = z.infer<typeof firstAppealFormSchema>;
 export type FiledLetter = z.infer<typeof filedLetterSchema>;
 export type Note = z.infer<typeof noteSchema>;

@@ -1,20 +1,17 @@
-import { getQuestions } from './caseFacts';
-import type { CaseRecord, Question, QuestionOutcome } from './caseSchema';
+import { getQuestions, type NumberedQuestion } from './caseFacts';
+import type { CaseRecord, QuestionOutcome } from './caseSchema';
 import { REFUSAL_GROUNDS, type RefusalGround } from './refusalGrounds';
 import { filterEvents, findFirstEvent } from './timeline';
 
-export interface ReviewedQuestion extends Question {
-  /** The question's number in the request, from 1. */
-  number: number;
+export interface ReviewedQuestion extends NumberedQuestion {
   outcome?: QuestionOutcome;
 }
 
 /** Outcomes describe a reply, so they are ignored while `record` has none. */
 export function listReviewedQuestions(record: CaseRecord): ReviewedQuestion[] {
   const outcomes = findFirstEvent(record, 'replied') && record.questionOutcomes;
-  return getQuestions(record).map((question, index) => ({
+  return getQuestions(record).map((question) => ({
     ...question,
-    number: index + 1,
     outcome: outcomes?.[question.id],
   }));
 }

@@ -71,6 +71,8 @@ function getSecondAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFa
   if (!findCommissionOrder(record)) return { kind: 'awaitCommission' };
   const deadline = findCurrentDeadline(record, 'compliance', now);
   if (!deadline) return { kind: 'closeCase' };
+  const lastEvent = findLastEvent(record, 'secondAppealDecided', 'nonComplianceReported');
+  if (lastEvent?.type === 'nonComplianceReported') return { kind: 'awaitCommission' };
   return {
     kind: hasPassed(deadline, now) ? 'enforceCommissionOrder' : 'awaitCompliance',
     deadline,

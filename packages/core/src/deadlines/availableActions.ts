@@ -13,6 +13,7 @@ const EVENT_TYPE_BY_LETTER: Partial<Record<LetterKind, EventType>> = {
   firstAppeal: 'firstAppealFiled',
   secondAppeal: 'secondAppealFiled',
   complaint: 'complaintFiled',
+  nonCompliance: 'nonComplianceReported',
   reply: 'replied',
   transfer: 'transferred',
   thirdPartyNotice: 'thirdPartyNoticeSent',

@@ -28,9 +28,9 @@ export const NEXT_STEP_ACTIONS = {
   reviewReply: [writeLetter('firstAppeal'), addEvent('closed')],
   appealReply: [writeLetter('firstAppeal'), addEvent('firstAppealFiled')],
   resendRequest: [{ type: 'copyToNewDraft' }, writeLetter('firstAppeal')],
-  fileLateFirstAppeal: [writeLetter('firstAppeal'), addEvent('closed')],
+  fileLateFirstAppeal: [writeLetter('firstAppeal'), writeLetter('complaint'), addEvent('closed')],
   awaitDecision: [addEvent('firstAppealDecided')],
-  awaitSecondAppealWindow: [addEvent('firstAppealDecided')],
+  awaitSecondAppealWindow: [addEvent('firstAppealDecided'), writeLetter('secondAppeal')],
   appealNoDecision: [writeLetter('secondAppeal'), addEvent('firstAppealDecided')],
   awaitCompliance: [addEvent('replied'), writeLetter('nonCompliance')],
   appealNonCompliance: [

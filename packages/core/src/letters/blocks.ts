@@ -25,12 +25,24 @@ export function createParagraph(...lines: Optional<string>[]): Optional<LetterBl
   return text && { type: 'paragraph', text };
 }
 
+export function formatItemLabel(number: number): string {
+  return `${number}.`;
+}
+
+/** For a list under a numbered heading. */
+export function formatSubitemLabel(number: number): string {
+  return `(${number})`;
+}
+
 /** Numbers the non-empty `texts` from 1. */
-function createList(texts: Optional<string>[]): Optional<LetterBlock> {
+export function createList(
+  texts: Optional<string>[],
+  formatLabel = formatItemLabel,
+): Optional<LetterBlock> {
   const items = texts
     .map((text) => toLines(text).join('\n'))
     .filter(Boolean)
-    .map((text, index) => ({ label: `${index + 1}.`, text }));
+    .map((text, index) => ({ label: formatLabel(index + 1), text }));
   return items.length > 0 && { type: 'list', items };
 }
 

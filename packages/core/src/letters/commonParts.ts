@@ -18,6 +18,8 @@ export const COMMON_WORDING: Localized<CommonWording> = { en: commonEn, hi: comm
 export interface LetterContext {
   now: LocalDateTime;
   fees: LetterFees;
+  /** Absent for a state case with no state chosen. */
+  jurisdiction?: Jurisdiction;
 }
 
 export function createLetterContext(
@@ -26,7 +28,7 @@ export function createLetterContext(
   now: LocalDateTime,
 ): LetterContext {
   const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
-  return { now, fees: getLetterFees(jurisdiction, getCurrentOffice(record).name) };
+  return { now, jurisdiction, fees: getLetterFees(jurisdiction, getCurrentOffice(record).name) };
 }
 
 export interface FeePayment {

@@ -1,154 +1,83 @@
-import { getCaseFacts, getCurrentOffice, getQuestions } from '../cases/caseFacts';
-import type { CaseRecord, FirstAppealForm } from '../cases/caseSchema';
+import { getCurrentOffice } from '../cases/caseFacts';
+import type { CaseRecord } from '../cases/caseSchema';
 import { REQUEST_EVENT_TYPES } from '../cases/eventRules';
 import { filterEvents } from '../cases/timeline';
-import type { LocalDateTime } from '../dates/calendarDate';
-import { formatDate } from '../dates/formatDate';
-import { hasDate } from '../deadlines/deadline';
-import type { LetterFees } from '../jurisdictions/letterFees';
-import type { Language, Localized } from '../language';
-import type { AppealGround } from './appealGrounds';
+import { listArguments } from './appealArguments';
 import {
-  createLetter,
-  createParagraph,
-  createSection,
-  fillBlank,
-  joinSentences,
-  toLines,
-  type Optional,
-} from './blocks';
+  APPEAL_WORDING,
+  createQuestionSection,
+  describeAppealFee,
+  describeMissedTimeLimit,
+  describeReference,
+  listDelayStatements,
+  listGroundRelief,
+  type Appeal,
+} from './appealParts';
+import { createLetter, createParagraph, createSection, fillBlank, toLines } from './blocks';
 import {
   COMMON_WORDING,
   createApplicantSignature,
   createSubject,
-  describeFeePayment,
   type FeeText,
   type LetterContext,
 } from './commonParts';
-import {
-  getAppealFacts,
-  getAppealGrounds,
-  getFirstAppealForm,
-  type AppealFacts,
-} from './firstAppealForm';
-import type { Letter } from './letter';
-import { describeRequestHistory, formatDateAndTime } from './requestHistory';
-import { firstAppealEn, type FirstAppealWording } from './wording/firstAppeal.en';
-import { firstAppealHi } from './wording/firstAppeal.hi';
+import { getFirstAppealFacts } from './firstAppealForm';
+import type { FirstAppealForm } from './formSchemas';
+import type { Letter, LetterOutline } from './letter';
+import { getLetterForm } from './letterForms';
+import { describeRequestHistory } from './requestHistory';
+import { selectGrounds } from './selectGrounds';
 
-const WORDING: Localized<FirstAppealWording> = { en: firstAppealEn, hi: firstAppealHi };
-
-interface Appeal extends AppealFacts {
-  form: FirstAppealForm;
-  grounds: AppealGround[];
-  wording: FirstAppealWording;
-  /** No fee is payable at all, under s.7(5) or s.7(6), so its amount is not the issue. */
-  isFree: boolean;
-}
-
-function listFacts(appeal: Appeal): Optional<string>[] {
-  const { record, form, wording, replyDeadline } = appeal;
-  const dueDate = hasDate(replyDeadline) && formatDateAndTime(replyDeadline, form.language);
-  return [
-    ...describeRequestHistory(record, form.language),
-    joinSentences(
-      appeal.isTimeLimitMissed && dueDate && wording.replyWasDue(dueDate),
-      appeal.isTimeLimitMissed && !appeal.reply && wording.noDecision,
-    ),
-  ];
-}
-
-function listGrounds(appeal: Appeal): Optional<string>[] {
-  const { record, grounds, wording, isFeeDemandLate } = appeal;
-  return [
-    ...grounds.map((ground) => !(ground === 'fee' && appeal.isFree) && wording.grounds[ground]),
-    record.draft.bpl && wording.bplFee,
-    (appeal.isTimeLimitMissed || isFeeDemandLate) &&
-      joinSentences(isFeeDemandLate && wording.lateFee, wording.freeInformation),
-    record.lifeOrLiberty && wording.lifeOrLiberty,
-    appeal.form.additionalGrounds,
-  ];
-}
-
-function listDelayStatements({ delay, form, wording }: Appeal): string[] {
-  if (!delay) return [];
-  return [
-    wording.delay(formatDate(delay.dueDate, form.language), delay.dayCount),
-    wording.delayReason(fillBlank(form.delayReason)),
-  ];
-}
-
-function listRelief({ record, form, grounds, wording, delay, isFree }: Appeal): Optional<string>[] {
-  const { relief } = wording;
-  return [
-    delay && relief.condone,
-    grounds.includes('refused') && relief.setAsideRefusal,
-    grounds.includes('fee') && (isFree ? relief.setAsideFee : relief.recalculateFee),
-    isFree ? relief.supplyFree : relief.supply,
-    isFree && filterEvents(record, 'feePaid').length > 0 && relief.refundFee,
-    form.additionalRelief,
-    form.requestsHearing && relief.hearing,
-    relief.decide,
-  ];
-}
-
-function listEnclosures({ record, form, wording }: Appeal, fee: FeeText): Optional<string>[] {
-  const types = filterEvents(record, ...REQUEST_EVENT_TYPES).map(({ type }) => type);
-  return [
-    ...new Set([wording.enclosures.filed, ...types.map((type) => wording.enclosures[type])]),
-    record.draft.bpl && COMMON_WORDING[form.language].bplProof,
-    fee.enclosure,
-    ...toLines(form.additionalEnclosures),
-  ];
-}
-
-/** Section 7(5) does not cover appeal fees, so a BPL appellant who chose a fee mode pays. */
-function describeAppealFee({ record, form, wording }: Appeal, fees: LetterFees): FeeText {
-  const { firstAppealFeeInr: amountInr, payee } = fees;
-  const { feeMode: mode, feeInstrumentNumber: instrumentNumber, language } = form;
-  if (record.draft.bpl && !mode && amountInr !== 0) return { sentence: wording.bplAppealFee };
-  if (!mode && amountInr === null) return { sentence: wording.unknownAppealFee };
-  const { feeName } = wording;
-  return describeFeePayment({ feeName, amountInr, payee, mode, instrumentNumber }, language);
-}
-
-function createAppeal(record: CaseRecord, form: FirstAppealForm, now: LocalDateTime): Appeal {
-  const facts = getAppealFacts(record, now);
-  return {
-    ...facts,
-    form,
-    wording: WORDING[form.language],
-    isFree: record.draft.bpl || facts.isTimeLimitMissed || facts.isFeeDemandLate,
-    grounds: getAppealGrounds(record, now),
-  };
-}
-
-/** The parts that the letter takes from the case, in `language`, without the user's additions. */
-export function outlineFirstAppeal(
+function createAppeal(
   record: CaseRecord,
-  { now, fees }: LetterContext,
-  language: Language,
-): Record<'facts' | 'relief' | 'enclosures', string[]> {
-  const overrides = { language, additionalRelief: '', additionalEnclosures: '' };
-  const appeal = createAppeal(record, { ...getFirstAppealForm(record), ...overrides }, now);
+  { now, jurisdiction }: LetterContext,
+): Appeal<FirstAppealForm> {
+  const facts = getFirstAppealFacts(record, now);
+  const form = getLetterForm(record, 'firstAppeal');
+  return { ...facts, form, jurisdiction, grounds: selectGrounds(facts, form.groundChoices) };
+}
+
+function describeFee(appeal: Appeal, { fees }: LetterContext): FeeText {
+  return describeAppealFee(appeal, { amountInr: fees.firstAppealFeeInr, payee: fees.payee });
+}
+
+export function outlineFirstAppeal(
+  currentRecord: CaseRecord,
+  context: LetterContext,
+): LetterOutline {
+  const appeal = createAppeal(currentRecord, context);
+  const { record, form } = appeal;
+  const { relief, enclosures } = APPEAL_WORDING[form.language];
+  const events = filterEvents(record, ...REQUEST_EVENT_TYPES);
   return {
-    facts: toLines(...listFacts(appeal)),
-    relief: toLines(...listRelief(appeal)),
-    enclosures: toLines(...listEnclosures(appeal, describeAppealFee(appeal, fees))),
+    facts: [
+      ...describeRequestHistory(record, form.language),
+      describeMissedTimeLimit(appeal, form.language),
+    ],
+    relief: [
+      appeal.delay && relief.condone,
+      ...listGroundRelief(appeal),
+      form.additionalRelief,
+      form.requestsHearing && relief.hearing,
+      relief.decide,
+    ],
+    enclosures: [
+      ...new Set([enclosures.filed, ...events.map(({ type }) => enclosures[type])]),
+      record.draft.bpl && COMMON_WORDING[form.language].bplProof,
+      describeFee(appeal, context).enclosure,
+      ...toLines(form.additionalEnclosures),
+    ],
   };
 }
 
-export function buildFirstAppealLetter(record: CaseRecord, { now, fees }: LetterContext): Letter {
-  const form = getFirstAppealForm(record);
+export function buildFirstAppealLetter(currentRecord: CaseRecord, context: LetterContext): Letter {
+  const appeal = createAppeal(currentRecord, context);
+  const { record, form } = appeal;
   const { language } = form;
   const common = COMMON_WORDING[language];
-  const appeal = createAppeal(record, form, now);
-  const { wording } = appeal;
-  const office = getCurrentOffice(appeal.record);
-  const { filedOn } = getCaseFacts(record);
-  const requestDate = fillBlank(filedOn && formatDate(filedOn, language));
-  const questions = getQuestions(record).map((question) => question.text);
-  const fee = describeAppealFee(appeal, fees);
+  const wording = APPEAL_WORDING[language];
+  const office = getCurrentOffice(record);
+  const outline = outlineFirstAppeal(currentRecord, context);
 
   return createLetter(language, [
     createParagraph(
@@ -159,17 +88,17 @@ export function buildFirstAppealLetter(record: CaseRecord, { now, fees }: Letter
       form.officeAddress.trim() || office.address,
     ),
     createSubject(wording.subject, language),
-    createParagraph(wording.reference(requestDate, office.referenceNumber)),
+    createParagraph(describeReference(record, language)),
     createParagraph(common.salutation),
     createParagraph(wording.introduction),
-    ...createSection(wording.factsHeading, listFacts(appeal)),
-    ...createSection(wording.questionsHeading, questions),
-    ...createSection(wording.groundsHeading, listGrounds(appeal)),
+    ...createSection(wording.factsHeading, outline.facts),
+    ...createQuestionSection(wording.questionsHeading, record, language),
+    ...createSection(wording.groundsHeading, listArguments(appeal)),
     ...createSection(wording.delayHeading, listDelayStatements(appeal)),
-    ...createSection(wording.reliefHeading, listRelief(appeal)),
-    createParagraph(fee.sentence),
+    ...createSection(wording.reliefHeading, outline.relief),
+    createParagraph(describeFee(appeal, context).sentence),
     createParagraph(wording.verification),
-    ...createSection(common.enclosuresHeading, listEnclosures(appeal, fee)),
+    ...createSection(common.enclosuresHeading, outline.enclosures),
     createApplicantSignature(record.draft, appeal.date, language),
   ]);
 }

@@ -19,3 +19,9 @@ export interface Letter {
   language: Language;
   blocks: LetterBlock[];
 }
+
+/** The lists of a letter that its form shows before the preview. Empty entries are omitted. */
+export type LetterOutline = Record<
+  'facts' | 'relief' | 'enclosures',
+  (string | false | undefined)[]
+>;

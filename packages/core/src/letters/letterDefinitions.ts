@@ -4,22 +4,17 @@ import type { CaseEvent, EventType } from '../cases/eventSchema';
 import { saveEvent, updateDraft } from '../cases/updateCase';
 import { validateDraft, validateRequestExport } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
-import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
 import type { Language } from '../language';
+import type { ApplicantFault } from './appealFaults';
 import type { LetterContext } from './commonParts';
-import {
-  updateFirstAppealForm,
-  validateFirstAppealExport,
-  type FirstAppealFault,
-} from './firstAppealForm';
-import { buildFirstAppealLetter } from './firstAppealLetter';
+import { FOLLOW_UP_DEFINITIONS } from './followUpDefinitions';
 import type { Letter } from './letter';
 import { LETTER_KINDS, type LetterKind } from './letterKinds';
 import { buildRequestLetter } from './requestLetter';
 import { saveFiledLetter } from './savedLetters';
 
 /** Every fault that stops a letter of any kind from being exported. */
-export type LetterFault = FirstAppealFault;
+export type LetterFault = ApplicantFault;
 
 export interface LetterDefinition {
   build: (record: CaseRecord, context: LetterContext) => Letter;
@@ -46,18 +41,7 @@ const definitions = {
     filingEventType: 'filed',
     feeRule: 'applicationFee',
   },
-  firstAppeal: {
-    build: buildFirstAppealLetter,
-    validateExport: validateFirstAppealExport,
-    setLanguage: (record, language) => updateFirstAppealForm(record, { language }),
-    isApplicable: (record, now) =>
-      record.direction === 'outgoing' &&
-      ['filed', 'replied'].includes(getStatus(record)) &&
-      !isFirstAppealPremature(record, now),
-    isWritten: (record) => record.firstAppealForm !== undefined,
-    filingEventType: 'firstAppealFiled',
-    feeRule: 'firstAppealFee',
-  },
+  ...FOLLOW_UP_DEFINITIONS,
 } satisfies Partial<Record<LetterKind, LetterDefinition>>;
 
 /** The kinds that have a builder. */

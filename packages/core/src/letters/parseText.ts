@@ -5,6 +5,7 @@ import type { Letter, LetterBlock, ListItem } from './letter';
 
 const LIST_ITEM_PATTERN = /^(\(?[0-9०-९]{1,2}[.)])\s+(\S.*)$/;
 const HEADING_PATTERN = /^.{1,40}:$/;
+const NUMBERED_HEADING_PATTERN = /^\d{1,2}\. .{1,100}:$/;
 
 /** Labels of every language are recognised, because users mix them. */
 function startsWithLabel(text: string, key: 'subjectLabel' | 'placeLabel' | 'dateLabel'): boolean {
@@ -43,6 +44,15 @@ function parseParagraph(text: string): LetterBlock[] {
   return [{ type: HEADING_PATTERN.test(text) ? 'heading' : 'paragraph', text }];
 }
 
+/** A numbered line that ends with a colon is a heading, unless a colon introduces it as a list. */
+function parseBody(paragraphs: string[]): LetterBlock[] {
+  return paragraphs.flatMap((text, index) =>
+    NUMBERED_HEADING_PATTERN.test(text) && !paragraphs[index - 1]?.endsWith(':')
+      ? { type: 'heading', text }
+      : parseParagraph(text),
+  );
+}
+
 /** `paragraphs` starts with the closing. Any that follow the place and date stay ordinary text. */
 function parseSignature(paragraphs: string[]): LetterBlock[] {
   const remaining = [...paragraphs];
@@ -69,7 +79,7 @@ export function parseLetterText(text: string, language: Language): Letter {
     .trim()
     .split(/\n{2,}/);
   const closingIndex = paragraphs.findLastIndex(isClosing);
-  if (closingIndex < 0) return { language, blocks: paragraphs.flatMap(parseParagraph) };
-  const body = paragraphs.slice(0, closingIndex).flatMap(parseParagraph);
+  if (closingIndex < 0) return { language, blocks: parseBody(paragraphs) };
+  const body = parseBody(paragraphs.slice(0, closingIndex));
   return { language, blocks: [...body, ...parseSignature(paragraphs.slice(closingIndex))] };
 }

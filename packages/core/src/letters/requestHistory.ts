@@ -1,7 +1,9 @@
 import type { CaseRecord } from '../cases/caseSchema';
-import { REQUEST_EVENT_TYPES } from '../cases/eventRules';
-import type { CaseEvent } from '../cases/eventSchema';
-import { filterEvents } from '../cases/timeline';
+import { REQUEST_EVENT_TYPES, type RequestEventType } from '../cases/eventRules';
+import type { CaseEvent, EventOf } from '../cases/eventSchema';
+import { listCitedGrounds } from '../cases/questionOutcomes';
+import { isRefusalClause } from '../cases/refusalGrounds';
+import { filterEvents, findLastEvent } from '../cases/timeline';
 import type { CalendarDate, TimeOfDay } from '../dates/calendarDate';
 import { formatDate, formatTime } from '../dates/formatDate';
 import type { Language, Localized } from '../language';
@@ -19,7 +21,11 @@ export function formatDateAndTime(
   return formatDate(date, language) + (time ? ` (${formatTime(time, language)})` : '');
 }
 
-function getEventValues(record: CaseRecord, event: CaseEvent, language: Language): EventValues {
+export function getEventValues(
+  record: CaseRecord,
+  event: CaseEvent,
+  language: Language,
+): EventValues {
   const letterDate = 'letterDate' in event ? event.letterDate : undefined;
   const amountInr = 'amountInr' in event ? event.amountInr : undefined;
   const officeName =
@@ -33,12 +39,28 @@ function getEventValues(record: CaseRecord, event: CaseEvent, language: Language
   };
 }
 
+export function describeRequestEvent(
+  record: CaseRecord,
+  event: EventOf<RequestEventType>,
+  language: Language,
+): string {
+  const { events, replyOutcomes, citedClauses } = WORDING[language];
+  const key = event.type === 'transferred' && event.isPartial ? 'partlyTransferred' : event.type;
+  const outcome = event.type === 'replied' && event.outcome && replyOutcomes[event.outcome];
+  const clauses =
+    event === findLastEvent(record, 'replied')
+      ? listCitedGrounds(record).filter(isRefusalClause)
+      : [];
+  return joinSentences(
+    events[key](getEventValues(record, event, language)),
+    outcome,
+    clauses.length > 0 && citedClauses(clauses),
+  );
+}
+
 /** One statement for each event from filing to reply, oldest first. Private remarks are left out. */
 export function describeRequestHistory(record: CaseRecord, language: Language): string[] {
-  const { events, replyOutcomes } = WORDING[language];
-  return filterEvents(record, ...REQUEST_EVENT_TYPES).map((event) => {
-    const key = event.type === 'transferred' && event.isPartial ? 'partlyTransferred' : event.type;
-    const outcome = event.type === 'replied' && event.outcome && replyOutcomes[event.outcome];
-    return joinSentences(events[key](getEventValues(record, event, language)), outcome);
-  });
+  return filterEvents(record, ...REQUEST_EVENT_TYPES).map((event) =>
+    describeRequestEvent(record, event, language),
+  );
 }

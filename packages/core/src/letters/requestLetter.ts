@@ -1,4 +1,4 @@
-import { getCaseFacts, getQuestions } from '../cases/caseFacts';
+import { getCaseFacts, getRequestQuestions } from '../cases/caseFacts';
 import type { CaseRecord, Draft } from '../cases/caseSchema';
 import type { LetterFees } from '../jurisdictions/letterFees';
 import type { Localized } from '../language';
@@ -41,7 +41,7 @@ export function buildRequestLetter(record: CaseRecord, { now, fees }: LetterCont
   const common = COMMON_WORDING[language];
   const wording = WORDING[language];
   const fee = describeApplicationFee(draft, fees);
-  const questions = getQuestions(record).map((question) => question.text);
+  const questions = getRequestQuestions(record).map((question) => question.text);
   const urgency = `${wording.urgencyLabel} ${fillBlank(draft.lifeOrLibertyReason)}`;
 
   return createLetter(language, [

@@ -1,4 +1,5 @@
 import type { CaseRecord, FiledLetter } from '../cases/caseSchema';
+import { clearChecklist } from './checklist';
 import { COMMON_WORDING } from './commonParts';
 import type { Letter } from './letter';
 import type { LetterKind } from './letterKinds';
@@ -80,7 +81,7 @@ export function saveFiledLetter(
   const { letter, text } = resolveLetter(record, kind, generated);
   const otherLetters = record.filedLetters.filter((filed) => filed.eventId !== eventId);
   const filedLetter = { eventId, kind, language: letter.language, text };
-  return { ...record, filedLetters: [...otherLetters, filedLetter] };
+  return { ...clearChecklist(record, kind), filedLetters: [...otherLetters, filedLetter] };
 }
 
 export function findFiledLetter(record: CaseRecord, kind: LetterKind): FiledLetter | undefined {

@@ -1,14 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { REQUEST_EVENT_TYPES } from '../../src/cases/eventRules';
-import {
-  getAppealGrounds,
-  updateFirstAppealForm,
-  validateFirstAppealExport,
-} from '../../src/letters/firstAppealForm';
+import { getFirstAppealFacts, validateFirstAppealExport } from '../../src/letters/firstAppealForm';
 import { buildFirstAppealLetter } from '../../src/letters/firstAppealLetter';
 import { BLANK } from '../../src/letters/letter';
+import { updateLetterForm } from '../../src/letters/letterForms';
 import { renderLetterText } from '../../src/letters/renderText';
+import { selectGrounds } from '../../src/letters/selectGrounds';
 import { buildCase, createNow } from '../cases/caseFixtures';
 import { createContext, UNKNOWN_FEES } from './letterFixtures';
 
@@ -127,7 +125,7 @@ test('S11: a late appeal needs a reason and requests condonation', () => {
     { code: 'delayReasonRequired' },
   ]);
   const text = renderAppeal(
-    updateFirstAppealForm(record, { delayReason: 'I was in hospital.' }),
+    updateLetterForm(record, 'firstAppeal', { delayReason: 'I was in hospital.' }),
     '03-02',
   );
   expect(text).toMatch(
@@ -140,7 +138,7 @@ test('S11: a late appeal needs a reason and requests condonation', () => {
 
 test('an appeal before the reply is due cannot be exported', () => {
   expect(validateFirstAppealExport(buildCase([FILED]), createNow('04-15'))).toEqual([
-    { code: 'prematureAppeal', replyDate: '2026-04-15' },
+    { code: 'prematureAppeal', date: '2026-04-15' },
     { code: 'groundRequired' },
   ]);
 });
@@ -160,10 +158,13 @@ test.each([
   [['replied', '03-20', { outcome: 'partlySupplied' }], ['incomplete']],
   [['replied', '04-20', { outcome: 'returned' }], ['refused']],
 ])('%j suggests the grounds %j until the user chooses', (event, expected) => {
-  const record = buildCase([FILED, event]);
-  expect(getAppealGrounds(record, createNow('04-25'))).toEqual(expected);
-  const chosen = updateFirstAppealForm(record, { grounds: ['fee', 'incomplete'] });
-  expect(getAppealGrounds(chosen, createNow('04-25'))).toEqual(['incomplete', 'fee']);
+  const facts = getFirstAppealFacts(buildCase([FILED, event]), createNow('04-25'));
+  const getGrounds = (choices) => selectGrounds(facts, choices).map(({ ground }) => ground);
+  expect(getGrounds({})).toEqual(expected);
+  expect(getGrounds({ noReply: false, refused: false, fee: true, incomplete: true })).toEqual([
+    'incomplete',
+    'fee',
+  ]);
 });
 
 test("a state's appeal fee is stated, or left blank if unknown", () => {
@@ -171,7 +172,7 @@ test("a state's appeal fee is stated, or left blank if unknown", () => {
   expect(renderAppeal(record, '04-25', UNKNOWN_FEES)).toContain(
     `if the rules prescribe one: ${BLANK}`,
   );
-  const paid = updateFirstAppealForm(record, { feeMode: 'courtFeeStamp' });
+  const paid = updateLetterForm(record, 'firstAppeal', { feeMode: 'courtFeeStamp' });
   expect(renderAppeal(paid, '04-25', { ...UNKNOWN_FEES, firstAppealFeeInr: 20 })).toContain(
     'The appeal fee of ₹20 is paid by the court-fee stamp',
   );
@@ -189,9 +190,9 @@ test("the Hindi appeal has no English and does not mark the writer's gender", ()
   const form = {
     language: 'hi',
     requestsHearing: true,
-    grounds: ['noReply', 'incomplete', 'refused', 'fee'],
+    groundChoices: { noReply: true, incomplete: false, refused: true, fee: true },
   };
-  const text = renderAppeal(updateFirstAppealForm(record, form), '12-01', UNKNOWN_FEES);
+  const text = renderAppeal(updateLetterForm(record, 'firstAppeal', form), '12-01', UNKNOWN_FEES);
   expect(text).toContain('धारा 19(1) के अंतर्गत प्रथम अपील');
   expect(text).not.toMatch(/[a-z]|(ता|ती|रहा|रही) हूँ|भवदीय/i);
 });

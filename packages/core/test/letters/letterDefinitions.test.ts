@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { findUnfinishedDraft } from '../../src/cases/unfinishedDraft';
 import { updateDraft } from '../../src/cases/updateCase';
-import { updateFirstAppealForm } from '../../src/letters/firstAppealForm';
+import { updateLetterForm } from '../../src/letters/letterForms';
 import { saveEventWithLetter } from '../../src/letters/letterDefinitions';
 import { buildRequestLetter } from '../../src/letters/requestLetter';
 import { saveLetterEdit } from '../../src/letters/savedLetters';
@@ -29,7 +29,7 @@ test('an appeal is kept only if it was written in the app', () => {
   const filing = createEvent('firstAppealFiled', '04-20');
   expect(saveEventWithLetter(record, filing, context).filedLetters).toEqual([]);
   expect(
-    saveEventWithLetter(updateFirstAppealForm(record, {}), filing, context).filedLetters,
+    saveEventWithLetter(updateLetterForm(record, 'firstAppeal', {}), filing, context).filedLetters,
   ).toMatchObject([{ kind: 'firstAppeal', eventId: filing.id }]);
 });
 

@@ -1,9 +1,11 @@
-import { getQuestions, getStatus } from '@arzi/core/cases/caseFacts';
+import { getCaseFacts, getQuestions } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { findCurrentDeadline } from '@arzi/core/deadlines/openDeadlines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CaseFeeCheck } from '@/components/appeals/reply/FeeVerdict';
+import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { CaseAttachments } from '@/components/attachments/CaseAttachments';
 import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
 import { AppText } from '@/components/ui/AppText';
@@ -25,11 +27,16 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
   const now = useNow();
   const { formatSummary } = useDeadlineText();
   const reply = findCurrentDeadline(record, 'reply', now);
+  const { status, replyOn } = getCaseFacts(record);
+  const hasOutcomeList = replyOn !== undefined && record.direction === 'outgoing';
   return (
     <>
+      {status !== 'closed' && <CaseFeeCheck record={record} />}
+      {status === 'replied' && <ReplyReview record={record} />}
       <CaseTimeline record={record} />
       <CaseAttachments record={record} />
-      {getStatus(record) !== 'closed' && (
+      {status !== 'replied' && <ReplyReview record={record} />}
+      {status !== 'closed' && (
         <CaseFlagFields
           flags={record}
           onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
@@ -43,7 +50,7 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
           )}
         </CaseFlagFields>
       )}
-      {questions.length > 0 && (
+      {questions.length > 0 && !hasOutcomeList && (
         <>
           <GroupHeading title={t('detail.questions')} />
           <SurfaceCard>

@@ -1,15 +1,4 @@
-import type { AppealGround } from '../appealGrounds';
 import { BLANK } from '../letter';
-
-const grounds: Record<AppealGround, string> = {
-  noReply:
-    'The Public Information Officer gave no decision within the time that the Act allows. Under section 7(2), the request is deemed to have been refused, and no reason has been given for that refusal.',
-  incomplete:
-    'The information supplied is incomplete. Section 7(1) requires the Public Information Officer either to provide the information sought or to reject the request for a reason specified in section 8 or 9.',
-  refused:
-    'The refusal is not justified. A request can be rejected only for a reason specified in section 8 or 9, and section 7(8) requires the reasons to be communicated. Under section 19(5), the burden of proving that the denial was justified is on the Public Information Officer. Even if a part is exempt, the rest can be severed and supplied under section 10.',
-  fee: 'The further fee demanded is not justified. Under sections 7(3) and 7(5), only a reasonable fee prescribed by the rules can be charged, and its calculation must be given.',
-};
 
 export const firstAppealEn = {
   addressee: 'The First Appellate Authority',
@@ -22,8 +11,9 @@ export const firstAppealEn = {
   replyWasDue: (date: string): string => `A decision on the request was due by ${date}.`,
   noDecision: 'I have received no decision to date.',
   questionsHeading: 'Information sought:',
+  originalNumbers: 'The numbers are those of my request.',
+  answeredQuestions: (numbers: string): string => `Answered, and not in dispute: No. ${numbers}.`,
   groundsHeading: 'Grounds of appeal:',
-  grounds,
   bplFee:
     'I am below the poverty line. Under the proviso to section 7(5), no fee can be charged to me.',
   lateFee: 'The further fee was demanded only after the time limit had expired.',
@@ -44,6 +34,9 @@ export const firstAppealEn = {
     recalculateFee:
       'Set aside the demand for a further fee, and direct that any fee be calculated at the prescribed rates.',
     refundFee: 'Direct that the further fee already paid be refunded.',
+    refundExcess: 'Direct that any amount paid above the prescribed fee be refunded.',
+    traceRecord:
+      'Direct a thorough search for the record and, if it is not found, an inquiry to fix responsibility for its loss.',
     supply:
       'Direct the Public Information Officer to provide the complete information by a fixed date.',
     supplyFree:

@@ -13,14 +13,15 @@ export interface EventValues {
 /** One sentence for each event, in the applicant's voice. */
 export interface HistoryWording {
   events: Record<RequestEventType | 'partlyTransferred', (values: EventValues) => string>;
+  citedClauses: (clauses: string[]) => string;
   replyOutcomes: Record<ReplyOutcome, string>;
 }
 
-function citeNumber({ referenceNumber }: EventValues): string {
+export function citeNumber({ referenceNumber }: EventValues): string {
   return referenceNumber && ` (reference No. ${referenceNumber})`;
 }
 
-function citeLetter(values: EventValues): string {
+export function citeLetter(values: EventValues): string {
   return `${values.letterDate && ` dated ${values.letterDate}`}${citeNumber(values)}`;
 }
 
@@ -43,6 +44,8 @@ export const historyEn: HistoryWording = {
     replied: (values) =>
       `On ${values.date}, I received the reply of the Public Information Officer${citeLetter(values)}.`,
   },
+  citedClauses: (clauses) =>
+    `The refusal cites ${clauses.length === 1 ? 'section' : 'sections'} ${clauses.join(', ')}.`,
   replyOutcomes: {
     supplied: '',
     partlySupplied: 'It supplied only part of the information.',

@@ -1,10 +1,10 @@
 import type { EventValues, HistoryWording } from './history.en';
 
-function citeNumber({ referenceNumber }: EventValues): string {
+export function citeNumber({ referenceNumber }: EventValues): string {
   return referenceNumber && ` (संदर्भ संख्या ${referenceNumber})`;
 }
 
-function citeLetter(name: string, values: EventValues): string {
+export function citeLetter(name: string, values: EventValues): string {
   return `${values.letterDate && `दिनांक ${values.letterDate} का `}${name}${citeNumber(values)}`;
 }
 
@@ -27,6 +27,7 @@ export const historyHi: HistoryWording = {
     replied: (values) =>
       `लोक सूचना अधिकारी का ${citeLetter('उत्तर', values)} मुझे दिनांक ${values.date} को प्राप्त हुआ।`,
   },
+  citedClauses: (clauses) => `इनकार के लिए धारा ${clauses.join(', ')} का हवाला दिया गया है।`,
   replyOutcomes: {
     supplied: '',
     partlySupplied: 'उसमें केवल आंशिक सूचना दी गई।',

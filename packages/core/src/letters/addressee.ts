@@ -1,0 +1,17 @@
+import type { CaseRecord } from '../cases/caseSchema';
+import { findLastEvent } from '../cases/timeline';
+import type { LetterKind } from './letterKinds';
+
+/** A Commission's registry scrutinises these before it registers them. */
+export function isCommissionFiling(kind: LetterKind): boolean {
+  return kind === 'secondAppeal' || kind === 'complaint';
+}
+
+/** A letter about an order goes to the authority that made the order. */
+export function isAddressedToCommission(record: CaseRecord, kind: LetterKind): boolean {
+  if (kind !== 'nonCompliance') return isCommissionFiling(kind);
+  return (
+    findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided')?.type ===
+    'secondAppealDecided'
+  );
+}
