@@ -8,7 +8,7 @@ test('offline, a register imports and exports, and its export adds nothing', asy
   await pickFile(page, 'Choose a CSV file', 'packages/core/test/fixtures/register.csv');
   await press(page, 'Import 5 cases');
   await expect(getVisibleText(page, '5 cases imported')).toBeVisible();
-  await press(page, 'Back');
+  await press(page, 'Go back');
 
   const exportedFile = await downloadFile(page, 'Export as CSV');
   expect(exportedFile.buffer.toString()).toMatch(/^\ufeff"Subject",.*"राशन कार्ड की स्थिति"/s);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useAppStore, useServices } from '@/hooks/useStores';
@@ -52,7 +52,7 @@ export function useAppLock(): AppLock {
   const isEnabled = useAppStore(createAppLockSettingsStore, isLockEnabled);
   const lock = useAppStore(createAppLockStore, (state) => state);
   const authenticate = useAuthenticate();
-  const [isActive, setIsActive] = useState(AppState.currentState !== 'background');
+  const [isActive, setIsActive] = useState(true);
   const isLocked = isEnabled && lock.isLocked;
 
   function unlock(): void {

@@ -24,7 +24,7 @@ export function formatCsv(rows: (string | number)[][]): Uint8Array<ArrayBuffer> 
 }
 
 function cleanCell(cell: string): string {
-  if (!cell) return cell;
+  if (/^(?!')[ -~]*$/.test(cell)) return cell.trim();
   const isEscaped = cell.startsWith("'") && NEEDS_APOSTROPHE_PATTERN.test(cell);
   return (isEscaped ? cell.slice(1) : cell)
     .normalize('NFC')
@@ -36,7 +36,11 @@ function cleanCell(cell: string): string {
 /** The first `maxRowCount` rows that have a value. `text` must use `\n` line ends. */
 export function parseCsv(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   // Papa Parse reads a quotation mark that follows a space as text, and then splits the field.
-  const paddedFieldPattern = new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  // The repetition is bounded because the regular expression engine's stack is.
+  const paddedFieldPattern = new RegExp(
+    `(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*){0,5000}")(?!")`,
+    'g',
+  );
   const rows: CsvRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(`${text.replace(paddedFieldPattern, '$1$2')}\n`, {

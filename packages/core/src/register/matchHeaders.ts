@@ -42,7 +42,7 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
     `${DATE}|^filed$|^submitted$`,
   ],
   ['filedOn', `${REQUEST}|sent|posted|posting|registration|भेजने`, DATE],
-  ['filedOn', `^(?:${DATE})$`],
+  ['filedOn', `^(?:${DATE})(?: [dmy]+)*$`],
   ['remarks', 'date|तारीख|दिनांक|तिथि'],
   ['referenceNumber', 'registration|regn|reg|reference|ref|पंजीकरण|पंजीयन|संदर्भ|रजिस्ट्रेशन'],
   ['referenceNumber', `${REQUEST}|diary|file|case|receipt|acknowledgement|डायरी|फाइल`, NUMBER],

@@ -47,7 +47,7 @@ export function readEvents(
     const parsed = parseDate(value);
     if (parsed.kind === 'blank') continue;
     if (parsed.kind !== 'date') {
-      return { code: parsed.kind === 'invalid' ? 'invalidDate' : 'monthFirst', field, value };
+      return { code: 'invalidDate', field, value };
     }
     // An incoming case starts with its receipt.
     const isReceipt = field === 'filedOn' && record.direction === 'incoming';

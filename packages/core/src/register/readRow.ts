@@ -6,7 +6,7 @@ import { buildImportedId } from './caseIdentity';
 import { collectNotes } from './collectNotes';
 import type { CsvRow } from './csv';
 import { MAX_ROW_LENGTH, type RowFault } from './faults';
-import { NAME_FIELDS } from './fields';
+import { DATE_FIELDS, NAME_FIELDS } from './fields';
 import { parseChoice } from './parseChoice';
 import { parseDate } from './parseDate';
 import { readEvents, type RowValues } from './readEvents';
@@ -40,6 +40,12 @@ export function readRow(
   const values: RowValues = {};
   for (const { index, target } of columns) {
     if (cells[index] && target !== 'remarks') values[target] = cells[index].replace(/\s+/g, ' ');
+  }
+  // Checked first, because another fault of this row must not hide what refuses the whole file.
+  for (const field of DATE_FIELDS) {
+    const value = values[field];
+    if (value && parseDate(value).kind === 'monthFirst')
+      return { rowNumber, code: 'monthFirst', field, value };
   }
   const filing = parseDate(values.filedOn ?? '').kind;
   const receipt = parseDate(values.receivedOn ?? '').kind;

@@ -1,11 +1,12 @@
 import { type CsvRow, parseCsv } from './csv';
 import { type FileFault, findSizeFault, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './faults';
-import { type ColumnTarget, NAME_FIELDS } from './fields';
+import { type ColumnTarget, DATE_FIELD_EVENTS, NAME_FIELDS } from './fields';
 import { isRepeatableTarget, matchHeaders } from './matchHeaders';
 import { parseDate } from './parseDate';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t| ]*\n/i;
+const MONTH_FIRST_HEADER_PATTERN = /\bmm?\W?dd?\W?yy/i;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 65_536;
 
@@ -132,7 +133,14 @@ export function assignColumn(
   return { ...table, columns };
 }
 
-export function findMappingFault({ columns }: RegisterTable): FileFault | undefined {
+export function findMappingFault({ header, columns }: RegisterTable): FileFault | undefined {
+  const monthFirstColumn = columns.find(
+    (column) =>
+      column.target in DATE_FIELD_EVENTS && MONTH_FIRST_HEADER_PATTERN.test(column.header),
+  );
+  if (header && monthFirstColumn) {
+    return { code: 'monthFirst', rowNumber: header.rowNumber, value: monthFirstColumn.header };
+  }
   const targets = new Set(columns.map((column) => column.target));
   if (!targets.has('filedOn') && !targets.has('receivedOn')) return { code: 'noDateColumn' };
   return NAME_FIELDS.some((field) => targets.has(field)) ? undefined : { code: 'noNameColumn' };

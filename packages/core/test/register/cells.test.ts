@@ -48,7 +48,7 @@ test.each([
   ],
   [
     'filedOn',
-    'Date|filedOn|Date of application|Filing date (DD/MM/YYYY)|Registration date|दिनांक|आवेदन तिथि',
+    'Date|Date (dd-mm-yy)|filedOn|Date of application|Filing date (DD/MM/YYYY)|Registration date|दिनांक|आवेदन तिथि',
   ],
   ['receivedOn', 'Date of receipt|Received on|Date of receipt of application|प्राप्ति दिनांक'],
   [

@@ -109,6 +109,12 @@ function buildRows(rowCount) {
 
 test.each([
   [{ code: 'monthFirst', rowNumber: 3, value: '04/17/2026' }, SAMPLE.replace('17/04', '04/17')],
+  [{ code: 'monthFirst', rowNumber: 2, value: '3/28/26' }, 'Subject,Date,Reply date\nA,,3/28/26'],
+  [
+    { code: 'monthFirst', rowNumber: 1, value: 'Date filed (MM/DD/YY)' },
+    'Subject,Date filed (MM/DD/YY)\nA,3/4/26',
+  ],
+  [{ code: 'unclosedQuote', rowNumber: 2 }, `Subject,Date\n${'"'.repeat(9_000_001)}`],
   [{ code: 'unclosedQuote', rowNumber: 3 }, SAMPLE.replace('PF ', '"PF ')],
   [{ code: 'notUtf8' }, Buffer.from(`\ufeff${SAMPLE}`, 'utf16le')],
   [{ code: 'noRows' }, ''],
