@@ -1,9 +1,1 @@
-const path = require('node:path');
-
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
-config.transformer.getTransformOptions = require('../metro.config').transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require('./createMetroConfig')(__dirname);

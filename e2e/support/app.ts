@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { buildStoredEntries } from '../../test/fixtures/storedData';
+import { storeEntries } from './storeEntries';
 
 export { expect };
 
@@ -13,26 +14,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
-
-/** Writes key-value entries into the preview's IndexedDB store, before the app has loaded. */
-export async function storeEntries(page, entries) {
-  await page.goto('/metadata.json');
-  await page.evaluate(
-    (storedEntries) =>
-      new Promise((resolve, reject) => {
-        const request = indexedDB.open('arzi-records');
-        request.onupgradeneeded = () => request.result.createObjectStore('entries');
-        request.onerror = () => reject(request.error);
-        request.onsuccess = () => {
-          const transaction = request.result.transaction('entries', 'readwrite');
-          for (const [key, value] of storedEntries)
-            transaction.objectStore('entries').put(value, key);
-          transaction.oncomplete = () => resolve(undefined);
-        };
-      }),
-    entries,
-  );
-}
 
 /** Opens the app at `path` on the given stored data. The clock runs on from `now`, Indian time. */
 export async function openApp(page, { path = '', now = '2026-04-19T10:00', ...storedData } = {}) {
