@@ -192,6 +192,7 @@ test('a returned request is copied into a new draft', async () => {
     events: [FILED, { type: 'replied', date: '2026-03-10', outcome: 'returned' }],
   });
   await press('Copy to a new draft');
+  await press(/^To the same office/);
   expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
   const [, copyJson] = [...services.keyValueStore.entries].findLast(([key]) =>
     key.startsWith('case:'),

@@ -22,6 +22,8 @@ interface CaseCardProps {
   record: CaseRecord;
   now: LocalDateTime;
   onPress: (record: CaseRecord) => void;
+  /** Replaces the case's title, caption and status. */
+  heading?: ReactElement;
 }
 
 function SummaryLine({
@@ -48,6 +50,7 @@ export const CaseCard = memo(function CaseCard({
   record,
   now,
   onPress,
+  heading,
 }: CaseCardProps): ReactElement {
   const { t } = useTranslation('deadlines');
   const { tones } = useTheme();
@@ -62,7 +65,7 @@ export const CaseCard = memo(function CaseCard({
       onPress={() => onPress(record)}
       style={isOverdue && { borderColor: tones.red.accent }}
     >
-      <CaseHeading record={record} variant="card" />
+      {heading ?? <CaseHeading record={record} variant="card" />}
       {(isPaused || (!deadline && getStatus(record) !== 'closed')) && (
         <SummaryLine
           icon="arrow-forward-circle-outline"

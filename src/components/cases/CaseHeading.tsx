@@ -1,4 +1,3 @@
-import { getStatus } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 
@@ -8,15 +7,15 @@ import { useCaseText } from '@/hooks/cases/useCaseText';
 
 import { CaseStatusTag } from './CaseStatusTag';
 
-/** The title, the other party and the status. A card truncates what the screen shows in full. */
-export function CaseHeading({
-  record,
-  variant,
-}: {
-  record: CaseRecord;
+interface TaggedHeadingProps {
+  title: string;
+  caption: string;
+  tag: ReactElement;
   variant: 'card' | 'screen';
-}): ReactElement {
-  const { title, caption } = useCaseText(record);
+}
+
+/** A card truncates what the screen shows in full. */
+export function TaggedHeading({ title, caption, tag, variant }: TaggedHeadingProps): ReactElement {
   const isCard = variant === 'card';
   const numberOfLines = isCard ? 2 : undefined;
   return (
@@ -30,9 +29,7 @@ export function CaseHeading({
         >
           {title}
         </AppText>
-        <Column style={{ maxWidth: '45%' }}>
-          <CaseStatusTag status={getStatus(record)} />
-        </Column>
+        <Column style={{ maxWidth: '45%' }}>{tag}</Column>
       </Row>
       <AppText
         variant={isCard ? 'caption' : 'secondary'}
@@ -42,5 +39,19 @@ export function CaseHeading({
         {caption}
       </AppText>
     </Column>
+  );
+}
+
+/** The title, the other party and the status. */
+export function CaseHeading({
+  record,
+  variant,
+}: Pick<TaggedHeadingProps, 'variant'> & { record: CaseRecord }): ReactElement {
+  return (
+    <TaggedHeading
+      {...useCaseText(record)}
+      variant={variant}
+      tag={<CaseStatusTag record={record} />}
+    />
   );
 }

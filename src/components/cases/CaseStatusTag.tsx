@@ -1,4 +1,5 @@
-import type { CaseStatus } from '@arzi/core/cases/caseFacts';
+import { type CaseStatus, getStatus, getWholeTransfers } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,16 @@ export const STATUS_TONES: Record<CaseStatus, Tone> = {
   closed: 'neutral',
 };
 
-export function CaseStatusTag({ status }: { status: CaseStatus }): ReactElement {
+export function CaseStatusTag({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('cases');
-  return <StatusTag icon="dot" label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
+  const status = getStatus(record);
+
+  function getLabel(): string {
+    if (record.direction === 'outgoing') return t(`status.${status}`);
+    if (status === 'replied') return t('incomingStatus.answered');
+    if (status !== 'filed') return t(`status.${status}`);
+    return t(`incomingStatus.${getWholeTransfers(record).length > 0 ? 'transferred' : 'received'}`);
+  }
+
+  return <StatusTag icon="dot" label={getLabel()} tone={STATUS_TONES[status]} />;
 }

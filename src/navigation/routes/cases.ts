@@ -10,6 +10,8 @@ export type CasesParamList = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   /** Edits the event `eventId`, or adds one of `type`. With neither, asks what happened. */
   EventEditor: { caseId: string; type?: EventType; eventId?: string };
+  SplitRequest: { caseId: string };
+  RequestParts: { groupId: string };
   NoteEditor: { caseId: string; noteId: string };
   /** Without `caseId`, records a request that was filed outside the app. */
   CaseEditor: { caseId?: string; then?: 'firstAppeal' } | undefined;
@@ -20,6 +22,14 @@ export const CASES_ROUTES: RouteTable<CasesParamList> = {
   EventEditor: {
     path: 'case/:caseId/event',
     load: () => import('@/screens/cases/EventEditorScreen'),
+  },
+  SplitRequest: {
+    path: 'case/:caseId/split',
+    load: () => import('@/screens/splitRequests/SplitRequestScreen'),
+  },
+  RequestParts: {
+    path: 'parts/:groupId',
+    load: () => import('@/screens/splitRequests/RequestPartsScreen'),
   },
   NoteEditor: {
     path: 'case/:caseId/note/:noteId',

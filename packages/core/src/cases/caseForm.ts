@@ -13,6 +13,7 @@ export interface CaseFormValues {
   authorityName: string;
   jurisdiction: Pick<CaseRecord, 'level' | 'stateCode'>;
   officeAddress: string;
+  assignment?: CaseRecord['assignment'];
   // The remaining fields are asked only for a new case.
   flags: Record<CaseFlag, boolean>;
   /** An empty string for an event that has not happened. */
@@ -29,6 +30,7 @@ export function toCaseFormValues(record: CaseRecord): CaseFormValues {
     authorityName,
     jurisdiction: { level, stateCode },
     officeAddress: record.draft.officeAddress,
+    assignment: record.assignment,
     flags: { lifeOrLiberty, viaApio, thirdParty },
     dates: { filed: '', received: '', replied: '' },
     method: '',
@@ -44,6 +46,7 @@ export function applyCaseDetails(record: CaseRecord, values: CaseFormValues): Ca
     authorityName: values.authorityName.trim(),
     level: values.jurisdiction.level,
     stateCode: values.jurisdiction.stateCode,
+    assignment: values.assignment,
   };
 }
 

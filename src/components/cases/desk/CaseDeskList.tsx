@@ -1,15 +1,14 @@
 import { type CaseStatus, getStatus } from '@arzi/core/cases/caseFacts';
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { type CaseGroup, groupParts } from '@arzi/core/splitRequests/groupParts';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CaseCard } from '@/components/cases/CaseCard';
+import { CaseGroupCard } from '@/components/splitRequests/CaseGroupCard';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useCaseList } from '@/hooks/cases/useCaseList';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
 import { CaseDeskPlaceholder } from './CaseDeskPlaceholder';
@@ -20,26 +19,22 @@ import { UnreadableCasesNotice } from './UnreadableCasesNotice';
 const UNANCHORED = { disabled: true };
 
 export function CaseDeskList(): ReactElement {
-  const navigation = useAppNavigation();
   const { clearance } = useTabBarLayout();
   const { status, records, unreadableCases, now } = useCaseList();
-  const listRef = useRef<FlashListRef<CaseRecord>>(null);
+  const listRef = useRef<FlashListRef<CaseGroup>>(null);
   const [statusFilter, setStatusFilter] = useState<CaseStatus>();
   const visibleRecords = useMemo(
     () => (statusFilter ? records.filter((record) => getStatus(record) === statusFilter) : records),
     [records, statusFilter],
   );
-  const openCase = useCallback(
-    ({ id }: CaseRecord) => navigation.navigate('CaseDetail', { caseId: id }),
-    [navigation],
-  );
+  const groups = useMemo(() => groupParts(visibleRecords, records), [visibleRecords, records]);
   const renderCase = useCallback(
-    ({ item }: { item: CaseRecord }) => (
+    ({ item }: { item: CaseGroup }) => (
       <View style={styles.row}>
-        <CaseCard record={item} now={now} onPress={openCase} />
+        <CaseGroupCard group={item} now={now} />
       </View>
     ),
-    [now, openCase],
+    [now],
   );
 
   function changeFilter(nextFilter?: CaseStatus): void {
@@ -56,7 +51,7 @@ export function CaseDeskList(): ReactElement {
       </Column>
       <FlashList
         ref={listRef}
-        data={visibleRecords}
+        data={groups}
         keyExtractor={({ id }) => id}
         renderItem={renderCase}
         maintainVisibleContentPosition={UNANCHORED}

@@ -8,6 +8,7 @@ import { CaseNotes } from '@/components/cases/notes/CaseNotes';
 import { CaseLetters } from '@/components/letters/CaseLetters';
 import { CaseReminders } from '@/components/reminders/CaseReminders';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
+import { PartsLink } from '@/components/splitRequests/PartsLink';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -60,6 +61,7 @@ export function CaseDetail({ record, tab, onTabChange }: CaseDetailProps): React
       <CaseHeading record={record} variant="screen" />
       <ReminderBanner record={record} />
       <NextStepPanel record={record} onReopen={() => setIsReopening(true)} />
+      <PartsLink record={record} />
       <SegmentedControl
         role="tab"
         label={t('detail.sections')}

@@ -1,5 +1,7 @@
 import { getStatus } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { getGroupId } from '@arzi/core/splitRequests/groupParts';
+import { canSplitRequest } from '@arzi/core/splitRequests/splitForm';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +9,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useParts } from '@/hooks/splitRequests/useParts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 import { useReportedSave } from '@/hooks/useReportedSave';
@@ -19,7 +22,7 @@ export function CaseMenu({
   record: CaseRecord;
   onReopen: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['cases', 'events', 'common']);
+  const { t } = useTranslation(['cases', 'events', 'common', 'splitRequests']);
   const navigation = useAppNavigation();
   const { deleteCase } = useCaseActions();
   const reportSave = useReportedSave();
@@ -28,6 +31,11 @@ export function CaseMenu({
   const closeOverlay = (): void => setOverlay(undefined);
   const caseId = record.id;
   const status = getStatus(record);
+  const otherPartCount = useParts(getGroupId(record)).length - 1;
+  const deletionSentences = [
+    t('delete.message', { title }),
+    otherPartCount > 0 && t('splitRequests:otherPartsKept', { count: otherPartCount }),
+  ];
 
   const actions: (SheetAction | false)[] = [
     {
@@ -43,6 +51,12 @@ export function CaseMenu({
         caption: t('editor.editRequestCaption'),
         onPress: () => navigation.navigate('DraftWizard', { caseId }),
       },
+    canSplitRequest(record) && {
+      icon: 'git-branch-outline',
+      label: t('splitRequests:action'),
+      caption: t('splitRequests:actionCaption'),
+      onPress: () => navigation.navigate('SplitRequest', { caseId }),
+    },
     status === 'closed'
       ? { icon: 'arrow-undo-outline', label: t('reopen.action'), onPress: onReopen }
       : {
@@ -82,7 +96,7 @@ export function CaseMenu({
       {overlay === 'deletion' && (
         <ConfirmDialog
           title={t('delete.title')}
-          message={t('delete.message', { title })}
+          message={deletionSentences.filter(Boolean).join(' ')}
           confirmLabel={t('common:action.delete')}
           onClose={closeOverlay}
           onConfirm={() => void confirmDeletion()}

@@ -1,10 +1,8 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { copyToNewDraft } from '@arzi/core/cases/copyToNewDraft';
 import { type AvailableAction, getAvailableActions } from '@arzi/core/deadlines/availableActions';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
 import type { NextStepKind } from '@arzi/core/deadlines/nextStepActions';
-import { randomUUID } from 'expo-crypto';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -17,9 +15,9 @@ import { useNextStepText } from '@/hooks/cases/useNextStepText';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useOpenLetter } from '@/hooks/letters/useOpenLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCaseActions } from '@/hooks/useCase';
 import { useNow } from '@/hooks/useNow';
-import { useReportedSave } from '@/hooks/useReportedSave';
+
+import { ResendSheet } from './ResendSheet';
 
 /** The deadline that these steps mention is not a limit for the action in their headline. */
 const STEPS_WITHOUT_COUNTDOWN: readonly NextStepKind[] = [
@@ -39,18 +37,12 @@ export function NextStepPanel({
   const navigation = useAppNavigation();
   const now = useNow();
   const openLetter = useOpenLetter();
-  const { addCases } = useCaseActions();
-  const reportSave = useReportedSave();
+  const [isResending, setIsResending] = useState(false);
   const { getEventText } = useEventText(record.direction);
   const { formatTimeLeft } = useDeadlineText();
   const describeNextStep = useNextStepText();
   const step = getNextStep(record, now);
   const caseId = record.id;
-
-  async function openCopy(): Promise<void> {
-    const copy = copyToNewDraft(record, randomUUID(), new Date().toISOString());
-    if (await reportSave(addCases([copy]))) navigation.navigate('DraftWizard', { caseId: copy.id });
-  }
 
   function getButtonProps(action: AvailableAction): Action & { icon?: IconName } {
     switch (action.type) {
@@ -75,7 +67,7 @@ export function NextStepPanel({
         return {
           icon: 'copy-outline',
           label: t('action.copyToNewDraft'),
-          onPress: () => void openCopy(),
+          onPress: () => setIsResending(true),
         };
       case 'reopenCase':
         return { label: t('cases:reopen.action'), onPress: onReopen };
@@ -101,6 +93,7 @@ export function NextStepPanel({
             />
           ))}
       </Row>
+      {isResending && <ResendSheet record={record} onClose={() => setIsResending(false)} />}
     </HeroPanel>
   );
 }

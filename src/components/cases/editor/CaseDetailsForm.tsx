@@ -3,6 +3,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AssignmentFields } from '@/components/splitRequests/AssignmentFields';
 import { useCaseForm } from '@/hooks/cases/useCaseForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
@@ -23,6 +24,7 @@ export function CaseDetailsForm({ record }: { record: CaseRecord }): ReactElemen
       onSaved={() => navigation.goBack()}
     >
       <CaseDetailsFields control={form.control} />
+      {record.assignment && <AssignmentFields control={form.control} />}
     </EditorScreen>
   );
 }

@@ -1,0 +1,66 @@
+import { CASE_STATUSES, getStatus } from '@arzi/core/cases/caseFacts';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
+import { getPrimaryDeadline } from '@arzi/core/deadlines/openDeadlines';
+import { hasPassed } from '@arzi/core/deadlines/timeLeft';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TaggedHeading } from '@/components/cases/CaseHeading';
+import { STATUS_TONES } from '@/components/cases/CaseStatusTag';
+import { Column, Row } from '@/components/ui/Layout';
+import { StatusTag } from '@/components/ui/StatusTag';
+import { useCaseText } from '@/hooks/cases/useCaseText';
+
+interface SplitRequestHeadingProps {
+  /** Names the request if its original case is not among `parts`. */
+  record: CaseRecord;
+  parts: readonly CaseRecord[];
+  now: LocalDateTime;
+  variant: 'card' | 'screen';
+}
+
+/** A split request's title, with the number of its parts at each stage. */
+export function SplitRequestHeading({
+  record,
+  parts,
+  now,
+  variant,
+}: SplitRequestHeadingProps): ReactElement {
+  const { t } = useTranslation(['splitRequests', 'cases']);
+  const original = parts.find(({ parentCaseId }) => !parentCaseId) ?? record;
+  const { title, caption } = useCaseText(original, 'request');
+  const overdueCount = parts.filter((part) => hasPassed(getPrimaryDeadline(part, now), now)).length;
+  return (
+    <Column gap="sm">
+      <TaggedHeading
+        {...{ title, caption, variant }}
+        tag={
+          <StatusTag
+            icon="git-branch-outline"
+            tone="primary"
+            label={t('partCount', { count: parts.length })}
+          />
+        }
+      />
+      <Row wrap gap="xs">
+        {overdueCount > 0 && (
+          <StatusTag icon="alert-circle" tone="red" label={`${t('overdue')} ${overdueCount}`} />
+        )}
+        {CASE_STATUSES.map((status) => {
+          const count = parts.filter((part) => getStatus(part) === status).length;
+          return (
+            count > 0 && (
+              <StatusTag
+                key={status}
+                icon="dot"
+                tone={STATUS_TONES[status]}
+                label={`${t(`cases:status.${status}`)} ${count}`}
+              />
+            )
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
