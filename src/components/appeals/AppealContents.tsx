@@ -81,6 +81,16 @@ export function AppealContents({
       )}
       <GroupHeading title={t('relief.title')} />
       <StatementCard texts={relief} />
+      {isCommissionFiling(kind) && (
+        <RowGroup>
+          <FormCheckbox
+            control={control}
+            name="requestsPenalty"
+            label={t('relief.penalty')}
+            description={t('relief.penaltyHint')}
+          />
+        </RowGroup>
+      )}
       {children}
       <FormField
         multiline

@@ -2,16 +2,12 @@ import { COMPLAINT_GROUNDS } from '@arzi/core/letters/appealGrounds';
 import { selectComplaintGrounds } from '@arzi/core/letters/complaintLetter';
 import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppealContents } from '@/components/appeals/AppealContents';
 import type { FollowUpFieldsProps } from '@/components/appeals/FollowUpBuilder';
 import { GroundList } from '@/components/appeals/GroundList';
-import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { RowGroup } from '@/components/ui/SurfaceCard';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 import { LETTER_FORM_ROUTES } from '@/hooks/letters/useOpenLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -21,7 +17,6 @@ const APPEAL_KINDS = ['firstAppeal', 'secondAppeal'] as const;
 
 export function ComplaintFields({ record, context, errors }: FollowUpFieldsProps): ReactElement {
   const { t } = useTranslation(['appeals', 'nextStep']);
-  const { control } = useFormContext<FollowUpValues>();
   const navigation = useAppNavigation();
   const selectedGrounds = selectComplaintGrounds(record, context.now);
   const appealActions = APPEAL_KINDS.filter((kind) =>
@@ -49,16 +44,7 @@ export function ComplaintFields({ record, context, errors }: FollowUpFieldsProps
           tags: [t('grounds.section', { section: ground })],
         }))}
       />
-      <AppealContents kind="complaint" record={record} context={context}>
-        <RowGroup>
-          <FormCheckbox
-            control={control}
-            name="requestsPenalty"
-            label={t('relief.penalty')}
-            description={t('relief.penaltyHint')}
-          />
-        </RowGroup>
-      </AppealContents>
+      <AppealContents kind="complaint" record={record} context={context} />
       <PartyFields
         parties={['commissionAddress', 'replyingPio']}
         jurisdiction={context.jurisdiction}

@@ -31,12 +31,6 @@ export function SecondAppealFields(props: FollowUpFieldsProps): ReactElement {
       />
       <AppealContents kind="secondAppeal" record={record} context={context}>
         <RowGroup>
-          <FormCheckbox
-            control={control}
-            name="requestsPenalty"
-            label={t('relief.penalty')}
-            description={t('relief.penaltyHint')}
-          />
           <FormCheckbox control={control} name="requestsHearing" label={t('relief.videoHearing')} />
         </RowGroup>
         <FormField
