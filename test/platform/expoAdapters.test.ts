@@ -53,6 +53,15 @@ describe('expoDocumentExporter', () => {
     expect(new Directory(Paths.cache, 'Print').list()).toHaveLength(1);
   });
 
+  test('does not share a file that exceeds maxByteCount', async () => {
+    await expect(
+      expoDocumentExporter.sharePdf({ ...pdfDocument, maxByteCount: 3 }),
+    ).rejects.toMatchObject({ byteCount: 4 });
+    expect(shareAsync).not.toHaveBeenCalled();
+    await expoDocumentExporter.sharePdf({ ...pdfDocument, maxByteCount: 4 });
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('takes the margins from the option on iOS and from @page on Android, never both', async () => {
     await expoDocumentExporter.sharePdf(pdfDocument);
     const [{ html: printedHtml, margins }] = printToFileAsync.mock.lastCall;

@@ -4,42 +4,10 @@ import { BackHandler } from 'react-native';
 import * as labeledField from '@/components/ui/LabeledField';
 
 import { buildCase } from '../fixtures/storedData';
-import {
-  advanceTime,
-  changeAppState,
-  enterText,
-  press,
-  readStoredRecord,
-  renderApp,
-} from '../support/renderApp';
+import { advanceTime, changeAppState, enterText, press, renderApp } from '../support/renderApp';
+import { buildQuestions, chooseState, readCases, renderDraft } from '../support/wizard';
 
 const DISK_FULL_ERROR = new Error('database or disk is full');
-
-function readCases(services) {
-  return [...services.keyValueStore.entries.keys()]
-    .filter((key) => key.startsWith('case:'))
-    .map((key) => readStoredRecord(services, key));
-}
-
-function buildQuestions(texts) {
-  return texts.map((text, index) => ({ id: `question-${index}`, text }));
-}
-
-async function renderDraft(draft, fields = {}) {
-  const services = await renderApp({
-    path: 'draft/road-repair',
-    cases: [buildCase({ ...fields, draft })],
-  });
-  await screen.findByText(/^Step \d of 4$/);
-  return services;
-}
-
-async function chooseState(name) {
-  await press('State', 'radio');
-  await press(/^State or union territory/);
-  await enterText('Search', name);
-  await press(name, 'radio');
-}
 
 test('a request goes through four steps into the Case Desk, and the next has the same applicant', async () => {
   const services = await renderApp({ path: 'draft' });

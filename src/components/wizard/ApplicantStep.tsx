@@ -1,8 +1,9 @@
-import { findJurisdiction, type Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SeparateBodyNotice } from '@/components/jurisdictions/SeparateBodyNotice';
 import { ApplicantFields } from '@/components/letters/ApplicantFields';
 import { FeeFields } from '@/components/letters/FeeFields';
 import { FeeRow } from '@/components/letters/FeeRow';
@@ -10,6 +11,7 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { useDraftErrors } from '@/hooks/wizard/useDraftErrors';
+import { useDraftJurisdiction } from '@/hooks/wizard/useDraftJurisdiction';
 
 import { StepHeading } from './StepHeading';
 
@@ -21,14 +23,15 @@ interface ApplicantStepProps {
 export function ApplicantStep({ jurisdictions, showsErrors }: ApplicantStepProps): ReactElement {
   const { t } = useTranslation(['wizard', 'letters']);
   const { control } = useFormContext<DraftValues>();
-  const [level, stateCode, isBpl] = useWatch({ control, name: ['level', 'stateCode', 'bpl'] });
+  const isBpl = useWatch({ control, name: 'bpl' });
   const errors = useDraftErrors(showsErrors);
-  const jurisdiction = findJurisdiction(jurisdictions, level, stateCode);
+  const jurisdiction = useDraftJurisdiction(jurisdictions);
   return (
     <>
       <StepHeading title={t('applicant.title')} caption={t('applicant.caption')} />
       <ApplicantFields errors={errors} />
       <GroupHeading title={t('letters:fee.title')} />
+      <SeparateBodyNotice body={jurisdiction?.separateBody} />
       <RowGroup>
         <FeeRow
           feeRule="applicationFee"

@@ -1,52 +1,48 @@
-import {
-  findJurisdiction,
-  getDefaultFeeMode,
-  isFeeModeEstablished,
-  type Jurisdiction,
-} from '@arzi/core/jurisdictions/jurisdiction';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { Language } from '@arzi/core/language';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AuthorityFinder } from '@/components/drafting/AuthorityFinder';
+import { AuthorityNameField } from '@/components/drafting/AuthorityNameField';
 import { FormField } from '@/components/ui/FormField';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { useDraftErrors } from '@/hooks/wizard/useDraftErrors';
+import { useDraftJurisdiction, useFeeModeReset } from '@/hooks/wizard/useDraftJurisdiction';
 
 import { type JurisdictionChoice, JurisdictionFields } from './JurisdictionFields';
 import { StepHeading } from './StepHeading';
 
 interface AuthorityStepProps {
   jurisdictions: readonly Jurisdiction[];
+  letterLanguage: Language;
   showsErrors: boolean;
+  onTemplateUsed: () => void;
 }
 
-export function AuthorityStep({ jurisdictions, showsErrors }: AuthorityStepProps): ReactElement {
+export function AuthorityStep({
+  jurisdictions,
+  letterLanguage,
+  showsErrors,
+  onTemplateUsed,
+}: AuthorityStepProps): ReactElement {
   const { t } = useTranslation('wizard');
-  const { control, getValues, setValue } = useFormContext<DraftValues>();
+  const { control, setValue } = useFormContext<DraftValues>();
   const [level, stateCode] = useWatch({ control, name: ['level', 'stateCode'] });
   const errors = useDraftErrors(showsErrors);
+  useFeeModeReset(useDraftJurisdiction(jurisdictions));
 
   function changeJurisdiction(choice: JurisdictionChoice): void {
     setValue('level', choice.level);
     setValue('stateCode', choice.stateCode ?? null);
-    const jurisdiction = findJurisdiction(jurisdictions, choice.level, choice.stateCode);
-    const { feeMode, feeInstrumentNumber } = getValues();
-    // A mode with a number has been paid for already, so it stays, and step 3 warns about it.
-    if (feeMode && (feeInstrumentNumber || isFeeModeEstablished(jurisdiction, feeMode))) return;
-    setValue('feeMode', getDefaultFeeMode(jurisdiction) ?? null);
   }
 
   return (
     <>
       <StepHeading title={t('authority.title')} caption={t('authority.caption')} />
-      <FormField
-        control={control}
-        name="authorityName"
-        label={t('authority.name')}
-        placeholder={t('authority.namePlaceholder')}
-        error={errors.authorityRequired}
-        autoCapitalize="words"
-      />
+      <AuthorityFinder letterLanguage={letterLanguage} onTemplateUsed={onTemplateUsed} />
+      <AuthorityNameField letterLanguage={letterLanguage} error={errors.authorityRequired} />
       <JurisdictionFields
         value={{ level, stateCode: stateCode ?? undefined }}
         onChange={changeJurisdiction}

@@ -1,6 +1,6 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { CLOSE_ACTION } from '@/components/ui/UnsavedChangesGuard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { createDraftSession, DraftSessionContext } from '@/hooks/drafting/draftSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { DRAFT_STEPS, useDraftWizard } from '@/hooks/wizard/useDraftWizard';
 
@@ -38,6 +39,8 @@ export function DraftWizard({
   const { form, autosave, record, step, showsErrors, scrollRef, scopeProps, ...actions } =
     useDraftWizard(initialRecord);
   const { title: caseTitle } = useCaseText(record);
+  const [session] = useState(() => createDraftSession(record.id));
+  const stepProps = { jurisdictions, showsErrors, letterLanguage: record.draft.language };
   const previousStep = DRAFT_STEPS.findLast((candidate) => candidate < step);
   const nextStep = DRAFT_STEPS.find((candidate) => candidate > step);
 
@@ -102,8 +105,12 @@ export function DraftWizard({
           />
         )}
         <FormProvider {...form}>
-          {step === 1 && <AuthorityStep jurisdictions={jurisdictions} showsErrors={showsErrors} />}
-          {step === 2 && <QuestionsStep showsErrors={showsErrors} />}
+          <DraftSessionContext value={session}>
+            {step === 1 && (
+              <AuthorityStep {...stepProps} onTemplateUsed={() => actions.goToStep(2)} />
+            )}
+            {step === 2 && <QuestionsStep {...stepProps} />}
+          </DraftSessionContext>
           {step === 3 && <ApplicantStep jurisdictions={jurisdictions} showsErrors={showsErrors} />}
           {step === 4 && (
             <ReviewStep

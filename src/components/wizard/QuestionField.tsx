@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { WordingHints } from '@/components/drafting/WordingHints';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
@@ -12,7 +13,6 @@ import { useFaultMessages } from '@/hooks/letters/useFaultMessages';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 
 interface QuestionFieldProps {
-  id: string;
   index: number;
   questionCount: number;
   error: string | undefined;
@@ -22,7 +22,6 @@ interface QuestionFieldProps {
 
 /** Subscribes to its own question only, so typing renders no other. */
 export function QuestionField({
-  id,
   index,
   questionCount,
   error,
@@ -31,45 +30,53 @@ export function QuestionField({
 }: QuestionFieldProps): ReactElement {
   const { t } = useTranslation('wizard');
   const getMessages = useFaultMessages();
-  const { control } = useFormContext<DraftValues>();
+  const { control, getValues, setValue } = useFormContext<DraftValues>();
   const text = useWatch({ control, name: `questions.${index}.text`, exact: true });
+  const id = getValues(`questions.${index}.id`);
   const number = index + 1;
   return (
-    <FormField
-      multiline
-      scrollEnabled={false}
-      control={control}
-      name={`questions.${index}.text`}
-      label={t('questions.label', { number })}
-      placeholder={index === 0 ? t('questions.placeholder') : undefined}
-      characterLimit={MAX_QUESTION_LENGTH}
-      error={getMessages(validateQuestion({ id, text })).questionTooLong ?? error}
-      accessory={
-        questionCount > 1 && (
-          <Row style={{ gap: 0, marginVertical: -SPACING.sm, marginRight: -SPACING.sm }}>
-            <IconButton
-              plain
-              icon="arrow-up"
-              label={t('questions.moveUp', { number })}
-              disabled={index === 0}
-              onPress={() => onMove(index, index - 1)}
-            />
-            <IconButton
-              plain
-              icon="arrow-down"
-              label={t('questions.moveDown', { number })}
-              disabled={number === questionCount}
-              onPress={() => onMove(index, index + 1)}
-            />
-            <IconButton
-              plain
-              icon="trash-outline"
-              label={t('questions.remove', { number })}
-              onPress={() => onRemove(index)}
-            />
-          </Row>
-        )
-      }
-    />
+    <>
+      <FormField
+        multiline
+        scrollEnabled={false}
+        control={control}
+        name={`questions.${index}.text`}
+        label={t('questions.label', { number })}
+        placeholder={index === 0 ? t('questions.placeholder') : undefined}
+        characterLimit={MAX_QUESTION_LENGTH}
+        error={getMessages(validateQuestion({ id, text })).questionTooLong ?? error}
+        accessory={
+          questionCount > 1 && (
+            <Row style={{ gap: 0, marginVertical: -SPACING.sm, marginRight: -SPACING.sm }}>
+              <IconButton
+                plain
+                icon="arrow-up"
+                label={t('questions.moveUp', { number })}
+                disabled={index === 0}
+                onPress={() => onMove(index, index - 1)}
+              />
+              <IconButton
+                plain
+                icon="arrow-down"
+                label={t('questions.moveDown', { number })}
+                disabled={number === questionCount}
+                onPress={() => onMove(index, index + 1)}
+              />
+              <IconButton
+                plain
+                icon="trash-outline"
+                label={t('questions.remove', { number })}
+                onPress={() => onRemove(index)}
+              />
+            </Row>
+          )
+        }
+      />
+      <WordingHints
+        questionId={id}
+        text={text}
+        onChangeText={(newText) => setValue(`questions.${index}.text`, newText)}
+      />
+    </>
   );
 }

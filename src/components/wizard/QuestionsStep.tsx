@@ -1,8 +1,13 @@
 import { MAX_QUESTION_COUNT } from '@arzi/core/cases/limits';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { Language } from '@arzi/core/language';
 import { memo, type ReactElement, useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { QuestionSources } from '@/components/drafting/QuestionSources';
+import { UnfilledBlanks } from '@/components/drafting/UnfilledBlanks';
+import { WordLimitNotice } from '@/components/drafting/WordLimitNotice';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -17,12 +22,18 @@ import { QuestionField } from './QuestionField';
 import { StepHeading } from './StepHeading';
 import { UrgencyFields } from './UrgencyFields';
 
+interface QuestionsStepProps {
+  jurisdictions: readonly Jurisdiction[];
+  letterLanguage: Language;
+  showsErrors: boolean;
+}
+
 /** Memoised because the wizard renders on every save. */
 export const QuestionsStep = memo(function QuestionsStep({
+  jurisdictions,
+  letterLanguage,
   showsErrors,
-}: {
-  showsErrors: boolean;
-}): ReactElement {
+}: QuestionsStepProps): ReactElement {
   const { t } = useTranslation('wizard');
   const styles = useStyles();
   const { control, getValues } = useFormContext<DraftValues>();
@@ -46,10 +57,12 @@ export const QuestionsStep = memo(function QuestionsStep({
   return (
     <>
       <StepHeading title={t('questions.title')} caption={t('questions.caption')} />
+      <QuestionSources letterLanguage={letterLanguage} />
+      <ErrorText message={errors.unfilledBlank} />
+      <UnfilledBlanks letterLanguage={letterLanguage} />
       {fields.map(({ id }, index) => (
         <QuestionField
           key={id}
-          id={id}
           index={index}
           questionCount={fields.length}
           error={index === 0 ? errors.questionRequired : undefined}
@@ -57,6 +70,7 @@ export const QuestionsStep = memo(function QuestionsStep({
           onRemove={requestRemoval}
         />
       ))}
+      <WordLimitNotice jurisdictions={jurisdictions} />
       <ErrorText
         message={isAdditionRefused ? t('questions.limitReached', counts) : errors.tooManyQuestions}
       />

@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AiCheckButton } from '@/components/ai/AiCheckButton';
+import { WordLimitNotice } from '@/components/drafting/WordLimitNotice';
 import { ExportTiles } from '@/components/letters/ExportActions';
 import { HowToFile } from '@/components/letters/HowToFile';
 import { LetterCard } from '@/components/letters/LetterCard';
@@ -30,10 +31,11 @@ export function ReviewStep({
   const current = useLetter(source);
   return (
     <>
+      <WordLimitNotice jurisdictions={jurisdictions} />
       <LetterCard caseId={record.id} current={current} flushForm={flushForm} />
       <ExportTiles current={current} onFixFaults={onFixFaults} />
       <AiCheckButton caseId={record.id} flushForm={flushForm} />
-      <HowToFile {...source} flushForm={flushForm} />
+      <HowToFile {...source} current={current} onFixFaults={onFixFaults} flushForm={flushForm} />
     </>
   );
 }

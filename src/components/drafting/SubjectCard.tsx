@@ -1,0 +1,64 @@
+import type { AuthoritySuggestion } from '@arzi/core/drafting/authorityFinder';
+import type { Language } from '@arzi/core/language';
+import { type ReactElement, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { InlineNotice } from '@/components/ui/InlineNotice';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { DraftValues } from '@/hooks/wizard/draftValues';
+import { showToast } from '@/services/toast';
+
+import { TemplateSheet } from './TemplateSheet';
+
+interface SubjectCardProps {
+  suggestion: AuthoritySuggestion;
+  letterLanguage: Language;
+  /** Not called while the office still lacks its location or state. */
+  onTemplateUsed: () => void;
+}
+
+/** The chosen subject with its usual mistake and its template. */
+export function SubjectCard({
+  suggestion: { subject, authority, trap },
+  letterLanguage,
+  onTemplateUsed,
+}: SubjectCardProps): ReactElement {
+  const { t } = useTranslation('drafting');
+  const language = useLanguage();
+  const { getValues } = useFormContext<DraftValues>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function continueDraft(): void {
+    const { authorityName, level, stateCode } = getValues();
+    const lacksLocation = authority.isGeneric && authorityName === authority.name[letterLanguage];
+    if (lacksLocation || (level === 'state' && !stateCode))
+      showToast('success', t('template.added'));
+    else onTemplateUsed();
+  }
+
+  return (
+    <SurfaceCard>
+      <AppText variant="title">{subject.title[language]}</AppText>
+      <InlineNotice tone="amber" message={trap[language]} />
+      <Button
+        compact
+        variant="tinted"
+        icon="document-text-outline"
+        label={t('template.offer')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <TemplateSheet
+          subject={subject}
+          letterLanguage={letterLanguage}
+          onUsed={continueDraft}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </SurfaceCard>
+  );
+}

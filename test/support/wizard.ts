@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCase } from '../fixtures/storedData';
+import { enterText, press, readStoredRecord, renderApp } from './renderApp';
+
+export function readCases(services) {
+  return [...services.keyValueStore.entries.keys()]
+    .filter((key) => key.startsWith('case:'))
+    .map((key) => readStoredRecord(services, key));
+}
+
+export function buildQuestions(texts) {
+  return texts.map((text, index) => ({ id: `question-${index}`, text }));
+}
+
+export async function renderDraft(draft, fields = {}) {
+  const services = await renderApp({
+    path: 'draft/road-repair',
+    cases: [buildCase({ ...fields, draft })],
+  });
+  await screen.findByText(/^Step \d of 4$/);
+  return services;
+}
+
+export async function chooseState(name) {
+  await press('State', 'radio');
+  await press(/^State or union territory/);
+  await enterText('Search', name);
+  await press(name, 'radio');
+}
