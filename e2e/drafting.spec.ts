@@ -47,7 +47,9 @@ const VARIANTS = [
 
 for (const variant of VARIANTS) {
   const { languageName, labels, authorityName, expectedDate } = variant;
-  test(`a first request from a template takes at most ${MAX_TAP_COUNT} taps, offline, in ${languageName}`, async ({ page }) => {
+  test(`a first request from a template takes at most ${MAX_TAP_COUNT} taps, offline, in ${languageName}`, async ({
+    page,
+  }) => {
     await openApp(page, { profile: null });
     await goOffline(page);
     const tapCounter = await page.evaluateHandle(() => {
@@ -66,7 +68,9 @@ for (const variant of VARIANTS) {
     const html = await getExportedHtml(page);
     for (const phrase of [authorityName, expectedDate, UAN]) expect(html).toContain(phrase);
     await press(page, labels.wizard.finish);
-    await expect(page.getByRole('button', { name: labels.events.type.filed.action, exact: true })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: labels.events.type.filed.action, exact: true }),
+    ).toBeVisible();
   });
 }
 
@@ -100,6 +104,13 @@ test('"pf ka paisa nahi aaya" leads to the PDF of a second appeal, offline', asy
   await press(page, appeals.checklist.continue);
   await expect(page.getByTitle('rti-second-appeal-2026-05-20.pdf')).toBeAttached();
   const html = await getExportedHtml(page);
-  for (const phrase of ['Central Information Commission', 'Provident Fund Organisation', '19(3)', '2 February 2026', '16 March 2026', UAN])
+  for (const phrase of [
+    'Central Information Commission',
+    'Provident Fund Organisation',
+    '19(3)',
+    '2 February 2026',
+    '16 March 2026',
+    UAN,
+  ])
     expect(html).toContain(phrase);
 });

@@ -7,6 +7,8 @@ import { buildCase } from '../fixtures/storedData';
 import { advanceTime, enterText, press, renderApp } from '../support/renderApp';
 import { buildQuestions, chooseState, readCases, renderDraft } from '../support/wizard';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 const EPFO_NAME = "Employees' Provident Fund Organisation";
 // Both pass the Verhoeff check.
 const UAN = '100234567898';
@@ -67,7 +69,7 @@ describe('authority finder', () => {
       ['Replace', EPFO_NAME],
     ]) {
       await describeProblem('pf withdrawal');
-      await press(new RegExp(`${EPFO_NAME}.*PF withdrawal`));
+      await press(new RegExp(EPFO_NAME));
       await advanceTime(500);
       await press(answer);
       expect(getFieldValue('Public authority')).toBe(expected);

@@ -1,7 +1,7 @@
 import {
   findBlankByLabel,
-  findUnfilledBlanks,
   formatBlankValue,
+  listUnfilledLabels,
   replaceUnfilledBlank,
 } from '@arzi/core/drafting/template';
 import type { Language } from '@arzi/core/language';
@@ -21,8 +21,7 @@ import { loadTemplates } from '@/services/content/drafting';
 import { BlankFields } from './BlankFields';
 
 function listBlankLabels({ questions }: DraftValues): string[] {
-  const blanks = questions.flatMap(({ text }) => findUnfilledBlanks(text));
-  return [...new Set(blanks.map(({ label }) => label))];
+  return listUnfilledLabels(questions.map(({ text }) => text).join('\n'));
 }
 
 /** Names the blanks left in the questions, and fills them through a form. */

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { JurisdictionListRow } from '@/components/jurisdictions/JurisdictionRow';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
@@ -14,11 +15,17 @@ import { CalculatorRow } from './calculator/CalculatorRow';
 import { DecisionFilters } from './DecisionFilters';
 import { PendingContent } from './PendingContent';
 
+const TOOL_ROWS: Partial<Record<Topic, () => ReactElement>> = {
+  deadlines: CalculatorRow,
+  authorities: JurisdictionListRow,
+};
+
 export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('guide');
   const contentStyle = useListContentStyle();
   const catalogue = useCatalogue();
   const [filter, setFilter] = useState<DecisionFilter>({});
+  const ToolRow = TOOL_ROWS[topic];
   const entries = catalogue.value?.filter((entry) => entry.topic === topic);
   return (
     <>
@@ -32,9 +39,9 @@ export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
         renderItem={({ item }) => <ArticleCard hidesTopic entry={item} />}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
-          topic === 'deadlines' ? (
+          ToolRow ? (
             <RowGroup>
-              <CalculatorRow />
+              <ToolRow />
             </RowGroup>
           ) : undefined
         }

@@ -1,17 +1,21 @@
 import { getAllowedEventTypes } from '@arzi/core/cases/allowedEvents';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import { findJurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { listRuleValues } from '@arzi/core/jurisdictions/jurisdiction';
+import { findCaseJurisdiction } from '@arzi/core/jurisdictions/officeJurisdiction';
 import { isAddressedToCommission } from '@arzi/core/letters/addressee';
 import { joinSentences } from '@arzi/core/letters/blocks';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PortalTextRow } from '@/components/drafting/PortalTextRow';
+import { FilingRules } from '@/components/jurisdictions/FilingRules';
+import { SeparateBodyNotice } from '@/components/jurisdictions/SeparateBodyNotice';
 import { AppText } from '@/components/ui/AppText';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import type { LetterSource } from '@/hooks/letters/useLetter';
+import type { CurrentLetter, LetterSource } from '@/hooks/letters/useLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
@@ -22,6 +26,8 @@ import { FeeRow } from './FeeRow';
 import { PortalRows } from './PortalRows';
 
 interface HowToFileProps extends LetterSource {
+  current: CurrentLetter;
+  onFixFaults: () => void;
   /** For a letter shown inside its form: stores the form before the letter is marked as filed. */
   flushForm?: () => Promise<boolean>;
 }
@@ -30,6 +36,8 @@ export function HowToFile({
   record,
   kind,
   jurisdictions,
+  current,
+  onFixFaults,
   flushForm,
 }: HowToFileProps): ReactElement {
   const { t } = useTranslation('letters');
@@ -37,8 +45,9 @@ export function HowToFile({
   const navigation = useAppNavigation();
   const now = useNow();
   const { feeRule, filingEventType } = LETTER_DEFINITIONS[kind];
-  const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
-  const hasFormRule = kind === 'request' || kind === 'firstAppeal' || kind === 'secondAppeal';
+  const jurisdiction = findCaseJurisdiction(jurisdictions, record);
+  const isPortalKind = kind === 'request' || kind === 'firstAppeal';
+  const hasFormRule = isPortalKind || kind === 'secondAppeal';
   const formRule = hasFormRule ? jurisdiction?.[`${kind}Form`] : undefined;
   const rulesTitle = jurisdiction?.rulesTitle.value?.[language];
 
@@ -50,6 +59,7 @@ export function HowToFile({
   return (
     <>
       <GroupHeading title={t('filing.title')} caption={t('filing.caption')} />
+      <SeparateBodyNotice body={isPortalKind ? jurisdiction?.separateBody : undefined} />
       <RowGroup>
         {feeRule && (
           <FeeRow
@@ -71,8 +81,17 @@ export function HowToFile({
           </ListRow>
         )}
         <ListRow icon="mail-outline" title={t('filing.post')} caption={t('filing.postCaption')} />
-        {(kind === 'request' || kind === 'firstAppeal') && (
+        {isPortalKind && !jurisdiction?.separateBody && (
           <PortalRows kind={kind} jurisdiction={jurisdiction} />
+        )}
+        {isPortalKind && jurisdiction && listRuleValues(jurisdiction.portalUrl).length > 0 && (
+          <PortalTextRow
+            record={record}
+            kind={kind}
+            current={current}
+            limits={jurisdiction.portalLimits}
+            onFixFaults={onFixFaults}
+          />
         )}
         {isAddressedToCommission(record, kind) && <CommissionRow jurisdiction={jurisdiction} />}
         {getAllowedEventTypes(record, now).includes(filingEventType) && (
@@ -84,6 +103,7 @@ export function HowToFile({
           />
         )}
       </RowGroup>
+      {jurisdiction && <FilingRules record={record} kind={kind} jurisdiction={jurisdiction} />}
       {jurisdiction && (
         <AppText variant="caption" color="onSurfaceMuted" align="center">
           {joinSentences(

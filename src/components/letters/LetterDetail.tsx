@@ -56,7 +56,7 @@ export function LetterDetail(source: LetterSource): ReactElement {
           <FilingChecklist current={current} />
         </>
       )}
-      {!isSent && <HowToFile {...source} />}
+      {!isSent && <HowToFile {...source} current={current} onFixFaults={openForm} />}
     </Screen>
   );
 }

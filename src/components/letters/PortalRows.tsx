@@ -18,7 +18,7 @@ interface PortalRowsProps {
 }
 
 export function PortalRows({ kind, jurisdiction }: PortalRowsProps): ReactNode {
-  const { t } = useTranslation('letters');
+  const { t } = useTranslation(['letters', 'jurisdictions']);
   const language = useLanguage();
   const urls = jurisdiction ? listRuleValues(jurisdiction.portalUrl) : [];
   if (!jurisdiction || urls.length === 0) {
@@ -38,7 +38,12 @@ export function PortalRows({ kind, jurisdiction }: PortalRowsProps): ReactNode {
     jurisdiction.kind === 'union' || jurisdiction.nationalPortalMinistry
       ? t('filing.nationalPortal')
       : t('filing.statePortal', { state: jurisdiction.name[language] });
-  const caption = joinSentences(t(`kind.${kind}.portalHint`), note?.[language]);
+  const caption = joinSentences(
+    t(`kind.${kind}.portalHint`),
+    jurisdiction.nationalPortalMinistry &&
+      t('jurisdictions:nationalPortalMinistry', { name: jurisdiction.nationalPortalMinistry }),
+    note?.[language],
+  );
   return urls.map((url, index) => (
     <WebsiteRow
       key={url}

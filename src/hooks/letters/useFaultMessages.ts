@@ -13,6 +13,8 @@ export function useFaultMessages(): (faults: LetterFault[]) => FaultMessages {
   const language = useLanguage();
 
   function getMessage(fault: LetterFault): string {
+    if (fault.code === 'unfilledBlank')
+      return t('fault.unfilledBlank', { labels: fault.labels.join(', ') });
     if ('limit' in fault)
       return t(`fault.${fault.code}`, { total: fault.count, limit: fault.limit });
     if (!isTimingFault(fault)) return t(`fault.${fault.code}`);

@@ -1,5 +1,6 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
+import { validateBlanks } from '@arzi/core/cases/validateText';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { type ChecklistEntry, getChecklist } from '@arzi/core/letters/checklist';
 import { createLetterContext } from '@arzi/core/letters/commonParts';
@@ -50,9 +51,10 @@ export function useLetter({ record, kind, jurisdictions, eventId }: LetterSource
       (isApplicable(record, now) ? undefined : findFiledLetter(record, kind));
     const source = { caseId: record.id, kind, generated };
     if (!filed) {
-      const faults = validateExport(record, now);
+      const resolved = resolveLetter(record, kind, generated);
+      const faults = [...validateExport(record, now), ...validateBlanks(resolved.text)];
       const checklist = isApplicable(record, now) ? getChecklist(record, kind) : [];
-      return { ...source, ...resolveLetter(record, kind, generated), faults, checklist };
+      return { ...source, ...resolved, faults, checklist };
     }
     return {
       ...source,
@@ -60,7 +62,7 @@ export function useLetter({ record, kind, jurisdictions, eventId }: LetterSource
       text: filed.text,
       isEdited: false,
       isOutdated: false,
-      faults: [],
+      faults: validateBlanks(filed.text),
       checklist: [],
       filing: record.events.find(({ id }) => id === filed.eventId),
     };

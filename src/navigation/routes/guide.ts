@@ -5,6 +5,8 @@ import type { RouteTable } from '@/navigation/routeTable';
 export type GuideParamList = {
   ArticleList: { topic: Topic };
   Article: { articleId: string };
+  JurisdictionList: undefined;
+  Jurisdiction: { code: string };
   Search: undefined;
   Bookmarks: undefined;
   DeadlineCalculator: undefined;
@@ -13,6 +15,14 @@ export type GuideParamList = {
 export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
   ArticleList: { path: 'topic/:topic', load: () => import('@/screens/guide/ArticleListScreen') },
   Article: { path: 'article/:articleId', load: () => import('@/screens/guide/ArticleScreen') },
+  JurisdictionList: {
+    path: 'rules',
+    load: () => import('@/screens/jurisdictions/JurisdictionListScreen'),
+  },
+  Jurisdiction: {
+    path: 'rules/:code',
+    load: () => import('@/screens/jurisdictions/JurisdictionScreen'),
+  },
   Search: { path: 'search', load: () => import('@/screens/guide/SearchScreen') },
   Bookmarks: { path: 'bookmarks', load: () => import('@/screens/guide/BookmarksScreen') },
   DeadlineCalculator: {

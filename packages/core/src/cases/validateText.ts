@@ -1,3 +1,4 @@
+import { listUnfilledLabels } from '../drafting/template';
 import { getQuestions } from './caseFacts';
 import type { CaseRecord, Draft, DraftStep, Question } from './caseSchema';
 import {
@@ -15,6 +16,7 @@ interface LimitExcess {
 /** `step` is the wizard step that holds the field. */
 export type DraftFault = { step: DraftStep } & (
   | { code: 'authorityRequired' | 'questionRequired' | 'applicantNameRequired' | 'addressRequired' }
+  | { code: 'unfilledBlank'; labels: string[] }
   | ({ code: 'tooManyQuestions' } & LimitExcess)
   | ({ code: 'questionTooLong'; questionId: string } & LimitExcess)
 );
@@ -52,8 +54,19 @@ export function validateApplicant({ draft }: Pick<DraftFields, 'draft'>): DraftF
   return faults;
 }
 
+/** A template's blank may stay in a draft, but not in an exported `text`. */
+export function validateBlanks(text: string): DraftFault[] {
+  const labels = listUnfilledLabels(text);
+  return labels.length > 0 ? [{ step: 2, code: 'unfilledBlank', labels }] : [];
+}
+
 export function validateRequestExport(record: DraftFields): DraftFault[] {
-  return [...validateDraft(record), ...validateApplicant(record)];
+  const questionTexts = getQuestions(record).map(({ text }) => text);
+  return [
+    ...validateDraft(record),
+    ...validateBlanks(questionTexts.join('\n')),
+    ...validateApplicant(record),
+  ];
 }
 
 export function validateNote(text: string): NoteFault[] {

@@ -3,8 +3,9 @@ import type { CaseRecord, Draft } from '../cases/caseSchema';
 import type { PaymentMode } from '../cases/feeModes';
 import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
-import { findJurisdiction, type Jurisdiction } from '../jurisdictions/jurisdiction';
+import type { Jurisdiction } from '../jurisdictions/jurisdiction';
 import { getLetterFees, type LetterFees } from '../jurisdictions/letterFees';
+import { findCaseJurisdiction } from '../jurisdictions/officeJurisdiction';
 import type { Language, Localized } from '../language';
 import { fillBlank, joinSentences, toLines, type Optional } from './blocks';
 import { formatRupees } from './formatRupees';
@@ -27,7 +28,7 @@ export function createLetterContext(
   jurisdictions: readonly Jurisdiction[],
   now: LocalDateTime,
 ): LetterContext {
-  const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
+  const jurisdiction = findCaseJurisdiction(jurisdictions, record);
   return { now, jurisdiction, fees: getLetterFees(jurisdiction, getCurrentOffice(record).name) };
 }
 

@@ -2,7 +2,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventOf } from '@arzi/core/cases/eventSchema';
 import { findLastEvent } from '@arzi/core/cases/timeline';
 import type { FeeDemandFault } from '@arzi/core/jurisdictions/feeDemand';
-import { findJurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { findCaseJurisdiction } from '@arzi/core/jurisdictions/officeJurisdiction';
 import { joinSentences, toLines } from '@arzi/core/letters/blocks';
 import { checkCaseFeeDemand } from '@arzi/core/letters/feeCheck';
 import { formatRupees } from '@arzi/core/letters/formatRupees';
@@ -25,7 +25,7 @@ export function FeeVerdict({ record, demand, actions }: FeeVerdictProps): ReactE
   const { t } = useTranslation('appeals');
   const { value: jurisdictions } = useJurisdictions();
   if (!jurisdictions) return null;
-  const jurisdiction = findJurisdiction(jurisdictions, record.level, record.stateCode);
+  const jurisdiction = findCaseJurisdiction(jurisdictions, record);
   const { faults, allowedAmount } = checkCaseFeeDemand(record, demand, jurisdiction);
 
   function describeFault(fault: FeeDemandFault): string {

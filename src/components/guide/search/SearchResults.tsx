@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JurisdictionResults } from '@/components/jurisdictions/JurisdictionResults';
 import { LiveResults } from '@/components/search/LiveResults';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 
@@ -22,6 +23,7 @@ export function SearchResults({
       {!isOnline && (
         <InlineNotice tone="neutral" icon="cloud-offline-outline" message={t('search.offline')} />
       )}
+      <JurisdictionResults query={query} />
       <CuratedResults query={query} onSelectSuggestion={onSelectSuggestion} />
       {isOnline && <LiveResults query={query} />}
     </>
