@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { ActionTile } from '@/components/letters/ExportActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/services/toast';
 
@@ -21,8 +21,7 @@ export function AiCheckButton({ caseId, flushForm }: AiCheckButtonProps): ReactE
   }
 
   return (
-    <Button
-      variant="outlined"
+    <ActionTile
       icon="sparkles-outline"
       label={t('entry.review')}
       onPress={() => void openCheck()}

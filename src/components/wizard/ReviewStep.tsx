@@ -33,8 +33,9 @@ export function ReviewStep({
     <>
       <WordLimitNotice jurisdictions={jurisdictions} />
       <LetterCard caseId={record.id} current={current} flushForm={flushForm} />
-      <ExportTiles current={current} onFixFaults={onFixFaults} />
-      <AiCheckButton caseId={record.id} flushForm={flushForm} />
+      <ExportTiles current={current} onFixFaults={onFixFaults}>
+        <AiCheckButton caseId={record.id} flushForm={flushForm} />
+      </ExportTiles>
       <HowToFile {...source} current={current} onFixFaults={onFixFaults} flushForm={flushForm} />
     </>
   );
