@@ -28,10 +28,10 @@ export function EventAttachments({
         <Touchable
           key={id}
           aria-label={name}
-          style={{ maxWidth: '100%' }}
+          style={{ maxWidth: '65%' }}
           onPress={() => navigation.navigate('Attachment', { caseId: record.id, attachmentId: id })}
         >
-          <StatusTag {...ATTACHMENT_ICONS[kind]} label={name} />
+          <StatusTag {...ATTACHMENT_ICONS[kind]} label={name} numberOfLines={1} />
         </Touchable>
       ))}
       <AttachButton record={record} event={event} />

@@ -12,9 +12,10 @@ interface StatusTagProps {
   tone: Tone;
   /** `dot` for a status; an icon for a deadline or a property. */
   icon?: IconName | 'dot';
+  numberOfLines?: number;
 }
 
-export function StatusTag({ label, tone, icon }: StatusTagProps): ReactElement {
+export function StatusTag({ label, tone, icon, numberOfLines }: StatusTagProps): ReactElement {
   const { tint } = useTheme().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>
@@ -23,7 +24,7 @@ export function StatusTag({ label, tone, icon }: StatusTagProps): ReactElement {
       ) : (
         icon && <Icon name={icon} size={14} tone={tone} />
       )}
-      <AppText variant="tag" tone={tone}>
+      <AppText variant="tag" tone={tone} numberOfLines={numberOfLines}>
         {label}
       </AppText>
     </View>

@@ -65,8 +65,7 @@ async function applyBackup(
   const { services } = registry;
   const { addCases, updateCase, reload } = registry.resolve(createCaseStore).getState();
   const localCases = await loadCases(registry);
-  const comparisons = compareCases(backup.cases, localCases);
-  const plan = planMerge(comparisons, choices);
+  const plan = planMerge(compareCases(backup.cases, localCases), choices);
   const unreadableRecords = planUnreadableRecords(backup, localCases, plan);
   const targetIds = new Map(plan.targetIds);
   for (const { caseId } of unreadableRecords)
@@ -86,8 +85,8 @@ async function applyBackup(
   }
   for (const mergeSection of backup.sectionMerges) await mergeSection();
 
-  const equalCount = comparisons.filter(({ outcome }) => outcome === 'equal').length;
-  if (equalCount === localCases.cases.size) {
+  const coveredIds = new Set(plan.targetIds.values());
+  if ([...localCases.cases.keys()].every((caseId) => coveredIds.has(caseId))) {
     // The device holds no case that the file lacks, so the file counts as its last backup.
     const { update } = registry.resolve(createBackupStatusStore).getState();
     await update((status) => ({ lastBackupAt: backup.createdAt, ...status }));
