@@ -6,6 +6,9 @@ import type { Content } from './content/content';
 import { createDatabase, type Database } from './database/connection';
 import { createMailer, type Mailer } from './mail/mailer';
 
+/** Detection takes up to twice this, which must stay below the upload queue's timeout. */
+const UPLOAD_STALL_TIMEOUT_MS = 15_000;
+
 export interface Dependencies {
   config: Config;
   content: Content;
@@ -15,6 +18,7 @@ export interface Dependencies {
   getCurrentTime: () => Date;
   aiTimeoutMs: number;
   wikiTimeoutMs: number;
+  uploadStallTimeoutMs: number;
   /** Standard output when absent. */
   logStream?: { write: (line: string) => void };
 }
@@ -29,5 +33,6 @@ export function createDependencies(config: Config, content: Content): Dependenci
     getCurrentTime: () => new Date(),
     aiTimeoutMs: AI_TIMEOUT_MS,
     wikiTimeoutMs: LIVE_SEARCH_TIMEOUT_MS,
+    uploadStallTimeoutMs: UPLOAD_STALL_TIMEOUT_MS,
   };
 }

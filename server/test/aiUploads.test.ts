@@ -18,6 +18,14 @@ function uploadPhoto(baseUrl, { headers }, byteCount, signal) {
   return fetch(`${baseUrl}/ai/photo`, { method: 'POST', headers, body, signal });
 }
 
+/** Sends the start of a body of unstated length, which takes the largest share of the queue. */
+function startStalledUpload(baseUrl, user) {
+  const headers = { ...user.headers, 'content-type': 'multipart/form-data; boundary=b' };
+  const request = http.request(`${baseUrl}/ai/photo`, { method: 'POST', headers });
+  request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nstart');
+  return request;
+}
+
 describe('validation', () => {
   it.each([
     [MAX_UPLOAD_BYTES, 200],
@@ -49,6 +57,16 @@ describe('validation', () => {
       expect(requests[0].body).toContain(`filename="recording.${extension}"`);
     },
   );
+
+  it('relabels an M4A file that has the 3GP brand, under any field name', async () => {
+    const { user, requests } = await connectProvider(backend);
+    const bytes = readFixture('media/silence-120s.m4a');
+    bytes.write('ftyp3gp4', 4);
+    const form = new FormData();
+    form.append('audio', new Blob([bytes]));
+    expect((await user.post('/ai/voice', form)).statusCode).toBe(200);
+    expect(requests[0].body).toMatch(/filename="recording\.m4a"[^]*ftypM4A /);
+  });
 
   it.each([
     ['voice', 'media/silence-121s.m4a', 413, 'audioTooLong'],
@@ -100,19 +118,24 @@ describe('memory bound', () => {
     const countCounters = async (count) =>
       (await backend.runQuery(`SELECT FROM limit_counters WHERE count = ${count}`)).length;
 
-    const requests = await sendConcurrently(9, () => {
-      const headers = { ...user.headers, 'content-type': 'multipart/form-data; boundary=b' };
-      const request = http.request(`${baseUrl}/ai/photo`, { method: 'POST', headers });
-      request.write(
-        '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nstart',
-      );
-      return request;
-    });
+    const requests = await sendConcurrently(9, () => startStalledUpload(baseUrl, user));
     await waitUntil(async () => (await countCounters(9)) === 2);
     await Promise.all(requests.map((request) => once(request.destroy(), 'error')));
     await waitUntil(() => countCounters(0));
 
     expect((await uploadPhoto(baseUrl, user, MAX_UPLOAD_BYTES)).status).toBe(200);
+  });
+
+  it('disconnects stalled uploads, so that the queue advances', async () => {
+    const { api, user } = await connectProvider(backend, {
+      overrides: { uploadStallTimeoutMs: 20 },
+    });
+    const baseUrl = await api.startListening();
+    const errorCodes = await sendConcurrently(9, async () => {
+      const [error] = await once(startStalledUpload(baseUrl, user), 'error');
+      return error.code;
+    });
+    expect(errorCodes).toEqual(Array(9).fill('ECONNRESET'));
   });
 
   it('cancels the provider request when the client disconnects', async () => {

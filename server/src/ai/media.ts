@@ -1,13 +1,13 @@
-import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 
-import { MAX_AUDIO_SECONDS, MAX_UPLOAD_BYTES } from '@arzi/core/api/ai';
+import { MAX_AUDIO_SECONDS } from '@arzi/core/api/ai';
 
 import { ApiError } from '../http/apiError';
 
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
-const AUDIO_EXTENSIONS = ['m4a', 'mp4', 'webm', 'wav', 'mp3'];
+const AUDIO_EXTENSIONS = ['m4a', 'mp4', '3gp', 'webm', 'wav', 'mp3'];
+const MAJOR_BRAND_OFFSET = 8;
 
 /** An upload, typed by its content. The client's file name and content type are ignored. */
 export interface Media {
@@ -16,27 +16,7 @@ export interface Media {
   mimeType: string;
 }
 
-export function createUploadSizeError(): ApiError {
-  return new ApiError('payloadTooLarge', `File exceeds ${MAX_UPLOAD_BYTES} bytes`);
-}
-
-async function readFileBytes(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (!file) throw new Error('Body has no file part');
-    const bytes = await file.toBuffer();
-    // `toBuffer` misses the limit when it falls exactly on the end of a chunk.
-    if (!file.file.truncated) return bytes;
-  } catch (error) {
-    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) {
-      throw new ApiError('invalidRequest', 'Body must be multipart/form-data with one file');
-    }
-  }
-  throw createUploadSizeError();
-}
-
-async function readMedia(request: FastifyRequest, extensions: string[]): Promise<Media> {
-  const bytes = await readFileBytes(request);
+async function parseMedia(bytes: Buffer, extensions: string[]): Promise<Media> {
   const fileType = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (!fileType || !extensions.includes(fileType.ext)) {
     throw new ApiError('unsupportedMedia', `File type must be one of ${extensions.join(', ')}`);
@@ -44,12 +24,17 @@ async function readMedia(request: FastifyRequest, extensions: string[]): Promise
   return { bytes, extension: fileType.ext, mimeType: fileType.mime };
 }
 
-export function readImage(request: FastifyRequest): Promise<Media> {
-  return readMedia(request, IMAGE_EXTENSIONS);
+export function parseImage(bytes: Buffer): Promise<Media> {
+  return parseMedia(bytes, IMAGE_EXTENSIONS);
 }
 
-export async function readAudio(request: FastifyRequest): Promise<Media> {
-  const audio = await readMedia(request, AUDIO_EXTENSIONS);
+export async function parseAudio(bytes: Buffer): Promise<Media> {
+  const audio = await parseMedia(bytes, AUDIO_EXTENSIONS);
+  if (audio.extension === '3gp') {
+    // Some Android phones brand an M4A file as 3GP, the same container, which providers refuse.
+    bytes.write('M4A ', MAJOR_BRAND_OFFSET);
+    return parseAudio(bytes);
+  }
   const metadata = await parseBuffer(audio.bytes, audio.mimeType, {
     duration: true,
     skipCovers: true,

@@ -10,8 +10,9 @@ import {
 import type { Dependencies } from '../dependencies';
 import { requireSetting } from '../http/requireSetting';
 import type { RouteScope } from '../http/routeRegistrar';
-import { readAudio, readImage } from './media';
+import { parseAudio, parseImage } from './media';
 import { createImageReadingMessages } from './prompts';
+import { readUpload } from './readUpload';
 import { runTool } from './runTool';
 import { createUploadQueue } from './uploadQueue';
 
@@ -22,6 +23,7 @@ export async function registerAiRoutes(
   scope: RouteScope,
   dependencies: Dependencies,
 ): Promise<void> {
+  const { uploadStallTimeoutMs } = dependencies;
   const enqueueUpload = createUploadQueue();
   await scope.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, parts: 4, fieldSize: 1024 },
@@ -42,9 +44,10 @@ export async function registerAiRoutes(
     (request, reply) => {
       const model = requireSetting(dependencies.config, 'AI_TRANSCRIPTION_MODEL');
       return runTool(dependencies, reply, 'voice', (provider) =>
-        enqueueUpload(request, async () =>
-          provider.transcribeAudio(model, await readAudio(request)),
-        ),
+        enqueueUpload(request, async () => {
+          const audio = await parseAudio(await readUpload(request, uploadStallTimeoutMs));
+          return provider.transcribeAudio(model, audio);
+        }),
       );
     },
   );
@@ -55,9 +58,10 @@ export async function registerAiRoutes(
     (request, reply) => {
       const model = requireSetting(dependencies.config, 'AI_VISION_MODEL');
       return runTool(dependencies, reply, 'photo', (provider) =>
-        enqueueUpload(request, async () =>
-          provider.completeChat(model, createImageReadingMessages(await readImage(request))),
-        ),
+        enqueueUpload(request, async () => {
+          const image = await parseImage(await readUpload(request, uploadStallTimeoutMs));
+          return provider.completeChat(model, createImageReadingMessages(image));
+        }),
       );
     },
   );

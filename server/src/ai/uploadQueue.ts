@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { MAX_UPLOAD_BYTES } from '@arzi/core/api/ai';
 
 import { ApiError } from '../http/apiError';
-import { createUploadSizeError } from './media';
+import { createUploadSizeError } from './readUpload';
 
 /** The largest file with its multipart framing. */
 const MAX_BODY_BYTES = MAX_UPLOAD_BYTES + 64 * 1024;
