@@ -46,6 +46,10 @@ describe('codes', () => {
     expect((await verifyCode(api, code)).statusCode).toBe(statusCode);
   });
 
+  it.each(['', '12345', 'abcdef'])('answers the malformed code %j with 401', async (code) => {
+    expectError(await verifyCode(await backend.createApi(), code), 401, 'invalidCode');
+  });
+
   it("refuses another address's code", async () => {
     const api = await backend.createApi();
     expectError(

@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
 import { z } from 'zod';
 
-import { emailSchema, signInCodeSchema } from '@arzi/core/api/auth';
+import { emailSchema } from '@arzi/core/api/auth';
 
 import { sendEmailCode, verifyEmailCode } from '../auth/emailCodes';
 import type { Dependencies } from '../dependencies';
@@ -39,9 +39,7 @@ export async function registerDeletionPageRoutes(
         await sendEmailCode(dependencies, request, email, 'deleteAccount');
         return sendPage(reply, createCodePage({ language, email }));
       }
-      const code = signInCodeSchema.safeParse(form.code).data;
-      if (!code) throw new ApiError('invalidCode', 'Malformed code');
-      await verifyEmailCode(dependencies, request, { email, code }, 'deleteAccount');
+      await verifyEmailCode(dependencies, request, { email, code: form.code }, 'deleteAccount');
       await deleteAccount(dependencies.database, email);
       return sendPage(reply, createDeletedPage(language));
     } catch (error) {

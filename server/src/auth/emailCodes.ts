@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
-import { SIGN_IN_CODE_LENGTH, type VerifyRequest } from '@arzi/core/api/auth';
+import { SIGN_IN_CODE_LENGTH, signInCodeSchema, type VerifyRequest } from '@arzi/core/api/auth';
 
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -56,10 +56,12 @@ export async function sendEmailCode(
 export async function verifyEmailCode(
   dependencies: Dependencies,
   request: FastifyRequest,
-  { email, code }: VerifyRequest,
+  { email, code: unparsedCode }: VerifyRequest,
   purpose: CodePurpose,
 ): Promise<void> {
   const { config, database, getCurrentTime } = dependencies;
+  const code = signInCodeSchema.safeParse(unparsedCode).data;
+  if (!code) throw new ApiError('invalidCode', `code must have ${SIGN_IN_CODE_LENGTH} digits`);
   await consumeIpLimit(dependencies, request);
 
   const emailHash = hashWithSecret(config.AUTH_SECRET, email);

@@ -1,4 +1,8 @@
-import { requestCodeRequestSchema, sessionSchema, verifyRequestSchema } from '@arzi/core/api/auth';
+import {
+  requestCodeRequestSchema,
+  sessionSchema,
+  unparsedVerifyRequestSchema,
+} from '@arzi/core/api/auth';
 
 import { createSession } from '../account/repository';
 import type { Dependencies } from '../dependencies';
@@ -26,7 +30,7 @@ export function registerSignInRoutes(scope: RouteScope, dependencies: Dependenci
     {
       schema: {
         summary: 'Exchange a code for a token',
-        body: verifyRequestSchema,
+        body: unparsedVerifyRequestSchema,
         response: { 200: sessionSchema },
       },
     },

@@ -18,6 +18,8 @@ export const requestCodeRequestSchema = z.object({ email: emailSchema });
 
 /** `POST /auth/verify` */
 export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
+/** As the server reads it: a malformed code is a wrong code (401), not an invalid request. */
+export const unparsedVerifyRequestSchema = verifyRequestSchema.extend({ code: z.string() });
 export const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 
 export type RequestCodeRequest = z.infer<typeof requestCodeRequestSchema>;
