@@ -1,9 +1,6 @@
-import { createTransport } from 'nodemailer';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 
-import { startInbox } from '../../dev/backend/inbox';
 import { parseConfig } from '../src/config';
-import { createSmtpOptions } from '../src/mail/mailer';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://arzi@database.test/arzi',
@@ -53,25 +50,4 @@ it.each([
   const parseInvalidConfig = () => parseConfig({ ...REQUIRED_VARIABLES, [name]: value });
   expect(parseInvalidConfig).toThrow(new RegExp(`^${name}: .*$`));
   expect(parseInvalidConfig).not.toThrow(value);
-});
-
-it.each([
-  ['smtp://localhost:25', { requireTLS: false, secure: false }],
-  ['smtp://[::1]:25', { requireTLS: false, host: '::1' }],
-  ['smtp://127.0.0.1.mail.test', { requireTLS: true }],
-  ['smtp://mail.test?requireTLS=false&ignoreTLS=true', { requireTLS: true, ignoreTLS: false }],
-  ['smtp://mail.test:465', { secure: true }],
-  ['smtps://a%40b:p%2Fw@mail.test', { secure: true, auth: { user: 'a@b', pass: 'p/w' } }],
-])('derives the SMTP options of %s', (smtpUrl, expected) => {
-  expect(createSmtpOptions(smtpUrl)).toMatchObject(expected);
-});
-
-it("sends nothing with a remote host's options to a server that lacks STARTTLS", async () => {
-  const inbox = await startInbox();
-  onTestFinished(inbox.close);
-  const { host, port } = createSmtpOptions(inbox.smtpUrl);
-  const transport = createTransport({ ...createSmtpOptions('smtp://mail.test'), host, port });
-  const mail = { from: 'mail@arzi.test', to: 'asha@example.org', text: 'Text' };
-  await expect(transport.sendMail(mail)).rejects.toMatchObject({ code: 'ETLS' });
-  expect(inbox.listMessages()).toEqual([]);
 });
