@@ -124,7 +124,17 @@ describe('configuration', () => {
     for (const tool of AI_TOOLS) {
       expectError(await user.post(`/ai/${tool}`, createToolPayload(tool)), 503, 'notConfigured');
     }
-    expect((await api.get('/info')).json()).toEqual({ aiProviderName: null });
+    expect((await api.get('/info')).json()).toEqual({ aiProviderName: null, aiTools: [] });
+  });
+
+  it.each([
+    ['voice', 'AI_TRANSCRIPTION_MODEL'],
+    ['photo', 'AI_VISION_MODEL'],
+  ])('does not list %s without %s', async (tool, variableName) => {
+    const api = await backend.createApi({ [variableName]: '' });
+    expect((await api.get('/info')).json().aiTools).toEqual(
+      AI_TOOLS.filter((name) => name !== tool),
+    );
   });
 
   it.each([
@@ -132,7 +142,7 @@ describe('configuration', () => {
     ['', '127.0.0.1'],
   ])('names the provider for AI_PROVIDER_NAME %j', async (AI_PROVIDER_NAME, aiProviderName) => {
     const api = await backend.createApi({ AI_PROVIDER_NAME });
-    expect((await api.get('/info')).json()).toEqual({ aiProviderName });
+    expect((await api.get('/info')).json()).toEqual({ aiProviderName, aiTools: AI_TOOLS });
   });
 });
 

@@ -119,6 +119,12 @@ test.each([
   },
 );
 
+test('a tool without a model is reported before anything is recorded', async () => {
+  await renderAiTools('ai/voice', { aiTools: ['draft', 'photo'] });
+  expect(await screen.findByText('This AI tool is not set up')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeDisabled();
+});
+
 describe('photo', () => {
   test('one byte over 10 MB is refused and deleted, and 10 MB is sent', async () => {
     await renderAiTools('ai/photo');

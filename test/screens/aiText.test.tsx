@@ -122,7 +122,7 @@ describe('requests', () => {
   });
 
   test('a server without a provider is reported before anything is typed', async () => {
-    await renderAiTools('ai/draft', { aiProviderName: null });
+    await renderAiTools('ai/draft', { aiTools: [] });
     expect(await screen.findByText('This AI tool is not set up')).toBeOnTheScreen();
   });
 

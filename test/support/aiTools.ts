@@ -1,3 +1,4 @@
+import { AI_TOOLS } from '@arzi/core/api/ai';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeApi, TEST_ACCOUNT } from '../fakes/fakeApi';
@@ -13,7 +14,7 @@ export async function renderAiTools(
   {
     consentKinds = ['text', 'voice', 'photo'],
     reply = () => [200, AI_RESPONSE],
-    aiProviderName = 'Example AI',
+    aiTools = AI_TOOLS,
     records = {},
     prepareApi = undefined,
     ...options
@@ -27,7 +28,7 @@ export async function renderAiTools(
     records: { aiConsent: { schemaVersion: 1, acceptedAt }, ...records },
     ...options,
   });
-  api.onGet('/info').reply(200, { aiProviderName });
+  api.onGet('/info').reply(200, { aiProviderName: 'Example AI', aiTools });
   api.onPost('/auth/request-code').reply(204);
   api.onPost('/auth/verify').reply(200, { token: 'token-2', userId: TEST_ACCOUNT.userId });
   api.onPost(/^\/ai\/(?!report)/).reply(reply);

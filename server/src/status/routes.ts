@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { AI_TEXT_TOOLS } from '@arzi/core/api/ai';
 import { serverInfoSchema } from '@arzi/core/api/info';
 
 import { users } from '../database/schema';
@@ -24,9 +25,19 @@ export function registerStatusRoutes(scope: RouteScope, { config, database }: De
   const aiProviderName = config.AI_BASE_URL
     ? (config.AI_PROVIDER_NAME ?? new URL(config.AI_BASE_URL).hostname)
     : null;
+  const aiTools = [
+    ...(config.AI_TEXT_MODEL ? AI_TEXT_TOOLS : []),
+    ...(config.AI_TRANSCRIPTION_MODEL ? ['voice'] : []),
+    ...(config.AI_VISION_MODEL ? ['photo'] : []),
+  ];
   scope.get(
     '/info',
-    { schema: { summary: "The AI provider's name", response: { 200: serverInfoSchema } } },
-    () => ({ aiProviderName }),
+    {
+      schema: {
+        summary: "The AI provider's name and the configured tools",
+        response: { 200: serverInfoSchema },
+      },
+    },
+    () => ({ aiProviderName, aiTools }),
   );
 }

@@ -3,8 +3,9 @@ import { fetchServerInfo } from '@/services/api/ai';
 import { hasErrorCode } from '@/services/api/apiError';
 
 interface AiProvider {
-  /** Undefined while unknown; null if the app has no server or the server has no provider. */
-  providerName: string | null | undefined;
+  providerName: string | undefined;
+  /** Undefined while unknown; empty if the app has no server or the server has no provider. */
+  configuredTools: string[] | undefined;
   isLoading: boolean;
 }
 
@@ -15,7 +16,8 @@ export function useAiProvider(enabled = true): AiProvider {
     enabled,
   });
   return {
-    providerName: hasErrorCode(error, 'notConfigured') ? null : data?.aiProviderName,
+    providerName: data?.aiProviderName ?? undefined,
+    configuredTools: hasErrorCode(error, 'notConfigured') ? [] : data?.aiTools,
     isLoading,
   };
 }

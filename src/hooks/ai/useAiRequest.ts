@@ -13,7 +13,7 @@ import { useAiProvider } from './useAiProvider';
 
 export interface AiRequest {
   tool: AiTool;
-  providerName: string | null | undefined;
+  providerName: string | undefined;
   /** Why nothing can be sent at present. */
   blocker: 'offline' | 'notConfigured' | undefined;
   isPending: boolean;
@@ -28,7 +28,7 @@ export interface AiRequest {
 /** Mount it only after consent: it asks the server for the provider's name. Unmounting cancels. */
 export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => void): AiRequest {
   const { t } = useTranslation('ai');
-  const { providerName } = useAiProvider();
+  const { providerName, configuredTools } = useAiProvider();
   const connectionBlocker = useIsOnline() ? undefined : 'offline';
   const abortController = useRef<AbortController>(undefined);
 
@@ -54,7 +54,7 @@ export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => 
   return {
     tool,
     providerName,
-    blocker: providerName === null ? 'notConfigured' : connectionBlocker,
+    blocker: configuredTools?.includes(tool) === false ? 'notConfigured' : connectionBlocker,
     isPending,
     result: data,
     error,
