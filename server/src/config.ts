@@ -46,6 +46,7 @@ const configSchema = z
       .optional(),
     CORS_ORIGINS: commaSeparatedSchema.optional(),
     SIGN_IN_IP_HOURLY_LIMIT: positiveIntegerSchema.default(1_000),
+    SEARCH_IP_MINUTE_LIMIT: positiveIntegerSchema.default(600),
     // No level below info: libraries log request headers at those levels.
     LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
     WIKI_BASE_URL: httpUrlSchema.optional(),

@@ -24,6 +24,22 @@ it('returns id, title, summary and url without sign-in', async () => {
   expect(api.dependencies.wikiTimeoutMs).toBe(8_000);
 });
 
+it('limits searches per IP address without calling the wiki', async () => {
+  const wiki = await startUpstream((reply) => reply.end(feed));
+  const { server } = await backend.createApi({
+    WIKI_BASE_URL: wiki.url,
+    SEARCH_IP_MINUTE_LIMIT: '1',
+  });
+  const responses = await Promise.all(
+    ['192.0.2.1', '192.0.2.2', '192.0.2.1'].map((remoteAddress) =>
+      server.inject({ url: '/search?q=appeal', remoteAddress }),
+    ),
+  );
+  expectError(responses[2], 429, 'rateLimited');
+  expect(responses[2].headers['retry-after']).toMatch(/^\d+$/);
+  expect(wiki.requests).toHaveLength(2);
+});
+
 it('sends the words of a query without operators', async () => {
   const { urls, queries } = await runSearch('-first OR "appeal" @hi &mode=list', (reply) =>
     reply.end(feed),
