@@ -25,6 +25,8 @@ const LIGHT_COLORS = {
   tabBar: '#1C1C1E',
   onTabBar: '#FFFFFF',
   onTabBarMuted: '#9A9A9E',
+  chartRed: '#B91C1C',
+  chartAmber: '#D97706',
   scrim: 'rgba(0, 0, 0, 0.45)',
 };
 
@@ -46,6 +48,8 @@ const DARK_COLORS: Record<ColorName, string> = {
   hero: '#204036',
   tabBar: '#29312E',
   onTabBarMuted: '#9AA5A0',
+  chartRed: '#F87171',
+  chartAmber: '#F7C667',
 };
 
 export interface Theme {

@@ -22,6 +22,8 @@ export interface CaseState extends LoadedCases {
   addCases: (records: readonly CaseRecord[]) => Promise<void>;
   /** Applies `update` to the latest record. Does nothing if the case has been deleted. */
   updateCase: (caseId: string, update: CaseUpdate) => Promise<void>;
+  /** Continues past a failed write and changes the state once. Resolves to the errors by case id. */
+  updateCases: (caseIds: readonly string[], update: CaseUpdate) => Promise<Map<string, unknown>>;
   deleteCase: (caseId: string) => Promise<void>;
 }
 
@@ -52,15 +54,28 @@ export function createCaseStore({
           set({ cases });
         }
       }),
-    updateCase: (caseId, update) =>
+    async updateCase(caseId, update) {
+      const errors = await get().updateCases([caseId], update);
+      if (errors.has(caseId)) throw errors.get(caseId);
+    },
+    updateCases: (caseIds, update) =>
       writeQueue.runExclusive(async () => {
-        const previous = get().cases.get(caseId);
-        if (!previous) return;
-        const updated = update(previous);
-        if (updated === previous) return;
-        const record = { ...updated, updatedAt: new Date().toISOString() };
-        await writeCase(keyValueStore, record, previous);
-        set({ cases: new Map(get().cases).set(caseId, record) });
+        const errors = new Map<string, unknown>();
+        let cases: Map<string, CaseRecord> | undefined;
+        for (const caseId of new Set(caseIds)) {
+          try {
+            const previous = get().cases.get(caseId);
+            const updated = previous && update(previous);
+            if (!updated || updated === previous) continue;
+            const record = { ...updated, updatedAt: new Date().toISOString() };
+            await writeCase(keyValueStore, record, previous);
+            (cases ??= new Map(get().cases)).set(caseId, record);
+          } catch (error) {
+            errors.set(caseId, error);
+          }
+        }
+        if (cases) set({ cases });
+        return errors;
       }),
     deleteCase: (caseId) =>
       writeQueue.runExclusive(async () => {

@@ -1,5 +1,4 @@
 import { addNote, saveEvent } from '@arzi/core/cases/updateCase';
-import { addCalendarDays } from '@arzi/core/dates/calendarDate';
 
 import { createI18n } from '@/i18n/i18n';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
@@ -8,7 +7,11 @@ import { createNotificationStore } from '@/stores/notificationStore';
 import { createStoreRegistry } from '@/stores/storeRegistry';
 
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildCaseWithReminders, buildReplyReminder } from '../fixtures/reminderCases';
+import {
+  buildCaseWithReminders,
+  buildDailyCases,
+  buildReplyReminder,
+} from '../fixtures/reminderCases';
 import { buildStoredEntries } from '../fixtures/storedData';
 
 const INITIAL_IDS = ['road-repair@2026-04-28T09:00', 'road-repair@2026-04-30T09:00'];
@@ -174,13 +177,7 @@ test('S16: a 48-hour deadline schedules nothing in the past and names its time',
 
 describe('S22: 300 cases', () => {
   const now = '2026-10-28T08:00';
-  const cases = Array.from({ length: 300 }, (_, index) =>
-    buildCaseWithReminders({
-      id: `case-${index}`,
-      events: [{ type: 'received', date: addCalendarDays('2026-01-01', index) }],
-      reminders: [1, 3, 7].map((leadDays) => buildReplyReminder(leadDays)),
-    }),
-  );
+  const cases = buildDailyCases(300);
 
   test('the soonest fit the cap, the last asks to open the app, and opening refills', async () => {
     const { notifier, store } = await launchStores({ now, cases });

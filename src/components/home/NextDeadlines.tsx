@@ -58,7 +58,7 @@ export function NextDeadlines({ records, now }: Pick<CaseList, 'records' | 'now'
     <>
       <GroupHeading
         title={t('deadlines.title')}
-        action={{ label: t('common:action.seeAll'), onPress: openCases }}
+        action={{ label: t('common:action.seeAll'), onPress: () => navigation.navigate('Agenda') }}
       />
       <RowGroup>
         {entries.map((entry) => (

@@ -7,6 +7,7 @@ import { AI_ROUTES, type AiParamList } from './ai';
 import { ATTACHMENTS_ROUTES, type AttachmentsParamList } from './attachments';
 import { BACKUP_ROUTES, type BackupParamList } from './backup';
 import { CASES_ROUTES, type CasesParamList } from './cases';
+import { DESK_ROUTES, type DeskParamList } from './desk';
 import { GUIDE_ROUTES, type GuideParamList } from './guide';
 import { LEARNING_ROUTES, type LearningParamList } from './learning';
 import { LETTERS_ROUTES, type LettersParamList } from './letters';
@@ -20,6 +21,7 @@ type StackParamList = AccountParamList &
   AttachmentsParamList &
   BackupParamList &
   CasesParamList &
+  DeskParamList &
   GuideParamList &
   LearningParamList &
   LettersParamList &
@@ -39,6 +41,7 @@ export const STACK_ROUTES: RouteTable<StackParamList> = {
   ...ATTACHMENTS_ROUTES,
   ...BACKUP_ROUTES,
   ...CASES_ROUTES,
+  ...DESK_ROUTES,
   ...GUIDE_ROUTES,
   ...LEARNING_ROUTES,
   ...LETTERS_ROUTES,

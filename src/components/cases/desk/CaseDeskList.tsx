@@ -1,78 +1,79 @@
-import { type CaseStatus, getStatus } from '@arzi/core/cases/caseFacts';
+import { listOpenCases } from '@arzi/core/caseSearch/filterCases';
 import { type CaseGroup, groupParts } from '@arzi/core/splitRequests/groupParts';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CaseGroupCard } from '@/components/splitRequests/CaseGroupCard';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
-import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
-import { useCaseList } from '@/hooks/cases/useCaseList';
+import type { CaseDesk } from '@/hooks/desk/useCaseDesk';
+import type { CaseSelection } from '@/hooks/desk/useCaseSelection';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
 import { CaseDeskPlaceholder } from './CaseDeskPlaceholder';
-import { StatusFilter } from './StatusFilter';
-import { UnreadableCasesNotice } from './UnreadableCasesNotice';
+import { DeskListHeader } from './DeskListHeader';
+import { SelectableCaseRow } from './SelectableCaseRow';
 
 // Anchoring the visible rows would leave a case that becomes the most urgent above the viewport.
 const UNANCHORED = { disabled: true };
 
-export function CaseDeskList(): ReactElement {
+export function CaseDeskList({
+  desk,
+  selection,
+}: {
+  desk: CaseDesk;
+  selection: CaseSelection;
+}): ReactElement {
   const { clearance } = useTabBarLayout();
-  const { status, records, unreadableCases, now } = useCaseList();
+  const { status, records, listedRecords, now, query, view } = desk;
   const listRef = useRef<FlashListRef<CaseGroup>>(null);
-  const [statusFilter, setStatusFilter] = useState<CaseStatus>();
-  const visibleRecords = useMemo(
-    () => (statusFilter ? records.filter((record) => getStatus(record) === statusFilter) : records),
-    [records, statusFilter],
+  const isSelecting = selection.selectedIds !== undefined;
+  // A selectable row holds only the open parts that match, so ticking it selects no other part.
+  const groups = useMemo(
+    () =>
+      isSelecting ? groupParts(listOpenCases(listedRecords)) : groupParts(listedRecords, records),
+    [isSelecting, listedRecords, records],
   );
-  const groups = useMemo(() => groupParts(visibleRecords, records), [visibleRecords, records]);
-  const renderCase = useCallback(
+  const renderGroup = useCallback(
     ({ item }: { item: CaseGroup }) => (
       <View style={styles.row}>
-        <CaseGroupCard group={item} now={now} />
+        {isSelecting ? (
+          <SelectableCaseRow group={item} now={now} selection={selection} />
+        ) : (
+          <CaseGroupCard group={item} now={now} />
+        )}
       </View>
     ),
-    [now],
+    [isSelecting, now, selection],
   );
 
-  function changeFilter(nextFilter?: CaseStatus): void {
+  useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setStatusFilter(nextFilter);
-  }
+  }, [query, view]);
 
   return (
-    <>
-      <Column gap="sm" style={styles.header}>
-        {records.length > 0 && (
-          <StatusFilter records={records} value={statusFilter} onChange={changeFilter} />
-        )}
-      </Column>
-      <FlashList
-        ref={listRef}
-        data={groups}
-        keyExtractor={({ id }) => id}
-        renderItem={renderCase}
-        maintainVisibleContentPosition={UNANCHORED}
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.lg,
-          paddingBottom: clearance + FLOATING_BUTTON_CLEARANCE,
-        }}
-        ListHeaderComponent={<UnreadableCasesNotice unreadableCases={unreadableCases} />}
-        ListEmptyComponent={
-          <CaseDeskPlaceholder
-            status={status}
-            isFiltered={records.length > 0}
-            onClearFilter={() => changeFilter()}
-          />
-        }
-      />
-    </>
+    <FlashList
+      ref={listRef}
+      data={groups}
+      keyExtractor={({ id }) => id}
+      renderItem={renderGroup}
+      maintainVisibleContentPosition={UNANCHORED}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingBottom: isSelecting ? 0 : clearance + FLOATING_BUTTON_CLEARANCE,
+      }}
+      ListHeaderComponent={<DeskListHeader desk={desk} isSelecting={isSelecting} />}
+      ListEmptyComponent={
+        <CaseDeskPlaceholder
+          status={status}
+          isFiltered={records.length > 0}
+          onClearFilter={desk.clearCriteria}
+        />
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  row: { paddingBottom: SPACING.sm },
-});
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.sm } });

@@ -8,9 +8,8 @@ import { ChipScroller, CountChip } from '@/components/ui/CountChip';
 
 interface StatusFilterProps {
   records: readonly CaseRecord[];
-  /** Undefined selects every status. */
-  value: CaseStatus | undefined;
-  onChange: (status: CaseStatus | undefined) => void;
+  value: CaseStatus | 'all';
+  onChange: (status: CaseStatus | 'all') => void;
 }
 
 function countByStatus(records: readonly CaseRecord[]): Partial<Record<CaseStatus, number>> {
@@ -27,8 +26,8 @@ export function StatusFilter({ records, value, onChange }: StatusFilterProps): R
       <CountChip
         label={t('desk.all')}
         count={records.length}
-        selected={!value}
-        onPress={() => onChange(undefined)}
+        selected={value === 'all'}
+        onPress={() => onChange('all')}
       />
       {CASE_STATUSES.filter((status) => counts[status] || status === value).map((status) => (
         <CountChip

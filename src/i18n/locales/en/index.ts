@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as agenda } from './agenda.json';
 export { default as ai } from './ai.json';
 export { default as appeals } from './appeals.json';
 export { default as appLock } from './appLock.json';
@@ -8,6 +9,7 @@ export { default as caseFile } from './caseFile.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
 export { default as deadlines } from './deadlines.json';
+export { default as desk } from './desk.json';
 export { default as drafting } from './drafting.json';
 export { default as events } from './events.json';
 export { default as guide } from './guide.json';

@@ -1,0 +1,97 @@
+import { CASE_STATUSES } from '@arzi/core/cases/caseFacts';
+import { CASE_URGENCIES } from '@arzi/core/caseSearch/caseUrgency';
+import { CASE_DATE_FIELDS } from '@arzi/core/caseSearch/filterCases';
+import { SORT_ORDERS } from '@arzi/core/caseSearch/sortCases';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { STATUS_TONES } from '@/components/cases/CaseStatusTag';
+import { FormDateField } from '@/components/cases/editor/FormDateField';
+import { URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
+import { CountChip } from '@/components/ui/CountChip';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { Column, Row } from '@/components/ui/Layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import type { Tone } from '@/constants/theme';
+import type { DeskView } from '@/stores/deskViewStore';
+
+const LEVELS = ['central', 'state'] as const;
+
+interface ChipFieldProps {
+  control: Control<DeskView>;
+  name: 'status' | 'urgency' | 'level';
+  options: { value: string; label: string; dotTone?: Tone }[];
+}
+
+function ChipField({ control, name, options }: ChipFieldProps): ReactElement {
+  const { t } = useTranslation(['desk', 'cases']);
+  const { field } = useController({ control, name });
+  const title = t(`filter.${name}`);
+  return (
+    <Column gap="xs">
+      <GroupHeading title={title} />
+      <Row wrap role="radiogroup" aria-label={title} style={{ rowGap: 0 }}>
+        {[{ value: 'all', label: t('cases:desk.all') }, ...options].map(
+          ({ value, ...chipProps }) => (
+            <CountChip
+              key={value}
+              {...chipProps}
+              selected={value === field.value}
+              onPress={() => field.onChange(value)}
+            />
+          ),
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+export function FilterFields({ control }: { control: Control<DeskView> }): ReactElement {
+  const { t } = useTranslation(['desk', 'cases']);
+  const { field: sortOrder } = useController({ control, name: 'sortOrder' });
+  const { field: dateField } = useController({ control, name: 'dateField' });
+  return (
+    <>
+      <SelectField
+        label={t('filter.sortOrder')}
+        options={SORT_ORDERS.map((value) => ({ value, label: t(`sortOrder.${value}`) }))}
+        value={sortOrder.value}
+        onChange={sortOrder.onChange}
+      />
+      <ChipField
+        control={control}
+        name="urgency"
+        options={CASE_URGENCIES.map((value) => ({
+          value,
+          label: t(`urgency.${value}`),
+          dotTone: value === 'noDeadline' ? 'neutral' : URGENCY_STYLES[value].tone,
+        }))}
+      />
+      <ChipField
+        control={control}
+        name="status"
+        options={CASE_STATUSES.map((value) => ({
+          value,
+          label: t(`cases:status.${value}`),
+          dotTone: STATUS_TONES[value],
+        }))}
+      />
+      <ChipField
+        control={control}
+        name="level"
+        options={LEVELS.map((value) => ({ value, label: t(`cases:level.${value}`) }))}
+      />
+      <GroupHeading title={t('filter.dates')} />
+      <SegmentedControl
+        label={t('filter.dates')}
+        options={CASE_DATE_FIELDS.map((value) => ({ value, label: t(`dateField.${value}`) }))}
+        value={dateField.value}
+        onChange={dateField.onChange}
+      />
+      <FormDateField clearable control={control} name="startDate" label={t('filter.startDate')} />
+      <FormDateField clearable control={control} name="endDate" label={t('filter.endDate')} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import type { RouteTable } from '@/navigation/routeTable';
+
+export type DeskParamList = {
+  CaseFilter: undefined;
+  Agenda: undefined;
+};
+
+export const DESK_ROUTES: RouteTable<DeskParamList> = {
+  CaseFilter: { path: 'case-filter', load: () => import('@/screens/cases/CaseFilterScreen') },
+  Agenda: { path: 'agenda', load: () => import('@/screens/agenda/AgendaScreen') },
+};
