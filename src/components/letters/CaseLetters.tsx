@@ -2,6 +2,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatDate } from '@arzi/core/dates/formatDate';
 import { LETTER_DEFINITIONS, WRITABLE_LETTER_KINDS } from '@arzi/core/letters/letterDefinitions';
+import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ import { useNow } from '@/hooks/useNow';
 
 /** A case's filed letters, those in progress, and those that can be written now. */
 export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
-  const { t } = useTranslation('letters');
+  const { t } = useTranslation(['letters', 'officer']);
   const language = useLanguage();
   const navigation = useAppNavigation();
   const now = useNow();
@@ -23,6 +24,7 @@ export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
 
   const rows = WRITABLE_LETTER_KINDS.flatMap((kind) => {
     const title = t(`kind.${kind}.name`);
+    const namespace = isOfficerLetterKind(kind) ? 'officer' : 'letters';
     const filedRows = getTimeline(record)
       .filter(({ id }) =>
         record.filedLetters.some((filed) => filed.eventId === id && filed.kind === kind),
@@ -32,21 +34,25 @@ export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
           key={eventId}
           icon="document-text-outline"
           title={title}
-          caption={t('list.filed', { date: formatDate(date, language, 'medium') })}
+          caption={t(`${namespace}:list.filed`, { date: formatDate(date, language, 'medium') })}
           onPress={() => navigation.navigate('Letter', { caseId: record.id, kind, eventId })}
         />
       ));
     const isWritten = LETTER_DEFINITIONS[kind].isWritten(record);
     const isApplicable = LETTER_DEFINITIONS[kind].isApplicable(record, now);
-    if (!isApplicable && (!isWritten || filedRows.length > 0)) return filedRows;
-    const writtenCaption = t(isApplicable ? 'list.draft' : 'list.generated');
+    if (!isApplicable && (!isWritten || filedRows.length > 0 || isOfficerLetterKind(kind)))
+      return filedRows;
+    const writtenCaption = t(isApplicable ? `${namespace}:list.draft` : 'list.generated');
+    const unwrittenCaption = t(
+      isOfficerLetterKind(kind) ? `officer:purpose.${kind}` : 'list.unwritten',
+    );
     return [
       ...filedRows,
       <ListRow
         key={kind}
         icon={isApplicable ? 'create-outline' : 'document-text-outline'}
         title={title}
-        caption={isWritten ? writtenCaption : t('list.unwritten')}
+        caption={isWritten ? writtenCaption : unwrittenCaption}
         onPress={() => openLetter(record, kind)}
       />,
     ];

@@ -2,6 +2,7 @@ import { formatDate } from '@arzi/core/dates/formatDate';
 import type { Language } from '@arzi/core/language';
 import { BLANK } from '@arzi/core/letters/letter';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import { discardLetterEdit, keepLetterEdit } from '@arzi/core/letters/savedLetters';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,7 @@ export function LetterCard({
   current: { kind, letter, text, generated, isEdited, isOutdated, filing },
   flushForm = () => Promise.resolve(true),
 }: LetterCardProps): ReactElement {
-  const { t } = useTranslation(['letters', 'common']);
+  const { t } = useTranslation(['letters', 'common', 'officer']);
   const appLanguage = useLanguage();
   const navigation = useAppNavigation();
   const { updateCase } = useCaseActions();
@@ -75,7 +76,9 @@ export function LetterCard({
       {filing && (
         <InlineNotice
           icon="lock-closed"
-          message={t('filedCopy', { date: formatDate(filing.date, appLanguage) })}
+          message={t(isOfficerLetterKind(kind) ? 'officer:sentCopy' : 'filedCopy', {
+            date: formatDate(filing.date, appLanguage),
+          })}
         />
       )}
       {isOutdated && (

@@ -1,8 +1,10 @@
 import { findFirstEvent } from '@arzi/core/cases/timeline';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HowToSend } from '@/components/officer/HowToSend';
 import { Button } from '@/components/ui/Button';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { InlineNotice } from '@/components/ui/InlineNotice';
@@ -30,7 +32,10 @@ export function LetterDetail(source: LetterSource): ReactElement {
   const isSent = Boolean(
     current.filing ?? (!isApplicable(record, now) && findFirstEvent(record, filingEventType)),
   );
-  const openForm = (): void => navigation.popTo(LETTER_FORM_ROUTES[kind], { caseId: record.id });
+  const openForm = (): void =>
+    isOfficerLetterKind(kind)
+      ? navigation.popTo('OfficerLetter', { caseId: record.id, kind })
+      : navigation.popTo(LETTER_FORM_ROUTES[kind], { caseId: record.id });
   return (
     <Screen
       title={t(`kind.${kind}.header`)}
@@ -56,7 +61,12 @@ export function LetterDetail(source: LetterSource): ReactElement {
           <FilingChecklist current={current} />
         </>
       )}
-      {!isSent && <HowToFile {...source} current={current} onFixFaults={openForm} />}
+      {!isSent &&
+        (isOfficerLetterKind(kind) ? (
+          <HowToSend record={record} kind={kind} />
+        ) : (
+          <HowToFile {...source} current={current} onFixFaults={openForm} />
+        ))}
     </Screen>
   );
 }

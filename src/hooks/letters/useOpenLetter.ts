@@ -1,26 +1,32 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { LETTER_DEFINITIONS, type WritableLetterKind } from '@arzi/core/letters/letterDefinitions';
+import {
+  isOfficerLetterKind,
+  type OfficerLetterKind,
+} from '@arzi/core/letters/officer/officerForm';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { getNow } from '@/hooks/useNow';
 import type { RootParamList } from '@/navigation/routes';
 
-/** The screen that holds the form of each kind. */
+/** The screen that holds the form of each applicant's letter. An officer's is `OfficerLetter`. */
 export const LETTER_FORM_ROUTES = {
   request: 'DraftWizard',
   firstAppeal: 'FirstAppeal',
   secondAppeal: 'SecondAppeal',
   complaint: 'Complaint',
   nonCompliance: 'NonCompliance',
-} as const satisfies Record<WritableLetterKind, keyof RootParamList>;
+} as const satisfies Record<Exclude<WritableLetterKind, OfficerLetterKind>, keyof RootParamList>;
 
 /** Returns a function that opens a letter if it is ready to export, and otherwise its form. */
 export function useOpenLetter(): (record: CaseRecord, kind: WritableLetterKind) => void {
   const navigation = useAppNavigation();
   return (record, kind) => {
+    const caseId = record.id;
     const { isWritten, validateExport } = LETTER_DEFINITIONS[kind];
     const isReady = isWritten(record) && validateExport(record, getNow()).length === 0;
-    if (isReady) navigation.navigate('Letter', { caseId: record.id, kind });
-    else navigation.navigate(LETTER_FORM_ROUTES[kind], { caseId: record.id });
+    if (isReady) navigation.navigate('Letter', { caseId, kind });
+    else if (isOfficerLetterKind(kind)) navigation.navigate('OfficerLetter', { caseId, kind });
+    else navigation.navigate(LETTER_FORM_ROUTES[kind], { caseId });
   };
 }

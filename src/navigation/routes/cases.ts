@@ -1,3 +1,4 @@
+import type { CaseDirection } from '@arzi/core/cases/caseSchema';
 import type { EventType } from '@arzi/core/cases/eventSchema';
 
 import type { RouteTable } from '@/navigation/routeTable';
@@ -13,8 +14,8 @@ export type CasesParamList = {
   SplitRequest: { caseId: string };
   RequestParts: { groupId: string };
   NoteEditor: { caseId: string; noteId: string };
-  /** Without `caseId`, records a request that was filed outside the app. */
-  CaseEditor: { caseId?: string; then?: 'firstAppeal' } | undefined;
+  /** Without `caseId`, records a request filed outside the app. The role sets the default `direction`. */
+  CaseEditor: { caseId?: string; direction?: CaseDirection; then?: 'firstAppeal' } | undefined;
 };
 
 export const CASES_ROUTES: RouteTable<CasesParamList> = {

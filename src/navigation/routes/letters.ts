@@ -1,4 +1,5 @@
 import type { LetterKind } from '@arzi/core/letters/letterKinds';
+import type { OfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
@@ -14,6 +15,9 @@ export type LettersParamList = {
   /** `eventId` selects the copy that was filed with that event. */
   Letter: { caseId: string; kind: LetterKind; eventId?: string };
   LetterEditor: { caseId: string; kind: LetterKind };
+  OfficerLetter: { caseId: string; kind: OfficerLetterKind };
+  /** Records the sending of an officer's letter in progress. */
+  LetterDispatch: { caseId: string; kind: OfficerLetterKind };
 };
 
 export const LETTERS_ROUTES: RouteTable<LettersParamList> = {
@@ -34,6 +38,14 @@ export const LETTERS_ROUTES: RouteTable<LettersParamList> = {
   },
   FeeCheck: { path: 'fee-check/:caseId', load: () => import('@/screens/appeals/FeeCheckScreen') },
   Letter: { path: 'letters/:caseId/:kind', load: () => import('@/screens/letters/LetterScreen') },
+  OfficerLetter: {
+    path: 'officer-letter/:caseId/:kind',
+    load: () => import('@/screens/officer/OfficerLetterScreen'),
+  },
+  LetterDispatch: {
+    path: 'officer-letter/:caseId/:kind/dispatch',
+    load: () => import('@/screens/officer/LetterDispatchScreen'),
+  },
   LetterEditor: {
     path: 'letters/:caseId/:kind/edit',
     load: () => import('@/screens/letters/LetterEditorScreen'),

@@ -65,6 +65,7 @@ const TEXT_FIELDS = [
   'complaintForm',
   'nonComplianceForm',
   'particulars',
+  'officerForms',
   'letterEdits',
   'notes',
   'pendingNoteText',

@@ -6,6 +6,7 @@ import { type DecodedRecord, decodeRecord } from '@/services/storage/storedRecor
 import { createApplicantStore } from '@/stores/applicantStore';
 import { createBookmarkStore } from '@/stores/bookmarkStore';
 import { createLearningStore } from '@/stores/learningStore';
+import { createOfficeStore } from '@/stores/officeStore';
 import { createReadingStore } from '@/stores/readingStore';
 import type { RecordState } from '@/stores/recordStore';
 import type { StoreRegistry } from '@/stores/storeRegistry';
@@ -43,6 +44,10 @@ export function createBackupSections({ resolve }: StoreRegistry): BackupSection[
     createSection(resolve(createApplicantStore), (local, restored) =>
       local.applicantName || local.address ? local : restored,
     ),
+    createSection(resolve(createOfficeStore), (local, restored) => ({
+      ...(local.authorityName ? local : restored),
+      details: local.details.officerName ? local.details : restored.details,
+    })),
     createSection(resolve(createBookmarkStore), ({ bookmarks }, restored) => {
       const articleIds = new Set(bookmarks.map(({ articleId }) => articleId));
       const additions = restored.bookmarks.filter(({ articleId }) => !articleIds.has(articleId));

@@ -8,13 +8,16 @@ export const CASE_FLAGS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
 
 export type CaseFlag = (typeof CASE_FLAGS)[number];
 
-export interface CaseFormValues {
+export interface CaseDetails {
   title: string;
   authorityName: string;
   jurisdiction: Pick<CaseRecord, 'level' | 'stateCode'>;
   officeAddress: string;
   assignment?: CaseRecord['assignment'];
-  // The remaining fields are asked only for a new case.
+}
+
+/** Adds the fields that are asked only for a new case. */
+export interface CaseFormValues extends CaseDetails {
   flags: Record<CaseFlag, boolean>;
   /** An empty string for an event that has not happened. */
   dates: Record<'filed' | 'received' | 'replied', CalendarDate>;
@@ -39,7 +42,7 @@ export function toCaseFormValues(record: CaseRecord): CaseFormValues {
   };
 }
 
-export function applyCaseDetails(record: CaseRecord, values: CaseFormValues): CaseRecord {
+export function applyCaseDetails(record: CaseRecord, values: CaseDetails): CaseRecord {
   return {
     ...updateDraft(record, { officeAddress: values.officeAddress.trim() }),
     title: values.title.trim(),

@@ -44,6 +44,8 @@ export const caseEventSchema = z.discriminatedUnion('type', [
     officeAddress: z.string().optional(),
     /** Only some questions moved, so the clock of this case keeps running. */
     isPartial: z.boolean().optional(),
+    /** The questions that an officer's partial transfer passed on. */
+    questionIds: z.array(z.string()).optional(),
   }),
   z.object({
     ...letterFields,

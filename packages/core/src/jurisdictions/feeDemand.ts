@@ -36,7 +36,7 @@ export interface FeeDemandCheck {
   allowedAmount?: number;
 }
 
-function roundToPaise(rupees: number): number {
+export function roundToPaise(rupees: number): number {
   return Math.round(rupees * 100) / 100;
 }
 

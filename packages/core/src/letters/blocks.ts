@@ -52,6 +52,23 @@ export function createSection(heading: string, texts: Optional<string>[]): Lette
   return list ? [{ type: 'heading', text: heading }, list] : [];
 }
 
+/** Like `createSection`, for items that have their own numbers. */
+export function createNumberedSection(
+  heading: string,
+  entries: readonly { number: number; text: string }[],
+): LetterBlock[] {
+  const items = entries.map(({ number, text }) => ({
+    label: formatItemLabel(number),
+    text: toLines(text).join('\n'),
+  }));
+  return items.length > 0
+    ? [
+        { type: 'heading', text: heading },
+        { type: 'list', items },
+      ]
+    : [];
+}
+
 export function createLetter(language: Language, blocks: Optional<LetterBlock>[]): Letter {
   return { language, blocks: blocks.filter((block) => typeof block === 'object') };
 }

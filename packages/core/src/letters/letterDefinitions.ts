@@ -10,11 +10,14 @@ import type { LetterContext } from './commonParts';
 import { FOLLOW_UP_DEFINITIONS } from './followUpDefinitions';
 import type { Letter } from './letter';
 import { LETTER_KINDS, type LetterKind } from './letterKinds';
+import { saveOfficerEvent } from './officer/dispatchLetter';
+import { OFFICER_DEFINITIONS } from './officer/officerDefinitions';
+import type { OfficerFault } from './officer/validateOfficerLetter';
 import { buildRequestLetter } from './requestLetter';
 import { saveFiledLetter } from './savedLetters';
 
 /** Every fault that stops a letter of any kind from being exported. */
-export type LetterFault = ApplicantFault;
+export type LetterFault = ApplicantFault | OfficerFault;
 
 export interface LetterDefinition {
   build: (record: CaseRecord, context: LetterContext) => Letter;
@@ -42,6 +45,7 @@ const definitions = {
     feeRule: 'applicationFee',
   },
   ...FOLLOW_UP_DEFINITIONS,
+  ...OFFICER_DEFINITIONS,
 } satisfies Partial<Record<LetterKind, LetterDefinition>>;
 
 /** The kinds that have a builder. */
@@ -61,6 +65,7 @@ export function saveEventWithLetter(
   event: CaseEvent,
   context: LetterContext,
 ): CaseRecord {
+  if (record.direction === 'incoming') return saveOfficerEvent(record, event, context);
   const updated = saveEvent(record, event);
   const kind = WRITABLE_LETTER_KINDS.find((candidate) => {
     const { filingEventType, isWritten } = LETTER_DEFINITIONS[candidate];

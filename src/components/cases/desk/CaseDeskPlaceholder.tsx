@@ -7,6 +7,7 @@ import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
+import { useProfile } from '@/hooks/useProfile';
 
 interface CaseDeskPlaceholderProps extends Pick<CaseList, 'status'> {
   isFiltered: boolean;
@@ -22,6 +23,7 @@ export function CaseDeskPlaceholder({
   const { t } = useTranslation('cases');
   const navigation = useAppNavigation();
   const { reload } = useCaseActions();
+  const isOfficer = useProfile().profile.role === 'authority';
   if (status === 'loading') return <SkeletonCards />;
   if (status === 'failed') return <LoadFailure onRetry={() => void reload()} />;
   if (isFiltered) {
@@ -37,8 +39,11 @@ export function CaseDeskPlaceholder({
     <EmptyPlaceholder
       icon="folder-open-outline"
       title={t('desk.empty.title')}
-      message={t('desk.empty.message')}
-      action={{ label: t('desk.empty.action'), onPress: () => navigation.navigate('DraftWizard') }}
+      message={t(isOfficer ? 'desk.empty.officerMessage' : 'desk.empty.message')}
+      action={{
+        label: t(isOfficer ? 'new.incoming' : 'desk.empty.action'),
+        onPress: () => navigation.navigate(isOfficer ? 'CaseEditor' : 'DraftWizard'),
+      }}
     />
   );
 }

@@ -36,9 +36,19 @@ interface EventFormProps {
   record: CaseRecord;
   event: CaseEvent;
   isNew: boolean;
+  /** Replaces the default way of adding the event and its letter to the case. */
+  applyEvent?: typeof saveEvent;
+  /** Replaces going back. */
+  onSaved?: () => void;
 }
 
-export function EventForm({ record, event, isNew }: EventFormProps): ReactElement {
+export function EventForm({
+  record,
+  event,
+  isNew,
+  applyEvent,
+  onSaved,
+}: EventFormProps): ReactElement {
   const { t } = useTranslation('events');
   const language = useLanguage();
   const navigation = useAppNavigation();
@@ -59,7 +69,7 @@ export function EventForm({ record, event, isNew }: EventFormProps): ReactElemen
   );
   const isValid = findFaults(form.values).length === 0;
   const changedRecord = isValid
-    ? saveEvent(record, applyEventForm(record, event, form.values))
+    ? (applyEvent ?? saveEvent)(record, applyEventForm(record, event, form.values))
     : undefined;
   const backwardMoveText = useBackwardMoveText(record, changedRecord);
   const offer = useReminderOffer(record, changedRecord);
@@ -69,7 +79,7 @@ export function EventForm({ record, event, isNew }: EventFormProps): ReactElemen
     getEarliestSecondAppealDate(record);
 
   async function writeEvent(values: EventFormValues): Promise<void> {
-    const saveEventWithLetter = await loadEventSaver();
+    const saveEventWithLetter = applyEvent ?? (await loadEventSaver());
     await updateCase(record.id, (latest) =>
       offer.addAcceptedReminders(
         saveEventWithLetter(latest, applyEventForm(latest, event, values)),
@@ -97,7 +107,8 @@ export function EventForm({ record, event, isNew }: EventFormProps): ReactElemen
       write={writeEvent}
       onSaved={() => {
         offer.requestPermission();
-        navigation.goBack();
+        if (onSaved) onSaved();
+        else navigation.goBack();
       }}
     >
       <Column gap="xs">
