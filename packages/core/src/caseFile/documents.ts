@@ -3,6 +3,7 @@ import { type Attachment, BYTES_PER_MEGABYTE } from '../attachments/attachmentSc
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findFirstEvent, getTimeline } from '../cases/timeline';
+import { validateBlanks } from '../cases/validateText';
 import type { LetterContext } from '../letters/commonParts';
 import type { Letter } from '../letters/letter';
 import {
@@ -38,7 +39,8 @@ function listLetters(
     }));
   const { build, isWritten, filingEventType } = LETTER_DEFINITIONS[kind];
   if (filedCopies.length > 0 || !isWritten(record)) return filedCopies;
-  const { letter } = resolveLetter(record, kind, build(record, context));
+  const { letter, text } = resolveLetter(record, kind, build(record, context));
+  if (validateBlanks(text).length > 0) return [];
   const event = filingEventType && findFirstEvent(record, filingEventType);
   return [{ type: 'letter', id: kind, kind, event, letter, isFiledCopy: false }];
 }
