@@ -48,6 +48,8 @@ drafting:
   - ask-for-records
   - keep-it-specific
   - request-not-grievance
+  - public-spending
+  - answer-sheets-and-marks
   - language-and-format
   - application-fee
   - bpl-exemption

@@ -129,7 +129,7 @@ annualReport:
   en: annual report, yearly report, annual return, quarterly return, quarterly report, rti returns,
     statistics, stats, monitoring, how many rti are, every year, per year, each year, rejection rate
   hi: वार्षिक रिपोर्ट, सालाना रिपोर्ट, वार्षिक, सालाना, तिमाही, त्रैमासिक, आंकड़े, निगरानी, हर साल,
-    विवरणी, वार्षिक प्रतिवेदन
+    वार्षिक प्रतिवेदन
 awareness:
   en: awareness, training, educate, workshop, publicity, promote, campaign, guidebook, user guide,
     seminar

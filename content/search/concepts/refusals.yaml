@@ -14,6 +14,7 @@ salary:
   broader: personalRecord
 serviceRecord:
   en: service book, service record, acr, apar, appraisal, confidential report, attendance,
+    attendance register, attendance record, attendance sheet,
     leave record, leave details, promotion, dpc, posting, charge memo, personal file
   hi: सर्विस बुक, सेवा पुस्तिका, हाजिरी, उपस्थिति, पदोन्नति, प्रमोशन, गोपनीय रिपोर्ट, चरित्र पंजिका
   broader: personalRecord
@@ -37,7 +38,7 @@ investigation:
   hi: जांच, विवेचना, अन्वेषण, तफ्तीश, एफआईआर, केस डायरी, चार्जशीट, आरोप पत्र, विजिलेंस, सतर्कता,
     आरोपी, पोस्टमार्टम, प्राथमिकी
 fiduciary:
-  en: fiduciary, in trust, in confidence, legal advice, lawyer client, privileged communication
+  en: fiduciary, in trust, in confidence, lawyer client, privileged communication
   hi: वैश्वासिक, न्यासी, विश्वास, भरोसे, फिड्यूशियरी
 commercial:
   en: commercial, trade secret, tender, bid, bidder, contract, contractor, quotation, agreement,

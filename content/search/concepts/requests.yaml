@@ -50,7 +50,8 @@ post:
 reason:
   en: reason, why i want, why i need, why do you, why you want, why we need, purpose, motive,
     justify, justification, locus standi, intention, your interest, my interest, use of information,
-    what for, why i am asking, why am i
+    what for, why i am asking, why am i, any ground, no ground, without ground, any section,
+    no section, any explanation, no explanation
   hi: कारण, वजह, मकसद, उद्देश्य, क्यों चाहिए, kyu chahiye, kyun chahiye, प्रयोजन, किसलिए, किस लिए,
     क्या करोगे, क्यों मांग, किस काम
 identity:
@@ -140,8 +141,8 @@ publication:
     सत्रह बिंदु, नेट पर, साइट, बोर्ड लगाना, ऑनलाइन डालना, प्रकटन, प्रकटीकरण
 publicSpending:
   en: beneficiary, subsidy, budget, scheme, expenditure, funds, permits, concessions, policy,
-    mgnrega, nrega
-  hi: लाभार्थी, सब्सिडी, बजट, योजना, मनरेगा, नरेगा, निधि, आवास, नीति
+    mgnrega, nrega, development work, money spent, amount spent, mplads
+  hi: लाभार्थी, सब्सिडी, बजट, योजना, मनरेगा, नरेगा, निधि, आवास, नीति, का हिसाब, हिसाब किताब, विकास कार्य
 recordKeeping:
   en: record keeping, maintain records, maintenance of records, computerise, digitise, catalogue,
     indexed, retention, record management, digitisation

@@ -37,7 +37,8 @@ exemption-investigation:
   strong: investigation
   weak: informer
 exemption-fiduciary:
-  strong: fiduciary, exam
+  strong: fiduciary, exam + refusal
+  weak: exam
 exemption-commercial-confidence:
   strong: commercial
 exemption-security-and-safety:

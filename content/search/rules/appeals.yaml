@@ -24,11 +24,12 @@ late-appeal:
   strong: missed + appeal|commission, late + appeal
   weak: missed
 second-appeal:
-  strong: secondAppeal, firstAppeal + not|silence|refusal|nextStep,
+  strong: secondAppeal, firstAppeal + not|refusal|nextStep, appeal + silence,
     commission + appeal|enclosures|apply
   weak: appeal + enclosures|after|nextStep, commission, appeal
 complaint:
-  strong: complaint, complaint + appeal|direct, notAccepted, commission + direct
+  strong: complaint, complaint + appeal|direct, notAccepted, commission + direct,
+    corruption + demand
   weak: not + pio + appointment, unsatisfactory + information
 hearings:
   strong: hearing, lawyer + appeal|commission|required

@@ -10,6 +10,11 @@ keep-it-specific:
   weak: length, voluminous, howMany + application|rti
 request-not-grievance:
   strong: grievance
+public-spending:
+  strong: publicSpending
+  weak: corruption
+answer-sheets-and-marks:
+  strong: exam, exam + inspection|certified|fee
 language-and-format:
   strong: language, format + application|rti|required
   weak: format, illiteracy

@@ -53,6 +53,8 @@ describe('relevance', () => {
       'exemption-personal-information',
       ['8(1)(j)', 'धारा ८(१)(ञ)', 'refused u/s 8 (1) (J) what now'],
     ],
+    ['public-spending', ['nrega ka hisab kaise mange', 'प्रधान के कराए कामों का हिसाब']],
+    ['answer-sheets-and-marks', ['अपनी उत्तरपुस्तिका देखनी है']],
     ['section-7', ['sec 7', 'धारा ७']],
     ['apio-and-transfer-deadlines', ['dhara 6(3)']],
     [
