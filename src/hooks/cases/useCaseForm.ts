@@ -16,8 +16,10 @@ export function useCaseForm(
     ...(values.authorityName.trim()
       ? []
       : [['authorityName', t('editor.authorityRequired')] as const]),
-    ...findEventFaults(values).map(
-      (fault) => [`dates.${fault.type}`, describeFault(fault)] as const,
-    ),
+    ...findEventFaults(values).map((fault) => {
+      // An event that `record` already has is without a field, and conflicts only with the filing.
+      const type = record.events.some(({ id }) => id === fault.eventId) ? 'filed' : fault.type;
+      return [`dates.${type}`, describeFault(fault)] as const;
+    }),
   ]);
 }

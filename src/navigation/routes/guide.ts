@@ -1,4 +1,5 @@
 import type { Topic } from '@arzi/core/guide/article';
+import type { CalculatorParams } from '@arzi/core/guide/calculatorParams';
 
 import type { RouteTable } from '@/navigation/routeTable';
 
@@ -10,6 +11,7 @@ export type GuideParamList = {
   Search: undefined;
   Bookmarks: undefined;
   DeadlineCalculator: undefined;
+  CalculatedCase: CalculatorParams | undefined;
 };
 
 export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
@@ -28,5 +30,9 @@ export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
   DeadlineCalculator: {
     path: 'calculator',
     load: () => import('@/screens/guide/DeadlineCalculatorScreen'),
+  },
+  CalculatedCase: {
+    path: 'calculator/case',
+    load: () => import('@/screens/guide/CalculatedCaseScreen'),
   },
 };

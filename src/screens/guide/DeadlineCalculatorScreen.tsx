@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalculatorFields } from '@/components/guide/calculator/CalculatorFields';
 import { CalculatorResults } from '@/components/guide/calculator/CalculatorResults';
+import { TrackCaseRow } from '@/components/guide/calculator/TrackCaseRow';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +43,10 @@ export default function DeadlineCalculatorScreen(): ReactElement {
       </FieldFrame>
       <CalculatorFields input={input} faults={faults} onChange={updateInput} />
       {deadlines.length > 0 ? (
-        <CalculatorResults deadlines={deadlines} />
+        <>
+          <CalculatorResults deadlines={deadlines} />
+          <TrackCaseRow input={input} />
+        </>
       ) : (
         <InlineNotice
           message={t(faults.length > 0 ? 'calculator.invalid' : `calculator.prompt.${input.stage}`)}

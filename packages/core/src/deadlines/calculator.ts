@@ -60,21 +60,50 @@ function buildEvents({
   });
 }
 
-/** Runs the deadline engine on a temporary case that has only the events of one stage. */
-export function calculateStageDeadlines(input: CalculatorInput): Calculation {
-  let record: CaseRecord = createCase({
+/** Adds the events of `input` to a temporary case, and stops at the first that has a fault. */
+function buildTemporaryCase(
+  input: CalculatorInput,
+  now: LocalDateTime,
+  isIgnored: (fault: EventFault) => boolean,
+): { record: CaseRecord; faults: EventFault[] } {
+  let record = createCase({
     id: 'calculator',
     createdAt: new Date(0).toISOString(),
     language: DEFAULT_LANGUAGE,
     ...input.flags,
   });
   for (const event of buildEvents(input)) {
-    const faults = validateEvent(record, event, MAX_DATE_TIME).filter(
-      ({ code }) => code !== 'missingPrerequisite',
-    );
-    if (faults.length > 0) return { deadlines: [], faults };
+    const faults = validateEvent(record, event, now).filter((fault) => !isIgnored(fault));
+    if (faults.length > 0) return { record, faults };
     record = { ...record, events: [...record.events, event] };
   }
+  return { record, faults: [] };
+}
+
+/**
+ * The flags and events with which a new case starts. They are valid for a stored case, apart from
+ * lacking the filing, only if `faults` is empty.
+ */
+export function buildInitialCaseFields(
+  input: CalculatorInput,
+  now: LocalDateTime,
+): { fields: Pick<CaseRecord, CaseFlag | 'events'>; faults: EventFault[] } {
+  const { record, faults } = buildTemporaryCase(
+    input,
+    now,
+    ({ code, otherType }) => code === 'missingPrerequisite' && otherType === 'filed',
+  );
+  return { fields: { ...input.flags, events: record.events }, faults };
+}
+
+/** Runs the deadline engine on a temporary case that has only the events of one stage. */
+export function calculateStageDeadlines(input: CalculatorInput): Calculation {
+  const { record, faults } = buildTemporaryCase(
+    input,
+    MAX_DATE_TIME,
+    ({ code }) => code === 'missingPrerequisite',
+  );
+  if (faults.length > 0) return { deadlines: [], faults };
   const deadlines = [
     calculateReplyDeadline(record),
     calculateFirstAppealDeadline(record),

@@ -1,5 +1,7 @@
-import { buildFiledCase } from '@arzi/core/cases/caseForm';
+import { buildFiledCase, type CaseFlag } from '@arzi/core/cases/caseForm';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { createCase } from '@arzi/core/cases/createCase';
+import { findFirstEvent } from '@arzi/core/cases/timeline';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -19,14 +21,26 @@ import { getNow } from '@/hooks/useNow';
 import { CaseDetailsFields } from './CaseDetailsFields';
 import { EditorScreen } from './EditorScreen';
 import { FormDateField } from './FormDateField';
+import { InitialEvents } from './InitialEvents';
+
+interface FiledCaseFormProps {
+  /** These events are listed, not asked for again. */
+  initialFields?: Pick<CaseRecord, CaseFlag | 'events'>;
+  onSaved: (caseId: string) => void;
+}
 
 /** Records a request that was filed without the wizard. */
-export function FiledCaseForm({ onSaved }: { onSaved: (caseId: string) => void }): ReactElement {
+export function FiledCaseForm({ initialFields, onSaved }: FiledCaseFormProps): ReactElement {
   const { t } = useTranslation(['cases', 'events']);
   const language = useLanguage();
   const { addCases } = useCaseActions();
   const [blankRecord] = useState(() =>
-    createCase({ id: randomUUID(), createdAt: new Date().toISOString(), language }),
+    createCase({
+      id: randomUUID(),
+      createdAt: new Date().toISOString(),
+      language,
+      ...initialFields,
+    }),
   );
   const form = useCaseForm(
     blankRecord,
@@ -63,16 +77,26 @@ export function FiledCaseForm({ onSaved }: { onSaved: (caseId: string) => void }
         autoCorrect={false}
         label={t('events:optional', { label: t('events:type.filed.reference') })}
       />
-      <FormDateField
-        control={control}
-        name="dates.received"
-        clearable
-        label={t('editor.receivedOn')}
-      />
-      <FormDateField control={control} name="dates.replied" clearable label={t('editor.replyOn')} />
+      {!findFirstEvent(blankRecord, 'received') && (
+        <FormDateField
+          control={control}
+          name="dates.received"
+          clearable
+          label={t('editor.receivedOn')}
+        />
+      )}
+      {!findFirstEvent(blankRecord, 'replied') && (
+        <FormDateField
+          control={control}
+          name="dates.replied"
+          clearable
+          label={t('editor.replyOn')}
+        />
+      )}
       {form.values.dates.replied ? (
         <OutcomeField control={control} name="outcome" subject="reply" />
       ) : null}
+      <InitialEvents events={blankRecord.events} />
       <Controller
         control={control}
         name="flags"

@@ -7,15 +7,12 @@ import { DeadlineWorking } from '@/components/deadlines/DeadlineWorking';
 import { AppText } from '@/components/ui/AppText';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup, SurfaceCard } from '@/components/ui/SurfaceCard';
+import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
 
 export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): ReactElement {
   const { t } = useTranslation(['guide', 'deadlines']);
-  const navigation = useAppNavigation();
   const now = useNow();
   const { formatDateTime, formatSummary } = useDeadlineText();
   return (
@@ -38,14 +35,6 @@ export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): Rea
           </SurfaceCard>
         );
       })}
-      <RowGroup>
-        <ListRow
-          icon="folder-open-outline"
-          title={t('calculator.track')}
-          caption={t('calculator.trackCaption')}
-          onPress={() => navigation.navigate('CaseEditor')}
-        />
-      </RowGroup>
     </>
   );
 }
