@@ -53,7 +53,7 @@ describe('authority finder', () => {
 
     await describeProblem('ration card not issued in Bihar');
     await press(/District Supply Office/);
-    await enterText('Which district, town or branch?', 'Gaya');
+    await enterText('Which village, town, district or branch?', 'Gaya');
     const record = await readDraft(services);
     expect(record).toMatchObject({ level: 'state', stateCode: 'BR' });
     expect(record.authorityName).toMatch(/^District Supply Office.*, Gaya$/);
@@ -199,9 +199,9 @@ describe('how to file', () => {
     await press(/On the portal, attach a PDF/);
     expectTexts(
       /^3,\d{3}\/3,000 characters$/,
-      "' removed (7)",
-      '; becomes , (7)',
-      '₹ becomes Rs. (7)',
+      "“ ' ” removed ×7",
+      '“;” becomes “,” ×7',
+      '“₹” becomes “Rs.” ×7',
       'पेंशन',
     );
     expect(screen.queryByText('Copy portal text')).toBeNull();

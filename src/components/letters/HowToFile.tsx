@@ -104,7 +104,7 @@ export function HowToFile({
         )}
       </RowGroup>
       {jurisdiction && <FilingRules record={record} kind={kind} jurisdiction={jurisdiction} />}
-      {jurisdiction && (
+      {jurisdiction && !jurisdiction.separateBody && (
         <AppText variant="caption" color="onSurfaceMuted" align="center">
           {joinSentences(
             rulesTitle && t('filing.rules', { title: rulesTitle }),
