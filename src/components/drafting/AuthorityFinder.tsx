@@ -14,9 +14,7 @@ import { useStore } from 'zustand';
 
 import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Column, Row } from '@/components/ui/Layout';
 import { QueryField } from '@/components/ui/QueryField';
-import { TextButton } from '@/components/ui/TextButton';
 import { type AuthorityTextField, useDraftSession } from '@/hooks/drafting/draftSession';
 import { useAddQuestions } from '@/hooks/drafting/useAddQuestions';
 import { type AuthorityValues, useAuthorityAutofill } from '@/hooks/drafting/useAuthorityAutofill';
@@ -27,6 +25,7 @@ import { showToast } from '@/services/toast';
 
 import { CasePickerSheet } from './CasePickerSheet';
 import { ProblemResults, SuggestionList } from './FinderResults';
+import { SourceLinks } from './SourceLinks';
 import { SubjectCard } from './SubjectCard';
 import { SubjectSheet } from './SubjectSheet';
 
@@ -99,21 +98,8 @@ export function AuthorityFinder({
 
   return (
     <>
-      <Column>
-        <QueryField label={t('finder.label')} value={problem} onChangeText={setProblem} />
-        <Row justify="space-between" wrap style={{ rowGap: 0 }}>
-          <TextButton
-            icon="grid-outline"
-            label={t('finder.browse')}
-            onPress={() => setOpenSheet('subjects')}
-          />
-          <TextButton
-            icon="copy-outline"
-            label={t('reuse.open')}
-            onPress={() => setOpenSheet('cases')}
-          />
-        </Row>
-      </Column>
+      <QueryField label={t('finder.label')} value={problem} onChangeText={setProblem} />
+      <SourceLinks subjectsLabel={t('finder.browse')} onOpen={setOpenSheet} />
       {isSearching && <ProblemResults problem={problem} onSelect={selectSuggestion} />}
       {!isSearching && subjectSuggestions && (
         <SuggestionList suggestions={subjectSuggestions} onSelect={selectSuggestion} />

@@ -8,15 +8,13 @@ import { useStore } from 'zustand';
 
 import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { Row } from '@/components/ui/Layout';
-import { TextButton } from '@/components/ui/TextButton';
-import { SPACING } from '@/constants/theme';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useAddQuestions } from '@/hooks/drafting/useAddQuestions';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 
 import { CasePickerSheet } from './CasePickerSheet';
+import { SourceLinks } from './SourceLinks';
 import { SubjectSheet } from './SubjectSheet';
 import { TemplateSheet } from './TemplateSheet';
 
@@ -40,18 +38,7 @@ export function QuestionSources({ letterLanguage }: { letterLanguage: Language }
           actions={[{ label: t('template.offer'), onPress: () => setOpenSheet(suggestedSubject) }]}
         />
       )}
-      <Row justify="space-between" wrap style={{ rowGap: 0, marginVertical: -SPACING.sm }}>
-        <TextButton
-          icon="document-text-outline"
-          label={t('template.browse')}
-          onPress={() => setOpenSheet('subjects')}
-        />
-        <TextButton
-          icon="copy-outline"
-          label={t('reuse.open')}
-          onPress={() => setOpenSheet('cases')}
-        />
-      </Row>
+      <SourceLinks subjectsLabel={t('template.browse')} onOpen={setOpenSheet} />
       {openSheet === 'subjects' && (
         <SubjectSheet
           onSelect={(subject) => runAfterOverlayCloses(() => setOpenSheet(subject))}

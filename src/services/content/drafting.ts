@@ -9,7 +9,7 @@ export async function loadAuthorities(): Promise<Authority[]> {
 }
 
 export async function loadSubjects(): Promise<SubjectCatalogue> {
-  return (await import('@arzi/content/drafting/subjects.json')).default as SubjectCatalogue;
+  return (await import('@arzi/content/drafting/subjects.json')).default;
 }
 
 export async function loadTemplates(): Promise<Template[]> {
