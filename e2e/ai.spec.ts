@@ -17,12 +17,12 @@ async function openTool(page, name, storedData) {
   await press(page, name);
 }
 
-/** Presses `label` while signed out, signs in at the prompt, and presses it again. */
+/** Presses `label` while signed out, signs in at the prompt, and double-taps it. */
 async function submitAfterSignIn(page, label) {
   await press(page, label);
   await press(page, 'Sign in');
   await signIn(page);
-  await press(page, label);
+  await page.getByRole('button', { name: label }).dblclick();
 }
 
 function getBodies(requests, path) {
