@@ -1,5 +1,6 @@
 import { MAX_UPLOAD_BYTES } from '@arzi/core/api/ai';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { createDeferredReply, createErrorReply } from '../fakes/fakeApi';
 import * as audio from '../fakes/fakeAudio';
@@ -21,6 +22,7 @@ import { advanceTime, enterText, press, readStoredRecord } from '../support/rend
 jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeAudio'));
 jest.mock('expo-image-picker', () => jest.requireActual('../fakes/fakeImagePicker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../fakes/fakeImageManipulator'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -118,6 +120,20 @@ test.each([
     expect(startCapture).toHaveBeenCalledTimes(1);
   },
 );
+
+test('a recording keeps the screen on, and no other starts until its file is attached', async () => {
+  const { services } = await renderAiTools('ai/voice');
+  let resolveByteCount;
+  jest
+    .spyOn(services.mediaCache, 'getByteCount')
+    .mockReturnValueOnce(new Promise((resolve) => (resolveByteCount = resolve)));
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await recordVoice();
+  expect(useKeepAwake).toHaveBeenCalled();
+  expect(screen.queryByRole('button', { name: 'Start recording' })).toBeNull();
+  await act(async () => resolveByteCount(1000));
+  expect(screen.getByRole('button', { name: 'Send recording' })).toBeEnabled();
+});
 
 test('a tool without a model is reported before anything is recorded', async () => {
   await renderAiTools('ai/voice', { aiTools: ['draft', 'photo'] });

@@ -48,8 +48,12 @@ export function useVoiceRecorder(
     ({ isFinished, hasError, url }) => {
       if (!session.current || !(isFinished || hasError)) return;
       if (hasError || !url) return abortSession();
-      closeSession('idle');
-      onRecording({ uri: url, name: 'recording.m4a', mimeType: 'audio/mp4' }).catch(abortSession);
+      // Not idle until the caller has the file, so that no second recording starts beside it.
+      closeSession('stopping');
+      onRecording({ uri: url, name: 'recording.m4a', mimeType: 'audio/mp4' }).then(
+        () => setStatus('idle'),
+        abortSession,
+      );
     },
   );
   const elapsedSeconds = Math.round(useAudioRecorderState(recorder).durationMillis / 1000);
