@@ -161,6 +161,18 @@ describe('a signed-in user', () => {
     expect(readStoredRecord(services, 'session')).toBeNull();
   });
 
+  test('deleting local data revokes the token without waiting for the server', async () => {
+    const { api, services, secrets } = await openSettings({ isSignedIn: true });
+    api.onPost('/auth/signout').reply(createDeferredReply().handler);
+    await press(/^Delete local data/);
+    await press('Delete all');
+    await expectText('Choose your path');
+    expect(api.history.post).toMatchObject([
+      { url: '/auth/signout', headers: { Authorization: `Bearer ${TEST_TOKEN}` } },
+    ]);
+    expect([secrets.size, services.keyValueStore.entries.size]).toEqual([0, 0]);
+  });
+
   test('deletes the account after confirming, and keeps the cases', async () => {
     const { api, services, secrets } = await openSettings({
       isSignedIn: true,

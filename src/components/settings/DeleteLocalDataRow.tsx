@@ -3,13 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { useSignOut } from '@/hooks/account/useAccountActions';
 import { useAppRuntime } from '@/hooks/useStores';
 import { showToast } from '@/services/toast';
 
 export function DeleteLocalDataRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { resetApp } = useAppRuntime();
+  const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleDeletion(): void {
+    // Signing out revokes the token. If it fails, the reset still deletes the stored one.
+    signOut
+      .mutateAsync()
+      .then(resetApp, resetApp)
+      .catch(() => showToast('error', t('data.deleteFailure')));
+  }
+
   return (
     <>
       <ListRow
@@ -25,7 +36,7 @@ export function DeleteLocalDataRow(): ReactElement {
           message={t('data.confirmMessage')}
           confirmLabel={t('data.confirm')}
           onClose={() => setIsConfirming(false)}
-          onConfirm={() => void resetApp().catch(() => showToast('error', t('data.deleteFailure')))}
+          onConfirm={handleDeletion}
         />
       )}
     </>
