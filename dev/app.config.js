@@ -3,5 +3,5 @@ module.exports = {
   slug: 'arzi-preview',
   version: require('../package.json').version,
   platforms: ['web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
