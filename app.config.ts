@@ -76,6 +76,8 @@ const config: ExpoConfig = {
 
 // A function, because Expo loads this module once, before it sets NODE_ENV and reads .env.
 export default function getConfig(): ExpoConfig {
-  validateApiUrl(process.env.EXPO_PUBLIC_API_URL, process.env.NODE_ENV === 'production');
+  // Native builds bundle with `expo export:embed`. The output of `expo export` is never shipped.
+  const isRelease = process.env.NODE_ENV === 'production' && !process.argv.includes('export');
+  validateApiUrl(process.env.EXPO_PUBLIC_API_URL, isRelease);
   return config;
 }

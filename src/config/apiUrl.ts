@@ -1,7 +1,7 @@
 const LOOPBACK_HOSTNAME = /^((.+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1\])$/;
 
 /**
- * Validates `EXPO_PUBLIC_API_URL` at build time. A development build may omit it, and then runs
+ * Validates `EXPO_PUBLIC_API_URL` at build time. Any build but a release may omit it, and then runs
  * without the features that need the server.
  */
 export function validateApiUrl(apiUrl: string | undefined, isRelease: boolean): void {

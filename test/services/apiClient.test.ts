@@ -99,9 +99,13 @@ describe('the API address', () => {
     expect(() => validateApiUrl(setting, isRelease)).not.toThrow();
   });
 
-  test('is validated against the environment at the time when Expo reads the config', () => {
+  test('is required for the bundle of a native release, but not for a plain export', () => {
     const environment = jest.replaceProperty(process, 'env', { NODE_ENV: 'production' });
+    const commandLine = jest.replaceProperty(process, 'argv', ['node', 'expo', 'export:embed']);
     expect(getConfig).toThrow('EXPO_PUBLIC_API_URL');
+    commandLine.replaceValue(['node', 'expo', 'export']);
+    expect(getConfig).not.toThrow();
+    commandLine.restore();
     environment.restore();
   });
 });
