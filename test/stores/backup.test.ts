@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { caseArbitrary } from '../../packages/core/test/cases/caseFixtures';
+import { OFFICE_RECORD } from '../fixtures/officerData';
 import { buildCase } from '../fixtures/storedData';
 import { computeDigest, launchDevice, readCasesWithDigests } from '../support/backupDevice';
 
@@ -67,7 +68,7 @@ describe('restoring on a device that has data', () => {
   async function createSourceBackup() {
     const source = await launchDevice({
       cases: ['absent', 'equal', 'conflict', 'broken'].map((id) => buildCase({ id, title: id })),
-      records: { applicant: APPLICANT, bookmarks: buildBookmarks('section-6', 'section-7') },
+      records: { applicant: APPLICANT, office: OFFICE_RECORD, bookmarks: buildBookmarks('section-6', 'section-7') },
     });
     for (const id of ['absent', 'conflict', 'broken']) await source.attachFile(id, `${id} photo`);
     return (
@@ -94,7 +95,7 @@ describe('restoring on a device that has data', () => {
       digestsByTitle: Object.fromEntries(cases.map(({ title, digests }) => [title, digests])),
       keys: [...device.services.keyValueStore.entries.keys()].sort(),
       fileCount: device.services.fileStore.files.size,
-      records: [readRecord(device, 'applicant'), readRecord(device, 'bookmarks')],
+      records: ['applicant', 'office', 'bookmarks'].map((key) => readRecord(device, key)),
     };
   }
 
@@ -120,7 +121,7 @@ describe('restoring on a device that has data', () => {
         ...expectedVersions,
       });
       expect(summary.fileCount).toBe(2 + Object.keys(expectedVersions).length);
-      expect(summary.records).toEqual([APPLICANT, buildBookmarks('section-7', 'section-6')]);
+      expect(summary.records).toEqual([APPLICANT, OFFICE_RECORD, buildBookmarks('section-7', 'section-6')]);
       await target.restoreFile(backup, resolutions);
       expect(await summarizeDevice(target)).toEqual(summary);
     });

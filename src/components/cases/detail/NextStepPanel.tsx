@@ -1,7 +1,6 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { type AvailableAction, getAvailableActions } from '@arzi/core/deadlines/availableActions';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
-import type { NextStepKind } from '@arzi/core/deadlines/nextStepActions';
+import type { NextStepAction, NextStepKind } from '@arzi/core/deadlines/nextStepActions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,7 +43,7 @@ export function NextStepPanel({
   const step = getNextStep(record, now);
   const caseId = record.id;
 
-  function getButtonProps(action: AvailableAction): Action & { icon?: IconName } {
+  function getButtonProps(action: NextStepAction): Action & { icon?: IconName } {
     switch (action.type) {
       case 'addEvent':
         return {
@@ -81,7 +80,7 @@ export function NextStepPanel({
   return (
     <HeroPanel overline={overline} {...describeNextStep(step, now)}>
       <Row wrap>
-        {getAvailableActions(step.actions)
+        {step.actions
           .map(getButtonProps)
           .map((buttonProps, index) => (
             <Button

@@ -2,7 +2,7 @@ import { getAllowedEventTypes } from '@arzi/core/cases/allowedEvents';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventType } from '@arzi/core/cases/eventSchema';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
-import { getActionEventType } from '@arzi/core/deadlines/availableActions';
+import { getActionEventType } from '@arzi/core/deadlines/actionEvents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
