@@ -68,7 +68,11 @@ describe('restoring on a device that has data', () => {
   async function createSourceBackup() {
     const source = await launchDevice({
       cases: ['absent', 'equal', 'conflict', 'broken'].map((id) => buildCase({ id, title: id })),
-      records: { applicant: APPLICANT, office: OFFICE_RECORD, bookmarks: buildBookmarks('section-6', 'section-7') },
+      records: {
+        applicant: APPLICANT,
+        office: OFFICE_RECORD,
+        bookmarks: buildBookmarks('section-6', 'section-7'),
+      },
     });
     for (const id of ['absent', 'conflict', 'broken']) await source.attachFile(id, `${id} photo`);
     return (
@@ -121,7 +125,11 @@ describe('restoring on a device that has data', () => {
         ...expectedVersions,
       });
       expect(summary.fileCount).toBe(2 + Object.keys(expectedVersions).length);
-      expect(summary.records).toEqual([APPLICANT, OFFICE_RECORD, buildBookmarks('section-7', 'section-6')]);
+      expect(summary.records).toEqual([
+        APPLICANT,
+        OFFICE_RECORD,
+        buildBookmarks('section-7', 'section-6'),
+      ]);
       await target.restoreFile(backup, resolutions);
       expect(await summarizeDevice(target)).toEqual(summary);
     });

@@ -1,4 +1,4 @@
-import { getStatus } from '../cases/caseFacts';
+import { getCaseFacts, getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { LocalDateTime } from '../dates/calendarDate';
 import type { Deadline } from './deadline';
@@ -6,6 +6,7 @@ import type { NextStepFacts } from './nextStepActions';
 import { calculatePossiblePenalty } from './officerDuties';
 import { findCurrentDeadline } from './openDeadlines';
 import { findCommissionOrder } from './orderDates';
+import { calculateReplyDeadline } from './replyDeadline';
 import { hasPassed } from './timeLeft';
 
 function getUnansweredStep(record: CaseRecord, reply: Deadline, now: LocalDateTime): NextStepFacts {
@@ -38,6 +39,10 @@ export function getOfficerNextStep(record: CaseRecord, now: LocalDateTime): Next
   if (reply) return getUnansweredStep(record, reply, now);
   const decision = findCurrentDeadline(record, 'firstAppealDecision', now);
   if (decision) return { kind: 'answerAppeal', deadline: decision };
+  // A partial supply can demand a fee, on payment of which the copies are still owed.
+  const unpaidDemand = calculateReplyDeadline(record)?.working.pause?.demand;
+  if (status === 'replied' && unpaidDemand?.date === getCaseFacts(record).replyOn)
+    return { kind: 'awaitFee' };
   const isPending = status === 'secondAppeal' && !findCommissionOrder(record);
   return { kind: isPending ? 'awaitCommission' : 'closeCase' };
 }

@@ -11,7 +11,7 @@ import { getOfficerForm, updateOfficerForm } from '../../src/letters/officer/off
 import { parseLetterText } from '../../src/letters/parseText';
 import { renderLetterText } from '../../src/letters/renderText';
 import { saveLetterEdit } from '../../src/letters/savedLetters';
-import { createEvent, createNow, getDeadlineDates } from '../cases/caseFixtures';
+import { createEvent, createNow, describeNextStep, getDeadlineDates } from '../cases/caseFixtures';
 import { createContext } from './letterFixtures';
 import { buildOfficerCase, OFFICE, REASONS } from './officerFixtures';
 
@@ -195,6 +195,7 @@ test.each(OFFICER_LETTER_KINDS)('sending a %s keeps its text as of the dispatch 
 });
 
 test('sending records what the letter decided', () => {
+  expect(describeNextStep(sendLetter('partialSupply'), '07-04')).toBe('awaitFee');
   expect(listCitedGrounds(sendLetter('partialSupply'))).toEqual(['8(1)(d)', '8(1)(h)']);
   expect(sendLetter('partialSupply').events.at(-1)).toMatchObject({
     type: 'feeDemanded',

@@ -80,17 +80,15 @@ export function NextStepPanel({
   return (
     <HeroPanel overline={overline} {...describeNextStep(step, now)}>
       <Row wrap>
-        {step.actions
-          .map(getButtonProps)
-          .map((buttonProps, index) => (
-            <Button
-              key={buttonProps.label}
-              compact
-              grow
-              variant={index === 0 ? 'hero' : 'heroOutlined'}
-              {...buttonProps}
-            />
-          ))}
+        {step.actions.map(getButtonProps).map((buttonProps, index) => (
+          <Button
+            key={buttonProps.label}
+            compact
+            grow
+            variant={index === 0 ? 'hero' : 'heroOutlined'}
+            {...buttonProps}
+          />
+        ))}
       </Row>
       {isResending && <ResendSheet record={record} onClose={() => setIsResending(false)} />}
     </HeroPanel>
