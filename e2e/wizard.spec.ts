@@ -122,7 +122,7 @@ for (const { languageName, labels, dates, expectedPhrases, ...input } of S4_VARI
 
     await press(page, nextStep.action.firstAppeal);
     await expect(page.getByRole('heading', { name: dates.appeal })).toBeVisible();
-    await press(page, appeals.preview);
+    await press(page, appeals.kind.firstAppeal.preview);
     await press(page, letters.export.sharePdf);
     await expect(page.getByTitle('rti-first-appeal-2026-04-19.pdf')).toBeAttached();
     const html = await getExportedHtml(page);
