@@ -101,11 +101,23 @@ test('the filter screen filters and sorts, refuses a reversed range and can be c
   await press(/a filter is on/);
   await press('Overdue', 'radio');
   await press('Cancel');
-  expect(await screen.findAllByTestId('case-card')).toHaveLength(2);
+  await expectRows([/^बिजली/, /^Pension/]);
   await press(/a filter is on/);
   await press('Overdue', 'radio');
   await press('Apply');
   await expectRows([/^Pension/]);
+});
+
+test('an empty desk offers the register, and an officer’s menu the section 25 figures', async () => {
+  await renderApp({ path: 'cases', profile: { role: 'authority' } });
+  await press(/^Import/);
+  expect(await screen.findByRole('heading', { name: 'Import Register' })).toBeOnTheScreen();
+  await press('Go back');
+  await chooseTool(/^Register/);
+  expect(await screen.findByText('Bring in your spreadsheet')).toBeOnTheScreen();
+  await press('Go back');
+  await chooseTool(/Section 25/);
+  expect(await screen.findByRole('heading', { name: 'Section 25 Figures' })).toBeOnTheScreen();
 });
 
 describe('closing several cases', () => {
@@ -164,7 +176,7 @@ describe('the agenda', () => {
     const { fileExchange } = await renderApp({ cases: [buildCaseWithReminders()] });
     await press('See all');
     await expectRows(
-      [/Reminder: Reply due 1 May · 9:00 am/, /Reminder/, /Reply due/],
+      [/9:00 am · Reminder: Reply due 1 May/, /Reminder/, /Reply due/],
       'agenda-row',
     );
     await press('Deadlines 1', 'radio');

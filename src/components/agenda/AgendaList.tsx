@@ -5,13 +5,12 @@ import {
   type LocalDateTime,
 } from '@arzi/core/dates/calendarDate';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Column } from '@/components/ui/Layout';
-import { SPACING } from '@/constants/theme';
 import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -29,25 +28,26 @@ function DayHeading({ date, today }: { date: CalendarDate; today: CalendarDate }
   const dateText = formatDate(date, useLanguage());
   const dayCount = countDaysBetween(today, date);
   if (dayCount === 0) return <GroupHeading title={t('today')} caption={dateText} />;
+  if (dayCount === 1) return <GroupHeading title={t('tomorrow')} caption={dateText} />;
   const caption = t(dayCount > 0 ? 'daysAhead' : 'daysAgo', { count: Math.abs(dayCount) });
   return <GroupHeading title={dateText} caption={caption} />;
 }
 
 export function AgendaList({ entries, now, header, placeholder }: AgendaListProps): ReactElement {
-  const { gap, ...contentStyle } = useListContentStyle();
+  const contentStyle = useListContentStyle();
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <Column gap="sm" style={{ paddingTop: SPACING.sm }}>
+        <Column gap="sm">
           {entries[index - 1]?.date !== item.date && (
             <DayHeading date={item.date} today={now.date} />
           )}
           <AgendaRow entry={item} now={now} />
         </Column>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}

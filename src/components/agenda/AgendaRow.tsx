@@ -36,7 +36,7 @@ export function AgendaRow({
   const { title, caption } = useCaseText(entry.record);
   const formatEntryLabel = useAgendaLabel(now);
   const style = getEntryStyle(entry, now);
-  const labelParts = [formatEntryLabel(entry), entry.time && formatTime(entry.time, language)];
+  const labelParts = [entry.time && formatTime(entry.time, language), formatEntryLabel(entry)];
   const tab = entry.category === 'reminder' ? 'reminders' : 'timeline';
   return (
     <SurfaceCard

@@ -1,7 +1,7 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 export interface CaseSelection {
   /** Undefined outside selection mode. A selected case stays selected when a search hides it. */
@@ -19,7 +19,7 @@ export function useCaseSelection(): CaseSelection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return undefined;
+      if (!isSelecting || Platform.OS !== 'android') return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setSelectedIds(undefined);
         return true;

@@ -1,8 +1,7 @@
 import { listOpenCases } from '@arzi/core/caseSearch/filterCases';
 import { type CaseGroup, groupParts } from '@arzi/core/splitRequests/groupParts';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CaseGroupCard } from '@/components/splitRequests/CaseGroupCard';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
@@ -15,9 +14,7 @@ import { CaseDeskPlaceholder } from './CaseDeskPlaceholder';
 import { DeskListHeader } from './DeskListHeader';
 import { SelectableCaseRow } from './SelectableCaseRow';
 
-// Anchoring the visible rows would leave a case that becomes the most urgent above the viewport.
-const UNANCHORED = { disabled: true };
-
+// FlashList 2.0.2 throws when a row's layout event arrives after a search has shortened the data.
 export function CaseDeskList({
   desk,
   selection,
@@ -27,7 +24,7 @@ export function CaseDeskList({
 }): ReactElement {
   const { clearance } = useTabBarLayout();
   const { status, records, listedRecords, now, query, view } = desk;
-  const listRef = useRef<FlashListRef<CaseGroup>>(null);
+  const listRef = useRef<FlatList<CaseGroup>>(null);
   const isSelecting = selection.selectedIds !== undefined;
   // A selectable row holds only the open parts that match, so ticking it selects no other part.
   const groups = useMemo(
@@ -53,12 +50,13 @@ export function CaseDeskList({
   }, [query, view]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={groups}
       keyExtractor={({ id }) => id}
       renderItem={renderGroup}
-      maintainVisibleContentPosition={UNANCHORED}
+      initialNumToRender={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

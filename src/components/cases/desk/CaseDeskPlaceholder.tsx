@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { Column } from '@/components/ui/Layout';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { TextButton } from '@/components/ui/TextButton';
 import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
@@ -20,7 +22,7 @@ export function CaseDeskPlaceholder({
   isFiltered,
   onClearFilter,
 }: CaseDeskPlaceholderProps): ReactElement {
-  const { t } = useTranslation('cases');
+  const { t } = useTranslation(['cases', 'register']);
   const navigation = useAppNavigation();
   const { reload } = useCaseActions();
   const isOfficer = useProfile().profile.role === 'authority';
@@ -29,21 +31,29 @@ export function CaseDeskPlaceholder({
   if (isFiltered) {
     return (
       <EmptyPlaceholder
-        icon="funnel-outline"
+        icon="search-outline"
         title={t('desk.noMatch.title')}
+        message={t('desk.noMatch.message')}
         action={{ label: t('desk.noMatch.action'), onPress: onClearFilter }}
       />
     );
   }
   return (
-    <EmptyPlaceholder
-      icon="folder-open-outline"
-      title={t('desk.empty.title')}
-      message={t(isOfficer ? 'desk.empty.officerMessage' : 'desk.empty.message')}
-      action={{
-        label: t(isOfficer ? 'new.incoming' : 'desk.empty.action'),
-        onPress: () => navigation.navigate(isOfficer ? 'CaseEditor' : 'DraftWizard'),
-      }}
-    />
+    <Column align="center">
+      <EmptyPlaceholder
+        icon="folder-open-outline"
+        title={t('desk.empty.title')}
+        message={t(isOfficer ? 'desk.empty.officerMessage' : 'desk.empty.message')}
+        action={{
+          label: t(isOfficer ? 'new.incoming' : 'desk.empty.action'),
+          onPress: () => navigation.navigate(isOfficer ? 'CaseEditor' : 'DraftWizard'),
+        }}
+      />
+      <TextButton
+        icon="download-outline"
+        label={t('register:import.start')}
+        onPress={() => navigation.navigate('RegisterImport')}
+      />
+    </Column>
   );
 }

@@ -18,9 +18,10 @@ function countByStatus(records: readonly CaseRecord[]): Partial<Record<CaseStatu
   return counts;
 }
 
-export function StatusFilter({ records, value, onChange }: StatusFilterProps): ReactElement {
+export function StatusFilter({ records, value, onChange }: StatusFilterProps): ReactElement | null {
   const { t } = useTranslation('cases');
   const counts = useMemo(() => countByStatus(records), [records]);
+  if (records.length === 0 && value === 'all') return null;
   return (
     <ChipScroller label={t('desk.filter')}>
       <CountChip

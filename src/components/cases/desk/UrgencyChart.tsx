@@ -29,10 +29,13 @@ const SLICE_COLORS: Record<CaseUrgency, ColorName> = {
 /** Below this window width, divided by the font scale, the legend goes under the pie. */
 const MIN_WIDTH_FOR_SIDE_LEGEND = 360;
 
+/** chart-kit lays out at least this height, and clips a shorter chart. The width sets the radius. */
+const MIN_CHART_HEIGHT = 120;
+
 function Pie({ counts, size }: Pick<UrgencySummary, 'counts'> & { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={{ height: size, justifyContent: 'center', overflow: 'hidden' }}>
       <PieChart
         data={CASE_URGENCIES.map((name) => ({
           name,
@@ -41,7 +44,7 @@ function Pie({ counts, size }: Pick<UrgencySummary, 'counts'> & { size: number }
         }))}
         valueKey="count"
         width={size}
-        height={size}
+        height={MIN_CHART_HEIGHT}
         legend={false}
         theme={{ background: colors.surface }}
         sliceSeparator={{ visible: true, color: colors.surface, width: 2 }}
