@@ -272,6 +272,13 @@ describe('the deadline calculator', () => {
     expect(calculateReplyDeadline(readStoredRecord(services, key)).date).toBe('2026-05-16');
   });
 
+  test('an officer tracks a request as incoming, from its date of receipt', async () => {
+    await renderApp({ path: 'calculator', profile: { role: 'authority' } });
+    await enterText('Date the request reached the office', '2026-04-01');
+    await press(/^Track it in the Case Desk/);
+    expect(await screen.findByLabelText('Date of receipt')).toHaveDisplayValue('2026-04-01');
+  });
+
   test('offers to track only dates that a case can hold', async () => {
     await renderApp({ path: 'calculator' });
     await press('First appeal', 'radio');
