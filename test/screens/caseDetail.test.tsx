@@ -24,7 +24,7 @@ test('the checkboxes recompute the deadline at once, unless the save fails', asy
   expect(screen.getByRole('checkbox', { name: 'Life or liberty' })).not.toBeChecked();
 });
 
-test('an edited deadline moves the next one, and can be reset', async () => {
+test('an edited deadline moves the next one, yields to a changed flag, and can be reset', async () => {
   const { readCase } = await renderCaseDetail({ events: [FILED] });
   await press('Edit date: Reply deadline');
   await press('Save');
@@ -38,6 +38,11 @@ test('an edited deadline moves the next one, and can be reset', async () => {
   await press('Save');
   await expectDeadline('reply', /Calculated date31 Mar 2026.*15 Apr 2026You set this date/);
   await expectDeadline('firstAppeal', /15 Apr 2026 \+ 30 days = 15 May 2026/);
+
+  await press('Life or liberty', 'checkbox');
+  await expectDeadline('reply', /3 Mar 2026You had set 15 Apr 2026/);
+  await press('Life or liberty', 'checkbox');
+  await expectDeadline('reply', /15 Apr 2026You set this date/);
 
   await press('Edit date: Reply deadline');
   await press('Use calculated date');

@@ -35,7 +35,6 @@ export function DeadlineEditor({ caseId, deadline, onClose }: DeadlineEditorProp
   }
 
   function saveDate(): void {
-    // An override of the unchanged date would stop the deadline from following later events.
     if (date === deadline.date) return onClose();
     if (!date) return setError(t('editor.required'));
     if (date < working.start.date) {
@@ -55,7 +54,7 @@ export function DeadlineEditor({ caseId, deadline, onClose }: DeadlineEditorProp
       onClose={onClose}
       footer={
         <>
-          {isEdited && (
+          {(isEdited || working.supersededDate !== undefined) && (
             <Button
               grow
               variant="outlined"

@@ -25,7 +25,7 @@ export function useWorkingText(deadline: Deadline): WorkingText {
   const { t } = useTranslation('deadlines');
   const language = useLanguage();
   const { formatDateTime } = useDeadlineText();
-  const { start, steps, computedDate, pause, earlierReadingDate, laterReadingDate } =
+  const { start, steps, computedDate, pause, earlierReadingDate, laterReadingDate, supersededDate } =
     deadline.working;
   const formatMediumDate = (date: CalendarDate): string => formatDate(date, language, 'medium');
 
@@ -57,6 +57,7 @@ export function useWorkingText(deadline: Deadline): WorkingText {
   }
   const notes = [
     deadline.isEdited && t('note.edited'),
+    supersededDate && supersededDate !== deadline.date && t('note.superseded', { date: formatMediumDate(supersededDate) }),
     deadline.isProjection &&
       t(start.source === 'reply' ? 'note.withoutReply' : 'note.withoutDecision', {
         section: steps[0]?.section,

@@ -98,6 +98,10 @@ export const caseSchema = z.object({
   /** In order of entry, which carries no meaning. */
   events: z.array(caseEventSchema),
   deadlineOverrides: z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema),
+  /** The calculated date that each override replaced; null for a paused reply clock. */
+  overrideBaseDates: z
+    .partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema.nullable())
+    .optional(),
   /** What the reply did with each question, by question id. */
   questionOutcomes: z.record(z.string(), questionOutcomeSchema).optional(),
   officerForms: z.partialRecord(z.enum(OFFICER_LETTER_KINDS), officerFormSchema).optional(),

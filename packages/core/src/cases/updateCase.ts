@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { ComputedDeadlineKind } from '../deadlines/deadlineKinds';
+import { getOpenDeadlines } from '../deadlines/openDeadlines';
 import type { Reminder } from '../reminders/reminderSchema';
 import type { CaseRecord, Draft, Note } from './caseSchema';
 import type { CaseEvent } from './eventSchema';
@@ -43,12 +44,21 @@ export function reopenCase(record: CaseRecord): CaseRecord {
   return { ...record, events: record.events.filter((event) => event.type !== 'closed') };
 }
 
+/** The override applies for as long as the calculated date stays what it is now. */
 export function overrideDeadline(
   record: CaseRecord,
   kind: ComputedDeadlineKind,
   date: CalendarDate,
 ): CaseRecord {
-  return { ...record, deadlineOverrides: { ...record.deadlineOverrides, [kind]: date } };
+  const calculated = getOpenDeadlines(resetDeadline(record, kind)).find(
+    (deadline) => deadline.kind === kind,
+  );
+  if (!calculated) return record;
+  return {
+    ...record,
+    deadlineOverrides: { ...record.deadlineOverrides, [kind]: date },
+    overrideBaseDates: { ...record.overrideBaseDates, [kind]: calculated.date },
+  };
 }
 
 export function resetDeadline(record: CaseRecord, kind: ComputedDeadlineKind): CaseRecord {

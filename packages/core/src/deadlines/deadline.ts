@@ -25,6 +25,8 @@ export interface Working {
   earlierReadingDate?: CalendarDate;
   /** The second-appeal date if it runs from day 45 of an undecided first appeal. */
   laterReadingDate?: CalendarDate;
+  /** An override that no longer applies, because the calculated date has changed since. */
+  supersededDate?: CalendarDate;
 }
 
 export interface Deadline {
@@ -61,15 +63,23 @@ export function addSteps(date: CalendarDate, steps: WorkingStep[]): CalendarDate
   return addCalendarDays(date, dayCount);
 }
 
-/** Adds `steps` to `start`, then applies the user's override for `kind`. */
+/**
+ * Adds `steps` to `start`, then applies the user's override for `kind` unless the calculated date has
+ * changed since it was made: a stale override could hide an appeal window that now closes sooner.
+ */
 export function createDeadline(
   record: CaseRecord,
   kind: DeadlineKind,
   start: WorkingStart,
   steps: WorkingStep[],
+  isPaused = false,
 ): DatedDeadline {
   const computedDate = addSteps(start.date, steps);
-  const editedDate = isComputedDeadlineKind(kind) ? record.deadlineOverrides[kind] : undefined;
+  const [overrideDate, baseDate] = isComputedDeadlineKind(kind)
+    ? [record.deadlineOverrides[kind], record.overrideBaseDates?.[kind]]
+    : [];
+  const isSuperseded = baseDate !== undefined && baseDate !== (isPaused ? null : computedDate);
+  const editedDate = isSuperseded ? undefined : overrideDate;
   return {
     kind,
     date: editedDate ?? computedDate,
@@ -77,6 +87,6 @@ export function createDeadline(
     isEstimate: false,
     isProjection: start.eventId === undefined,
     isOptional: false,
-    working: { start, steps, computedDate },
+    working: { start, steps, computedDate, supersededDate: isSuperseded ? overrideDate : undefined },
   };
 }

@@ -71,6 +71,8 @@ function runReplyClock(record: CaseRecord, filing: ReplyClock['start']): ReplyCl
   const period = createStep(getReplyPeriod(record));
   const steps = record.viaApio ? [period, createStep('apio')] : [period];
   let clock: ReplyClock = { start: filing, steps, unpaidDemands: [] };
+  // A receipt recorded after these unpaid demands moves the deadline past them.
+  let lateDemands: FeeDemand[] = [];
   const isTimely = (event: ClockEvent): boolean =>
     clock.unpaidDemands.length > 0 ||
     getDispatchDate(event) <= addSteps(clock.start.date, clock.steps);
@@ -84,16 +86,19 @@ function runReplyClock(record: CaseRecord, filing: ReplyClock['start']): ReplyCl
         break;
       case 'feeDemanded':
         if (isTimely(event)) clock = { ...clock, unpaidDemands: [...clock.unpaidDemands, event] };
+        else lateDemands.push(event);
         break;
       case 'feePaid':
         clock = applyPayment(clock, event.date);
+        lateDemands = [];
         break;
       default:
         clock = {
-          ...clock,
           start: event,
           steps: clock.steps.filter(({ kind }) => kind !== 'feePause'),
+          unpaidDemands: [...clock.unpaidDemands, ...lateDemands],
         };
+        lateDemands = [];
     }
   }
   return clock;
@@ -104,9 +109,9 @@ export function calculateReplyDeadline(record: CaseRecord): Deadline | undefined
   const filing = findFiling(record);
   if (!filing) return undefined;
   const clock = runReplyClock(record, filing);
-  const deadline: Deadline = createDeadline(record, 'reply', createStart(clock.start), clock.steps);
+  const deadline: Deadline = createDeadline(record, 'reply', createStart(clock.start), clock.steps, clock.unpaidDemands.length > 0);
   const { working } = deadline;
-  const editedDate = record.deadlineOverrides.reply;
+  const editedDate = deadline.isEdited && deadline.date;
 
   const demand = clock.unpaidDemands.find(
     (unpaid) => !editedDate || getDispatchDate(unpaid) <= editedDate,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getStatus } from '../../src/cases/caseFacts';
-import { overrideDeadline, resetDeadline } from '../../src/cases/updateCase';
+import { overrideDeadline, resetDeadline, saveEvent } from '../../src/cases/updateCase';
 import { calculatePossiblePenalty } from '../../src/deadlines/officerDuties';
 import {
   getOpenDeadlines,
@@ -9,7 +9,7 @@ import {
   sortByNextDeadline,
 } from '../../src/deadlines/openDeadlines';
 import { calculateReplyDeadline } from '../../src/deadlines/replyDeadline';
-import { buildCase, createNow, getDeadlineDates } from '../cases/caseFixtures';
+import { buildCase, createEvent, createNow, getDeadlineDates } from '../cases/caseFixtures';
 
 const FILED = ['filed', '03-01'];
 const APPEALED = [FILED, ['firstAppealFiled', '04-10']];
@@ -69,6 +69,7 @@ test.each([
     null,
     '04-14',
   ],
+  ['a receipt that makes a demand timely', 'feeDemanded 04-02, received 04-04', null, '05-02'],
   ['a demand paid on its day', 'feePaid 03-05, feeDemanded 03-05', '03-31', '04-30'],
   [
     'a transfer within the moved deadline',
@@ -145,7 +146,34 @@ test.each([
   const edited = overrideDeadline(record, kind, '2026-06-01');
   expect(getDeadlineDates(edited)).toEqual({ [kind]: '2026-06-01', ...otherDates });
   expect(getOpenDeadlines(edited).filter(({ isEdited }) => isEdited)).toMatchObject([{ kind }]);
-  expect(resetDeadline(edited, kind)).toEqual(record);
+  expect(getOpenDeadlines(resetDeadline(edited, kind))).toEqual(getOpenDeadlines(record));
+});
+
+test.each([
+  ['firstAppeal', 'replied', '03-10', [FILED]],
+  ['firstAppeal', 'replied', '06-10', [FILED]],
+  ['firstAppeal', 'feeDemanded', '03-10', [FILED]],
+  ['reply', 'transferred', '03-10', [FILED]],
+  ['reply', 'feeDemanded', '03-10', [FILED]],
+  ['reply', 'feePaid', '03-10', [FILED, ['feeDemanded', '03-10']]],
+  ['firstAppealDecision', 'firstAppealExtended', '04-20', APPEALED],
+  ['secondAppeal', 'firstAppealDecided', '04-20', APPEALED],
+])('an edited %s date is superseded by %s on %s', (kind, type, monthDay, events) => {
+  const record = buildCase(events);
+  const event = createEvent(type, monthDay);
+  const changed = saveEvent(overrideDeadline(record, kind, '2026-06-01'), event);
+  expect(getDeadlineDates(changed)).toEqual(getDeadlineDates(saveEvent(record, event)));
+  expect(getOpenDeadlines(changed).find((deadline) => deadline.kind === kind)).toMatchObject({
+    isEdited: false,
+    working: { supersededDate: '2026-06-01' },
+  });
+  expect(getDeadlineDates(overrideDeadline(changed, kind, '2026-08-01'))[kind]).toBe('2026-08-01');
+});
+
+test('an event that does not move the calculated date keeps the override', () => {
+  const edited = overrideDeadline(buildCase([FILED]), 'reply', '2026-04-15');
+  const changed = saveEvent(edited, createEvent('interimReplied', '03-10'));
+  expect(getDeadlineDates(changed)).toEqual({ reply: '2026-04-15', firstAppeal: '2026-05-15' });
 });
 
 test.each([
