@@ -17,6 +17,7 @@ interface UnsavedChangesGuardProps {
   canLeave?: () => boolean | Promise<boolean>;
   /** Replaces Android's back button and the iOS back gesture, for a screen with steps of its own. */
   onBack?: () => void;
+  onDiscard?: () => void;
 }
 
 /** Asks before a screen is left with text that is not stored. */
@@ -24,6 +25,7 @@ export function UnsavedChangesGuard({
   hasUnsavedChanges,
   canLeave,
   onBack,
+  onDiscard,
 }: UnsavedChangesGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,7 +47,10 @@ export function UnsavedChangesGuard({
       cancelLabel={t('unsaved.stay')}
       confirmLabel={t('unsaved.discard')}
       onClose={() => setBlockedAction(undefined)}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
     />
   );
 }

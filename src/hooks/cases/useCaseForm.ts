@@ -3,23 +3,30 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventFault } from '@arzi/core/cases/validateEvent';
 import { useTranslation } from 'react-i18next';
 
+import type { FormDraftKey } from '@/stores/formDraftStore';
+
 import { type EditorForm, useEditorForm } from './useEditorForm';
 import { useEventText } from './useEventText';
 
 export function useCaseForm(
   record: CaseRecord,
+  draftKey: FormDraftKey | undefined,
   findEventFaults: (values: CaseFormValues) => EventFault[] = () => [],
 ): EditorForm<CaseFormValues> {
   const { t } = useTranslation('cases');
   const { describeFault } = useEventText(record.direction);
-  return useEditorForm<CaseFormValues>(toCaseFormValues(record), (values) => [
-    ...(values.authorityName.trim()
-      ? []
-      : [['authorityName', t('editor.authorityRequired')] as const]),
-    ...findEventFaults(values).map((fault) => {
-      // An event that `record` already has is without a field, and conflicts only with the filing.
-      const type = record.events.some(({ id }) => id === fault.eventId) ? 'filed' : fault.type;
-      return [`dates.${type}`, describeFault(fault)] as const;
-    }),
-  ]);
+  return useEditorForm<CaseFormValues>(
+    toCaseFormValues(record),
+    (values) => [
+      ...(values.authorityName.trim()
+        ? []
+        : [['authorityName', t('editor.authorityRequired')] as const]),
+      ...findEventFaults(values).map((fault) => {
+        // An event that `record` already has is without a field, and conflicts only with the filing.
+        const type = record.events.some(({ id }) => id === fault.eventId) ? 'filed' : fault.type;
+        return [`dates.${type}`, describeFault(fault)] as const;
+      }),
+    ],
+    draftKey,
+  );
 }

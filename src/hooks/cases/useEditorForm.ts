@@ -9,12 +9,18 @@ import {
 } from 'react-hook-form';
 
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
+import type { FormDraftKey } from '@/stores/formDraftStore';
+
+import { useFormDraft } from './useFormDraft';
 
 export interface EditorForm<Values extends FieldValues> {
   control: Control<Values>;
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** The form shows unsaved values from before the process was killed. */
+  isRestored: boolean;
+  discardChanges: () => void;
   /** The cause of the last failed write. */
   saveError: string | undefined;
   /** True from the moment of a successful write, before the next render. */
@@ -25,15 +31,19 @@ export interface EditorForm<Values extends FieldValues> {
   submit: (write: (values: Values) => Promise<void>) => Promise<boolean>;
 }
 
-/** A form with a Save button. `validate` returns pairs of a field's path and its message. */
+/**
+ * A form with a Save button. `validate` returns pairs of a field's path and its message. With a
+ * `draftKey`, unsaved values outlive the process.
+ */
 export function useEditorForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   validate: (values: Values) => (readonly [string, string])[],
+  draftKey?: FormDraftKey,
 ): EditorForm<Values> {
   const getErrorMessage = useSaveErrorMessage();
   const [saveError, setSaveError] = useState<string>();
   const isSaved = useRef(false);
-  const { control, handleSubmit, formState } = useForm<Values>({
+  const form = useForm<Values>({
     defaultValues,
     resolver(values, _context, options) {
       const errors = validate(values).map(
@@ -44,15 +54,23 @@ export function useEditorForm<Values extends FieldValues>(
       return { values: {}, errors: toNestErrors(Object.fromEntries(errors.reverse()), options) };
     },
   });
+  const { control, handleSubmit, formState } = form;
+  const { isRestored, removeDraft } = useFormDraft(form, draftKey);
   return {
     control,
     values: useWatch({ control }) as Values,
     isDirty: formState.isDirty,
     isSubmitting: formState.isSubmitting,
+    isRestored: isRestored && formState.isDirty,
+    discardChanges() {
+      form.reset();
+      void removeDraft();
+    },
     saveError,
     isSaved: () => isSaved.current,
     markSaved() {
       isSaved.current = true;
+      void removeDraft();
     },
     async submit(write) {
       // A second tap while the screen closes must not save or navigate again.
@@ -61,6 +79,7 @@ export function useEditorForm<Values extends FieldValues>(
       await handleSubmit(async (values) => {
         await write(values);
         isSaved.current = true;
+        void removeDraft();
       })().catch((error) => setSaveError(getErrorMessage(error)));
       return isSaved.current;
     },

@@ -25,8 +25,15 @@ export function useWorkingText(deadline: Deadline): WorkingText {
   const { t } = useTranslation('deadlines');
   const language = useLanguage();
   const { formatDateTime } = useDeadlineText();
-  const { start, steps, computedDate, pause, earlierReadingDate, laterReadingDate, supersededDate } =
-    deadline.working;
+  const {
+    start,
+    steps,
+    computedDate,
+    pause,
+    earlierReadingDate,
+    laterReadingDate,
+    supersededDate,
+  } = deadline.working;
   const formatMediumDate = (date: CalendarDate): string => formatDate(date, language, 'medium');
 
   function describeStep(step: WorkingStep): WorkingLine {
@@ -57,7 +64,9 @@ export function useWorkingText(deadline: Deadline): WorkingText {
   }
   const notes = [
     deadline.isEdited && t('note.edited'),
-    supersededDate && supersededDate !== deadline.date && t('note.superseded', { date: formatMediumDate(supersededDate) }),
+    supersededDate &&
+      supersededDate !== deadline.date &&
+      t('note.superseded', { date: formatMediumDate(supersededDate) }),
     deadline.isProjection &&
       t(start.source === 'reply' ? 'note.withoutReply' : 'note.withoutDecision', {
         section: steps[0]?.section,

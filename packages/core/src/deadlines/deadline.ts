@@ -87,6 +87,11 @@ export function createDeadline(
     isEstimate: false,
     isProjection: start.eventId === undefined,
     isOptional: false,
-    working: { start, steps, computedDate, supersededDate: isSuperseded ? overrideDate : undefined },
+    working: {
+      start,
+      steps,
+      computedDate,
+      supersededDate: isSuperseded ? overrideDate : undefined,
+    },
   };
 }

@@ -109,7 +109,13 @@ export function calculateReplyDeadline(record: CaseRecord): Deadline | undefined
   const filing = findFiling(record);
   if (!filing) return undefined;
   const clock = runReplyClock(record, filing);
-  const deadline: Deadline = createDeadline(record, 'reply', createStart(clock.start), clock.steps, clock.unpaidDemands.length > 0);
+  const deadline: Deadline = createDeadline(
+    record,
+    'reply',
+    createStart(clock.start),
+    clock.steps,
+    clock.unpaidDemands.length > 0,
+  );
   const { working } = deadline;
   const editedDate = deadline.isEdited && deadline.date;
 

@@ -13,6 +13,8 @@ import { useParts } from '@/hooks/splitRequests/useParts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 import { useReportedSave } from '@/hooks/useReportedSave';
+import { useAppStore } from '@/hooks/useStores';
+import { createFormDraftStore, removeFormDrafts } from '@/stores/formDraftStore';
 import { showToast } from '@/services/toast';
 
 export function CaseMenu({
@@ -25,6 +27,7 @@ export function CaseMenu({
   const { t } = useTranslation(['cases', 'events', 'common', 'splitRequests']);
   const navigation = useAppNavigation();
   const { deleteCase } = useCaseActions();
+  const updateFormDrafts = useAppStore(createFormDraftStore, (state) => state.update);
   const reportSave = useReportedSave();
   const { title } = useCaseText(record);
   const [overlay, setOverlay] = useState<'menu' | 'deletion'>();
@@ -75,6 +78,9 @@ export function CaseMenu({
 
   async function confirmDeletion(): Promise<void> {
     if (!(await reportSave(deleteCase(caseId)))) return;
+    void reportSave(
+      updateFormDrafts((stored) => removeFormDrafts(stored, (draft) => draft.caseId === caseId)),
+    );
     showToast('success', t('delete.done'));
     navigation.popTo('Tabs', { screen: 'Cases' });
   }

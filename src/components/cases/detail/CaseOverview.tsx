@@ -41,13 +41,7 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
           flags={record}
           onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
         >
-          {reply && (
-            <InlineNotice
-              icon="calendar-outline"
-              title={formatSummary(reply, now)}
-              message={reply.isEdited ? t('flags.edited') : undefined}
-            />
-          )}
+          {reply && <InlineNotice icon="calendar-outline" title={formatSummary(reply, now)} />}
         </CaseFlagFields>
       )}
       {questions.length > 0 && !hasOutcomeList && (

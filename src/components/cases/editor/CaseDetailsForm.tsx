@@ -15,7 +15,7 @@ export function CaseDetailsForm({ record }: { record: CaseRecord }): ReactElemen
   const { t } = useTranslation('cases');
   const navigation = useAppNavigation();
   const { updateCase } = useCaseActions();
-  const form = useCaseForm(record);
+  const form = useCaseForm(record, { formName: 'caseDetails', caseId: record.id });
   return (
     <EditorScreen
       title={t('editor.editHeader')}

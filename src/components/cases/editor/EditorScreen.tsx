@@ -6,6 +6,7 @@ import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorScope, ErrorText } from '@/components/ui/ErrorText';
+import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -58,8 +59,18 @@ export function EditorScreen<Values extends FieldValues>({
         </Column>
       }
     >
+      {form.isRestored && (
+        <InlineNotice
+          message={t('unsaved.restored')}
+          actions={[{ label: t('unsaved.startAgain'), onPress: form.discardChanges }]}
+        />
+      )}
       <ErrorScope {...scopeProps}>{children}</ErrorScope>
-      <UnsavedChangesGuard hasUnsavedChanges={form.isDirty} canLeave={form.isSaved} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={form.isDirty}
+        canLeave={form.isSaved}
+        onDiscard={form.discardChanges}
+      />
       {isConfirming && confirmation && (
         <ConfirmDialog
           {...confirmation}

@@ -44,6 +44,8 @@ export function FiledCaseForm({ initialFields, onSaved }: FiledCaseFormProps): R
   );
   const form = useCaseForm(
     blankRecord,
+    // A restored draft would replace the dates in `initialFields`.
+    initialFields ? undefined : { formName: 'filedCase' },
     (values) => buildFiledCase(blankRecord, values, getNow()).faults,
   );
   const { control } = form;

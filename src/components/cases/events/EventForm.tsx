@@ -60,12 +60,15 @@ export function EventForm({
 
   const findFaults = (values: EventFormValues): EventFault[] =>
     validateEvent(record, applyEventForm(record, event, values), getNow());
-  const form = useEditorForm<EventFormValues>(toEventFormValues(event), (values) =>
-    findFaults(values).map((fault) => {
-      // A fault that the edit causes in another event is shown under this event's date.
-      const hasField = fault.eventId === event.id && fields.includes(fault.field);
-      return [hasField ? fault.field : 'date', describeFault(fault)];
-    }),
+  const form = useEditorForm<EventFormValues>(
+    toEventFormValues(event),
+    (values) =>
+      findFaults(values).map((fault) => {
+        // A fault that the edit causes in another event is shown under this event's date.
+        const hasField = fault.eventId === event.id && fields.includes(fault.field);
+        return [hasField ? fault.field : 'date', describeFault(fault)];
+      }),
+    { formName: `event:${isNew ? type : event.id}`, caseId: record.id },
   );
   const isValid = findFaults(form.values).length === 0;
   const changedRecord = isValid
