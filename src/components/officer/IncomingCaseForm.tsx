@@ -63,17 +63,25 @@ export function IncomingCaseForm({
 
   const findReceiptFaults = (values: IncomingValues): EventFault[] =>
     validateEvent(record, createReceipt(record, values), getNow());
-  const form = useEditorForm<IncomingValues>(toIncomingValues(record, getNow().date), (values) => {
-    const errors = findReceiptFaults(values).map((fault): [string, string] => [
-      fault.field === 'time' ? 'receivedAt' : 'receivedOn',
-      describeFault(fault),
-    ]);
-    if (!values.applicantName.trim())
-      errors.push(['applicantName', t('letters:fault.applicantNameRequired')]);
-    if (!values.authorityName.trim())
-      errors.push(['authorityName', t('letters:fault.authorityRequired')]);
-    return errors;
-  });
+  // A restored draft would replace the dates in `initialFields`.
+  const draftKey = initialFields
+    ? undefined
+    : { formName: 'incomingCase', caseId: storedRecord?.id };
+  const form = useEditorForm<IncomingValues>(
+    toIncomingValues(record, getNow().date),
+    (values) => {
+      const errors = findReceiptFaults(values).map((fault): [string, string] => [
+        fault.field === 'time' ? 'receivedAt' : 'receivedOn',
+        describeFault(fault),
+      ]);
+      if (!values.applicantName.trim())
+        errors.push(['applicantName', t('letters:fault.applicantNameRequired')]);
+      if (!values.authorityName.trim())
+        errors.push(['authorityName', t('letters:fault.authorityRequired')]);
+      return errors;
+    },
+    draftKey,
+  );
   const offer = useReminderOffer(
     storedRecord,
     findReceiptFaults(form.values).length === 0
