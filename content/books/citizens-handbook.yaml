@@ -32,7 +32,7 @@ chapters:
 
         By the end of this chapter you should have an address, and know whether Central or State rules apply to it.
       hi: |-
-        अच्छा आवेदन भी गलत दफ़्तर में पहुँचकर हफ़्ते गँवा देता है। सोचिए कि कागज़ पर किस मेज़ पर दस्तखत हुए होंगे या वह कहाँ रखा होगा। वह जगह अक्सर मंत्रालय से कहीं पास होती है।
+        अच्छा आवेदन भी गलत दफ़्तर में पहुँचकर हफ़्ते गँवा देता है। सोचिए कि वह कागज़ किस दफ़्तर में बना या रखा होगा। अक्सर वह कोई मंत्रालय नहीं, आपके घर के पास का दफ़्तर होता है।
 
         इस अध्याय के बाद आपके पास एक पता होना चाहिए, और यह जानकारी कि वहाँ केंद्र के नियम लगते हैं या राज्य के।
     articleIds: [who-is-covered, central-or-state, private-bodies, ngos-and-cooperatives, finding-the-pio]

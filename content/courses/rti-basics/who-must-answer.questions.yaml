@@ -26,7 +26,7 @@
       options:
         - To the principal of the school
         - To the education department
-        - To the Information Commission
+        - To the State Information Commission
         - To the trust that runs the school
       explanation: A private body's papers are reached through the public authority that holds them or can lawfully obtain them.
     hi:
