@@ -118,7 +118,9 @@ test('an earlier pass is certified although another phone has uploaded a later f
   await expect(getVisibleText(page, CODE_PATTERN)).toBeVisible();
 });
 
-test('a downloaded book opens offline at the page and text size last used', async ({ page }) => {
+test('a downloaded book opens offline at the page, scroll position and text size last used', async ({
+  page,
+}) => {
   const { title, book, articles } = readContent('packs/citizens-handbook.json');
   const firstArticle = articles.en.find(({ id }) => id === book.chapters[0].articleIds[0]);
   const heading = page.getByRole('heading', { name: firstArticle.title, exact: true });
@@ -133,6 +135,10 @@ test('a downloaded book opens offline at the page and text size last used', asyn
   await press(page, 'Text size');
   await press(page, 'Largest', 'radio');
   await expect(footnote).toHaveCSS('font-size', '16.8px');
+  await footnote.scrollIntoViewIfNeeded();
+  await press(page, 'Contents');
+  await press(page, 'Continue reading');
+  await expect(footnote).toBeInViewport();
 
   await page.goto('/');
   await goOffline(page);
@@ -145,6 +151,9 @@ test('a downloaded book opens offline at the page and text size last used', asyn
     firstArticle.title,
   );
   await press(page, 'Continue reading');
-  await expect(heading).toBeVisible();
   await expect(footnote).toHaveCSS('font-size', '16.8px');
+  await expect(footnote).toBeInViewport();
+  await expect(heading).not.toBeInViewport();
+  for (const label of ['Next', 'Previous']) await press(page, label);
+  await expect(heading).toBeInViewport();
 });

@@ -10,6 +10,8 @@ const readingSchema = z.object({
   textSize: z.enum(TEXT_SIZES),
   /** By book id. */
   lastPageIds: z.record(z.string(), z.string()),
+  /** By book id: the scroll offset on that page, divided by its height. */
+  scrollFractions: z.record(z.string(), z.number()).default({}),
 });
 
 export type Reading = z.infer<typeof readingSchema>;
@@ -20,6 +22,6 @@ export function createReadingStore({ services }: StoreRegistry): StoreApi<Record
     key: 'reading',
     schemaVersion: 1,
     schema: readingSchema,
-    createDefault: () => ({ textSize: 'normal', lastPageIds: {} }),
+    createDefault: () => ({ textSize: 'normal', lastPageIds: {}, scrollFractions: {} }),
   });
 }

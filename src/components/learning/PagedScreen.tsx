@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, useEffect, useRef } from 'react';
+import { type ComponentProps, type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -9,6 +9,7 @@ interface PagedScreenProps extends ComponentProps<typeof Screen> {
   title: string;
   pageIndex: number;
   pageCount: number;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** One page of a sequence. A new page starts at its top and is announced to screen readers. */
@@ -16,14 +17,19 @@ export function PagedScreen({
   title,
   pageIndex,
   pageCount,
+  scrollRef: externalScrollRef,
   children,
   ...screenProps
 }: PagedScreenProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const internalScrollRef = useRef<ScrollView>(null);
+  const scrollRef = externalScrollRef ?? internalScrollRef;
+  const previousPageIndex = useRef(pageIndex);
   useEffect(() => {
+    if (previousPageIndex.current === pageIndex) return;
+    previousPageIndex.current = pageIndex;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  }, [pageIndex, scrollRef, title]);
   return (
     <Screen {...screenProps} title={title} scrollRef={scrollRef}>
       <ProgressBar label={title} fraction={(pageIndex + 1) / pageCount} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -17,6 +17,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** False when the child is a virtualised list, which then sets its own padding. */
   scrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  scrollProps?: ScrollViewProps;
   /** Buttons that stay above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
@@ -28,6 +29,7 @@ export function Screen({
   headerless,
   scrollable = true,
   scrollRef,
+  scrollProps,
   footer,
   children,
   ...headerProps
@@ -44,6 +46,7 @@ export function Screen({
       {!headerless && <ScreenHeader leading={isTabRoot ? 'none' : 'back'} {...headerProps} />}
       {scrollable ? (
         <ScrollView
+          {...scrollProps}
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useBook } from '@/hooks/learning/useBook';
+import { useScrollRestoration } from '@/hooks/learning/useScrollRestoration';
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -19,7 +20,11 @@ export default function BookPageScreen(): ReactElement {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { bookId, pageId } = useRouteParams<'BookPage'>();
-  const { content, pages, textSize, savePosition, saveTextSize } = useBook(bookId);
+  const { content, pages, lastPage, textSize, ...book } = useBook(bookId);
+  const scrollRestoration = useScrollRestoration(
+    { pageId, fraction: lastPage?.id === pageId ? book.scrollFraction : 0 },
+    book.saveScrollPosition,
+  );
   if (!content.value) {
     return (
       <Screen title={t('books')}>
@@ -33,19 +38,20 @@ export default function BookPageScreen(): ReactElement {
 
   const openContents = (): void => navigation.popTo('Book', { bookId });
   function openPage(id: string): void {
-    savePosition(id);
+    book.saveLastPage(id);
     navigation.setParams({ pageId: id });
   }
 
   return (
     <PagedScreen
+      {...scrollRestoration}
       title={t('book.position', { number: pageIndex + 1, total: pages.length })}
       caption={content.value.title[language]}
       pageIndex={pageIndex}
       pageCount={pages.length}
       trailing={
         <>
-          <TextSizeButton value={textSize} onChange={saveTextSize} />
+          <TextSizeButton value={textSize} onChange={book.saveTextSize} />
           <IconButton icon="list-outline" label={t('book.contents')} onPress={openContents} />
         </>
       }

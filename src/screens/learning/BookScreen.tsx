@@ -18,13 +18,13 @@ export default function BookScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { bookId } = useRouteParams<'Book'>();
   const { items } = usePackList();
-  const { content, pages, lastPage, savePosition } = useBook(bookId);
+  const { content, pages, lastPage, saveLastPage } = useBook(bookId);
   const item = items?.find(({ pack }) => pack.id === bookId && pack.kind === 'book');
   if (items && !item) return <MissingLearningPage />;
   const startPage = lastPage ?? pages[0];
 
   function openPage(pageId: string): void {
-    savePosition(pageId);
+    saveLastPage(pageId);
     navigation.navigate('BookPage', { bookId, pageId });
   }
 

@@ -1,5 +1,5 @@
 import type { BookPage } from '@arzi/core/learning/bookPages';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArticleContent } from '@/components/guide/article/ArticleContent';
@@ -12,7 +12,8 @@ import type { TextSize } from '@/stores/readingStore';
 
 const TEXT_SCALES: Record<TextSize, number> = { small: 0.9, normal: 1, large: 1.2, largest: 1.4 };
 
-export function BookPageBody({
+/** Memoised, so that saving the scroll position does not parse the Markdown again. */
+export const BookPageBody = memo(function BookPageBody({
   page,
   textSize,
 }: {
@@ -42,4 +43,4 @@ export function BookPageBody({
       </TextScaleContext>
     </>
   );
-}
+});
