@@ -60,6 +60,14 @@ test('Home resumes the course at the lesson after the one completed', async () =
   expect(await screen.findByRole('heading', { name: COURSE.lessons[1].title })).toBeOnTheScreen();
 });
 
+test('a double tap completes one lesson', async () => {
+  const services = await renderApp({ path: `${COURSE_PATH}/lesson/${COURSE.lessons[0].id}` });
+  await press('Done, next lesson');
+  await press('Done, next lesson');
+  const [record] = readStoredRecord(services, 'learning').anonymous.courses;
+  expect(record.completedLessonIds).toEqual([COURSE.lessons[0].id]);
+});
+
 test.each([
   'course/constructor',
   `${COURSE_PATH}/lesson/x`,

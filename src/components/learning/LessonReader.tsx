@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useThrottledCallback } from 'use-debounce';
 
 import { MarkdownBody } from '@/components/guide/markdown/MarkdownBody';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +12,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LoadedCourse } from './CourseLoader';
 import { MissingLearningPage } from './MissingLearningPage';
 import { PagedScreen } from './PagedScreen';
+
+/** The second tap of a double tap would complete the next lesson unread. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function LessonReader({
   course,
@@ -24,8 +28,6 @@ export function LessonReader({
   const lessonIndex = lessons.findIndex(({ id }) => id === lessonId);
   const lesson = lessons[lessonIndex];
   const nextLesson = lessons[lessonIndex + 1];
-  if (!lesson) return <MissingLearningPage />;
-
   const openCourse = (): void => navigation.popTo('Course', { courseId });
   const lastLabel = t(status.isPassed ? 'lesson.finish' : 'lesson.toAssessment');
 
@@ -36,6 +38,10 @@ export function LessonReader({
     else navigation.replace('Assessment', { courseId });
   }
 
+  const finishLessonOnce = useThrottledCallback(finishLesson, DOUBLE_TAP_INTERVAL_MS, {
+    trailing: false,
+  });
+  if (!lesson) return <MissingLearningPage />;
   return (
     <PagedScreen
       title={t('lesson.position', { number: lessonIndex + 1, total: lessons.length })}
@@ -48,7 +54,7 @@ export function LessonReader({
           grow
           label={nextLesson ? t('lesson.next') : lastLabel}
           trailingIcon="arrow-forward"
-          onPress={() => void finishLesson()}
+          onPress={() => void finishLessonOnce()}
         />
       }
     >
