@@ -62,5 +62,5 @@ export function removeLinkTargets(markdown: string): string {
 }
 
 export function estimateReadingMinutes(markdown: string): number {
-  return Math.max(1, Math.round(markdown.split(/\s+/).length / WORDS_PER_MINUTE));
+  return Math.ceil(markdown.split(/\s+/).length / WORDS_PER_MINUTE);
 }
