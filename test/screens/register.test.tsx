@@ -40,6 +40,12 @@ test('previews a register with its bad rows, imports it, and adds nothing the se
   expect(readStoredCases(services)).toEqual([]);
 
   await press('Import 5 cases');
+  expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
+  expect(readStoredCases(services).flatMap(({ reminders }) => reminders)).toMatchObject([
+    { target: { kind: 'reply' }, leadDays: 1 },
+    { target: { kind: 'firstAppeal' }, leadDays: 7 },
+  ]);
+  expect(await services.notifier.listScheduledIds()).toHaveLength(2);
   await press('Open Case Desk');
   expect(await screen.findByText('राशन कार्ड की स्थिति')).toBeVisible();
 
@@ -50,7 +56,7 @@ test('previews a register with its bad rows, imports it, and adds nothing the se
 });
 
 test('an officer corrects the column mapping, and the cases are incoming', async () => {
-  const services = await previewFile('Applicant,Aavak\nAsha Verma,4 मार्च 2026', {
+  const services = await previewFile('Applicant,Aavak\nAsha Verma,24 अगस्त 2026', {
     profile: { role: 'authority' },
   });
   expect(await screen.findByText(/No column was recognised as the date/)).toBeVisible();
@@ -58,9 +64,15 @@ test('an officer corrects the column mapping, and the cases are incoming', async
   await press('Date the office received it', 'radio');
   await press(/^New/, 'radio');
   await press('State', 'radio');
+  await press('Remind me before the deadlines', 'checkbox');
   await press('Import 1 case');
   expect(readStoredCases(services)).toMatchObject([
-    { direction: 'incoming', level: 'state', events: [{ type: 'received', date: '2026-03-04' }] },
+    {
+      direction: 'incoming',
+      level: 'state',
+      events: [{ type: 'received', date: '2026-08-24' }],
+      reminders: [],
+    },
   ]);
 });
 

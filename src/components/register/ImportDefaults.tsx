@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -38,6 +39,11 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
           onChange={(level) => onChange({ ...settings, level })}
         />
       </FieldFrame>
+      <CheckboxRow
+        label={t('preview.reminders')}
+        checked={settings.addsReminders === true}
+        onChange={(addsReminders) => onChange({ ...settings, addsReminders })}
+      />
     </SurfaceCard>
   );
 }

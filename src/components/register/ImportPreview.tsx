@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { type ImportSettings, useImportPlan } from '@/hooks/register/useImportPlan';
 import type { RegisterFile } from '@/hooks/register/useRegisterFile';
 import { useProfile } from '@/hooks/useProfile';
+import type { RememberedOffice } from '@/stores/officeStore';
 
 import { ImportProgress } from './ImportProgress';
 import { PlanSummary } from './PlanSummary';
@@ -14,12 +15,14 @@ import { PreviewLists } from './PreviewLists';
 
 interface ImportPreviewProps {
   file: RegisterFile;
+  office: RememberedOffice;
   onConfirm: (plan: ImportPlan) => void;
   onChooseAnother: () => void;
 }
 
 export function ImportPreview({
   file,
+  office,
   onConfirm,
   onChooseAnother,
 }: ImportPreviewProps): ReactElement {
@@ -28,7 +31,9 @@ export function ImportPreview({
   const [settings, setSettings] = useState<ImportSettings>({
     table: file.table,
     direction: profile.role === 'authority' ? 'incoming' : 'outgoing',
-    level: 'central',
+    level: office.level,
+    office,
+    addsReminders: true,
   });
   const { result, progress } = useImportPlan(settings);
   const plan = result && !('code' in result) ? result : undefined;

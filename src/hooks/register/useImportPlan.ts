@@ -11,7 +11,10 @@ import { type CaseState, createCaseStore } from '@/stores/caseStore';
 
 import { type Progress, runInBatches } from './runInBatches';
 
-export interface ImportSettings extends Pick<ImportOptions, 'direction' | 'level'> {
+export interface ImportSettings extends Pick<
+  ImportOptions,
+  'direction' | 'level' | 'addsReminders' | 'office'
+> {
   table: RegisterTable;
 }
 

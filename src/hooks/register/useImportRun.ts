@@ -2,6 +2,7 @@ import type { ImportPlan } from '@arzi/core/register/planImport';
 import type { RowCase } from '@arzi/core/register/readRow';
 import { useState } from 'react';
 
+import { useDeliveryRequest } from '@/hooks/reminders/useDeliveryRequest';
 import { useReportedSave } from '@/hooks/useReportedSave';
 import { useAppRuntime } from '@/hooks/useStores';
 import { createCaseStore } from '@/stores/caseStore';
@@ -18,6 +19,7 @@ export interface ImportRun {
 export function useImportRun(): { run?: ImportRun; startImport: (plan: ImportPlan) => void } {
   const caseStore = useAppRuntime().registry.resolve(createCaseStore);
   const reportSave = useReportedSave();
+  const requestDelivery = useDeliveryRequest();
   const [run, setRun] = useState<ImportRun>();
 
   function addMissingCases(rows: RowCase[]): Promise<void> {
@@ -30,6 +32,9 @@ export function useImportRun(): { run?: ImportRun; startImport: (plan: ImportPla
     setProgress({ completedCount: 0, totalCount: plan.newRows.length });
     const isSaved = await reportSave(runInBatches(plan.newRows, addMissingCases, setProgress));
     setRun((previous) => previous && { ...previous, status: isSaved ? 'done' : 'failed' });
+    if (isSaved && plan.newRows.some(({ record }) => record.reminders.length > 0)) {
+      await requestDelivery();
+    }
   }
 
   return { run, startImport: (plan) => void saveCases(plan) };

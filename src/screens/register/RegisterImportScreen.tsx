@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfficeLoader } from '@/components/officer/OfficeLoader';
 import { AllCasesLoader } from '@/components/register/AllCasesLoader';
 import { ImportInstructions } from '@/components/register/ImportInstructions';
 import { ImportPreview } from '@/components/register/ImportPreview';
@@ -19,7 +20,16 @@ export default function RegisterImportScreen(): ReactElement {
   if (file) {
     return (
       <AllCasesLoader title={t('import.header')}>
-        <ImportPreview file={file} onConfirm={startImport} onChooseAnother={pickFile} />
+        <OfficeLoader>
+          {(office) => (
+            <ImportPreview
+              file={file}
+              office={office}
+              onConfirm={startImport}
+              onChooseAnother={pickFile}
+            />
+          )}
+        </OfficeLoader>
       </AllCasesLoader>
     );
   }

@@ -19,7 +19,9 @@ function isValueStored(record: CaseRecord, target: ColumnTarget, value = ''): bo
     case 'direction':
       return parseChoice(target, value) !== undefined;
     case 'outcome':
-      return reply?.outcome !== undefined;
+      return reply !== undefined && parseChoice(target, value) !== undefined;
+    case 'hearingOn':
+      return findFirstEvent(record, 'hearingScheduled') !== undefined;
     case 'clauses':
       return reply?.refusalGrounds?.join(', ') === value;
     case 'transferredTo':

@@ -3,19 +3,13 @@ import type { CaseRecord } from '../cases/caseSchema';
 import { listCitedGrounds } from '../cases/questionOutcomes';
 import { isRefusalClause } from '../cases/refusalGrounds';
 import { findFirstEvent } from '../cases/timeline';
-import { type CalendarDate, compareDates, type LocalDateTime } from '../dates/calendarDate';
+import { compareDates, type LocalDateTime } from '../dates/calendarDate';
 import { getPrimaryDeadline } from '../deadlines/openDeadlines';
 import type { Language } from '../language';
 import { formatCsv } from './csv';
-import { DATE_FIELD_EVENTS, type DateField, REGISTER_FIELDS, type RegisterField } from './fields';
+import { findColumnEvent, formatDeadlineDetails } from './deadlineDetails';
+import { REGISTER_FIELDS, type RegisterField } from './fields';
 import { REGISTER_WORDING } from './wording';
-
-function getEventDate(record: CaseRecord, field: DateField): CalendarDate | undefined {
-  if (field === 'transferredOn') return getWholeTransfers(record).at(-1)?.date;
-  // Without a second appeal, the Commission's order decides a complaint, which has no column.
-  if (field === 'secondOrderOn' && !findFirstEvent(record, 'secondAppealFiled')) return undefined;
-  return findFirstEvent(record, DATE_FIELD_EVENTS[field])?.date;
-}
 
 export interface ExportOptions {
   language: Language;
@@ -57,8 +51,14 @@ function getCell(
       return includesNotes ? record.notes.map((note) => note.text).join('\n\n') : undefined;
     case 'caseId':
       return record.id;
+    case 'lifeOrLiberty':
+    case 'viaApio':
+    case 'thirdParty':
+      return wording.flag[record[field] ? 'yes' : 'no'];
+    case 'deadlineDetails':
+      return formatDeadlineDetails(record);
     default:
-      return getEventDate(record, field);
+      return findColumnEvent(record, field)?.date;
   }
 }
 

@@ -20,7 +20,14 @@ export type RowFault = { rowNumber: number } & (
   | { code: 'repeatedRow'; firstRowNumber: number }
   | {
       code:
-        'invalidDate' | 'monthFirst' | 'inFuture' | 'beforeAct' | 'outOfOrder' | 'missingAppeal';
+        | 'invalidDate'
+        | 'invalidFlag'
+        | 'invalidDetails'
+        | 'monthFirst'
+        | 'inFuture'
+        | 'beforeAct'
+        | 'outOfOrder'
+        | 'missingPrerequisite';
       field: RegisterField;
       value: string;
     }

@@ -1,5 +1,8 @@
 import type { EventType } from '../cases/eventSchema';
 
+/** The flags of a case that change its reply period. */
+export const FLAG_FIELDS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
+
 /** What a column can hold, in the column order of an export. */
 export const REGISTER_FIELDS = [
   'title',
@@ -12,18 +15,24 @@ export const REGISTER_FIELDS = [
   'receivedOn',
   'transferredOn',
   'transferredTo',
+  'feeDemandedOn',
+  'feePaidOn',
   'replyOn',
   'outcome',
   'clauses',
   'firstAppealOn',
   'firstOrderOn',
   'secondAppealOn',
+  'complaintOn',
+  'hearingOn',
   'secondOrderOn',
   'closedOn',
+  ...FLAG_FIELDS,
   'level',
   'direction',
   'remarks',
   'caseId',
+  'deadlineDetails',
 ] as const;
 
 export type RegisterField = (typeof REGISTER_FIELDS)[number];
@@ -41,10 +50,14 @@ export const DATE_FIELD_EVENTS = {
   filedOn: 'filed',
   receivedOn: 'received',
   transferredOn: 'transferred',
+  feeDemandedOn: 'feeDemanded',
+  feePaidOn: 'feePaid',
   replyOn: 'replied',
   firstAppealOn: 'firstAppealFiled',
   firstOrderOn: 'firstAppealDecided',
   secondAppealOn: 'secondAppealFiled',
+  complaintOn: 'complaintFiled',
+  hearingOn: 'hearingScheduled',
   secondOrderOn: 'secondAppealDecided',
   closedOn: 'closed',
 } as const satisfies Partial<Record<RegisterField, EventType>>;

@@ -1,6 +1,5 @@
-import { normalizeText } from '../search/text';
 import { type ColumnTarget, REGISTER_FIELDS } from './fields';
-import { toComparisonKey } from './parseChoice';
+import { createWordPattern, toComparisonKey } from './parseChoice';
 import { REGISTER_WORDING } from './wording';
 
 const MAX_HEADER_LENGTH = 120;
@@ -13,6 +12,8 @@ const APPEAL = 'appeal|appealed|fa|faa|अपील';
 const SECOND_APPEAL = 'second appeal|2 nd appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
 const ORDER = 'order|decision|decided|disposal|reply|आदेश|निर्णय|फैसला|फैसले';
 const TRANSFER = 'transfer|transferred|अंतरण|अंतरित|हस्तांतरण';
+const FEE = 'fee|fees|charges|शुल्क';
+const PAYMENT = 'paid|payment|deposit|deposited|भुगतान|जमा';
 const APPLICANT = 'applicant|applicants|requester|client|आवेदक|आवेदनकर्ता|प्रार्थी';
 const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
 
@@ -22,9 +23,20 @@ const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
  */
 const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['ignored', '^(?:s|sl|sr|serial) ?(?:n|no|number)?$|^no$|^क्रम? ?(?:सं|स|संख्या)?$|^क्रमांक$'],
+  ['lifeOrLiberty', '^life (?:or |and )?liberty$|^जीवन (?:या|और|एवं) स्वतंत्रता$'],
+  ['viaApio', '^(?:received |filed )?(?:through|via) (?:an )?apio$'],
+  ['thirdParty', '^third party$|^(?:तीसरा|तृतीय) पक्ष$'],
+  ['remarks', 'due|deadline|last date|expected|days|reminder|नियत|अंतिम|देय|सीमा'],
+  ['feePaidOn', 'further|additional|addl|copying|अतिरिक्त', FEE, PAYMENT, DATE],
+  ['feePaidOn', `^(?:date of )?(?:${FEE})`, PAYMENT, DATE],
+  ['feeDemandedOn', FEE, 'notice|demand|demanded|intimation|intimated|माँग', DATE],
+  [
+    'hearingOn',
+    `^(?:next )?hearing(?: date| on)?$|^date of (?:next )?hearing$|^(?:अगली )?सुनवाई(?: की)?(?: (?:${DATE}))?$`,
+  ],
   [
     'remarks',
-    'due|deadline|last date|expected|days|hearing|reminder|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|नियत|अंतिम|देय|सीमा|सुनवाई|शुल्क|पता|फोन|मोबाइल',
+    'hearing|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|सुनवाई|शुल्क|पता|फोन|मोबाइल',
   ],
   ['secondOrderOn', SECOND_APPEAL, ORDER, DATE],
   ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|appeal$|अपील$`],
@@ -78,7 +90,7 @@ const NAME_AND_ADDRESS_RULES: typeof KEYWORD_RULES = [
 const RULES = [...EXPORT_RULES, ...NAME_AND_ADDRESS_RULES, ...KEYWORD_RULES].map(
   ([target, ...groups]) => ({
     target,
-    patterns: groups.map((words) => new RegExp(`(?:^| )(?:${normalizeText(words)})(?: |$)`)),
+    patterns: groups.map(createWordPattern),
   }),
 );
 
@@ -104,7 +116,9 @@ export function matchHeaders(headers: readonly string[]): (ColumnTarget | undefi
       targets[columnIndex] = target;
     }
   }
-  return targets;
+  // Without a fee notice, a payment is that of the application fee, which does not pause the clock.
+  const hasFeeNotice = targets.includes('feeDemandedOn');
+  return targets.map((target) => (target === 'feePaidOn' && !hasFeeNotice ? 'remarks' : target));
 }
 
 export function isRepeatableTarget(target: ColumnTarget): boolean {

@@ -1,26 +1,26 @@
-import { tokenizeText } from '../search/text';
+import { normalizeText, tokenizeText } from '../search/text';
 import { type Choices, REGISTER_WORDING } from './wording';
 
 /** Spellings besides those of an export, separated by `|`. */
 const SYNONYMS: { [Field in keyof Choices]: Partial<Record<Choices[Field], string>> } = {
   status: { closed: 'case closed|withdrawn|समाप्त' },
-  outcome: {
-    supplied:
-      'supplied|provided|given|answered|information supplied|information provided|सूचना दी गई',
-    partlySupplied: 'partial|partly supplied|partly provided|partially provided|आंशिक',
-    refused: 'rejected|denied|अस्वीकृत|अस्वीकार|खारिज',
-    returned: 'returned|वापस',
-  },
+  outcome: {},
   level: {
     central: 'centre|center|union|central government|केंद्रीय|केंद्र सरकार',
     state: 'state government|राज्य सरकार',
   },
   direction: { outgoing: 'outgoing|outward|जावक', incoming: 'received|inward|प्राप्त|आवक' },
+  flag: { yes: 'y|true|1|हा', no: 'n|false|0' },
 };
 
 /** The words of `text`, without letter case, punctuation or spelling variants of Devanagari. */
 export function toComparisonKey(text: string): string {
   return tokenizeText(text).join(' ');
+}
+
+/** Matches a comparison key that has one of `words`, which are separated by `|`. */
+export function createWordPattern(words: string): RegExp {
+  return new RegExp(`(?:^| )(?:${normalizeText(words)})(?: |$)`);
 }
 
 const CHOICES_BY_SPELLING = new Map(
@@ -35,7 +35,7 @@ const CHOICES_BY_SPELLING = new Map(
   ),
 );
 
-/** Matches the whole of `text`, so that "not supplied" is never read as "supplied". */
+/** Matches the whole of `text`, so that "not closed" is never read as "closed". */
 export function parseChoice<Field extends keyof Choices>(
   field: Field,
   text: string,

@@ -9,6 +9,7 @@ import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } fro
 import { parseChoice } from './parseChoice';
 import { parseClauses } from './parseClauses';
 import { parseDate } from './parseDate';
+import { parseDisposal } from './parseDisposal';
 
 /** The cells of one row that have a value, by the target of their column. */
 export type RowValues = Partial<Record<ColumnTarget, string>>;
@@ -21,17 +22,30 @@ const DATE_FAULT_CODES: Partial<Record<EventFaultCode, DateFault['code']>> = {
   inFuture: 'inFuture',
   beforeAct: 'beforeAct',
   beforePrerequisite: 'outOfOrder',
-  missingPrerequisite: 'missingAppeal',
+  missingPrerequisite: 'missingPrerequisite',
 };
 
-function buildEvent(field: DateField, date: CalendarDate, values: RowValues): CaseEvent {
+function buildEvent(
+  record: CaseRecord,
+  field: DateField,
+  date: CalendarDate,
+  values: RowValues,
+): CaseEvent {
   const type = DATE_FIELD_EVENTS[field];
   const commonFields = { id: type, date };
   if (type === 'transferred') return { ...commonFields, type, officeName: values.transferredTo };
   if (type !== 'replied') return { ...commonFields, type };
-  const outcome = parseChoice('outcome', values.outcome ?? values.status ?? '');
-  const refusalGrounds = values.clauses ? parseClauses(values.clauses) : undefined;
-  return { ...commonFields, type, outcome, refusalGrounds };
+  const decision = [values.outcome, values.status].find(parseDisposal);
+  const disposal = parseDisposal(decision);
+  // An officer's register has one date of disposal, whether by reply or by transfer.
+  const isTransfer = disposal === 'transferred';
+  if (isTransfer && record.direction === 'incoming' && !findFirstEvent(record, 'transferred')) {
+    return buildEvent(record, 'transferredOn', date, values);
+  }
+  const isRefusal = disposal === 'refused' || disposal === 'partlySupplied';
+  const clauses = values.clauses ?? (isRefusal ? decision : undefined);
+  const refusalGrounds = clauses ? parseClauses(clauses) : undefined;
+  return { ...commonFields, type, outcome: isTransfer ? undefined : disposal, refusalGrounds };
 }
 
 /** Adds an event for each date in `values` to `blankRecord`, which has none. */
@@ -46,12 +60,14 @@ export function readEvents(
     if (!value) continue;
     const parsed = parseDate(value);
     if (parsed.kind === 'blank') continue;
+    // A hearing affects no other deadline, so one that cannot be recorded becomes a note.
     if (parsed.kind !== 'date') {
+      if (field === 'hearingOn') continue;
       return { code: 'invalidDate', field, value };
     }
     // An incoming case starts with its receipt.
     const isReceipt = field === 'filedOn' && record.direction === 'incoming';
-    const event = buildEvent(isReceipt ? 'receivedOn' : field, parsed.date, values);
+    const event = buildEvent(record, isReceipt ? 'receivedOn' : field, parsed.date, values);
     // The reference number is that of the office which holds the request.
     if (
       record.events.length === 0 ||
@@ -62,8 +78,8 @@ export function readEvents(
     const code = validateEvent(record, event, now)
       .map((fault) => DATE_FAULT_CODES[fault.code])
       .find(Boolean);
-    if (code) return { code, field, value };
-    record = saveEvent(record, event);
+    if (!code) record = saveEvent(record, event);
+    else if (field !== 'hearingOn') return { code, field, value };
   }
   const isClosed = parseChoice('status', values.status ?? '') === 'closed';
   const lastEvent = isClosed && !findFirstEvent(record, 'closed') && getTimeline(record).at(-1);

@@ -2,11 +2,13 @@ import type { AuthorityLevel, CaseDirection, CaseRecord } from '../cases/caseSch
 import { createCase } from '../cases/createCase';
 import type { LocalDateTime } from '../dates/calendarDate';
 import type { Language } from '../language';
+import { suggestReminders } from '../reminders/suggestReminders';
 import { buildImportedId } from './caseIdentity';
 import { collectNotes } from './collectNotes';
 import type { CsvRow } from './csv';
+import { applyDeadlineDetails, parseDeadlineDetails } from './deadlineDetails';
 import { MAX_ROW_LENGTH, type RowFault } from './faults';
-import { DATE_FIELDS, NAME_FIELDS } from './fields';
+import { DATE_FIELDS, FLAG_FIELDS, NAME_FIELDS } from './fields';
 import { parseChoice } from './parseChoice';
 import { parseDate } from './parseDate';
 import { readEvents, type RowValues } from './readEvents';
@@ -18,6 +20,9 @@ export interface ImportOptions {
   /** `direction` and `level` apply to rows that do not state their own. */
   direction: CaseDirection;
   level: AuthorityLevel;
+  /** The user's own office, for incoming rows that name no authority. */
+  office?: Pick<CaseRecord, 'authorityName' | 'stateCode'> & { officeAddress: string };
+  addsReminders?: boolean;
   language: Language;
   now: LocalDateTime;
   /** ISO 8601 timestamp in UTC. */
@@ -59,6 +64,7 @@ export function readRow(
   const direction = parseChoice('direction', values.direction ?? '') ?? options.direction;
   // An officer's clock runs from receipt, so the date on the application becomes a note.
   if (direction === 'incoming' && receipt !== 'blank') delete values.filedOn;
+  const office = direction === 'incoming' && !values.authorityName ? options.office : undefined;
   const blankRecord = createCase({
     id: '',
     createdAt: options.createdAt,
@@ -66,14 +72,36 @@ export function readRow(
     direction,
     title: values.title ?? '',
     authorityName: values.authorityName ?? '',
+    stateCode: office?.stateCode,
     level: parseChoice('level', values.level ?? '') ?? options.level,
-    draft: { applicantName: values.applicantName ?? '' },
+    draft: {
+      applicantName: values.applicantName ?? '',
+      officeAddress: office?.officeAddress ?? '',
+    },
   });
-  const record = readEvents(blankRecord, values, options.now);
-  if ('code' in record) return { rowNumber, ...record };
+  for (const field of FLAG_FIELDS) {
+    const value = values[field];
+    if (!value || parseDate(value).kind === 'blank') continue;
+    const choice = parseChoice('flag', value);
+    if (!choice) return { rowNumber, code: 'invalidFlag', field, value };
+    blankRecord[field] = choice === 'yes';
+  }
+  const details = values.deadlineDetails ? parseDeadlineDetails(values.deadlineDetails) : {};
+  if (!details) return { rowNumber, code: 'invalidDetails', field: 'deadlineDetails', value: '' };
+  const datedRecord = readEvents(blankRecord, values, options.now);
+  if ('code' in datedRecord) return { rowNumber, ...datedRecord };
+  const record = applyDeadlineDetails(datedRecord, details);
   const notes = collectNotes(record, cells, columns, values);
   if (JSON.stringify([values, notes]).length > MAX_ROW_LENGTH)
     return { rowNumber, code: 'tooLong' };
   const id = buildImportedId(cells, record);
-  return { rowNumber, record: { ...record, id, notes }, sourceCaseId: values.caseId };
+  const suggestions = options.addsReminders ? suggestReminders(record, options.now) : [];
+  const reminders = suggestions.map((reminder) => ({ ...reminder, id: reminder.target.kind }));
+  // The id is computed first, so that it depends on the row alone.
+  const authorityName = office?.authorityName ?? record.authorityName;
+  return {
+    rowNumber,
+    record: { ...record, id, authorityName, notes, reminders },
+    sourceCaseId: values.caseId,
+  };
 }

@@ -48,7 +48,7 @@ function findHeader(rows: CsvRow[]): CsvRow | undefined {
 function findLayout(text: string, delimiters: string[]): { delimiter: string; header?: CsvRow } {
   return delimiters
     .map((delimiter) => {
-      const rows = parseCsv(
+      const { rows } = parseCsv(
         text.slice(0, HEADER_SEARCH_LENGTH),
         delimiter,
         HEADER_SEARCH_ROW_COUNT,
@@ -78,7 +78,12 @@ function parseTable(fileText: string): RegisterTable | FileFault {
     text,
     declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
   );
-  const allRows = parseCsv(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
+  const { rows: allRows, fault } = parseCsv(
+    text,
+    delimiter,
+    HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1,
+  );
+  if (fault) return fault;
   // An unclosed quotation mark takes the following rows into its cell.
   const misquotedRow = allRows.find((row) => row.hasQuoteError);
   if (misquotedRow) return { code: 'unclosedQuote', rowNumber: misquotedRow.rowNumber };

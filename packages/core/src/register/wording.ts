@@ -10,6 +10,7 @@ export interface Choices {
   outcome: ReplyOutcome;
   level: AuthorityLevel;
   direction: CaseDirection;
+  flag: 'yes' | 'no';
 }
 
 type RegisterWording = { header: Record<RegisterField, string> } & {
@@ -30,18 +31,26 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
       receivedOn: 'Date the office received it',
       transferredOn: 'Transfer date',
       transferredTo: 'Transferred to',
+      feeDemandedOn: 'Further fee notice date',
+      feePaidOn: 'Further fee payment date',
       replyOn: 'Reply date',
       outcome: 'Reply outcome',
       clauses: 'Sections cited for refusal',
       firstAppealOn: 'First appeal date',
       firstOrderOn: 'First appeal order date',
       secondAppealOn: 'Second appeal date',
+      complaintOn: 'Complaint date',
+      hearingOn: 'Hearing date',
       secondOrderOn: 'Commission order date',
       closedOn: 'Date closed',
+      lifeOrLiberty: 'Life or liberty (48 hours)',
+      viaApio: 'Filed through an APIO',
+      thirdParty: 'Third party involved',
       level: 'Central or State',
       direction: 'Sent or incoming',
       remarks: 'Notes',
       caseId: 'Arzi ID',
+      deadlineDetails: 'Arzi data (do not edit)',
     },
     status: {
       draft: 'Draft',
@@ -59,6 +68,7 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
     },
     level: { central: 'Central', state: 'State' },
     direction: { outgoing: 'Sent', incoming: 'Incoming' },
+    flag: { yes: 'Yes', no: 'No' },
   },
   hi: {
     header: {
@@ -72,18 +82,26 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
       receivedOn: 'कार्यालय को मिलने की तारीख',
       transferredOn: 'अंतरण की तारीख',
       transferredTo: 'किसे अंतरित किया',
+      feeDemandedOn: 'अतिरिक्त शुल्क की माँग की तारीख',
+      feePaidOn: 'अतिरिक्त शुल्क के भुगतान की तारीख',
       replyOn: 'जवाब की तारीख',
       outcome: 'जवाब का नतीजा',
       clauses: 'अस्वीकृति की धाराएँ',
       firstAppealOn: 'प्रथम अपील की तारीख',
       firstOrderOn: 'प्रथम अपील के आदेश की तारीख',
       secondAppealOn: 'द्वितीय अपील की तारीख',
+      complaintOn: 'शिकायत की तारीख',
+      hearingOn: 'सुनवाई की तारीख',
       secondOrderOn: 'आयोग के आदेश की तारीख',
       closedOn: 'बंद करने की तारीख',
+      lifeOrLiberty: 'जीवन या स्वतंत्रता (48 घंटे)',
+      viaApio: 'सहायक लोक सूचना अधिकारी के ज़रिए',
+      thirdParty: 'तीसरा पक्ष शामिल',
       level: 'केंद्र या राज्य',
       direction: 'भेजा या प्राप्त',
       remarks: 'नोट',
       caseId: 'अर्ज़ी आईडी',
+      deadlineDetails: 'अर्ज़ी डेटा (इसे न बदलें)',
     },
     status: {
       draft: 'मसौदा',
@@ -101,5 +119,6 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
     },
     level: { central: 'केंद्र', state: 'राज्य' },
     direction: { outgoing: 'भेजा गया', incoming: 'प्राप्त आवेदन' },
+    flag: { yes: 'हाँ', no: 'नहीं' },
   },
 };

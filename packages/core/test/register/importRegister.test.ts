@@ -99,7 +99,7 @@ Total cost of the road,32/03/2026
 कुल,12`);
   expect(plan.newRows.map(({ rowNumber }) => rowNumber)).toEqual([4, 16]);
   expect(plan.faults.map(({ rowNumber, code }) => `${rowNumber} ${code}`).join(', ')).toBe(
-    '6 missingDate, 7 missingName, 8 invalidDate, 9 inFuture, 10 beforeAct, 11 outOfOrder, 12 missingAppeal, 13 repeatedHeader, 14 repeatedRow, 15 tooLong, 17 invalidDate, 18 totalsRow',
+    '6 missingDate, 7 missingName, 8 invalidDate, 9 inFuture, 10 beforeAct, 11 outOfOrder, 12 missingPrerequisite, 13 repeatedHeader, 14 repeatedRow, 15 tooLong, 17 invalidDate, 18 totalsRow',
   );
 });
 
@@ -220,4 +220,10 @@ describe('importing again', () => {
     const unreadableCases = importCases(SAMPLE).map(({ id }) => ({ id }));
     expect(readRegister(Buffer.from(SAMPLE), OPTIONS, unreadableCases).newRows).toEqual([]);
   });
+});
+
+test('ignores a million empty rows after the data, and refuses data that follows them', () => {
+  const text = SAMPLE + ',,,\r\n'.repeat(1_000_000);
+  expect(importCases(text)).toEqual(importCases(SAMPLE));
+  expect(planFile(`${text}Drain,PWD,,1/6/26`)).toMatchObject({ code: 'tooManyRows' });
 });

@@ -1,0 +1,26 @@
+import type { ReplyOutcome } from '../cases/eventSchema';
+import { createWordPattern, parseChoice, toComparisonKey } from './parseChoice';
+
+type Disposal = ReplyOutcome | 'transferred';
+
+const NEGATION_PATTERN = createWordPattern('no|not|yet|be|pending|नहीं|लंबित');
+const PARTIAL_PATTERN = createWordPattern('part|partly|partial|partially|आंशिक|अधूरी');
+const DISPOSAL_PATTERNS: [Disposal, RegExp][] = [
+  ['supplied', createWordPattern('supplied|provided|given|furnished|answered|सूचना दी|प्रदान|उपलब्ध')],
+  ['refused', createWordPattern('refused|rejected|denied|अस्वीकृत|अस्वीकार|खारिज|निरस्त')],
+  ['returned', createWordPattern('returned|वापस')],
+  ['transferred', createWordPattern('transferred|transfer|अंतरित|हस्तांतरित|स्थानांतरित')],
+];
+
+/** Reads a decision such as "Rejected u/s 8(1)(j)". Undefined if it is negated or ambiguous. */
+export function parseDisposal(text = ''): Disposal | undefined {
+  const outcome = parseChoice('outcome', text);
+  const key = toComparisonKey(text);
+  if (outcome || NEGATION_PATTERN.test(key)) return outcome;
+  const disposals = DISPOSAL_PATTERNS.flatMap(([disposal, pattern]) =>
+    pattern.test(key) ? disposal : [],
+  );
+  if (!PARTIAL_PATTERN.test(key) && disposals.length < 2) return disposals[0];
+  const isReply = disposals.every((disposal) => disposal === 'supplied' || disposal === 'refused');
+  return isReply ? 'partlySupplied' : undefined;
+}

@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { EVENT_RULES } from '../../src/cases/eventRules';
+import { caseEventSchema } from '../../src/cases/eventSchema';
+import { getTimeline } from '../../src/cases/timeline';
+import { saveEvent } from '../../src/cases/updateCase';
+import { validateEvent } from '../../src/cases/validateEvent';
+import { addCalendarDays } from '../../src/dates/calendarDate';
+import { getNextStep } from '../../src/deadlines/nextStep';
+import { getOpenDeadlines } from '../../src/deadlines/openDeadlines';
+import { exportRegister } from '../../src/register/exportRegister';
+import { parseDisposal } from '../../src/register/parseDisposal';
+import { calculateSection25Figures } from '../../src/register/section25';
+import { buildCase, caseArbitrary, getDeadlineDates } from '../cases/caseFixtures';
+import { importCases, NOW, planFile } from './registerFixtures';
+
+function exportText(record, language = 'en') {
+  return Buffer.from(
+    exportRegister([record], { language, now: NOW, includesNotes: false }),
+  ).toString();
+}
+
+/** Keeps the events that the app would accept, each with every detail of its type if `hasDetails`. */
+function buildValidCase(record, hasDetails) {
+  return getTimeline(record).reduce(
+    (validRecord, { id, type, date }) => {
+      const details = hasDetails && {
+        time: '16:30',
+        method: 'byHand',
+        letterDate: addCalendarDays(date, -2),
+        complianceDate: addCalendarDays(date, 15),
+        isPartial: id === '1',
+      };
+      const isReceipt = type === 'filed' && record.direction === 'incoming';
+      const event = caseEventSchema.parse({
+        id,
+        date,
+        type: isReceipt ? 'received' : type,
+        ...details,
+      });
+      const { direction = record.direction } = EVENT_RULES[event.type];
+      const isValid =
+        direction === record.direction && validateEvent(validRecord, event, NOW).length === 0;
+      return isValid ? saveEvent(validRecord, event) : validRecord;
+    },
+    { ...record, events: [] },
+  );
+}
+
+function describeDeadlines(record) {
+  return [
+    getNextStep(record, NOW).kind,
+    getTimeline(record).map(({ type, date }) => [type, date]),
+    getOpenDeadlines(record).map(({ kind, date, time, isEstimate }) => [
+      kind,
+      date,
+      time,
+      isEstimate,
+    ]),
+  ];
+}
+
+test('an export has the same deadlines on another phone', () => {
+  const fields = fc.constantFrom(
+    {},
+    { deadlineOverrides: { reply: '2026-04-15' } },
+    { level: 'state', stateCode: 'DL' },
+  );
+  fc.assert(
+    fc.property(
+      caseArbitrary,
+      fields,
+      fc.boolean(),
+      fc.constantFrom('en', 'hi'),
+      (anyCase, caseFields, hasDetails, language) => {
+        const record = buildValidCase({ ...anyCase, ...caseFields }, hasDetails);
+        expect(importCases(exportText(record, language)).map(describeDeadlines)).toEqual([
+          describeDeadlines(record),
+        ]);
+      },
+    ),
+    { numRuns: 150 },
+  );
+});
+
+test('an edited date replaces its exported details, and edited details are reported', () => {
+  const text = exportText(
+    buildCase([
+      ['filed', '04-01', { remarks: 'Private' }],
+      ['feeDemanded', '04-13', { letterDate: '2026-04-11' }],
+      ['feePaid', '04-23'],
+    ]),
+  );
+  expect(text).not.toContain('Private');
+  expect(getDeadlineDates(importCases(text)[0]).reply).toBe('2026-05-13');
+  const [editedCase] = importCases(text.replace(',"2026-04-13",', ',"10/04/2026",'));
+  expect(getDeadlineDates(editedCase).reply).toBe('2026-05-14');
+  expect(planFile(text.replace('{', '')).faults).toMatchObject([{ code: 'invalidDetails' }]);
+});
+
+test("reads the fee notices, flags and hearings of a user's own sheet", () => {
+  const plan = planFile(
+    [
+      'Subject,Date,Fee demanded on,Fee paid on,Life/Liberty,First appeal date,Next hearing',
+      'Fee,1/4/26,11/4/26,23/4/26,N',
+      'Urgent,1/4/26,,,Y,,to be fixed',
+      'Appeal,1/4/26,,,-,10/5/26,20/1/27',
+      'Unclear,1/4/26,,,maybe',
+    ].join('\n'),
+  );
+  const records = plan.newRows.map(({ record }) => record);
+  expect(records.map(getDeadlineDates)).toMatchObject([
+    { reply: '2026-05-13' },
+    { reply: '2026-04-03' },
+    { hearing: '2027-01-20' },
+  ]);
+  expect(records[1].notes).toMatchObject([{ text: 'Next hearing: to be fixed' }]);
+  expect(plan.faults).toMatchObject([{ rowNumber: 5, code: 'invalidFlag' }]);
+});
+
+test('without a column of fee notices, a payment is that of the application fee', () => {
+  expect(importCases('Subject,Date,Fee paid on\nRoad,1/4/26,30/3/26')).toMatchObject([
+    { notes: [{ text: 'Fee paid on: 30/3/26' }] },
+  ]);
+});
+
+test.each([
+  ['Information furnished by post', 'supplied'],
+  ['Rejected u/s 8(1)(j)', 'refused'],
+  ['धारा 8 के अंतर्गत अस्वीकृत', 'refused'],
+  ['Points 1-2 supplied, 3 denied', 'partlySupplied'],
+  ['Partly rejected', 'partlySupplied'],
+  ['धारा 6(3) में अंतरित', 'transferred'],
+  ['Partly transferred', undefined],
+  ['Not supplied', undefined],
+  ['To be provided', undefined],
+  ['सूचना उपलब्ध नहीं', undefined],
+])('the decision "%s" is %s', (text, expected) => {
+  expect(parseDisposal(text)).toBe(expected);
+});
+
+test("an officer's decisions count in the return as written", () => {
+  const text = [
+    'Applicant,Date of receipt,Date of disposal,Decision',
+    'Asha,1/4/26,3/4/26,Transferred u/s 6(3) to PWD',
+    'Ravi,1/4/26,20/4/26,Rejected u/s 8(1)(j)',
+  ].join('\n');
+  const office = { authorityName: 'Tehsil Dewas', officeAddress: 'Dewas', stateCode: 'MP' };
+  const records = importCases(text, { direction: 'incoming', office });
+  expect(records[0]).toMatchObject({
+    authorityName: 'Tehsil Dewas',
+    notes: [{ text: 'Decision: Transferred u/s 6(3) to PWD' }],
+  });
+  const figures = calculateSection25Figures(records, { start: '2026-04-01', end: '2026-06-30' });
+  expect(figures.flatMap((group) => group.figures).filter(({ value }) => value > 0)).toEqual([
+    { name: 'received', value: 2 },
+    { name: 'refused', value: 1 },
+    { name: 'transferred', value: 1 },
+    { clause: '8(1)(j)', value: 1 },
+  ]);
+  expect(importCases(text, { direction: 'incoming', storedCases: records })).toEqual([]);
+});
