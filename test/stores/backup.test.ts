@@ -210,7 +210,7 @@ test('after a failed load, neither a backup nor a restore runs', async () => {
   expect(services.keyValueStore.setItem).not.toHaveBeenCalled();
 });
 
-test("a backup holds no session or key, and an account's progress goes to no other account", async () => {
+test("a backup holds no session, key or other account, and an account's progress goes to no other account", async () => {
   const [asha, ravi] = ['asha', 'ravi'].map((userId) => ({
     userId,
     email: `${userId}@example.org`,
@@ -224,14 +224,17 @@ test("a backup holds no session or key, and an account's progress goes to no oth
   const source = await launchDevice({
     cases: [buildCase()],
     records: {
-      learning: buildLearning(asha, 'fees'),
+      learning: {
+        ...buildLearning(asha, 'fees'),
+        accounts: { asha: buildLearner('fees'), signedOutUser: buildLearner('fees') },
+      },
       session: { schemaVersion: 1, account: asha },
     },
   });
   await source.attachFile('road-repair', 'receipt');
   const secrets = source.services.secretStore.secrets.set('sessionToken', 'secret-token');
   const backup = await source.createBackup();
-  for (const text of [...secrets.values(), '"session"'])
+  for (const text of [...secrets.values(), '"session"', asha.email, 'signedOutUser'])
     expect(Buffer.from(backup.bytes).includes(text)).toBe(false);
 
   const target = await launchDevice({ records: { learning: buildLearning(ravi, 'appeals') } });

@@ -1,5 +1,5 @@
 import { BackupError } from '@arzi/core/backup/backupError';
-import { mergeLearners } from '@arzi/core/backup/mergeLearners';
+import { mergeLearners, selectOwnLearners } from '@arzi/core/backup/mergeLearners';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type DecodedRecord, decodeRecord } from '@/services/storage/storedRecord';
@@ -14,7 +14,8 @@ import type { StoreRegistry } from '@/stores/storeRegistry';
 /** A single-record store that is part of a backup. */
 export interface BackupSection {
   key: string;
-  isReadable: (text: string) => boolean;
+  /** The part of the stored `text` that a backup holds, or undefined if it is unreadable. */
+  selectText: (text: string) => string | undefined;
   /** Returns the write that merges `text` into the store. Throws a `BackupError` if it is unreadable. */
   prepareMerge: (text: string) => () => Promise<void>;
 }
@@ -22,13 +23,18 @@ export interface BackupSection {
 function createSection<Value>(
   store: StoreApi<RecordState<Value>>,
   mergeValues: (local: Value, restored: Value) => Value,
+  selectValue = (value: Value): Value => value,
 ): BackupSection {
   const { format, update } = store.getState();
   const decodeText = (text: string): DecodedRecord<Value> =>
     decodeRecord(text, format.schema, format.schemaVersion);
   return {
     key: format.key,
-    isReadable: (text) => 'value' in decodeText(text),
+    selectText(text) {
+      const decoded = decodeText(text);
+      if (!('value' in decoded)) return undefined;
+      return JSON.stringify({ schemaVersion: format.schemaVersion, ...selectValue(decoded.value) });
+    },
     prepareMerge(text) {
       const decoded = decodeText(text);
       if ('value' in decoded) return () => update((local) => mergeValues(local, decoded.value));
@@ -53,7 +59,7 @@ export function createBackupSections({ resolve }: StoreRegistry): BackupSection[
       const additions = restored.bookmarks.filter(({ articleId }) => !articleIds.has(articleId));
       return { bookmarks: [...bookmarks, ...additions] };
     }),
-    createSection(resolve(createLearningStore), mergeLearners),
+    createSection(resolve(createLearningStore), mergeLearners, selectOwnLearners),
     createSection(resolve(createReadingStore), (local, restored) => ({
       ...local,
       lastPageIds: { ...restored.lastPageIds, ...local.lastPageIds },

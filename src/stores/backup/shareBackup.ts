@@ -26,7 +26,10 @@ async function* listRecordEntries(registry: StoreRegistry): AsyncGenerator<Backu
     const section = sections.find((candidate) => candidate.key === key);
     if (!section && !key.startsWith(DAMAGED_KEY_PREFIX)) continue;
     const text = (await keyValueStore.getItem(key)) ?? '';
-    yield { type: 'record', key: section?.isReadable(text) ? key : getDamagedKey(key, text), text };
+    const selectedText = section?.selectText(text);
+    yield selectedText === undefined
+      ? { type: 'record', key: getDamagedKey(key, text), text }
+      : { type: 'record', key, text: selectedText };
   }
 }
 

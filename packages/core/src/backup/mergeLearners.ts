@@ -11,6 +11,12 @@ function mergeLearner(local: Learner | undefined, restored: Learner): Learner {
   return { ...restored, ...local, courses: [...courses.values()] };
 }
 
+/** Omits the owner's email, and the progress of other accounts that used the device. */
+export function selectOwnLearners({ anonymous, accounts, owner }: Learners): Learners {
+  const ownAccounts = Object.entries(accounts).filter(([userId]) => userId === owner?.userId);
+  return { anonymous, accounts: Object.fromEntries(ownAccounts) };
+}
+
 /**
  * An account's progress stays under its user id, hidden until that account signs in. Progress made
  * without an account joins the active learner, as it would on signing in.
