@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AuthenticationResult, DeviceSecurity } from '@/services/platform/deviceSecurity';
+import { isSystemActivityOpen } from '@/services/platform/systemActivity';
 
 import { createRecordStore, type RecordState } from './recordStore';
 import type { StoreRegistry } from './storeRegistry';
 
 export const LOCK_DELAY_MINUTES = [0, 1, 5] as const;
+
+/** Bounded, because the user can leave the phone while a picker is open. */
+const SYSTEM_ACTIVITY_DELAY_MINUTES = 1;
 
 const appLockSettingsSchema = z.object({
   isEnabled: z.boolean(),
@@ -51,6 +55,7 @@ export interface AppLockState {
 export function createAppLockStore(registry: StoreRegistry): StoreApi<AppLockState> {
   const settingsStore = registry.resolve(createAppLockSettingsStore);
   let backgroundedAt: number | undefined;
+  let minDelayMinutes = 0;
   let wasBackgroundedDuringPrompt = false;
 
   return createStore((set, get) => ({
@@ -72,14 +77,17 @@ export function createAppLockStore(registry: StoreRegistry): StoreApi<AppLockSta
     enterBackground() {
       // Android's passcode prompt is another activity, so it sends the app to the background.
       if (get().isAuthenticating) wasBackgroundedDuringPrompt = true;
-      else backgroundedAt ??= Date.now();
+      else if (backgroundedAt === undefined) {
+        backgroundedAt = Date.now();
+        minDelayMinutes = isSystemActivityOpen() ? SYSTEM_ACTIVITY_DELAY_MINUTES : 0;
+      }
     },
 
     enterForeground() {
       if (backgroundedAt === undefined) return;
       const elapsedMinutes = (Date.now() - backgroundedAt) / 60_000;
       backgroundedAt = undefined;
-      const { delayMinutes } = settingsStore.getState().value;
+      const delayMinutes = Math.max(minDelayMinutes, settingsStore.getState().value.delayMinutes);
       // A negative interval means that the clock was set back.
       if (get().isLocked || elapsedMinutes < 0 || elapsedMinutes >= delayMinutes) {
         set({ isLocked: true, isPromptDue: true, lastResult: undefined });

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
+import { runSystemActivity } from '@/services/platform/systemActivity';
 import { showToast } from '@/services/toast';
 
 import { createFakeServices } from '../fakes/fakeServices';
@@ -98,6 +99,17 @@ test('typed text and the open screen survive a lock', async () => {
   expect(screen.queryByDisplayValue('Tehsil office')).toBeNull();
   await press('Unlock');
   expect(screen.getByDisplayValue('Tehsil office')).toBeVisible();
+});
+
+test("on Android, the app's own picker locks it only after a minute", async () => {
+  const { authenticate } = await launchLockedApp();
+  authenticate.mockClear();
+  await runSystemActivity(() => leaveAndReturn(59_000));
+  expect(authenticate).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+  authenticate.mockClear();
+  await runSystemActivity(() => leaveAndReturn(60_000));
+  await leaveAndReturn();
+  expect(authenticate).toHaveBeenCalledTimes(2);
 });
 
 test('an inactive app is covered for the app switcher, and returns without a prompt', async () => {

@@ -10,6 +10,7 @@ import {
 
 import type { MediaCache, MediaFile } from '@/services/platform/mediaCache';
 import type { Services } from '@/services/platform/services';
+import { runSystemActivity } from '@/services/platform/systemActivity';
 
 import { runPickerSession } from './pickerSession';
 
@@ -54,7 +55,7 @@ export async function pickPhoto(
   { keyValueStore, mediaCache }: Services,
   source: PhotoSource,
 ): Promise<MediaFile | undefined> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+  if (source === 'camera' && !(await runSystemActivity(requestCameraPermissionsAsync)).granted) {
     throw new CameraDeniedError('The camera permission is denied');
   }
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;

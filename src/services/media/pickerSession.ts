@@ -1,4 +1,5 @@
 import type { KeyValueStore, Services } from '@/services/platform/services';
+import { runSystemActivity } from '@/services/platform/systemActivity';
 
 // Android may destroy the app while the camera is open. The photo then waits in the cache, so the
 // next launch must not clear it.
@@ -11,7 +12,7 @@ export async function runPickerSession<Result>(
 ): Promise<Result> {
   await keyValueStore.setItem(PICKER_OPEN_KEY, 'true').catch(() => undefined);
   try {
-    return await launchPicker();
+    return await runSystemActivity(launchPicker);
   } finally {
     await keyValueStore.removeItem(PICKER_OPEN_KEY).catch(() => undefined);
   }

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { openPrintDialog } from './expoDocumentExporter';
 import { OUTGOING_DIRECTORY_NAME } from './expoFileStore';
 import type { CachedFile, FileExchange, OutgoingFile } from './fileExchange';
+import { runSystemActivity } from './systemActivity';
 
 const MAX_BLOCKING_MS = 50;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -72,7 +73,9 @@ async function writeOutgoingFile({ fileName, chunks }: OutgoingFile): Promise<Fi
 
 export const expoFileExchange: FileExchange = {
   async pickFile(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    const { assets } = await runSystemActivity(() =>
+      getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true }),
+    );
     const asset = assets?.[0];
     return asset && { ...createCachedFile(asset.uri), name: asset.name };
   },

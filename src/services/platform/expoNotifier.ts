@@ -22,6 +22,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { NotificationPermission, Notifier } from './notifier';
+import { runSystemActivity } from './systemActivity';
 
 const CHANNEL_ID = 'reminders';
 
@@ -55,7 +56,7 @@ export function createExpoNotifier(): Notifier {
     async requestPermission(channelName) {
       // Android 13 prompts only once a channel exists.
       await ensureChannel(channelName);
-      return toPermission(await requestPermissionsAsync());
+      return toPermission(await runSystemActivity(requestPermissionsAsync));
     },
     async schedule({ id, firesAt, title, body, channelName, caseId }) {
       await ensureChannel(channelName);
