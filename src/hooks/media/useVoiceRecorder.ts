@@ -9,6 +9,7 @@ import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useStores';
 import type { MediaFile } from '@/services/platform/mediaCache';
+import { runSystemActivity } from '@/services/platform/systemActivity';
 
 interface VoiceRecorder {
   status: 'idle' | 'starting' | 'recording' | 'stopping' | 'denied' | 'failed';
@@ -61,7 +62,8 @@ export function useVoiceRecorder(
   async function openSession(): Promise<void> {
     session.current = { uri: null };
     setStatus('starting');
-    if (!(await requestRecordingPermissionsAsync()).granted) return closeSession('denied');
+    if (!(await runSystemActivity(requestRecordingPermissionsAsync)).granted)
+      return closeSession('denied');
     if (!session.current) return;
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
