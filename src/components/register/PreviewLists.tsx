@@ -32,6 +32,7 @@ export function PreviewLists({
     existing: plan.existingRows.length,
     columns: settings.table.columns.length,
   };
+  const undatedRows = plan.newRows.filter((row) => row.lacksReplyDate);
   const listNames = LIST_NAMES.filter((name) => counts[name] > 0);
   const [selectedName, setSelectedName] = useState(listNames[0]);
   const listName = listNames.find((name) => name === selectedName) ?? listNames[0];
@@ -51,6 +52,15 @@ export function PreviewLists({
       </ChipScroller>
       {listName === 'new' && (
         <>
+          {undatedRows.length > 0 && (
+            <InlineNotice
+              tone="amber"
+              message={t('preview.undatedReplies', {
+                count: undatedRows.length,
+                rowNumber: undatedRows[0]?.rowNumber,
+              })}
+            />
+          )}
           <ImportDefaults settings={settings} onChange={onChange} />
           <RowCaseList rows={plan.newRows} />
         </>

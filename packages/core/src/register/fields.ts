@@ -38,11 +38,13 @@ export const REGISTER_FIELDS = [
 export type RegisterField = (typeof REGISTER_FIELDS)[number];
 
 /** Deadlines are computed, never imported. Only `remarks` and `ignored` can have several columns. */
-export type ColumnTarget = Exclude<RegisterField, 'nextDeadline'> | 'ignored';
+export type ColumnTarget = Exclude<RegisterField, 'nextDeadline'> | 'refusedOn' | 'ignored';
 
 export const COLUMN_TARGETS: readonly ColumnTarget[] = [
   'ignored',
-  ...REGISTER_FIELDS.filter((field) => field !== 'nextDeadline'),
+  ...REGISTER_FIELDS.filter((field) => field !== 'nextDeadline').flatMap((field): ColumnTarget[] =>
+    field === 'replyOn' ? [field, 'refusedOn'] : [field],
+  ),
 ];
 
 /** Each event follows its prerequisites. */

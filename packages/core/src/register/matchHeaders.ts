@@ -11,6 +11,7 @@ const REPLY =
 const APPEAL = 'appeal|appealed|fa|faa|अपील';
 const SECOND_APPEAL = 'second appeal|2 nd appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
 const ORDER = 'order|decision|decided|disposal|reply|आदेश|निर्णय|फैसला|फैसले';
+const REFUSAL = 'rejection|rejected|refusal|refused|denial|अस्वीकृति|अस्वीकृत|अस्वीकार|खारिज';
 const TRANSFER = 'transfer|transferred|अंतरण|अंतरित|हस्तांतरण';
 const FEE = 'fee|fees|charges|शुल्क';
 const PAYMENT = 'paid|payment|deposit|deposited|भुगतान|जमा';
@@ -43,9 +44,11 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['firstOrderOn', APPEAL, ORDER, DATE],
   ['firstAppealOn', APPEAL, `${DATE}|filed|^first appeal$|^प्रथम अपील$`],
   ['remarks', `${APPEAL}|appellate|अपीलीय`],
+  ['clauses', REFUSAL, 'reason|reasons|ground|grounds|कारण|आधार'],
   ['transferredOn', TRANSFER, DATE],
   ['transferredTo', TRANSFER, 'to|को|किसे'],
   ['replyOn', REPLY, DATE],
+  ['refusedOn', REFUSAL, DATE],
   ['replyOn', '^replied$|^reply (?:received|sent)$'],
   ['receivedOn', 'received|receipt|delivered|delivery|प्राप्ति|प्राप्त|मिलने', `${DATE}|^received$`],
   [
@@ -60,7 +63,10 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['referenceNumber', `${REQUEST}|diary|file|case|receipt|acknowledgement|डायरी|फाइल`, NUMBER],
   ['clauses', 'section|sections|clause|clauses|exemption|exemptions|धारा'],
   ['status', 'status|स्थिति'],
-  ['outcome', 'outcome|result|decision|परिणाम|नतीजा|निर्णय'],
+  [
+    'outcome',
+    'outcome|result|decision|action taken|(?:mode|nature|manner) of disposal|कार्यवाही|कार्रवाई|परिणाम|नतीजा|निर्णय',
+  ],
   ['remarks', 'remark|remarks|note|notes|comment|comments|टिप्पणी|टिप्पणियाँ|अभ्युक्ति|कैफियत'],
   ['applicantName', APPLICANT],
   ['authorityName', 'authority|प्राधिकरण|प्राधिकारी'],

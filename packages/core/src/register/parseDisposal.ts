@@ -12,6 +12,17 @@ const DISPOSAL_PATTERNS: [Disposal, RegExp][] = [
   ['transferred', createWordPattern('transferred|transfer|अंतरित|हस्तांतरित|स्थानांतरित')],
 ];
 
+const ANSWERED_PATTERN = createWordPattern(
+  'replied|disposed|completed|(?:reply|info|information) received|निस्तारित|(?:जवाब|उत्तर|सूचना) (?:आया|मिला|मिली|प्राप्त)',
+);
+
+/** Whether a status or decision says that the request was answered. */
+export function isReplyClaimed(text = ''): boolean {
+  const key = toComparisonKey(text);
+  if (NEGATION_PATTERN.test(key)) return false;
+  return ANSWERED_PATTERN.test(key) || (parseDisposal(text) ?? 'transferred') !== 'transferred';
+}
+
 /** Reads a decision such as "Rejected u/s 8(1)(j)". Undefined if it is negated or ambiguous. */
 export function parseDisposal(text = ''): Disposal | undefined {
   const outcome = parseChoice('outcome', text);

@@ -7,7 +7,7 @@ import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
 import type { RowFault } from './faults';
 import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } from './fields';
 import { parseChoice } from './parseChoice';
-import { parseClauses } from './parseClauses';
+import { findCitation, parseClauses } from './parseClauses';
 import { parseDate } from './parseDate';
 import { parseDisposal } from './parseDisposal';
 
@@ -43,9 +43,22 @@ function buildEvent(
     return buildEvent(record, 'transferredOn', date, values);
   }
   const isRefusal = disposal === 'refused' || disposal === 'partlySupplied';
-  const clauses = values.clauses ?? (isRefusal ? decision : undefined);
+  const clauses = values.clauses ?? (isRefusal ? findCitation(decision) : undefined);
   const refusalGrounds = clauses ? parseClauses(clauses) : undefined;
   return { ...commonFields, type, outcome: isTransfer ? undefined : disposal, refusalGrounds };
+}
+
+/** Reads a refusal from its own date column or, if they cite a section, from `remarks`. */
+export function mergeRefusal(
+  { refusedOn = '', ...values }: RowValues,
+  remarks: string[],
+): RowValues {
+  if (parseDate(refusedOn).kind !== 'blank' && parseDate(values.replyOn ?? '').kind === 'blank') {
+    return { outcome: 'refused', ...values, refusedOn, replyOn: refusedOn };
+  }
+  if (parseDisposal(values.status)) return values;
+  const outcome = remarks.find((text) => findCitation(text) && parseDisposal(text) === 'refused');
+  return { outcome, ...values };
 }
 
 /** Adds an event for each date in `values` to `blankRecord`, which has none. */

@@ -1,3 +1,4 @@
+import { getStatus } from '../cases/caseFacts';
 import type { AuthorityLevel, CaseDirection, CaseRecord } from '../cases/caseSchema';
 import { createCase } from '../cases/createCase';
 import type { LocalDateTime } from '../dates/calendarDate';
@@ -11,8 +12,9 @@ import { MAX_ROW_LENGTH, type RowFault } from './faults';
 import { DATE_FIELDS, FLAG_FIELDS, NAME_FIELDS } from './fields';
 import { parseChoice } from './parseChoice';
 import { parseDate } from './parseDate';
-import { readEvents, type RowValues } from './readEvents';
-import type { RegisterTable } from './readTable';
+import { isReplyClaimed } from './parseDisposal';
+import { mergeRefusal, readEvents, type RowValues } from './readEvents';
+import type { Column, RegisterTable } from './readTable';
 
 const TOTALS_PATTERN = /^(?:(?:grand |sub-? ?)?totals?|sum|कुल|योग|महायोग)(?![\p{L}\p{M}])/iu;
 
@@ -34,6 +36,19 @@ export interface RowCase {
   record: CaseRecord;
   /** The id of the case that the row was exported from. */
   sourceCaseId?: string;
+  /** The row says that a reply came but not when, so the case still awaits one. */
+  lacksReplyDate: boolean;
+}
+
+function readValues(cells: string[], columns: Column[]): RowValues {
+  const values: RowValues = {};
+  const remarks: string[] = [];
+  for (const { index, target } of columns) {
+    const cell = cells[index];
+    if (cell && target === 'remarks') remarks.push(cell);
+    else if (cell) values[target] = cell.replace(/\s+/g, ' ');
+  }
+  return mergeRefusal(values, remarks);
 }
 
 export function readRow(
@@ -42,10 +57,7 @@ export function readRow(
   options: ImportOptions,
 ): RowCase | RowFault {
   if (cells.join() === header?.cells.join()) return { rowNumber, code: 'repeatedHeader' };
-  const values: RowValues = {};
-  for (const { index, target } of columns) {
-    if (cells[index] && target !== 'remarks') values[target] = cells[index].replace(/\s+/g, ' ');
-  }
+  const values = readValues(cells, columns);
   // Checked first, because another fault of this row must not hide what refuses the whole file.
   for (const field of DATE_FIELDS) {
     const value = values[field];
@@ -103,5 +115,9 @@ export function readRow(
     rowNumber,
     record: { ...record, id, authorityName, notes, reminders },
     sourceCaseId: values.caseId,
+    lacksReplyDate:
+      getStatus(record) === 'filed' &&
+      parseDate(values.replyOn ?? '').kind === 'blank' &&
+      [values.status, values.outcome].some(isReplyClaimed),
   };
 }

@@ -13,7 +13,7 @@ export interface Choices {
   flag: 'yes' | 'no';
 }
 
-type RegisterWording = { header: Record<RegisterField, string> } & {
+type RegisterWording = { header: Record<RegisterField | 'refusedOn', string> } & {
   [Field in keyof Choices]: Record<Choices[Field], string>;
 };
 
@@ -34,6 +34,7 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
       feeDemandedOn: 'Further fee notice date',
       feePaidOn: 'Further fee payment date',
       replyOn: 'Reply date',
+      refusedOn: 'Refusal date',
       outcome: 'Reply outcome',
       clauses: 'Sections cited for refusal',
       firstAppealOn: 'First appeal date',
@@ -85,6 +86,7 @@ export const REGISTER_WORDING: Localized<RegisterWording> = {
       feeDemandedOn: 'अतिरिक्त शुल्क की माँग की तारीख',
       feePaidOn: 'अतिरिक्त शुल्क के भुगतान की तारीख',
       replyOn: 'जवाब की तारीख',
+      refusedOn: 'अस्वीकृति की तारीख',
       outcome: 'जवाब का नतीजा',
       clauses: 'अस्वीकृति की धाराएँ',
       firstAppealOn: 'प्रथम अपील की तारीख',

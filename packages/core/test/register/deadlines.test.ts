@@ -161,3 +161,29 @@ test("an officer's decisions count in the return as written", () => {
   ]);
   expect(importCases(text, { direction: 'incoming', storedCases: records })).toEqual([]);
 });
+
+test.each([
+  ['सूचना देने की तिथि,अस्वीकृति का कारण', '20/4/26,धारा 8(1)(ञ)'],
+  ['Date of reply,Reasons for rejection,Action taken', '20/4/26,8(1)(j),Rejected'],
+  ['Date of reply,Date of rejection,Grounds of rejection', '-,20/4/26,8(1)(j)'],
+  ['Date of disposal,Mode of disposal', '20/4/26,Items 1 to 9 denied under section 8(1)(j)'],
+  ['Date of disposal,Remarks', '20/4/26,Rejected u/s 8(1)(j)'],
+])('a refusal under the headers %s counts as one', (headers, cells) => {
+  const records = importCases(`Applicant,Date of receipt,${headers}\nRavi,1/4/26,${cells}`, {
+    direction: 'incoming',
+  });
+  const [requests, grounds] = calculateSection25Figures(records, {
+    start: '2026-04-01',
+    end: '2026-06-30',
+  });
+  expect(requests.figures).toContainEqual({ name: 'refused', value: 1 });
+  expect(grounds.figures).toEqual([{ clause: '8(1)(j)', value: 1 }]);
+});
+
+test('marks a row that claims a reply without its date', () => {
+  const rows = ['Replied', 'Rejected', 'Not replied', 'Transferred', ''].map(
+    (status) => `Road,1/4/26,${status}`,
+  );
+  const { newRows } = planFile(['Subject,Date,Status', ...rows].join('\n'));
+  expect(newRows.map((row) => row.lacksReplyDate)).toEqual([true, true, false, false, false]);
+});
