@@ -52,7 +52,7 @@ export function DraftWizard({
     <AutosaveScreen
       autosave={autosave}
       scrollRef={scrollRef}
-      title={t(nextStep ? 'header' : 'reviewHeader')}
+      title={t(`header.${step}`)}
       caption={t('stepCaption', { step, total: DRAFT_STEPS.length })}
       onBack={previousStep && (() => actions.showStep(previousStep))}
       trailing={
