@@ -14,9 +14,19 @@ central:
 state:
   en: state, maharashtra, uttar pradesh, bihar, rajasthan, gujarat, karnataka, kerala, tamil nadu,
     tamilnadu, telangana, andhra, haryana, punjab, madhya pradesh, odisha, west bengal, jharkhand,
-    chhattisgarh, uttarakhand, assam, himachal, goa
+    chhattisgarh, uttarakhand, assam, himachal, goa, arunachal, manipur, meghalaya, mizoram,
+    nagaland, sikkim, tripura, orissa, bengal
   hi: राज्य, प्रदेश, महाराष्ट्र, बिहार, राजस्थान, गुजरात, हरियाणा, पंजाब, झारखंड, छत्तीसगढ़,
-    उत्तराखंड, यूपी, स्टेट
+    उत्तराखंड, यूपी, स्टेट, आंध्र, अरुणाचल, असम, गोवा, हिमाचल, कर्नाटक, केरल, मणिपुर, मेघालय,
+    मिजोरम, नागालैंड, ओडिशा, सिक्किम, तमिलनाडु, तेलंगाना, त्रिपुरा, बंगाल
+# An unlisted name may be read as a typo, as "Sikkim" would be of "scam".
+cityOrTerritory:
+  en: andaman, nicobar, chandigarh, dadra, nagar haveli, daman, diu, lakshadweep, puducherry,
+    pondicherry, delhi, mumbai, kolkata, chennai, bengaluru, bangalore, hyderabad, ahmedabad, pune,
+    jaipur, lucknow, patna, bhopal, indore, ranchi, raipur, kanpur, nagpur, noida, gurugram
+  hi: अंडमान, निकोबार, चंडीगढ़, दादरा, दमन, लक्षद्वीप, पुडुचेरी, दिल्ली, मुंबई, कोलकाता, चेन्नई,
+    बेंगलुरु, हैदराबाद, अहमदाबाद, पुणे, जयपुर, लखनऊ, पटना, भोपाल, इंदौर, रांची, रायपुर, कानपुर,
+    नागपुर, नोएडा, गुरुग्राम
 privateBody:
   en: private, pvt, unaided, builder, hdfc, icici, axis, kotak, airtel, jio, vodafone, reliance,
     tata, adani, infosys, tcs, amazon, flipkart, paytm, bajaj, nbfc, mnc, coaching, nursing home,

@@ -4,7 +4,7 @@ who-is-covered:
   weak: covered, funded, nonProfit, privateBody
 central-or-state:
   strong: central + state, state + online
-  weak: state
+  weak: state, cityOrTerritory
 finding-the-pio:
   strong: pio + where|how, where + apply|application|post|rti, who + post|application
   weak: pio, where

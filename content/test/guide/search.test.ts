@@ -65,6 +65,11 @@ describe('relevance', () => {
     for (const query of queries) expect.soft(findIds(query)[0], query).toBe(expectedId);
   });
 
+  it.each(['Sikkim', 'सिक्किम', 'Tripura', 'Mizoram', 'Puducherry', 'Pune', 'पटना'])(
+    'reads %s as a location, not as a typo',
+    (query) => expect(findIds(query).slice(0, 5)).toContain('central-or-state'),
+  );
+
   it('puts each section first for its number', () => {
     for (const section of SECTIONS)
       expect(findIds(`section ${section}`)[0]).toBe(`section-${section}`);
