@@ -53,6 +53,16 @@ describe('browsing', () => {
     expect(await findHeading(title)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['authority', 'pio-duties'],
+    ['citizen', 'who-is-covered'],
+  ])('for the role %s, the authorities topic starts with %s', async (role, articleId) => {
+    await renderApp({ path: 'topic/authorities', profile: { role } });
+    const [firstCard] = await screen.findAllByRole('button', { name: /min read/ });
+    const { title } = catalogue.find(({ id }) => id === articleId);
+    expect(within(firstCard).getByText(title)).toBeOnTheScreen();
+  });
+
   test('decisions filter by forum and section together', async () => {
     await renderApp({ path: 'topic/decisions' });
     await press(/^High Courts/, 'radio');

@@ -1,5 +1,5 @@
 import type { Topic } from '@arzi/core/guide/article';
-import { type DecisionFilter, filterEntries } from '@arzi/core/guide/catalogue';
+import { type DecisionFilter, filterEntries, findEntries } from '@arzi/core/guide/catalogue';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -9,6 +9,7 @@ import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
 import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
+import { useProfile } from '@/hooks/useProfile';
 
 import { ArticleCard } from './ArticleCard';
 import { CalculatorRow } from './calculator/CalculatorRow';
@@ -20,13 +21,26 @@ const TOOL_ROWS: Partial<Record<Topic, () => ReactElement>> = {
   authorities: JurisdictionListRow,
 };
 
+/** Listed first in their topics when the user's role is `authority`. */
+const OFFICER_ARTICLE_IDS = [
+  'pio-duties',
+  'writing-a-refusal',
+  'appellate-authority-duties',
+  'proactive-disclosure-duties',
+  'officer-reply-timelines',
+];
+
 export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('guide');
   const contentStyle = useListContentStyle();
   const catalogue = useCatalogue();
   const [filter, setFilter] = useState<DecisionFilter>({});
   const ToolRow = TOOL_ROWS[topic];
-  const entries = catalogue.value?.filter((entry) => entry.topic === topic);
+  const leadingIds = useProfile().profile.role === 'authority' ? OFFICER_ARTICLE_IDS : [];
+  const topicEntries = catalogue.value?.filter((entry) => entry.topic === topic);
+  const entries = topicEntries && [
+    ...new Set([...findEntries(topicEntries, leadingIds), ...topicEntries]),
+  ];
   return (
     <>
       {entries && topic === 'decisions' && (
