@@ -14,11 +14,16 @@ const UNKNOWN_RULE: Rule<never> = { value: null, confidence: 'unknown' };
 const LOCATION_SUFFIX =
   /^\s*((road|marg|branch|colony|constituency|police|post office)\b|रोड|मार्ग|शाखा|कॉलोनी|क्षेत्र|निर्वाचन क्षेत्र|थाना|डाकघर)/i;
 
+const HIGH_COURT_NAMES =
+  'allahabad|andhra|ap|bombay|calcutta|chennai|chhattisgarh|delhi|gauhati|gujarat|guwahati|haryana|himachal|hp|j ?& ?k|jharkhand|karnataka|kashmir|kerala|kolkata|ladakh|madras|manipur|meghalaya|mp|mumbai|odisha|orissa|p ?& ?h|patna|pradesh|rajasthan|sikkim|telangana|tripura|uttarakhand';
+
 const BODY_PATTERNS: [SeparateBody, RegExp][] = [
   [
     'court',
     /\b(supreme|high|district|sessions?|civil|family|magistrate\S{0,2}|causes)[\s-]*courts?\b|\b(district|sessions|civil) judge\b|\bjudicial magistrate\b|(उच्चतम|सर्वोच्च|उच्च|जि\u093C?ला|ज\u093Cिला|सत्र|सिविल|व्यवहार|परिवार|कुटुंब)\s*(न्यायालय|न्यायाधीश|अदालत|कोर्ट)|(हाई|सुप्रीम)\s*कोर्ट/gi,
   ],
+  // Only after a seat's name: "HC" alone is also a health centre or a head constable.
+  ['court', new RegExp(`\\b(${HIGH_COURT_NAMES})\\s+h\\.?c\\b\\.?`, 'gi')],
   [
     'legislature',
     /\b(lok|rajya|vidhana?)\s*sabha\b|\bvidhan\s*parishad\b|\blegislative (assembly|council)\b|\blegislature\b|\bassembly secretariat\b|\bparliament of india\b|(लोक|राज्य|विधान)\s*सभा|विधान\s*(परिषद|मंडल)/gi,
