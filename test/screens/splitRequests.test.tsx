@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../fixtures/storedData';
 import { addEvent, expectDeadline } from '../support/caseDetail';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { changeAppState, enterText, press, renderApp } from '../support/renderApp';
 
 const QUESTIONS = ['work order', 'tender notice', 'bids', 'inspection report', 'bills'].map(
   (subject, index) => ({
@@ -142,4 +142,14 @@ test('an interrupted split loses no question, and a retry adds no duplicate', as
   await press('Create the parts');
   expect(await screen.findByText(/Questions 1–4/)).toBeOnTheScreen();
   expect(readCases(services)).toHaveLength(2);
+});
+
+test('an interrupted split form reopens with its values', async () => {
+  const path = `${CASE_PATH}/split`;
+  const services = await renderApp({ path, now: '2026-09-10T10:00', cases: [REQUEST] });
+  await enterText('Name of the office', 'Highways Auth');
+  await changeAppState('background');
+  await relaunchApp(services, path);
+  expect(await screen.findByDisplayValue('Highways Auth')).toBeOnTheScreen();
+  expect(readCases(services)).toHaveLength(1);
 });

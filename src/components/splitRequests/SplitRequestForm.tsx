@@ -40,14 +40,17 @@ export function SplitRequestForm({ record }: { record: CaseRecord }): ReactEleme
   const { title } = useCaseText(record);
   const writeSplit = useSplitWriter(record);
   const [defaultValues] = useState(() => createSplitValues(record, randomUUID()));
-  const form = useEditorForm<SplitValues>(defaultValues, (values) =>
-    validateSplit(record, values, getNow().date).map(({ path, code, earliestDate }) => [
-      path,
-      t(`fault.${code}`, {
-        limit: MAX_ADDED_PART_COUNT,
-        date: earliestDate && formatDate(earliestDate, language),
-      }),
-    ]),
+  const form = useEditorForm<SplitValues>(
+    defaultValues,
+    (values) =>
+      validateSplit(record, values, getNow().date).map(({ path, code, earliestDate }) => [
+        path,
+        t(`fault.${code}`, {
+          limit: MAX_ADDED_PART_COUNT,
+          date: earliestDate && formatDate(earliestDate, language),
+        }),
+      ]),
+    { formName: 'splitRequest', caseId: record.id },
   );
   const { control, values } = form;
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
