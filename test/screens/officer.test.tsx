@@ -142,3 +142,19 @@ test('a half-written answer survives a relaunch', async () => {
   await renderApp({ services, path: 'officer-letter/road-repair/reply', now: '2026-07-04T10:00' });
   expect(await screen.findByLabelText('Answer for question 1')).toHaveDisplayValue('A copy is');
 });
+
+test('the decision for a third party starts from their notice and states the right of appeal', async () => {
+  const services = await renderLetterForm('thirdPartyNotice');
+  await enterText('Third party’s name', 'Setu Builders');
+  await press('1. Provide the work order.', 'checkbox');
+  await sendLetter();
+  await press('Letters', 'tab');
+  await press(/^Decision for the third party/);
+  await enterText('Reasons', 'The tender has been decided.');
+  await sendLetter();
+  const { text } = readStoredRecord(services, 'case:road-repair').filedLetters[1];
+  expect(text).toMatch(
+    /Setu Builders.*2\. Provide the bids.*tender has been decided.*19\(2\).*S\. Iyer/s,
+  );
+  expect(text).not.toMatch(/work order|Asha Verma/);
+});

@@ -1,4 +1,4 @@
-import { getQuestions } from '@arzi/core/cases/caseFacts';
+import { findFiling, getQuestions } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { isCommissionFiling } from '@arzi/core/letters/addressee';
 import { formatItemLabel, type Optional, toLines } from '@arzi/core/letters/blocks';
@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormDateField } from '@/components/cases/editor/FormDateField';
 import { NumberedList } from '@/components/letters/LetterPreview';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
@@ -69,6 +70,14 @@ export function AppealContents({
           onPress: () => navigation.popTo('CaseDetail', { caseId: record.id, tab: 'timeline' }),
         }}
       />
+      {kind === 'complaint' && !findFiling(record) && (
+        <FormDateField
+          clearable
+          control={control}
+          name="attemptedOn"
+          label={t('complaint.attemptedOn')}
+        />
+      )}
       <StatementCard texts={facts} />
       {getQuestions(record).length === 0 && (
         <FormField

@@ -1,3 +1,4 @@
+import { findFiling } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatDate } from '@arzi/core/dates/formatDate';
@@ -43,8 +44,10 @@ export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
     if (!isApplicable && (!isWritten || filedRows.length > 0 || isOfficerLetterKind(kind)))
       return filedRows;
     const writtenCaption = t(isApplicable ? `${namespace}:list.draft` : 'list.generated');
+    const applicantCaptionKey =
+      kind === 'complaint' && !findFiling(record) ? 'list.unaccepted' : 'list.unwritten';
     const unwrittenCaption = t(
-      isOfficerLetterKind(kind) ? `officer:purpose.${kind}` : 'list.unwritten',
+      isOfficerLetterKind(kind) ? `officer:purpose.${kind}` : applicantCaptionKey,
     );
     return [
       ...filedRows,

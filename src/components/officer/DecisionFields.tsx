@@ -27,6 +27,7 @@ export function DecisionFields({
     control,
     name: 'decisions',
   }).field;
+  const isForThirdParty = kind === 'thirdPartyDecision';
 
   function changeDecision(
     { id, question, ...decision }: DecisionItem,
@@ -39,8 +40,7 @@ export function DecisionFields({
     <>
       <ErrorText message={getError('nothingWithheld') ?? getError('nothingSupplied')} />
       {listDecisions(record, kind).map((decision) => {
-        const { id, question, access } = decision;
-        const textKind = access === 'supplied' ? 'answer' : 'reasons';
+        const { id, question, access, textKind } = decision;
         const getLabel = (label: string): string =>
           question ? t('decision.questionLabel', { label, number: question.number }) : label;
         return (
@@ -48,7 +48,7 @@ export function DecisionFields({
             {question && (
               <AppText variant="bodyStrong">{`${question.number}. ${question.text}`}</AppText>
             )}
-            {question && kind === 'partialSupply' && (
+            {(isForThirdParty || (question && kind === 'partialSupply')) && (
               <SegmentedControl
                 label={getLabel(t('decision.kindLabel'))}
                 options={ACCESS_OPTIONS.map((value) => ({
@@ -70,7 +70,7 @@ export function DecisionFields({
             <LabeledField
               multiline
               label={getLabel(t(`decision.${textKind}`))}
-              hint={t(`decision.${textKind}Hint`)}
+              hint={t(isForThirdParty ? 'decision.thirdPartyHint' : `decision.${textKind}Hint`)}
               error={getError(`${textKind}Required`, id)}
               value={decision.text}
               onChangeText={(text) => changeDecision(decision, { text })}

@@ -1,5 +1,5 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { findFirstEvent } from '@arzi/core/cases/timeline';
+import { findUndecidedNotice } from '@arzi/core/deadlines/officerDuties';
 import { canDispatchLetter } from '@arzi/core/letters/officer/dispatchLetter';
 import { isDecisionKind, type OfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
@@ -34,7 +34,7 @@ export function HowToSend({
             caption={t('sending.applicantCaption')}
           />
         )}
-        {isDecisionKind(kind) && findFirstEvent(record, 'thirdPartyNoticeSent') && (
+        {isDecisionKind(kind) && findUndecidedNotice(record) && (
           <ListRow
             icon="people-outline"
             tone="amber"

@@ -12,6 +12,8 @@ import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 
+const DISCLOSING_KINDS: OfficerLetterKind[] = ['reply', 'partialSupply', 'thirdPartyDecision'];
+
 /** When the letter applies, and the deadline that governs it. */
 export function LetterGuidance({
   record,
@@ -35,7 +37,7 @@ export function LetterGuidance({
         title={deadline && formatSummary(deadline, now)}
         message={t(`guidance.${kind}`)}
       />
-      {representationDate && (kind === 'reply' || kind === 'partialSupply') ? (
+      {representationDate && DISCLOSING_KINDS.includes(kind) ? (
         <InlineNotice
           tone="amber"
           message={t('representationPending', { date: formatDate(representationDate, language) })}

@@ -1,8 +1,9 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { findJurisdiction, type Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import { findCaseJurisdiction } from '@arzi/core/jurisdictions/officeJurisdiction';
 import { findFeeWaiver } from '@arzi/core/letters/officer/furtherFee';
 import {
-  isAppealableKind,
+  isAddressedToApplicant,
   isDecisionKind,
   type OfficerLetterKind,
 } from '@arzi/core/letters/officer/officerForm';
@@ -51,7 +52,7 @@ export function OfficerLetterForm({
   const navigation = useAppNavigation();
   const now = useNow();
   const { title } = useCaseText(storedRecord);
-  const jurisdiction = findJurisdiction(jurisdictions, storedRecord.level, storedRecord.stateCode);
+  const jurisdiction = findCaseJurisdiction(jurisdictions, storedRecord);
   const { control, record, autosave, saveForm } = useOfficerLetterForm(
     storedRecord,
     kind,
@@ -122,7 +123,7 @@ export function OfficerLetterForm({
           {(kind === 'feeNotice' || kind === 'partialSupply') && (
             <FurtherFeeFields {...fieldProps} jurisdiction={jurisdiction} />
           )}
-          {!isAppealableKind(kind) && <RecipientFields {...fieldProps} kind={kind} />}
+          {!isAddressedToApplicant(kind) && <RecipientFields {...fieldProps} kind={kind} />}
           <LetterDetailsFields {...fieldProps} />
           <OfficeFields {...fieldProps} />
         </ErrorScope>

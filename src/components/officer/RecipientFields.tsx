@@ -9,7 +9,7 @@ import { FormField } from '@/components/ui/FormField';
 import type { LetterFieldsProps } from '@/hooks/officer/useOfficerLetterForm';
 
 interface RecipientFieldsProps extends LetterFieldsProps {
-  kind: 'transfer' | 'thirdPartyNotice' | 'assistanceRequest';
+  kind: 'transfer' | 'thirdPartyNotice' | 'thirdPartyDecision' | 'assistanceRequest';
 }
 
 /** For a letter to someone other than the applicant: who gets it, and which questions it concerns. */

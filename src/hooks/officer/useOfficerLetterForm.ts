@@ -12,7 +12,7 @@ import {
   type OfficerForm,
   officerFormSchema,
 } from '@arzi/core/letters/officer/officerSchema';
-import { suggestResponseDate } from '@arzi/core/letters/officer/referralLetters';
+import { suggestResponseDate, suggestThirdParty } from '@arzi/core/letters/officer/referralLetters';
 import type { OfficerFault } from '@arzi/core/letters/officer/validateOfficerLetter';
 import { useRef, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
@@ -80,6 +80,7 @@ export function useOfficerLetterForm(
       office,
       feePerPage: String(jurisdiction?.copyFeePerPage.value ?? ''),
       responseDate: suggestResponseDate(storedRecord, getNow().date),
+      ...(kind === 'thirdPartyDecision' && suggestThirdParty(storedRecord)),
     };
     return {
       ...fields,

@@ -30,6 +30,7 @@ const SPECIFIC_FIELDS: Partial<Record<EventType, readonly EventFormField[]>> = {
   transferred: ['time', 'officeName', 'officeAddress', 'isPartial'],
   assistanceRequested: ['recipientName'],
   thirdPartyNoticeSent: ['recipientName'],
+  thirdPartyDecisionSent: ['recipientName'],
   feeDemanded: ['letterDate', 'amountInr'],
   feePaid: ['amountInr'],
   interimReplied: ['letterDate'],

@@ -28,13 +28,19 @@ export const EVENT_RULES: Record<EventType, EventRule> = {
     isRepeatable: true,
     direction: 'incoming',
   },
+  thirdPartyDecisionSent: {
+    prerequisites: ['thirdPartyNoticeSent'],
+    isRepeatable: true,
+    direction: 'incoming',
+  },
   feeDemanded: { prerequisites: FILING, isRepeatable: true },
   feePaid: { prerequisites: ['feeDemanded'], isRepeatable: true },
   interimReplied: { prerequisites: FILING, isRepeatable: true },
   replied: { prerequisites: FILING, isRepeatable: true },
   firstAppealFiled: { prerequisites: FILING },
   firstAppealExtended: { prerequisites: ['firstAppealFiled'] },
-  complaintFiled: { prerequisites: FILING, isRepeatable: true },
+  // No prerequisite: s.18(1)(a) covers a request that could not be filed.
+  complaintFiled: { isRepeatable: true },
   hearingScheduled: {
     prerequisites: ['firstAppealFiled', 'secondAppealFiled', 'complaintFiled'],
     isRepeatable: true,

@@ -74,7 +74,7 @@ export const caseEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     ...commonFields,
-    type: z.literal(['thirdPartyNoticeSent', 'assistanceRequested']),
+    type: z.literal(['thirdPartyNoticeSent', 'thirdPartyDecisionSent', 'assistanceRequested']),
     recipientName: z.string().optional(),
   }),
   z.object({

@@ -12,6 +12,7 @@ const EVENT_TYPE_BY_LETTER: Partial<Record<LetterKind, EventType>> = {
   reply: 'replied',
   transfer: 'transferred',
   thirdPartyNotice: 'thirdPartyNoticeSent',
+  thirdPartyDecision: 'thirdPartyDecisionSent',
 };
 
 /** The event that `action` leads to, if any. */

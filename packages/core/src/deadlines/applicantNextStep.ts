@@ -18,6 +18,12 @@ const STEP_BY_REPLY_OUTCOME: Record<ReplyOutcome, NextStepKind> = {
   returned: 'resendRequest',
 };
 
+function getDraftStep(record: CaseRecord): NextStepFacts {
+  const proceeding = findLastEvent(record, 'complaintFiled', 'secondAppealDecided');
+  if (proceeding?.type === 'complaintFiled') return { kind: 'fileAfterComplaint' };
+  return { kind: validateRequestExport(record).length > 0 ? 'completeDraft' : 'fileRequest' };
+}
+
 function getFiledStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
   const reply = findCurrentDeadline(record, 'reply', now);
   const deadline = findCurrentDeadline(record, 'firstAppeal', now);
@@ -82,7 +88,7 @@ function getSecondAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFa
 export function getApplicantNextStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
   switch (getStatus(record)) {
     case 'draft':
-      return { kind: validateRequestExport(record).length > 0 ? 'completeDraft' : 'fileRequest' };
+      return getDraftStep(record);
     case 'filed':
       return getFiledStep(record, now);
     case 'replied':

@@ -20,6 +20,7 @@ export const NEXT_STEP_ACTIONS = {
   // The applicant
   completeDraft: [{ type: 'editDraft' }, addEvent('filed')],
   fileRequest: [addEvent('filed'), writeLetter('request')],
+  fileAfterComplaint: [addEvent('filed'), addEvent('hearingScheduled')],
   awaitReply: [addEvent('replied')],
   payFee: [addEvent('feePaid'), writeLetter('firstAppeal')],
   appealBplFee: [writeLetter('firstAppeal'), addEvent('replied')],
@@ -50,6 +51,8 @@ export const NEXT_STEP_ACTIONS = {
   awaitFee: [addEvent('feePaid')],
   sendReply: [writeLetter('reply'), addEvent('replied')],
   sendOverdueReply: [writeLetter('reply'), addEvent('replied')],
+  sendThirdPartyDecision: [writeLetter('thirdPartyDecision'), addEvent('thirdPartyDecisionSent')],
+  sendCopies: [addEvent('replied'), addEvent('closed')],
   answerAppeal: [addEvent('firstAppealDecided'), addEvent('hearingScheduled')],
   complyWithOrder: [writeLetter('reply'), addEvent('replied')],
   // Both

@@ -1,6 +1,6 @@
 import { findFiling, getCaseFacts, getWholeTransfers } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
-import type { CaseEvent } from '../cases/eventSchema';
+import type { CaseEvent, EventOf } from '../cases/eventSchema';
 import { filterEvents, findFirstEvent, findLastEvent } from '../cases/timeline';
 import { countDaysBetween, type LocalDateTime } from '../dates/calendarDate';
 import { createDeadline, createStart, createStep, type DatedDeadline } from './deadline';
@@ -34,6 +34,19 @@ export function calculateOfficerDuties(record: CaseRecord): DatedDeadline[] {
     duties.push({ ...createDuty('representation', notice), isOptional: true, isEstimate });
   }
   return duties;
+}
+
+/** The oldest s.11(1) notice that no notice of the decision (s.11(3)) has followed. */
+export function findUndecidedNotice(
+  record: CaseRecord,
+): EventOf<'thirdPartyNoticeSent'> | undefined {
+  const notices = filterEvents(record, 'thirdPartyNoticeSent');
+  const decisions = filterEvents(record, 'thirdPartyDecisionSent');
+  if (decisions.length >= notices.length) return undefined;
+  const informedNames = decisions.map(({ recipientName }) => recipientName);
+  return (
+    notices.find(({ recipientName }) => !informedNames.includes(recipientName)) ?? notices.at(-1)
+  );
 }
 
 /** The most that s.20(1) allows for the delay up to the reply, the officer's transfer or `now`. */

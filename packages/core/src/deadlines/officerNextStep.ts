@@ -1,9 +1,10 @@
-import { getCaseFacts, getStatus } from '../cases/caseFacts';
+import { getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
+import { filterEvents, findLastEvent } from '../cases/timeline';
 import type { LocalDateTime } from '../dates/calendarDate';
 import type { Deadline } from './deadline';
 import type { NextStepFacts } from './nextStepActions';
-import { calculatePossiblePenalty } from './officerDuties';
+import { calculatePossiblePenalty, findUndecidedNotice } from './officerDuties';
 import { findCurrentDeadline } from './openDeadlines';
 import { findCommissionOrder } from './orderDates';
 import { calculateReplyDeadline } from './replyDeadline';
@@ -29,6 +30,17 @@ function getUnansweredStep(record: CaseRecord, reply: Deadline, now: LocalDateTi
   return transfer ? { kind: 'screenRequest', deadline: transfer } : replyStep;
 }
 
+/** A partial supply can demand a fee, on payment of which the copies are still owed. */
+function getRepliedStep(record: CaseRecord): NextStepFacts {
+  if (findUndecidedNotice(record)) return { kind: 'sendThirdPartyDecision' };
+  const [reply, laterReply] = filterEvents(record, 'replied');
+  const demand = findLastEvent(record, 'feeDemanded');
+  if (laterReply || demand?.date !== reply?.date) return { kind: 'closeCase' };
+  if (calculateReplyDeadline(record)?.working.pause) return { kind: 'awaitFee' };
+  const isPaid = findLastEvent(record, 'feeDemanded', 'feePaid')?.type === 'feePaid';
+  return { kind: isPaid && reply?.outcome === 'partlySupplied' ? 'sendCopies' : 'closeCase' };
+}
+
 export function getOfficerNextStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
   const status = getStatus(record);
   if (status === 'closed') return { kind: 'none' };
@@ -39,10 +51,7 @@ export function getOfficerNextStep(record: CaseRecord, now: LocalDateTime): Next
   if (reply) return getUnansweredStep(record, reply, now);
   const decision = findCurrentDeadline(record, 'firstAppealDecision', now);
   if (decision) return { kind: 'answerAppeal', deadline: decision };
-  // A partial supply can demand a fee, on payment of which the copies are still owed.
-  const unpaidDemand = calculateReplyDeadline(record)?.working.pause?.demand;
-  if (status === 'replied' && unpaidDemand?.date === getCaseFacts(record).replyOn)
-    return { kind: 'awaitFee' };
+  if (status === 'replied') return getRepliedStep(record);
   const isPending = status === 'secondAppeal' && !findCommissionOrder(record);
   return { kind: isPending ? 'awaitCommission' : 'closeCase' };
 }

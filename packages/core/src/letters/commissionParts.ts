@@ -42,7 +42,7 @@ export function listDocuments(
   const types = Object.keys(names) as (keyof typeof names)[];
   const filing = findFiling(record);
   return [
-    !filing && names.filed,
+    !filing && wording.unfiledRequest,
     ...filterEvents(record, ...types).map((event) => {
       const name = event === filing ? names.filed : names[event.type];
       return `${name} (${formatDate(getDispatchDate(event), language)})`;

@@ -1,8 +1,10 @@
+import { findFiling } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findLastEvent } from '../cases/timeline';
 import { validateApplicant } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
+import { formatDate } from '../dates/formatDate';
 import { listFeeArguments } from './appealArguments';
 import type { ApplicantFault } from './appealFaults';
 import { COMPLAINT_GROUNDS, type ComplaintGround } from './appealGrounds';
@@ -35,10 +37,10 @@ import { getParticulars } from './particulars';
 import { getFactsBeforeFiling, type RequestFacts } from './requestFacts';
 import { isRefusal, selectGrounds } from './selectGrounds';
 
-/** The latest complaint, unless a later demand, reply or order gives cause for another. */
+/** The latest complaint, unless a later filing, demand, reply or order gives cause for another. */
 export function findComplaintFiling(record: CaseRecord): CaseEvent | undefined {
   const complaint = findLastEvent(record, 'complaintFiled');
-  const cause = findLastEvent(record, 'feeDemanded', 'replied', 'firstAppealDecided');
+  const cause = findLastEvent(record, 'filed', 'feeDemanded', 'replied', 'firstAppealDecided');
   return complaint && complaint.date >= (cause?.date ?? '') ? complaint : undefined;
 }
 
@@ -52,7 +54,7 @@ export function selectComplaintGrounds(record: CaseRecord, now: LocalDateTime): 
   const appealGrounds = selectGrounds(facts, {}).map(({ ground }) => ground);
   const complianceDate = findUnmetOrder(facts.record)?.complianceDate;
   const suggestions: Record<ComplaintGround, boolean> = {
-    '18(1)(a)': false,
+    '18(1)(a)': !findFiling(facts.record),
     '18(1)(b)': appealGrounds.some(isRefusal),
     '18(1)(c)': facts.isTimeLimitMissed,
     '18(1)(d)': appealGrounds.includes('fee'),
@@ -76,8 +78,13 @@ export function outlineComplaint(record: CaseRecord, { now }: LetterContext): Le
   const facts = getComplaintFacts(record, now);
   const form = getLetterForm(record, 'complaint');
   const { complaint, penalty } = COMMISSION_WORDING[form.language];
+  const attemptDate = fillBlank(form.attemptedOn && formatDate(form.attemptedOn, form.language));
   return {
-    facts: describeChronology(facts, form.language),
+    facts: [
+      !findFiling(facts.record) &&
+        complaint.unacceptedRequest(attemptDate, fillBlank(record.authorityName)),
+      ...describeChronology(facts, form.language),
+    ],
     relief: [
       complaint.inquire,
       ...(form.requestsPenalty ? [penalty, complaint.discipline] : []),
@@ -104,7 +111,7 @@ export function buildComplaintLetter(record: CaseRecord, context: LetterContext)
   return createLetter(language, [
     createCommissionAddress(record, jurisdiction, language),
     createSubject(wording.subject, language),
-    createParagraph(describeReference(facts.record, language)),
+    findFiling(facts.record) && createParagraph(describeReference(facts.record, language)),
     createParagraph(COMMON_WORDING[language].salutation),
     createParagraph(
       wording.introduction(fillBlank(toLines(getParticulars(record).replyingPio).join(', '))),

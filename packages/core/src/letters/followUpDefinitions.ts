@@ -2,6 +2,8 @@ import { getStatus, type CaseStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findFirstEvent } from '../cases/timeline';
+import { validateRequestExport } from '../cases/validateText';
+import type { LocalDateTime } from '../dates/calendarDate';
 import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
 import type { LetterContext } from './commonParts';
 import {
@@ -42,6 +44,15 @@ function isApplicantAt(record: CaseRecord, ...statuses: CaseStatus[]): boolean {
   return record.direction === 'outgoing' && statuses.includes(getStatus(record));
 }
 
+/** A complete draft qualifies, because the office may not have accepted it (s.18(1)(a)). */
+function hasComplaintCause(record: CaseRecord, now: LocalDateTime): boolean {
+  if (isApplicantAt(record, 'draft')) return validateRequestExport(record).length === 0;
+  return (
+    isApplicantAt(record, 'filed', 'replied', 'firstAppeal', 'secondAppeal') &&
+    !isFirstAppealPremature(record, now)
+  );
+}
+
 export const FOLLOW_UP_DEFINITIONS: Record<FollowUpKind, FollowUpDefinition> = {
   firstAppeal: {
     ...bindForm('firstAppeal'),
@@ -70,10 +81,7 @@ export const FOLLOW_UP_DEFINITIONS: Record<FollowUpKind, FollowUpDefinition> = {
     outline: outlineComplaint,
     validateExport: validateComplaintExport,
     findFiling: findComplaintFiling,
-    isApplicable: (record, now) =>
-      isApplicantAt(record, 'filed', 'replied', 'firstAppeal', 'secondAppeal') &&
-      !isFirstAppealPremature(record, now) &&
-      !findComplaintFiling(record),
+    isApplicable: (record, now) => hasComplaintCause(record, now) && !findComplaintFiling(record),
     filingEventType: 'complaintFiled',
   },
   nonCompliance: {

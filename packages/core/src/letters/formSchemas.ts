@@ -45,6 +45,8 @@ const secondAppealFormSchema = appealFormSchema.extend({
 const complaintFormSchema = letterFormSchema.extend({
   ...commissionFields,
   groundChoices: z.partialRecord(z.enum(COMPLAINT_GROUNDS), z.boolean()),
+  /** The date on which an unfiled request was not accepted. An empty string when unknown. */
+  attemptedOn: z.string(),
 });
 
 /** Shared by these letters. A party is its designation, office and address, one a line. */

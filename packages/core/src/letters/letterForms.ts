@@ -38,7 +38,13 @@ function createInitialForms({ draft, firstAppealForm }: CaseRecord): LetterForms
       hasTranslations: false,
       lossDescription: '',
     },
-    complaint: { ...letter, groundChoices: {}, requestsPenalty: true, hasTranslations: false },
+    complaint: {
+      ...letter,
+      groundChoices: {},
+      requestsPenalty: true,
+      hasTranslations: false,
+      attemptedOn: '',
+    },
     nonCompliance: letter,
   };
 }

@@ -13,6 +13,7 @@ export const OFFICER_LETTER_KINDS = [
   'feeNotice',
   'transfer',
   'thirdPartyNotice',
+  'thirdPartyDecision',
   'assistanceRequest',
 ] as const;
 

@@ -77,7 +77,12 @@ test('an edit or removal that invalidates another event names that event', () =>
 });
 
 test('the allowed events follow the state and the direction', () => {
-  expect(getAllowedEventTypes(buildCase(), now)).toEqual(['filed', 'received', 'closed']);
+  expect(getAllowedEventTypes(buildCase(), now)).toEqual([
+    'filed',
+    'received',
+    'complaintFiled',
+    'closed',
+  ]);
   expect(getAllowedEventTypes(filed, createNow('03-31'))).toEqual([
     'received',
     'transferred',

@@ -208,3 +208,27 @@ test.each(KINDS)('a %s of any timeline has no missing value and survives parsing
     { seed: 19, numRuns: 40 },
   );
 });
+
+test('a request that was not accepted goes straight to a complaint under s.18(1)(a)', () => {
+  const { isApplicable } = FOLLOW_UP_DEFINITIONS.complaint;
+  const record = updateLetterForm(buildCase(), 'complaint', { attemptedOn: '2026-02-02' });
+  expect(isApplicable(record, createNow('02-03'))).toBe(true);
+  expect(isApplicable(buildCase([], { draft: { questions: [] } }), createNow('02-03'))).toBe(false);
+  const text = renderFollowUp('complaint', record, '02-03');
+  expect(text).toContain('On 2 February 2026, I tried to submit a request');
+  expect(text.match(/18\(1\)\(.\)/g)).toEqual(['18(1)(a)']);
+  expect(text).not.toMatch(/Reference:|proof of filing/);
+
+  const complained = saveEventWithLetter(
+    record,
+    createEvent('complaintFiled', '02-03'),
+    createContext('02-03'),
+  );
+  expect(describeNextStep(complained, '02-04')).toBe('fileAfterComplaint');
+  const posted = saveEventWithLetter(
+    complained,
+    createEvent('filed', '02-05'),
+    createContext('02-05'),
+  );
+  expect(isApplicable(posted, createNow('04-01'))).toBe(true);
+});

@@ -51,6 +51,11 @@ const FORMS = {
     excludedQuestionIds: ['a'],
   },
   thirdPartyNotice: { recipientName: 'Setu Builders', excludedQuestionIds: ['a', 'c'] },
+  thirdPartyDecision: {
+    recipientName: 'Setu Builders',
+    excludedQuestionIds: ['a', 'c'],
+    decisions: { request: createAnswer('The tender has been decided.') },
+  },
   assistanceRequest: { recipientName: 'Section Officer (Works)', responseDate: '2026-07-10' },
 };
 

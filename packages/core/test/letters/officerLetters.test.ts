@@ -2,12 +2,13 @@ import { describe, expect, test } from 'vitest';
 
 import { caseSchema } from '../../src/cases/caseSchema';
 import { listCitedGrounds } from '../../src/cases/questionOutcomes';
-import { removeEvent } from '../../src/cases/updateCase';
+import { removeEvent, saveEvent } from '../../src/cases/updateCase';
 import { BLANK } from '../../src/letters/letter';
 import { LETTER_DEFINITIONS, saveEventWithLetter } from '../../src/letters/letterDefinitions';
 import { OFFICER_LETTER_KINDS } from '../../src/letters/letterKinds';
 import { createDispatchEvent, dispatchLetter } from '../../src/letters/officer/dispatchLetter';
 import { getOfficerForm, updateOfficerForm } from '../../src/letters/officer/officerForm';
+import { suggestThirdParty } from '../../src/letters/officer/referralLetters';
 import { parseLetterText } from '../../src/letters/parseText';
 import { renderLetterText } from '../../src/letters/renderText';
 import { saveLetterEdit } from '../../src/letters/savedLetters';
@@ -103,12 +104,21 @@ test.each([
       'sought:\n\n2. Provide the bids.\n\n',
     ],
   ],
+  [
+    'thirdPartyDecision',
+    [
+      'section 11(3)',
+      'will be disclosed.\nReasons: The tender',
+      '30 days from the date of this order',
+      'S. Iyer',
+    ],
+  ],
   ['assistanceRequest', ['due by 31 July 2026', 'by 10 July 2026', 'section 5(5)']],
 ])('the %s letter has what the Act requires', (kind, expectedPassages) => {
   const text = renderText(buildOfficerCase(kind), kind);
   for (const passage of expectedPassages) expect(text).toContain(passage);
   expect(text.includes('Asha Verma')).toBe(
-    !['thirdPartyNotice', 'assistanceRequest'].includes(kind),
+    !['thirdPartyNotice', 'thirdPartyDecision', 'assistanceRequest'].includes(kind),
   );
 });
 
@@ -242,4 +252,39 @@ test.each([
     CONTEXT,
   );
   expect(record.filedLetters.map(({ kind }) => kind)).toEqual(expectedKinds);
+});
+
+test('the copies of a partial supply are owed from payment until a further reply', () => {
+  const paid = saveEvent(sendLetter('partialSupply'), createEvent('feePaid', '07-10'));
+  expect(describeNextStep(paid, '07-11')).toBe('sendCopies');
+  expect(describeNextStep(saveEvent(paid, createEvent('replied', '07-11')), '07-11')).toBe(
+    'closeCase',
+  );
+});
+
+test('each third party that had a notice is owed the decision', () => {
+  const addDecision = (record, monthDay, recipientName) =>
+    saveEvent(record, createEvent('thirdPartyDecisionSent', monthDay, { recipientName }));
+  const replied = [
+    createEvent('thirdPartyNoticeSent', '07-04', { recipientName: 'Rao & Sons' }),
+    createEvent('replied', '07-20'),
+  ].reduce((record, event) => saveEvent(record, event), sendLetter('thirdPartyNotice'));
+  const partlyInformed = addDecision(replied, '07-20', 'Rao & Sons');
+  expect(describeNextStep(partlyInformed, '07-21')).toBe('sendThirdPartyDecision');
+  expect(suggestThirdParty(partlyInformed)).toMatchObject({
+    recipientName: 'Setu Builders',
+    excludedQuestionIds: ['a', 'c'],
+  });
+  expect(describeNextStep(addDecision(partlyInformed, '07-21', 'Setu Builders'), '07-21')).toBe(
+    'closeCase',
+  );
+});
+
+test('a decision to disclose needs reasons and the appellate authority', () => {
+  const kind = 'thirdPartyDecision';
+  const record = buildOfficerCase(kind, {
+    decisions: {},
+    office: { ...OFFICE, appellateAddress: '' },
+  });
+  expect(listFaultCodes(record, kind)).toEqual(['reasonsRequired', 'appellateAddressRequired']);
 });

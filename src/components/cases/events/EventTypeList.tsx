@@ -26,6 +26,7 @@ const EVENT_STYLES: Record<EventType, { icon: IconName; tone: Tone }> = {
   thirdPartyNoticeSent: { icon: 'paper-plane-outline', tone: 'blue' },
   thirdPartyNoticeReceived: { icon: 'mail-outline', tone: 'blue' },
   representationReceived: { icon: 'chatbox-outline', tone: 'blue' },
+  thirdPartyDecisionSent: { icon: 'paper-plane-outline', tone: 'blue' },
   feeDemanded: { icon: 'receipt-outline', tone: 'amber' },
   feePaid: { icon: 'wallet-outline', tone: 'amber' },
   interimReplied: { icon: 'hourglass-outline', tone: 'cyan' },

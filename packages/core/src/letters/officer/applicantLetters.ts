@@ -14,7 +14,7 @@ import {
 import { formatRupees } from '../formatRupees';
 import { BLANK, type LetterBlock } from '../letter';
 import { calculateFurtherFee, findFeeWaiver, findStatedWaiver } from './furtherFee';
-import type { LetterBody, OfficerLetterInput } from './letterFrame';
+import { describeExemptions, type LetterBody, type OfficerLetterInput } from './letterFrame';
 import { type DecisionItem, listDecisions, listHeldQuestions } from './officerForm';
 
 type Blocks = Optional<LetterBlock>[];
@@ -41,11 +41,8 @@ function describeDecision(
   { wording }: OfficerLetterInput,
 ): string[] {
   if (access === 'supplied') return [`${wording.answerLabel} ${fillBlank(text)}`];
-  const provisions = clauses.map(
-    (clause) => `${wording.section(clause)} (${wording.clauses[clause]})`,
-  );
   return [
-    wording.access[access](fillBlank(provisions.join('; '))),
+    wording.access[access](describeExemptions(clauses, wording)),
     `${wording.reasonsLabel} ${fillBlank(text)}`,
   ];
 }

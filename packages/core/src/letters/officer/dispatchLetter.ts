@@ -75,6 +75,8 @@ export function createDispatchEvent(
     }
     case 'thirdPartyNotice':
       return { ...fields, type: 'thirdPartyNoticeSent', recipientName };
+    case 'thirdPartyDecision':
+      return { ...fields, type: 'thirdPartyDecisionSent', recipientName };
     case 'assistanceRequest':
       return { ...fields, type: 'assistanceRequested', recipientName };
   }

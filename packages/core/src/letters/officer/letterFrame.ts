@@ -12,7 +12,13 @@ import {
 import { COMMON_WORDING, createSignature, createSubject, type LetterContext } from '../commonParts';
 import type { Letter, LetterBlock } from '../letter';
 import { formatDateAndTime } from '../requestHistory';
-import { getOfficerForm, isAppealableKind, type OfficerLetterKind } from './officerForm';
+import {
+  type ExemptionClause,
+  getOfficerForm,
+  isAddressedToApplicant,
+  isAppealableKind,
+  type OfficerLetterKind,
+} from './officerForm';
 import type { OfficerForm } from './officerSchema';
 import { officerEn, type OfficerWording } from './wording/officer.en';
 import { officerHi } from './wording/officer.hi';
@@ -36,14 +42,23 @@ export interface LetterBody {
 
 export type BodyBuilder = (input: OfficerLetterInput) => LetterBody;
 
+export function describeExemptions(clauses: ExemptionClause[], wording: OfficerWording): string {
+  return fillBlank(
+    clauses.map((clause) => `${wording.section(clause)} (${wording.clauses[clause]})`).join('; '),
+  );
+}
+
 function createAppealRights(
   { form: { office }, wording }: OfficerLetterInput,
-  subject: string,
+  kind: OfficerLetterKind,
 ): Optional<LetterBlock>[] {
+  if (!isAppealableKind(kind)) return [];
   const { appeal } = wording;
   return [
     { type: 'heading', text: appeal.heading },
-    createParagraph(appeal.right(subject)),
+    createParagraph(
+      isAddressedToApplicant(kind) ? appeal.right(appeal.subjects[kind]) : appeal.thirdPartyRight,
+    ),
     createParagraph(
       appeal.authority,
       fillBlank(office.appellateOfficer),
@@ -89,7 +104,7 @@ export function buildOfficerLetter(
     createParagraph(common.salutation),
     ...blocks,
     createParagraph(form.additionalText),
-    ...(isAppealableKind(kind) ? createAppealRights(input, wording.appeal.subjects[kind]) : []),
+    ...createAppealRights(input, kind),
     ...createSection(common.enclosuresHeading, [enclosure, ...toLines(form.enclosures)]),
     createSignature({ lines, place: office.place }, context.now.date, language),
     createParagraph(...copyTo),

@@ -2,6 +2,7 @@ import { getStatus, getWholeTransfers } from '../../cases/caseFacts';
 import type { CaseRecord } from '../../cases/caseSchema';
 import type { EventType } from '../../cases/eventSchema';
 import { findFirstEvent } from '../../cases/timeline';
+import { findUndecidedNotice } from '../../deadlines/officerDuties';
 import type { LetterDefinition } from '../letterDefinitions';
 import {
   buildFeeNoticeBody,
@@ -18,6 +19,7 @@ import {
 } from './officerForm';
 import {
   buildAssistanceRequestBody,
+  buildThirdPartyDecisionBody,
   buildThirdPartyNoticeBody,
   buildTransferBody,
 } from './referralLetters';
@@ -27,6 +29,7 @@ import { validateOfficerExport } from './validateOfficerLetter';
 function isLetterApplicable(record: CaseRecord, kind: OfficerLetterKind): boolean {
   const status = getStatus(record);
   if (record.direction !== 'incoming' || status === 'draft' || status === 'closed') return false;
+  if (kind === 'thirdPartyDecision') return findUndecidedNotice(record) !== undefined;
   if (status === 'filed') return getWholeTransfers(record).length === 0;
   if (status === 'replied') return kind === 'reply';
   return isDecisionKind(kind) || !findFirstEvent(record, 'replied');
@@ -57,6 +60,11 @@ export const OFFICER_DEFINITIONS: Record<OfficerLetterKind, LetterDefinition> = 
     'thirdPartyNotice',
     'thirdPartyNoticeSent',
     buildThirdPartyNoticeBody,
+  ),
+  thirdPartyDecision: defineLetter(
+    'thirdPartyDecision',
+    'thirdPartyDecisionSent',
+    buildThirdPartyDecisionBody,
   ),
   assistanceRequest: defineLetter(
     'assistanceRequest',

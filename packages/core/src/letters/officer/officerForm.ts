@@ -22,6 +22,7 @@ export interface DecisionItem extends Decision {
   /** Absent for a decision on the whole request. */
   question?: NumberedQuestion;
   clauses: ExemptionClause[];
+  textKind: 'answer' | 'reasons';
 }
 
 export function isOfficerLetterKind(kind: string): kind is OfficerLetterKind {
@@ -34,11 +35,15 @@ export function isDecisionKind(
   return kind === 'reply' || kind === 'refusal' || kind === 'partialSupply';
 }
 
-/** These letters go to the applicant and state the right of appeal. */
-export function isAppealableKind(
+export function isAddressedToApplicant(
   kind: OfficerLetterKind,
 ): kind is 'reply' | 'refusal' | 'partialSupply' | 'feeNotice' {
   return isDecisionKind(kind) || kind === 'feeNotice';
+}
+
+/** These letters state the right of appeal. */
+export function isAppealableKind(kind: OfficerLetterKind): boolean {
+  return isAddressedToApplicant(kind) || kind === 'thirdPartyDecision';
 }
 
 export function findUnsentForm(
@@ -97,15 +102,16 @@ export function listSelectedQuestions(record: CaseRecord, form: OfficerForm): Nu
   return listHeldQuestions(record).filter(({ id }) => !form.excludedQuestionIds.includes(id));
 }
 
-/** One decision for each held question. A refusal, or a case without questions, has a single one. */
+/** A reply or partial supply has one decision for each held question; otherwise there is one in all. */
 export function listDecisions(record: CaseRecord, kind: OfficerLetterKind): DecisionItem[] {
-  if (!isDecisionKind(kind)) return [];
+  if (!isDecisionKind(kind) && kind !== 'thirdPartyDecision') return [];
   const { decisions } = getOfficerForm(record, kind);
-  const questions = kind === 'refusal' ? [] : listHeldQuestions(record);
+  const questions = kind === 'reply' || kind === 'partialSupply' ? listHeldQuestions(record) : [];
   const defaultAccess = (
     {
       reply: 'supplied',
       refusal: 'withheld',
+      thirdPartyDecision: 'supplied',
       partialSupply: questions.length > 1 ? 'supplied' : 'severed',
     } as const
   )[kind];
@@ -117,6 +123,7 @@ export function listDecisions(record: CaseRecord, kind: OfficerLetterKind): Deci
       question,
       access,
       text,
+      textKind: access === 'supplied' && isDecisionKind(kind) ? 'answer' : 'reasons',
       clauses: EXEMPTION_CLAUSES.filter((clause) => clauses?.includes(clause)),
     };
   });

@@ -14,7 +14,7 @@ export const officeSchema = z.object({
   appellateContact: z.string(),
 });
 
-/** `text` is the answer for `supplied`, and otherwise the reasons for withholding. */
+/** `text` is the answer supplied to the applicant, and otherwise the reasons for the decision. */
 const decisionSchema = z.object({
   access: z.enum(['supplied', 'severed', 'withheld']),
   clauses: z.array(z.enum(REFUSAL_CLAUSES)),

@@ -3,6 +3,7 @@ import type { CaseRecord } from '../../cases/caseSchema';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../../dates/calendarDate';
 import { formatDate } from '../../dates/formatDate';
 import { hasDate } from '../../deadlines/deadline';
+import { findUndecidedNotice } from '../../deadlines/officerDuties';
 import { calculateReplyDeadline } from '../../deadlines/replyDeadline';
 import { hasPassed } from '../../deadlines/timeLeft';
 import {
@@ -14,8 +15,9 @@ import {
 } from '../blocks';
 import type { LetterBlock } from '../letter';
 import { formatDateAndTime } from '../requestHistory';
-import type { LetterBody, OfficerLetterInput } from './letterFrame';
-import { listSelectedQuestions } from './officerForm';
+import { describeExemptions, type LetterBody, type OfficerLetterInput } from './letterFrame';
+import { listDecisions, listSelectedQuestions } from './officerForm';
+import type { OfficerForm } from './officerSchema';
 
 /** A case without questions refers to an enclosed extract of the request instead. */
 function describeQuestions({ record, form, wording }: OfficerLetterInput): {
@@ -68,6 +70,38 @@ export function buildThirdPartyNoticeBody(input: OfficerLetterInput): LetterBody
       ...blocks,
       createParagraph(wording.thirdParty.invitation),
       createParagraph(wording.thirdParty.decision),
+    ],
+    enclosure,
+  };
+}
+
+/** The recipient and questions of the notice that awaits a decision. */
+export function suggestThirdParty(record: CaseRecord): Partial<OfficerForm> {
+  const notice = findUndecidedNotice(record);
+  const recipientName = notice?.recipientName ?? '';
+  const form = record.officerForms?.thirdPartyNotice;
+  if (!form || form.sentEventId !== notice?.id) return { recipientName };
+  const { recipientAddress, excludedQuestionIds } = form;
+  return { recipientName, recipientAddress, excludedQuestionIds };
+}
+
+export function buildThirdPartyDecisionBody(input: OfficerLetterInput): LetterBody {
+  const { record, form, wording } = input;
+  const { introduction, outcomes, appealPending } = wording.thirdPartyDecision;
+  const { blocks, enclosure } = describeQuestions(input);
+  return {
+    addressee: [fillBlank(form.recipientName), form.recipientAddress],
+    blocks: [
+      createParagraph(introduction),
+      ...blocks,
+      { type: 'heading', text: wording.decisionHeading },
+      ...listDecisions(record, 'thirdPartyDecision').flatMap(({ access, clauses, text }) => [
+        createParagraph(
+          outcomes[access](describeExemptions(clauses, wording)),
+          `${wording.reasonsLabel} ${fillBlank(text)}`,
+        ),
+        createParagraph(access !== 'withheld' && appealPending),
+      ]),
     ],
     enclosure,
   };

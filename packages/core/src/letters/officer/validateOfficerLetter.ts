@@ -7,6 +7,7 @@ import { OFFICER_WORDING } from './letterFrame';
 import {
   findUnsentForm,
   getOfficerForm,
+  isAddressedToApplicant,
   isAppealableKind,
   listDecisions,
   listHeldQuestions,
@@ -68,11 +69,12 @@ function validateDecisions(record: CaseRecord, kind: OfficerLetterKind): Officer
   const decisions = listDecisions(record, kind);
   const isPartial = kind === 'partialSupply';
   return [
-    ...decisions.flatMap(({ id, access, clauses, text }) =>
+    ...decisions.flatMap(({ id, access, clauses, text, textKind }) =>
       listFaults(
-        access === 'supplied'
-          ? { answerRequired: !text.trim() }
-          : { clauseRequired: clauses.length === 0, reasonsRequired: !text.trim() },
+        {
+          clauseRequired: access !== 'supplied' && clauses.length === 0,
+          [`${textKind}Required`]: !text.trim(),
+        },
         id,
       ),
     ),
@@ -109,7 +111,7 @@ function normalizePassage(text: string): string {
     .trim();
 }
 
-/** An edited letter must still contain what s.7(3), s.7(8) and s.10(2) require. */
+/** An edited letter must still contain what s.7(3), s.7(8), s.10(2) and s.11(4) require. */
 function validateEdit(record: CaseRecord, kind: OfficerLetterKind): OfficerFault[] {
   const edit = record.letterEdits[kind];
   const office = findUnsentForm(record, kind)?.office;
@@ -120,8 +122,9 @@ function validateEdit(record: CaseRecord, kind: OfficerLetterKind): OfficerFault
   const { section } = OFFICER_WORDING[edit.language];
   return listFaults({
     editOmitsReasons: listDecisions(record, kind).some(
-      ({ access, text, clauses }) =>
-        access !== 'supplied' && omitsPassage(text, ...clauses.map(section)),
+      ({ access, text, textKind, clauses }) =>
+        textKind === 'reasons' &&
+        omitsPassage(text, ...(access === 'supplied' ? [] : clauses.map(section))),
     ),
     editOmitsAppealPeriod: !APPEAL_PERIOD_PATTERN.test(editedText),
     editOmitsAppellateAuthority: omitsPassage(
@@ -152,12 +155,12 @@ export function validateOfficerForm(
   const form = getOfficerForm(record, kind);
   const { office } = form;
   const isAppealable = isAppealableKind(kind);
-  const namesApplicant = isAppealable || kind === 'transfer';
+  const namesApplicant = isAddressedToApplicant(kind) || kind === 'transfer';
   return [
     ...validateDecisions(record, kind),
     ...validateFee(record, kind, now),
     ...listFaults({
-      recipientRequired: !isAppealable && !form.recipientName.trim(),
+      recipientRequired: !isAddressedToApplicant(kind) && !form.recipientName.trim(),
       selectionRequired:
         listHeldQuestions(record).length > 0 && listSelectedQuestions(record, form).length === 0,
       applicantNameRequired: namesApplicant && !record.draft.applicantName.trim(),

@@ -24,7 +24,7 @@ const events: Record<ProceedingEventType, (values: EventValues) => string> = {
 
 const complaintGrounds: Record<ComplaintGround, string> = {
   '18(1)(a)':
-    'Section 18(1)(a): I was unable to submit my request or appeal, because no Public Information Officer has been appointed or the Assistant Public Information Officer refused to accept it.',
+    'Section 18(1)(a): I was unable to submit my request or appeal, because no Public Information Officer has been appointed or the officer whose duty it was to accept it refused to do so.',
   '18(1)(b)':
     'Section 18(1)(b): I have been refused access to information requested under the Act, without reasonable cause.',
   '18(1)(c)':
@@ -53,6 +53,7 @@ export const commissionEn = {
     secondAppealDecided: 'Copy of the order of the Commission',
     nonComplianceReported: 'Copy of my letter about non-compliance',
   },
+  unfiledRequest: 'Copy of the request',
   translations: 'Translations of the documents that are in another language',
   indexHeading: 'Index of enclosed documents:',
   indexEntry: (name: string): string => `${name}: page\u00a0${BLANK}`,
@@ -63,6 +64,8 @@ export const commissionEn = {
     subject: 'Complaint under section 18(1) of the Right to Information Act, 2005',
     introduction: (officer: string): string =>
       `I complain under section 18(1) about the handling of my request by the Public Information Officer (${officer}).`,
+    unacceptedRequest: (date: string, office: string): string =>
+      `On ${date}, I tried to submit a request under section 6(1) to ${office}. It was not accepted.`,
     groundsHeading: 'Grounds of complaint:',
     grounds: complaintGrounds,
     unmetOrder: 'The order described above has not been complied with.',

@@ -10,6 +10,7 @@ export const officerEn = {
     feeNotice: `Intimation of further fee under section 7(3) of ${ACT}`,
     transfer: `Transfer of an application under section 6(3) of ${ACT}`,
     thirdPartyNotice: `Notice to a third party under section 11(1) of ${ACT}`,
+    thirdPartyDecision: `Notice of a decision under section 11(3) of ${ACT}`,
     assistanceRequest: `Request for assistance under section 5(4) of ${ACT}`,
   },
   reference: (date: string, number?: string): string =>
@@ -41,7 +42,7 @@ export const officerEn = {
   },
   reply: 'The information that you requested from this office is provided below.',
   refusal:
-    'Your request to this office has been considered, and is rejected under section 7(1) of the Act for the reasons given below.',
+    'Your request to this office has been considered, and is rejected for the reasons given below.',
   partialSupply:
     'Only part of the record that you requested is being provided, after severance of the information that is exempt from disclosure.',
   decidedBy: (name: string, designation: string): string =>
@@ -65,6 +66,8 @@ export const officerEn = {
     },
     right: (subject: string): string =>
       `Under section 19(1) of the Act, you may appeal against ${subject} within 30 days of receiving this letter. Send the appeal in writing, with copies of your application and this letter, and with any form and fee that the applicable rules prescribe, to:`,
+    thirdPartyRight:
+      'Under section 11(4) of the Act, you are entitled to appeal against this decision under section 19. Section 19(2) allows 30 days from the date of this order. Send the appeal in writing, with a copy of this notice, to:',
     authority: 'The First Appellate Authority',
   },
   fee: {
@@ -107,6 +110,19 @@ export const officerEn = {
       'You are invited to submit, in writing or orally, whether the information should be disclosed. Under section 11(2), you may make your representation within 10 days of receiving this notice. It will be kept in view in taking the decision. If none is received, the request will be decided on the available record.',
     decision:
       'Except for trade or commercial secrets protected by law, disclosure may be allowed if the public interest in it outweighs any possible harm to your interests. You will be given written notice of the decision, and may appeal against it under section 19 of the Act.',
+  },
+  thirdPartyDecision: {
+    introduction:
+      'You were given notice under section 11(1) of a request for information that relates to you or was supplied by you. I have now decided the request, keeping in view any representation received from you.',
+    outcomes: {
+      supplied: (): string => 'The information will be disclosed.',
+      severed: (provisions: string): string =>
+        `The information will be disclosed after severing the part that is exempt under ${provisions}.`,
+      withheld: (provisions: string): string =>
+        `The information will not be disclosed, as it is exempt under ${provisions}.`,
+    },
+    appealPending:
+      'If you appeal, please inform me at once, so that the information is not disclosed before the appeal is decided.',
   },
   assistance: {
     request:
