@@ -61,7 +61,7 @@ const S4_VARIANTS = [
     authority: 'Ministry of Railways',
     question: 'Provide a copy of the file on my refund claim.',
     applicantName: 'Asha Verma',
-    dates: { estimate: '15 Apr', reply: '18 Apr', appeal: '18 May' },
+    dates: { estimate: '15 Apr', reply: '18 Apr', appeal: '18 May', decision: '19 May' },
     expectedPhrases: [
       '16 March 2026',
       '19 March 2026',
@@ -76,7 +76,7 @@ const S4_VARIANTS = [
     authority: 'रेल मंत्रालय',
     question: 'मेरे धनवापसी दावे की फ़ाइल की प्रति दें।',
     applicantName: 'आशा वर्मा',
-    dates: { estimate: '15 अप्रैल', reply: '18 अप्रैल', appeal: '18 मई' },
+    dates: { estimate: '15 अप्रैल', reply: '18 अप्रैल', appeal: '18 मई', decision: '19 मई' },
     expectedPhrases: ['16 मार्च 2026', '19 मार्च 2026', '18 अप्रैल 2026', 'धारा 7(2)', 'धारा 19(1)'],
   },
 ];
@@ -128,5 +128,11 @@ for (const { languageName, labels, dates, expectedPhrases, ...input } of S4_VARI
     const html = await getExportedHtml(page);
     for (const phrase of [...expectedPhrases, ...Object.values(input)])
       expect(html).toContain(phrase);
+
+    await press(page, common.action.goBack);
+    await press(page, common.action.goBack);
+    await press(page, events.type.firstAppealFiled.action);
+    await press(page, common.action.save);
+    await expect(page.getByTestId('deadline-firstAppealDecision')).toContainText(dates.decision);
   });
 }

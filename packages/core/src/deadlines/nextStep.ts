@@ -29,8 +29,23 @@ function applyHearing(record: CaseRecord, step: NextStepFacts, now: LocalDateTim
   return commissionFiling ? { kind: 'attendCommissionHearing', deadline: hearing } : step;
 }
 
+/** Once an appeal is drafted, the action that records its filing follows the one that opens it. */
+function getActions(record: CaseRecord, step: NextStepFacts): NextStepAction[] {
+  const actions: NextStepAction[] = NEXT_STEP_ACTIONS[step.kind];
+  return actions.flatMap((action) => {
+    const kind = action.type === 'writeLetter' && action.letterKind;
+    if ((kind !== 'firstAppeal' && kind !== 'secondAppeal') || !record[`${kind}Form`])
+      return action;
+    const eventType = `${kind}Filed` as const;
+    const isListed = actions.some(
+      (other) => other.type === 'addEvent' && other.eventType === eventType,
+    );
+    return isListed ? action : [action, { type: 'addEvent', eventType }];
+  });
+}
+
 export function getNextStep(record: CaseRecord, now: LocalDateTime): NextStep {
   const getStep = record.direction === 'outgoing' ? getApplicantNextStep : getOfficerNextStep;
   const step = applyHearing(record, getStep(record, now), now);
-  return { ...step, actions: NEXT_STEP_ACTIONS[step.kind] };
+  return { ...step, actions: getActions(record, step) };
 }

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { buildCase, describeNextStep } from '../cases/caseFixtures';
+import { getNextStep } from '../../src/deadlines/nextStep';
+import { updateLetterForm } from '../../src/letters/letterForms';
+import { buildCase, createNow, describeNextStep } from '../cases/caseFixtures';
 
 const APPEALED = [
   ['filed', '02-01'],
@@ -71,4 +73,18 @@ test.each([
   ['complyWithOrder 2026-09-20', '09-02', [...AT_COMMISSION, COMMISSION_ORDER], INCOMING],
 ])('the next step is %s on %s (%#)', (expected, monthDay, events, fields) => {
   expect(describeNextStep(buildCase(events, fields), monthDay)).toBe(expected);
+});
+
+test.each([
+  ['firstAppeal', [RECEIVED], ['firstAppeal', 'firstAppealFiled', 'replied']],
+  [
+    'firstAppeal',
+    [RECEIVED, ['replied', '07-20', { outcome: 'refused' }]],
+    ['firstAppeal', 'firstAppealFiled'],
+  ],
+  ['secondAppeal', APPEALED, ['secondAppeal', 'secondAppealFiled', 'complaint']],
+])('a drafted %s adds the action that records its filing, once (%#)', (kind, events, expected) => {
+  const record = updateLetterForm(buildCase(events), kind, {});
+  const { actions } = getNextStep(record, createNow('08-05'));
+  expect(actions.map((action) => action.letterKind ?? action.eventType)).toEqual(expected);
 });
