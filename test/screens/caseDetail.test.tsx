@@ -61,6 +61,7 @@ test('S2: a transfer restarts the clock and keeps both offices and numbers', asy
   });
   await expectDeadline('reply', /Reply due \(estimate\)5 Apr 2026/);
   await press('Add the delivery date');
+  expect(await screen.findByLabelText('Date it reached the office')).toHaveDisplayValue('');
   await enterText('Date it reached the office', '2026-03-10');
   await press('Save');
   await expectDeadline('reply', /Reply due9 Apr 2026/);
