@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { DeliveryNotice } from './DeliveryNotice';
 import { DueNotice } from './DueNotice';
 
-/** A case's due reminders, and a warning if its upcoming ones cannot be delivered. */
+/** A case's due reminders or else a delivery warning. Both would push the next step off screen. */
 export function ReminderBanner({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('reminders');
   const now = useNow();
@@ -23,7 +23,7 @@ export function ReminderBanner({ record }: { record: CaseRecord }): ReactElement
   return (
     <>
       {latestDue && <DueNotice dueCount={dueCount} latestDue={latestDue} actions={[doneAction]} />}
-      {hasUpcoming && <DeliveryNotice />}
+      {!latestDue && hasUpcoming && <DeliveryNotice />}
     </>
   );
 }

@@ -29,21 +29,23 @@ export function CaseOverview({ record }: { record: CaseRecord }): ReactElement {
   const reply = findCurrentDeadline(record, 'reply', now);
   const { status, replyOn } = getCaseFacts(record);
   const hasOutcomeList = replyOn !== undefined && record.direction === 'outgoing';
+  const flagFields = status !== 'closed' && (
+    <CaseFlagFields
+      flags={record}
+      onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
+    >
+      {reply && <InlineNotice icon="calendar-outline" title={formatSummary(reply, now)} />}
+    </CaseFlagFields>
+  );
   return (
     <>
       {status !== 'closed' && <CaseFeeCheck record={record} />}
       {status === 'replied' && <ReplyReview record={record} />}
       <CaseTimeline record={record} />
+      {reply && flagFields}
       <CaseAttachments record={record} />
       {status !== 'replied' && <ReplyReview record={record} />}
-      {status !== 'closed' && (
-        <CaseFlagFields
-          flags={record}
-          onChange={(changes) => void applyUpdate((latest) => ({ ...latest, ...changes }))}
-        >
-          {reply && <InlineNotice icon="calendar-outline" title={formatSummary(reply, now)} />}
-        </CaseFlagFields>
-      )}
+      {!reply && flagFields}
       {questions.length > 0 && !hasOutcomeList && (
         <>
           <GroupHeading title={t('detail.questions')} />
