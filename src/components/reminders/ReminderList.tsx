@@ -1,7 +1,7 @@
 import { listReminders, type ReminderEntry } from '@arzi/core/reminders/listReminders';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipScroller, CountChip } from '@/components/ui/CountChip';
@@ -71,11 +71,11 @@ export function ReminderList({ records, now }: Pick<CaseList, 'records' | 'now'>
     );
   }
   return (
-    <FlashList
+    <FlatList
       data={groups.find(({ name }) => name === filterName)?.entries}
       keyExtractor={({ record, reminder }) => `${record.id}/${reminder.id}`}
       renderItem={({ item }) => <ReminderCard entry={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,
         paddingTop: SPACING.md,

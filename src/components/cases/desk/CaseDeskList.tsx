@@ -14,7 +14,6 @@ import { CaseDeskPlaceholder } from './CaseDeskPlaceholder';
 import { DeskListHeader } from './DeskListHeader';
 import { SelectableCaseRow } from './SelectableCaseRow';
 
-// FlashList 2.0.2 throws when a row's layout event arrives after a search has shortened the data.
 export function CaseDeskList({
   desk,
   selection,
