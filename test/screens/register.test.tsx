@@ -76,6 +76,14 @@ test('an officer corrects the column mapping, and the cases are incoming', async
   ]);
 });
 
+test('the preview shows how a decision was read, and warns of a reply without a date', async () => {
+  await previewFile(
+    'Subject,Date,Reply date,Status\nRoad,1/4/26,20/4/26,Rejected u/s 8(1)(j)\nDrain,1/4/26,,Replied',
+  );
+  expect(await screen.findByText('Reply received · Refused · Section 8(1)(j)')).toBeVisible();
+  expect(screen.getByText(/Row 3 says that a reply came, but not when/)).toBeVisible();
+});
+
 test('a month-first file cannot be imported', async () => {
   await previewFile(SAMPLE.replace('17/04', '04/17'));
   expect(await screen.findByText(/Row 3 has the month first \(“04\/17\/2026”\)/)).toBeVisible();

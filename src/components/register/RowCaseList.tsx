@@ -1,4 +1,3 @@
-import { getCurrentOffice } from '@arzi/core/cases/caseFacts';
 import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatDate } from '@arzi/core/dates/formatDate';
 import type { RowCase } from '@arzi/core/register/readRow';
@@ -9,6 +8,7 @@ import { CaseHeading } from '@/components/cases/CaseHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
+import { useEventDetails } from '@/hooks/cases/useEventDetails';
 import { useEventText } from '@/hooks/cases/useEventText';
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -18,17 +18,20 @@ function RowCaseSummary({ rowNumber, record }: RowCase): ReactElement {
   const { t } = useTranslation('register');
   const language = useLanguage();
   const { getEventText } = useEventText(record.direction);
-  const { referenceNumber } = getCurrentOffice(record);
+  const getEventDetails = useEventDetails(record);
   return (
     <Column gap="xs" style={{ paddingVertical: SPACING.md }}>
-      <AppText variant="caption" color="onSurfaceMuted" numberOfLines={2}>
-        {[t('row', { rowNumber }), referenceNumber].filter(Boolean).join(' · ')}
+      <AppText variant="caption" color="onSurfaceMuted">
+        {t('row', { rowNumber })}
       </AppText>
       <CaseHeading record={record} variant="card" />
       {getTimeline(record).map((event) => (
         <Row key={event.id}>
-          <AppText variant="secondary" color="onSurfaceVariant" grow>
-            {getEventText(event.type, 'title')}
+          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={3} grow>
+            {[
+              getEventText(event.type, 'title'),
+              ...getEventDetails(event, { omitsDate: true }),
+            ].join(' · ')}
           </AppText>
           <AppText variant="label">{formatDate(event.date, language, 'medium')}</AppText>
         </Row>

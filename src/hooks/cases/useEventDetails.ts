@@ -1,6 +1,7 @@
 import { getWholeTransfers } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
+import { isRefusalClause } from '@arzi/core/cases/refusalGrounds';
 import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatRupees } from '@arzi/core/letters/formatRupees';
 import { useTranslation } from 'react-i18next';
@@ -25,13 +26,15 @@ interface DetailOptions {
 export function useEventDetails(
   record: CaseRecord,
 ): (event: CaseEvent, options?: DetailOptions) => string[] {
-  const { t } = useTranslation(['events', 'deadlines']);
+  const { t } = useTranslation(['events', 'deadlines', 'register']);
   const { formatDateTime } = useDeadlineText();
   return (event, { omitsDate, omitsRemarks } = {}) => {
+    const clauses = event.type === 'replied' ? event.refusalGrounds?.filter(isRefusalClause) : [];
     const summaryParts = [
       !omitsDate && formatDateTime(event),
       'method' in event && event.method && t(`method.${event.method}`),
       'outcome' in event && event.outcome && t(`outcome.${event.outcome}`),
+      ...(clauses ?? []).map((clause) => t('register:figures.clause', { clause })),
       'amountInr' in event && event.amountInr !== undefined && formatRupees(event.amountInr),
       'isPartial' in event && event.isPartial && t('detail.partial'),
     ];
