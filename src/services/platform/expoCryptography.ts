@@ -10,6 +10,9 @@ import {
   getRandomValues,
 } from 'expo-crypto';
 
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
 export const expoCryptography: Cryptography = {
   async createCipher(keyBytes) {
     const key = await AESEncryptionKey.import(keyBytes);
@@ -20,7 +23,10 @@ export const expoCryptography: Cryptography = {
       },
       async open(sealed, additionalData) {
         const sealedData = AESSealedData.fromCombined(sealed);
-        return (await aesDecryptAsync(sealedData, key, { additionalData })) as Bytes;
+        const plaintext = (await aesDecryptAsync(sealedData, key, { additionalData })) as Bytes;
+        // expo-crypto returns its whole output buffer, which `Cipher.getOutputSize` makes 16 bytes
+        // too long before Android 10.
+        return plaintext.subarray(0, sealed.length - NONCE_BYTES - TAG_BYTES);
       },
     };
   },
