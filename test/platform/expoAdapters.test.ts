@@ -53,6 +53,11 @@ describe('expoDocumentExporter', () => {
     expect(new Directory(Paths.cache, 'Print').list()).toHaveLength(1);
   });
 
+  test("the text size of a PDF is independent of the system's font size", async () => {
+    await expoDocumentExporter.sharePdf(pdfDocument);
+    expect(printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+  });
+
   test('does not share a file that exceeds maxByteCount', async () => {
     await expect(
       expoDocumentExporter.sharePdf({ ...pdfDocument, maxByteCount: 3 }),

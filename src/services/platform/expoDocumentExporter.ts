@@ -11,6 +11,8 @@ const PAGE_LAYOUT = {
   width: 595,
   height: 842,
   margins: { top: 57, right: 57, bottom: 57, left: 57 },
+  // Without it, Android's WebView scales the text by the system's font size.
+  textZoom: 100,
 };
 
 /**
