@@ -5,7 +5,7 @@ import { createExpoNotifier } from '@/services/platform/expoNotifier';
 
 // The mock has no push-token functions, so a call to one would throw.
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'scheduled' }]),
   getLastNotificationResponse: jest.fn(() => null),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(async () => [{ request: { identifier: 'presented' } }]),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -40,6 +41,7 @@ function createResponse(data) {
 let notifier;
 beforeEach(() => {
   jest.clearAllMocks();
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   jest.useFakeTimers({ now: new Date('2026-04-19T10:00') });
   notifier = createExpoNotifier();
 });
@@ -61,6 +63,16 @@ test.each([
 ])('the status %j is %s', async (status, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValueOnce(status);
   expect(await notifier.getPermission()).toBe(expected);
+});
+
+test('a blocked Android channel counts as a denial', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+  const expected = Platform.OS === 'android' ? 'denied' : 'granted';
+  expect(await notifier.getPermission()).toBe(expected);
+  expect(await notifier.requestPermission('Deadline reminders')).toBe(expected);
 });
 
 test('Android has a channel before the prompt, and the channel follows the language', async () => {

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { pickPhoto, recoverPhoto } from '@/services/media/photos';
+import { CameraDeniedError, pickPhoto, recoverPhoto } from '@/services/media/photos';
 import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import { expoMediaCache } from '@/services/platform/expoMediaCache';
 
@@ -42,6 +42,11 @@ describe('pickPhoto', () => {
     await expect(pickPhoto(createFakeServices(), 'camera')).rejects.toThrow('Decoding failed');
     expect(cachedMediaSizes.size).toBe(0);
     expect(imageContext.release).toHaveBeenCalled();
+  });
+
+  test('a denied storage permission counts as a denied camera', async () => {
+    picker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    await expect(pickPhoto(createFakeServices(), 'camera')).rejects.toThrow(CameraDeniedError);
   });
 
   test('a cancelled picker and a pending error give no photo and store nothing', async () => {

@@ -61,7 +61,12 @@ export async function pickPhoto(
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const result = await runPickerSession(keyValueStore, () =>
     launchPicker({ mediaTypes: ['images'] }),
-  );
+  ).catch((error: Error & { code?: string }) => {
+    // Before Android 10, `launchCameraAsync` also requests the storage permission.
+    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+      ? new CameraDeniedError(error.message)
+      : error;
+  });
   return convertPickerResult(mediaCache, result);
 }
 

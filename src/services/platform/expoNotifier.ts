@@ -8,6 +8,7 @@ import {
   dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   getPresentedNotificationsAsync,
   IosAuthorizationStatus,
@@ -26,9 +27,22 @@ import { runSystemActivity } from './systemActivity';
 
 const CHANNEL_ID = 'reminders';
 
-function toPermission(status: NotificationPermissionsStatus): NotificationPermission {
-  if (status.granted || status.ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
+}
+
+async function resolvePermission({
+  granted,
+  canAskAgain,
+  ios,
+}: NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (!granted && ios?.status !== IosAuthorizationStatus.PROVISIONAL) {
+    return canAskAgain ? 'undetermined' : 'denied';
+  }
+  // Android keeps the permission granted when the user turns off only the channel.
+  return (await isChannelBlocked()) ? 'denied' : 'granted';
 }
 
 export function createExpoNotifier(): Notifier {
@@ -36,7 +50,11 @@ export function createExpoNotifier(): Notifier {
 
   async function ensureChannel(name: string): Promise<void> {
     if (Platform.OS !== 'android' || name === currentChannelName) return;
-    await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.HIGH });
+    await setNotificationChannelAsync(CHANNEL_ID, {
+      name,
+      importance: AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
     currentChannelName = name;
   }
 
@@ -52,11 +70,11 @@ export function createExpoNotifier(): Notifier {
   });
 
   return {
-    getPermission: async () => toPermission(await getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await getPermissionsAsync()),
     async requestPermission(channelName) {
       // Android 13 prompts only once a channel exists.
       await ensureChannel(channelName);
-      return toPermission(await runSystemActivity(requestPermissionsAsync));
+      return resolvePermission(await runSystemActivity(requestPermissionsAsync));
     },
     async schedule({ id, firesAt, title, body, channelName, caseId }) {
       await ensureChannel(channelName);
