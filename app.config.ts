@@ -24,7 +24,10 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, `./src/i18n/locales/${language}/native.json`]),
   ),
-  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: true },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -33,14 +36,11 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     allowBackup: false,
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      // expo-screen-capture declares it to detect screenshots, which Arzi does not do.
-      'android.permission.READ_MEDIA_IMAGES',
-    ],
   },
   plugins: [
     './plugins/withBackupExclusion.ts',
+    './plugins/withMinimalPermissions.ts',
+    './plugins/withStorageLimit.ts',
     'expo-font',
     'expo-localization',
     '@react-native-community/datetimepicker',
@@ -59,7 +59,7 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
-    ['expo-local-authentication', { faceIDPermission: 'Arzi uses Face ID to unlock your cases.' }],
+    ['expo-local-authentication', { faceIDPermission: permissionReasons.NSFaceIDUsageDescription }],
     ['expo-secure-store', { configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     [
