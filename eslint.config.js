@@ -78,6 +78,12 @@ module.exports = defineConfig([
         'error',
         { property: 'toSorted', message: 'Hermes lacks toSorted.' },
         { property: 'groupBy', message: 'Hermes lacks Object.groupBy and Map.groupBy.' },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal lacks throwIfAborted." },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes lacks the rest of Intl.',
+        },
       ],
     },
   },

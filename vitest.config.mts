@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages/core,content,server,dev,bench}/test/**/*.test.ts'],
+    include: ['{packages/core,content,server,dev,bench,plugins,scripts}/test/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     setupFiles: ['test/support/seedPropertyTests.ts'],
