@@ -1,4 +1,4 @@
-// An ES module, like the production entry. Loaded as CommonJS, music-metadata rejects every recording.
+// An ES module, like the production entry, so that both load the same builds of their dependencies.
 import closeWithGrace from 'close-with-grace';
 
 import { buildServer } from '../server/src/buildServer';

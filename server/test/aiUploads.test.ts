@@ -47,16 +47,20 @@ describe('validation', () => {
     ]);
   });
 
-  it.each(['m4a', 'webm'])(
-    'accepts 120 s of %s and names it by its real type',
-    async (extension) => {
-      const { user, requests } = await connectProvider(backend);
-      const upload = createUpload(readFixture(`media/silence-120s.${extension}`));
-      expect((await user.post('/ai/voice', upload)).statusCode).toBe(200);
-      expect(requests[0].url.pathname).toBe('/audio/transcriptions');
-      expect(requests[0].body).toContain(`filename="recording.${extension}"`);
-    },
-  );
+  it.each([
+    ['silence-120s', 'm4a'],
+    ['silence-120s', 'webm'],
+    ['fragmented-120s', 'mp4'],
+    ['no-duration', 'webm'],
+    ['silence-1s', 'wav'],
+    ['silence-1s', 'mp3'],
+  ])('accepts %s.%s and names it by its real type', async (baseName, extension) => {
+    const { user, requests } = await connectProvider(backend);
+    const upload = createUpload(readFixture(`media/${baseName}.${extension}`));
+    expect((await user.post('/ai/voice', upload)).statusCode).toBe(200);
+    expect(requests[0].url.pathname).toBe('/audio/transcriptions');
+    expect(requests[0].body).toContain(`filename="recording.${extension}"`);
+  });
 
   it('relabels an M4A file that has the 3GP brand, under any field name', async () => {
     const { user, requests } = await connectProvider(backend);
@@ -71,7 +75,8 @@ describe('validation', () => {
   it.each([
     ['voice', 'media/silence-121s.m4a', 413, 'audioTooLong'],
     ['voice', 'media/silence-121s.webm', 413, 'audioTooLong'],
-    ['voice', 'media/no-duration.webm', 415, 'unsupportedMedia'],
+    ['voice', 'media/fragmented-125s.mp4', 413, 'audioTooLong'],
+    ['voice', 'media/no-duration-125s.webm', 413, 'audioTooLong'],
     ['voice', 'media/video.mp4', 415, 'unsupportedMedia'],
     ['voice', 'media/blank.jpg', 415, 'unsupportedMedia'],
     ['photo', 'media/silence-120s.m4a', 415, 'unsupportedMedia'],

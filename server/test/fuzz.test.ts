@@ -151,6 +151,8 @@ it.each([
   ['photo', 'blank.jpg'],
   ['voice', 'silence-120s.m4a'],
   ['voice', 'no-duration.webm'],
+  ['voice', 'fragmented-120s.mp4'],
+  ['voice', 'silence-1s.mp3'],
   ['voice', 'video.mp4'],
 ])('/ai/%s answers a corrupt %s without a server error', async (tool, fixtureName) => {
   const user = await (await backend.createApi({ AI_DAILY_QUOTA: '1000' })).signIn();

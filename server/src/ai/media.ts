@@ -1,13 +1,16 @@
 import { fileTypeFromBuffer } from 'file-type';
-import { parseBuffer } from 'music-metadata';
 
 import { MAX_AUDIO_SECONDS } from '@arzi/core/api/ai';
 
 import { ApiError } from '../http/apiError';
+import { measureAudioDuration } from './audioDuration';
 
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
 const AUDIO_EXTENSIONS = ['m4a', 'mp4', '3gp', 'webm', 'wav', 'mp3'];
 const MAJOR_BRAND_OFFSET = 8;
+
+/** A recorder that is stopped at the limit writes a fraction of a second more. */
+const MIN_REFUSED_SECONDS = MAX_AUDIO_SECONDS + 1;
 
 /** An upload, typed by its content. The client's file name and content type are ignored. */
 export interface Media {
@@ -35,15 +38,10 @@ export async function parseAudio(bytes: Buffer): Promise<Media> {
     bytes.write('M4A ', MAJOR_BRAND_OFFSET);
     return parseAudio(bytes);
   }
-  const metadata = await parseBuffer(audio.bytes, audio.mimeType, {
-    duration: true,
-    skipCovers: true,
-  }).catch(() => undefined);
-  if (!metadata?.format.duration || metadata.format.hasVideo) {
-    throw new ApiError('unsupportedMedia', 'File must hold only audio and state its duration');
-  }
-  // A recorder that is stopped at the limit writes a fraction of a second more.
-  if (Math.floor(metadata.format.duration) > MAX_AUDIO_SECONDS) {
+  const seconds = await measureAudioDuration(bytes, MIN_REFUSED_SECONDS).catch(() => undefined);
+  if (!seconds)
+    throw new ApiError('unsupportedMedia', 'File must hold one audio track and no other');
+  if (seconds >= MIN_REFUSED_SECONDS) {
     throw new ApiError('audioTooLong', `Audio exceeds ${MAX_AUDIO_SECONDS} seconds`);
   }
   return audio;
