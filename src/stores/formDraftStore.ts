@@ -1,3 +1,4 @@
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -8,6 +9,8 @@ const formDraftSchema = z.object({
   formName: z.string(),
   /** Absent in a form that creates a case. */
   caseId: z.string().optional(),
+  /** The id of the case or event that Save creates. */
+  createdId: z.string().optional(),
   values: z.record(z.string(), z.unknown()),
 });
 
@@ -16,6 +19,15 @@ export type FormDraftKey = Omit<FormDraft, 'values'>;
 
 interface FormDrafts {
   drafts: FormDraft[];
+}
+
+/** A draft outlives its Save if the process is killed, or a write fails, before its removal. */
+export function isDraftSaved(
+  { caseId = '', createdId }: FormDraft,
+  cases: ReadonlyMap<string, CaseRecord>,
+): boolean {
+  if (createdId === undefined) return false;
+  return cases.has(createdId) || !!cases.get(caseId)?.events.some(({ id }) => id === createdId);
 }
 
 /** Returns `stored` itself when nothing matches, so that the store skips the write. */

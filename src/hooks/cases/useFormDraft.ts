@@ -2,9 +2,17 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAutosave } from '@/hooks/useAutosave';
+import { useCaseLoadStatus } from '@/hooks/useCase';
 import { useFormChange } from '@/hooks/useFormChange';
 import { useRecord } from '@/hooks/useRecord';
-import { createFormDraftStore, type FormDraftKey, removeFormDrafts } from '@/stores/formDraftStore';
+import { useAppRuntime } from '@/hooks/useStores';
+import { createCaseStore } from '@/stores/caseStore';
+import {
+  createFormDraftStore,
+  type FormDraftKey,
+  isDraftSaved,
+  removeFormDrafts,
+} from '@/stores/formDraftStore';
 
 interface FormDraftState {
   /** The form opened with the values of an earlier process. */
@@ -33,7 +41,12 @@ export function useFormDraft<Values extends FieldValues>(
   });
 
   const [initialDraft, setInitialDraft] = useState<{ values?: FieldValues }>();
-  if (!initialDraft && status !== 'loading') setInitialDraft(value.drafts.find(matchesKey) ?? {});
+  const caseStore = useAppRuntime().registry.resolve(createCaseStore);
+  const isLoaded = ![status, useCaseLoadStatus()].includes('loading');
+  if (!initialDraft && isLoaded) {
+    const draft = value.drafts.find(matchesKey);
+    setInitialDraft(draft && !isDraftSaved(draft, caseStore.getState().cases) ? draft : {});
+  }
   const restoreValues = useEffectEvent((values: FieldValues) =>
     form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true }),
   );

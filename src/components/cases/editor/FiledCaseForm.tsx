@@ -45,7 +45,7 @@ export function FiledCaseForm({ initialFields, onSaved }: FiledCaseFormProps): R
   const form = useCaseForm(
     blankRecord,
     // A restored draft would replace the dates in `initialFields`.
-    initialFields ? undefined : { formName: 'filedCase' },
+    initialFields ? undefined : { formName: 'filedCase', createdId: blankRecord.id },
     (values) => buildFiledCase(blankRecord, values, getNow()).faults,
   );
   const { control } = form;

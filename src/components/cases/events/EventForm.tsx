@@ -68,7 +68,11 @@ export function EventForm({
         const hasField = fault.eventId === event.id && fields.includes(fault.field);
         return [hasField ? fault.field : 'date', describeFault(fault)];
       }),
-    { formName: `event:${isNew ? type : event.id}`, caseId: record.id },
+    {
+      formName: `event:${isNew ? type : event.id}`,
+      caseId: record.id,
+      createdId: isNew ? event.id : undefined,
+    },
   );
   const isValid = findFaults(form.values).length === 0;
   const changedRecord = isValid
