@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: '.',
+  testMatch: 'capture.ts',
+  webServer: testConfig.webServer.map((server) => ({ ...server, cwd: '../..' })),
+});
