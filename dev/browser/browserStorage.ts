@@ -1,4 +1,4 @@
-import { clear, createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, entries, get, keys, set } from 'idb-keyval';
 
 import type { FileStore, KeyValueStore, SecretStore } from '@/services/platform/services';
 
@@ -10,8 +10,9 @@ const secrets = createStore('arzi-secrets', 'entries');
 export const browserKeyValueStore: KeyValueStore = {
   getItem: async (key) => (await get<string>(key, records)) ?? null,
   async multiGet(requestedKeys) {
-    const values = await getMany<string>([...requestedKeys], records);
-    return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+    // One query, as in AsyncStorage. `getMany` makes a request for each key.
+    const values = new Map(await entries<string, string>(records));
+    return requestedKeys.map((key) => [key, values.get(key) ?? null]);
   },
   getAllKeys: () => keys<string>(records),
   setItem: (key, value) => set(key, value, records),

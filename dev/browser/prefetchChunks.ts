@@ -18,7 +18,8 @@ async function prefetchChunks(): Promise<void> {
  */
 export function prefetchChunksAfterLaunch(): void {
   const observer = new MutationObserver(() => {
-    if (!document.querySelector('[role="button"]')) return;
+    const isLoading = document.querySelector('[role="progressbar"]:not([aria-valuenow])');
+    if (isLoading?.checkVisibility() || !document.querySelector('[role="button"]')) return;
     observer.disconnect();
     setTimeout(() => void prefetchChunks(), 500);
   });

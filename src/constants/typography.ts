@@ -1,4 +1,5 @@
 import type { Localized } from '@arzi/core/language';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
@@ -14,6 +15,7 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
   NotoSansDevanagari_400Regular,
   NotoSansDevanagari_700Bold,
+  ...Ionicons.font,
 };
 
 type FontWeight = 400 | 500 | 700 | 800;

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { AfterLaunch } from '@/components/app/AfterLaunch';
 import { ProgressSyncHost } from '@/components/learning/ProgressSyncHost';
 import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useProfile } from '@/hooks/useProfile';
@@ -34,8 +35,10 @@ function TabNavigator(): ReactElement {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <NotificationHost />
-      <ProgressSyncHost />
+      <AfterLaunch>
+        <NotificationHost />
+        <ProgressSyncHost />
+      </AfterLaunch>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -17,7 +16,7 @@ import { LanguageProvider } from './LanguageProvider';
 /** Provides the user's language and theme. The splash screen stays until they and the fonts load. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { status, value: profile, reload } = useAppStore(createProfileStore, (state) => state);
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[profile.theme === 'system' ? systemScheme : profile.theme];
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterLaunch } from '@/components/app/AfterLaunch';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { UnreadableCasesNotice } from '@/components/cases/desk/UnreadableCasesNotice';
 import { DailyCardPanel } from '@/components/guide/DailyCardPanel';
@@ -57,9 +58,11 @@ export default function HomeScreen(): ReactElement {
       <UnreadableCasesNotice unreadableCases={unreadableCases} />
       {hasNoCases && <NoCases isOfficer={role === 'authority'} />}
       {records.length > 0 && <NextDeadlines records={records} now={now} />}
-      <BackupPrompt records={records} today={now.date} />
-      {unfinishedDraft && <UnfinishedDraft record={unfinishedDraft} />}
-      {status !== 'loading' && <HomeCourse />}
+      <AfterLaunch>
+        <BackupPrompt records={records} today={now.date} />
+        {unfinishedDraft && <UnfinishedDraft record={unfinishedDraft} />}
+        <HomeCourse />
+      </AfterLaunch>
     </Screen>
   );
 }
