@@ -1,7 +1,9 @@
-import { DEFAULT_LANGUAGE, isLanguage, LANGUAGES } from '@arzi/core/language';
+import { DEFAULT_LANGUAGE, isLanguage, type Language, LANGUAGES } from '@arzi/core/language';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+
+import type { RecordFormat } from '@/services/storage/recordRepository';
 
 import { createRecordStore, type RecordState } from './recordStore';
 import type { StoreRegistry } from './storeRegistry';
@@ -20,18 +22,20 @@ const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 export type Role = Profile['role'];
 
+const INITIAL_PROFILE: Profile = { role: 'citizen', language: DEFAULT_LANGUAGE, theme: 'system' };
+
+export function getDeviceLanguage(): Language {
+  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  return languageCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
+}
+
+/** Reading the device's locales is slow, so a launch with a stored profile does not. */
 export function createProfileStore({ services }: StoreRegistry): StoreApi<RecordState<Profile>> {
-  return createRecordStore<Profile>(services.keyValueStore, {
+  const format: RecordFormat<Profile> = {
     key: 'profile',
     schemaVersion: 1,
     schema: profileSchema,
-    createDefault: () => ({
-      role: 'citizen',
-      language:
-        getLocales()
-          .map((locale) => locale.languageCode)
-          .find(isLanguage) ?? DEFAULT_LANGUAGE,
-      theme: 'system',
-    }),
-  });
+    createDefault: () => ({ ...INITIAL_PROFILE, language: getDeviceLanguage() }),
+  };
+  return createRecordStore(services.keyValueStore, format, INITIAL_PROFILE);
 }

@@ -19,10 +19,11 @@ export interface RecordState<Value> extends LoadedRecord<Value> {
   update: (getNextValue: (value: Value) => Value) => Promise<void>;
 }
 
-/** A store for one stored record. It starts loading at once, and holds the default until then. */
+/** A store for one stored record. It starts loading at once, and holds `initialValue` until then. */
 export function createRecordStore<Value>(
   keyValueStore: KeyValueStore,
   format: RecordFormat<Value>,
+  initialValue = format.createDefault(),
 ): StoreApi<RecordState<Value>> {
   const writeQueue = new Mutex();
 
@@ -33,7 +34,7 @@ export function createRecordStore<Value>(
   const store: StoreApi<RecordState<Value>> = createStore((set, get) => ({
     format,
     status: 'loading',
-    value: format.createDefault(),
+    value: initialValue,
     reload: () => writeQueue.runExclusive(loadValue).catch(() => set({ status: 'failed' })),
     update: (getNextValue) =>
       writeQueue.runExclusive(async () => {

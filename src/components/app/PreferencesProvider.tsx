@@ -9,7 +9,7 @@ import { THEMES } from '@/constants/theme';
 import { FONT_ASSETS } from '@/constants/typography';
 import { useAppStore } from '@/hooks/useStores';
 import { ThemeContext } from '@/hooks/useTheme';
-import { createProfileStore } from '@/stores/profileStore';
+import { createProfileStore, getDeviceLanguage } from '@/stores/profileStore';
 
 import { LanguageProvider } from './LanguageProvider';
 
@@ -27,7 +27,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
 
   if (!isReady) return null;
   return (
-    <LanguageProvider language={profile.language}>
+    <LanguageProvider language={status === 'failed' ? getDeviceLanguage() : profile.language}>
       <ThemeContext value={theme}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
         <View

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, View } from 'react-native';
@@ -9,13 +10,15 @@ import { SurfaceCard } from './SurfaceCard';
 
 const BAR_WIDTHS = ['55%', '90%', '70%'] as const;
 
-/** The loading state of a list. It pulses unless the user has asked for reduced motion. */
+/** The loading state of a list. It pulses on the focused screen, unless motion is reduced. */
 export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [opacity] = useState(() => new Animated.Value(1));
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     let isMounted = true;
     const pulse = Animated.loop(
       Animated.sequence(
@@ -31,7 +34,7 @@ export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
       isMounted = false;
       pulse.stop();
     };
-  }, [opacity]);
+  }, [isFocused, opacity]);
 
   return (
     <Animated.View
