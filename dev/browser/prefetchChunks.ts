@@ -18,8 +18,7 @@ async function prefetchChunks(): Promise<void> {
  */
 export function prefetchChunksAfterLaunch(): void {
   const observer = new MutationObserver(() => {
-    const isLoading = document.querySelector('[role="progressbar"]:not([aria-valuenow])');
-    if (isLoading?.checkVisibility() || !document.querySelector('[role="button"]')) return;
+    if (!document.querySelector('[role="button"]')) return;
     observer.disconnect();
     setTimeout(() => void prefetchChunks(), 500);
   });

@@ -1,22 +1,23 @@
-// Hermes has no Intl.PluralRules, and i18next needs it to choose Hindi plural forms.
-import 'intl-pluralrules';
-
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro defers only named imports. */
 import { type Language, type Localized } from '@arzi/core/language';
 import { createInstance, type i18n } from 'i18next';
 
-import * as en from './locales/en';
-import * as hi from './locales/hi';
+import type * as en from './locales/en';
+import type * as hi from './locales/hi';
+
+// Hermes has no Intl.PluralRules, and i18next needs it to choose Hindi plural forms.
+if (!('PluralRules' in Intl)) require('intl-pluralrules');
 
 /**
- * English defines the keys, so a key that another language lacks is a type error. With inline
- * requires, a getter leaves an unused language unevaluated.
+ * English defines the keys, so a key that another language lacks is a type error. A language is
+ * evaluated on first use.
  */
 export const RESOURCES: Localized<typeof en> = {
   get en() {
-    return en;
+    return require('./locales/en') as typeof en;
   },
   get hi() {
-    return hi;
+    return require('./locales/hi') as typeof hi;
   },
 };
 

@@ -9,7 +9,7 @@ import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
 import HomeScreen from '@/screens/home/HomeScreen';
-import OnboardingScreen from '@/screens/onboarding/OnboardingScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
 import { LazyScreen } from './LazyScreen';
 import { LINKING } from './linking';

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
@@ -6,20 +5,19 @@ import { useColorScheme, View } from 'react-native';
 
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { THEMES } from '@/constants/theme';
-import { FONT_ASSETS } from '@/constants/typography';
+import { useIsLaunchReady } from '@/hooks/useIsLaunchReady';
 import { useAppStore } from '@/hooks/useStores';
 import { ThemeContext } from '@/hooks/useTheme';
 import { createProfileStore, getDeviceLanguage } from '@/stores/profileStore';
 
 import { LanguageProvider } from './LanguageProvider';
 
-/** Provides the user's language and theme. The splash screen stays until they and the fonts load. */
+/** Provides the user's language and theme. The splash screen stays until Home can render. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { status, value: profile, reload } = useAppStore(createProfileStore, (state) => state);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[profile.theme === 'system' ? systemScheme : profile.theme];
-  const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
+  const isReady = useIsLaunchReady();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -2,9 +2,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/typography';
-import { preloadValue } from '@/hooks/useLazyValue';
 import { type AppRuntime, AppRuntimeContext } from '@/hooks/useStores';
-import { DAILY_CARD_LOADERS } from '@/services/content/dailyCards';
 import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
@@ -17,12 +15,11 @@ import { createStoreRegistry, type StoreRegistry } from '@/stores/storeRegistry'
 
 /** Starts the reads that Home needs, so that they overlap the first render. */
 function startStores(services: Services): StoreRegistry {
-  // The components that need the fonts and the daily card handle a failure to load them.
+  // `useIsLaunchReady` waits for the fonts and handles a failure.
   loadFonts(FONT_ASSETS).catch(() => undefined);
   const registry = createStoreRegistry(services);
   registry.resolve(createAppLockSettingsStore);
   registry.resolve(createProfileStore).subscribe(({ value: profile }) => {
-    preloadValue(DAILY_CARD_LOADERS[profile.language]).catch(() => undefined);
     // The iOS keychain outlives a reinstall. Loading the session deletes a token left there.
     if (!profile.disclaimerAcceptedAt) registry.resolve(createSessionStore);
   });

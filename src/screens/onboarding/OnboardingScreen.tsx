@@ -12,7 +12,8 @@ import { OptionCard } from '@/components/ui/OptionCard';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/useProfile';
 
-export default function OnboardingScreen(): ReactElement {
+/** A named export, so that Metro evaluates it only when onboarding is shown. */
+export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { profile, updateProfile } = useProfile();
   const roleOptions = useRoleOptions();
