@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
-import { RenderFailure } from '@/components/app/RenderFailure';
+import { ScreenErrorBoundary } from '@/components/app/ScreenErrorBoundary';
 import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { useLazyValue } from '@/hooks/useLazyValue';
@@ -24,14 +23,8 @@ export function LazyScreen({ load, isTabRoot }: LazyScreenProps): ReactElement |
     );
   if (!screenModule) return null;
   return (
-    <ErrorBoundary
-      fallbackRender={(fallbackProps) => (
-        <Screen isTabRoot={isTabRoot}>
-          <RenderFailure {...fallbackProps} />
-        </Screen>
-      )}
-    >
+    <ScreenErrorBoundary isTabRoot={isTabRoot}>
       <screenModule.default />
-    </ErrorBoundary>
+    </ScreenErrorBoundary>
   );
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { AfterLaunch } from '@/components/app/AfterLaunch';
+import { ScreenErrorBoundary } from '@/components/app/ScreenErrorBoundary';
 import { ProgressSyncHost } from '@/components/learning/ProgressSyncHost';
 import { NotificationHost } from '@/components/reminders/NotificationHost';
 import { useProfile } from '@/hooks/useProfile';
@@ -11,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import HomeScreen from '@/screens/home/HomeScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
+import { ignoreStaleActions } from './ignoreStaleActions';
 import { LazyScreen } from './LazyScreen';
 import { LINKING } from './linking';
 import { PillTabBar } from './PillTabBar';
@@ -28,7 +30,13 @@ function TabNavigator(): ReactElement {
         tabBar={(tabBarProps) => <PillTabBar {...tabBarProps} />}
         screenOptions={{ headerShown: false }}
       >
-        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Home">
+          {() => (
+            <ScreenErrorBoundary isTabRoot>
+              <HomeScreen />
+            </ScreenErrorBoundary>
+          )}
+        </Tabs.Screen>
         {Object.entries<RouteDefinition>(TAB_ROUTES).map(([name, { load }]) => (
           <Tabs.Screen key={name} name={name}>
             {() => <LazyScreen isTabRoot load={load} />}
@@ -56,7 +64,7 @@ export function RootNavigator(): ReactElement {
       linking={LINKING}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator UNSTABLE_router={ignoreStaleActions} screenOptions={{ headerShown: false }}>
         {profile.disclaimerAcceptedAt ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
