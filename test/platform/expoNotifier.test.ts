@@ -3,27 +3,10 @@ import { Platform } from 'react-native';
 
 import { createExpoNotifier } from '@/services/platform/expoNotifier';
 
-// The mock has no push-token functions, so a call to one would throw.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { NONE: 2, HIGH: 6 },
-  IosAuthorizationStatus: { PROVISIONAL: 3 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'scheduled' }]),
-  getLastNotificationResponse: jest.fn(() => null),
-  getNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  getPresentedNotificationsAsync: jest.fn(async () => [{ request: { identifier: 'presented' } }]),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../fakes/fakeExpoNotifications').fakeExpoNotifications,
+);
 
 const notification = {
   id: 'road-repair@2026-04-20T09:00',

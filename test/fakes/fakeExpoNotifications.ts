@@ -1,0 +1,21 @@
+/** Replaces expo-notifications. It has no push-token functions, so a call to one would throw. */
+export const fakeExpoNotifications = {
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => [{ identifier: 'scheduled' }]),
+  getLastNotificationResponse: jest.fn(() => null),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPresentedNotificationsAsync: jest.fn(async () => [{ request: { identifier: 'presented' } }]),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+};
