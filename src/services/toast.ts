@@ -1,5 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+
+import { announceMessage } from './announcements';
 
 export type ToastType = 'success' | 'error' | 'reminder';
 
@@ -16,7 +17,7 @@ export function showToast(type: ToastType, message: string, action?: ToastProps[
   }
   const visibilityTime = action || type === 'error' ? 7000 : 4000;
   Toast.show({ type, text1: message, props: { action }, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** Toasts are neither shown nor spoken until the returned function runs; it shows the last one. */

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { createContext, type ReactElement, useContext } from 'react';
+import { PixelRatio, Text, type TextProps } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
+
+/** Limits the system's font scale for the text inside its provider. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,13 +25,19 @@ export function AppText({
   tone,
   align,
   grow,
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
   const textStyle = useTextStyle(variant, textProps.children);
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale ?? Infinity);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
+      // A truncated preview shows as many words at every text size.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * fontScale)}
       {...textProps}
       style={[
         textStyle,

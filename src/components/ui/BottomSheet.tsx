@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
+
+/** Of the window, so that an open keyboard leaves the sheet all the space above it. */
+const MAX_HEIGHT_FRACTION = 0.88;
 
 interface BottomSheetProps {
   title: string;
@@ -37,9 +41,14 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bounds = {
+    maxHeight: useWindowDimensions().height * MAX_HEIGHT_FRACTION,
+    marginTop: insets.top + SPACING.sm,
+    paddingBottom: insets.bottom + SPACING.lg,
+  };
   return (
     <Overlay label={title} placement="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
+      <View style={[styles.sheet, bounds]}>
         <View style={styles.handle} />
         <Row gap="md" style={styles.titleRow}>
           {leading}
@@ -56,9 +65,7 @@ export function BottomSheet({
           <IconButton icon="close" label={t('action.close')} onPress={onClose} />
         </Row>
         {header}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
         {footer ? (
           <Row gap="md" wrap>
             {footer}
@@ -71,7 +78,7 @@ export function BottomSheet({
 
 const useStyles = createStylesHook(({ colors }) => ({
   sheet: {
-    maxHeight: '85%',
+    flexShrink: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.sm,

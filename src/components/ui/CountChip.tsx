@@ -5,6 +5,7 @@ import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { ToneDot } from './StatusTag';
 import { Touchable } from './Touchable';
 
@@ -34,7 +35,11 @@ export function CountChip({
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {dotTone && <ToneDot tone={dotTone} />}
+        {selected ? (
+          <Icon name="checkmark" size={14} color="primary" />
+        ) : (
+          dotTone && <ToneDot tone={dotTone} />
+        )}
         <AppText variant="label">{label}</AppText>
         {count !== undefined && (
           <AppText variant="label" color={selected ? 'primary' : 'onSurfaceMuted'}>

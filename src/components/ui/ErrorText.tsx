@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { type ErrorScopeProps, ErrorViewsContext } from '@/hooks/useErrorScroll';
@@ -7,15 +7,16 @@ import { type ErrorScopeProps, ErrorViewsContext } from '@/hooks/useErrorScroll'
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { useAnnouncement } from './LiveText';
 
 /** A validation message, announced to screen readers when it appears. */
 export function ErrorText({ message }: { message: string | undefined }): ReactElement | null {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef<View>(null);
+  useAnnouncement(message);
   useEffect(() => {
     const view = viewRef.current;
     if (!message || !view) return;
-    AccessibilityInfo.announceForAccessibility(message);
     errorViews?.add(view);
     return () => void errorViews?.delete(view);
   }, [message, errorViews]);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -6,6 +6,7 @@ import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { FocusedFieldContext } from './FieldScrollView';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 
@@ -23,11 +24,23 @@ export function FieldFrame({
   hint,
   error,
   accessory,
+  isFocused,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
+  const frameRef = useRef<View>(null);
+  const revealField = useContext(FocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) return;
+    revealField?.(frameRef.current);
+    return () => revealField?.(null);
+  }, [isFocused, revealField]);
   return (
-    <View style={styles.frame}>
+    <View
+      ref={frameRef}
+      onLayout={() => isFocused && revealField?.(frameRef.current)}
+      style={styles.frame}
+    >
       <Row gap="xs" justify="flex-end" wrap>
         <AppText variant="label" style={styles.label}>
           {label}

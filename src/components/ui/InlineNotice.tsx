@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { useAnnouncement } from './LiveText';
 import { type Action, TextButton } from './TextButton';
 
 interface InlineNoticeProps {
@@ -28,11 +29,12 @@ export function InlineNotice({
 }: InlineNoticeProps): ReactElement {
   const { tint } = useTheme().tones[tone];
   const isWarning = tone === 'red' || tone === 'amber';
+  const isOutcome = isWarning || tone === 'green';
+  useAnnouncement(isOutcome ? [title, message].filter(Boolean).join('\n') : undefined);
   return (
     <Column
       gap="sm"
       role={isWarning ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Row align="flex-start">

@@ -47,6 +47,7 @@ export function LabeledField({
       label={label}
       hint={hint}
       error={error}
+      isFocused={isFocused}
       accessory={
         <>
           {counter}

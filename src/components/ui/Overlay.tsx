@@ -32,6 +32,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
         >
           {children}
           <Pressable
+            aria-hidden
             accessible={false}
             tabIndex={-1}
             onPress={onClose}

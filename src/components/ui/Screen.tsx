@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 
+import { FieldScrollView } from './FieldScrollView';
 import { Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -41,18 +42,19 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so it may cover the footer's padding for it too.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, headerless && { paddingTop: insets.top }]}
     >
       {!headerless && <ScreenHeader leading={isTabRoot ? 'none' : 'back'} {...headerProps} />}
       {scrollable ? (
-        <ScrollView
+        <FieldScrollView
           {...scrollProps}
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         <View style={styles.screen}>{children}</View>
       )}

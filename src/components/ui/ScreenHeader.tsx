@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { Wordmark } from './Wordmark';
 
@@ -35,39 +35,41 @@ export function ScreenHeader({
   const [trailingWidth, setTrailingWidth] = useState(TOUCH_TARGET);
   const [firstWord = ''] = title?.split(' ') ?? [];
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
-      {/* Mirrors the trailing width to centre the title, and gives it up when the title needs it. */}
-      <View style={[styles.leading, { width: trailingWidth }]}>
-        {leading !== 'none' && (
-          <IconButton
-            icon={leading === 'back' ? 'arrow-back' : 'close'}
-            label={t(leading === 'back' ? 'action.goBack' : 'action.close')}
-            onPress={onBack ?? (() => navigation.goBack())}
-          />
-        )}
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
+        {/* Mirrors the trailing width to centre the title, and gives it up when the title needs it. */}
+        <View style={[styles.leading, { width: trailingWidth }]}>
+          {leading !== 'none' && (
+            <IconButton
+              icon={leading === 'back' ? 'arrow-back' : 'close'}
+              label={t(leading === 'back' ? 'action.goBack' : 'action.close')}
+              onPress={onBack ?? (() => navigation.goBack())}
+            />
+          )}
+        </View>
+        <View style={styles.titles}>
+          {title ? (
+            <AppText role="heading" variant="header" align="center">
+              <Text style={styles.firstWord}>{firstWord}</Text>
+              {title.slice(firstWord.length)}
+            </AppText>
+          ) : (
+            <Wordmark />
+          )}
+          {caption ? (
+            <AppText variant="caption" color="onSurfaceMuted" align="center" numberOfLines={2}>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        <View
+          style={styles.trailing}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
       </View>
-      <View style={styles.titles}>
-        {title ? (
-          <AppText role="heading" variant="header" align="center">
-            <Text style={styles.firstWord}>{firstWord}</Text>
-            {title.slice(firstWord.length)}
-          </AppText>
-        ) : (
-          <Wordmark />
-        )}
-        {caption ? (
-          <AppText variant="caption" color="onSurfaceMuted" align="center" numberOfLines={2}>
-            {caption}
-          </AppText>
-        ) : null}
-      </View>
-      <View
-        style={styles.trailing}
-        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
-      >
-        {trailing}
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

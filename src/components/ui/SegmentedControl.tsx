@@ -63,6 +63,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   target: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
-  segment: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 8 },
-  active: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
+  segment: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  active: { borderColor: colors.outline, backgroundColor: colors.surface },
 }));

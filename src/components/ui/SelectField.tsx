@@ -13,11 +13,15 @@ export function SelectField<Value extends string | number>({
 }: FieldProps & SelectProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { label, error } = frameProps;
+  const { label, hint, error } = frameProps;
   const text = options.find((option) => option.value === value)?.label;
   return (
     <FieldFrame {...frameProps}>
-      <Touchable aria-label={text ? `${label}: ${text}` : label} onPress={() => setIsOpen(true)}>
+      <Touchable
+        aria-label={text ? `${label}: ${text}` : label}
+        accessibilityHint={error ?? hint}
+        onPress={() => setIsOpen(true)}
+      >
         <PickerBox
           text={text}
           placeholder={t('picker.option')}
