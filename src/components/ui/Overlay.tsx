@@ -28,6 +28,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
       <Concealable>
         <KeyboardAvoidingView
           behavior="padding"
+          // Forms a stacking context, so that the Pressable stays above this view's background.
+          collapsable={false}
           style={{ flex: 1, justifyContent: placement, backgroundColor: colors.scrim }}
         >
           {children}

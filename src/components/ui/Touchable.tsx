@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/theme';
+import { useSinglePress } from '@/hooks/useSinglePress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,12 +18,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   role = 'button',
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const handlePress = useSinglePress(onPress);
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
