@@ -8,6 +8,7 @@ async function prefetchChunks(): Promise<void> {
   await Promise.all([
     ...Object.values({ ...TAB_ROUTES, ...STACK_ROUTES }).map((route) => route.load()),
     ...content.keys().map((key) => content<Promise<unknown>>(key)),
+    import('@arzi/core/wording/checkWording'),
   ]);
   document.documentElement.dataset.prefetched = 'true';
 }
