@@ -1,9 +1,8 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { CaseCard } from '@/components/cases/CaseCard';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
@@ -41,7 +40,8 @@ export function AppealableCases(): ReactElement {
     ),
   }[status];
   return (
-    <FlashList
+    <FlatList
+      windowSize={5}
       data={appealableRecords}
       extraData={now}
       keyExtractor={(record) => record.id}
