@@ -59,6 +59,8 @@ test('S19: a request for assistance adds no time, and the delay shows the possib
   expect(await screen.findByTestId('case-card')).toHaveTextContent(
     /Incoming · RTI\/42.*50 days overdue/,
   );
+  expect(screen.getAllByText('Received')).toHaveLength(2);
+  expect(screen.queryByText('Filed')).toBeNull();
   await press(/^Asha Verma/);
   expect(
     await screen.findByText(/possible penalty under section 20\(1\) is ₹12,500/),

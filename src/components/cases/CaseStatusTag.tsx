@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusTag } from '@/components/ui/StatusTag';
 import type { Tone } from '@/constants/theme';
+import { useStatusText } from '@/hooks/cases/useStatusText';
 
 export const STATUS_TONES: Record<CaseStatus, Tone> = {
   draft: 'neutral',
@@ -18,13 +19,11 @@ export const STATUS_TONES: Record<CaseStatus, Tone> = {
 export function CaseStatusTag({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('cases');
   const status = getStatus(record);
-
-  function getLabel(): string {
-    if (record.direction === 'outgoing') return t(`status.${status}`);
-    if (status === 'replied') return t('incomingStatus.answered');
-    if (status !== 'filed') return t(`status.${status}`);
-    return t(`incomingStatus.${getWholeTransfers(record).length > 0 ? 'transferred' : 'received'}`);
-  }
-
-  return <StatusTag icon="dot" label={getLabel()} tone={STATUS_TONES[status]} />;
+  const describeStatus = useStatusText();
+  const isTransferred =
+    record.direction === 'incoming' && status === 'filed' && getWholeTransfers(record).length > 0;
+  const label = isTransferred
+    ? t('incomingStatus.transferred')
+    : describeStatus(status, record.direction);
+  return <StatusTag icon="dot" label={label} tone={STATUS_TONES[status]} />;
 }
