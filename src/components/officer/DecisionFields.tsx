@@ -48,6 +48,9 @@ export function DecisionFields({
             {question && (
               <AppText variant="bodyStrong">{`${question.number}. ${question.text}`}</AppText>
             )}
+            {isForThirdParty && (
+              <AppText variant="bodyStrong">{t('decision.thirdPartyTitle')}</AppText>
+            )}
             {(isForThirdParty || (question && kind === 'partialSupply')) && (
               <SegmentedControl
                 label={getLabel(t('decision.kindLabel'))}
