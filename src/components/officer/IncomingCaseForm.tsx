@@ -66,7 +66,11 @@ export function IncomingCaseForm({
   // A restored draft would replace the dates in `initialFields`.
   const draftKey = initialFields
     ? undefined
-    : { formName: 'incomingCase', caseId: storedRecord?.id };
+    : {
+        formName: 'incomingCase',
+        caseId: storedRecord?.id,
+        createdId: storedRecord ? undefined : blankRecord.id,
+      };
   const form = useEditorForm<IncomingValues>(
     toIncomingValues(record, getNow().date),
     (values) => {

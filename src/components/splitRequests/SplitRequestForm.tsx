@@ -40,6 +40,11 @@ export function SplitRequestForm({ record }: { record: CaseRecord }): ReactEleme
   const { title } = useCaseText(record);
   const writeSplit = useSplitWriter(record);
   const [defaultValues] = useState(() => createSplitValues(record, randomUUID()));
+  // A split changes the question count, so the draft of a stored split is not restored.
+  const [draftKey] = useState(() => ({
+    formName: `splitRequest:${getQuestions(record).length}`,
+    caseId: record.id,
+  }));
   const form = useEditorForm<SplitValues>(
     defaultValues,
     (values) =>
@@ -50,7 +55,7 @@ export function SplitRequestForm({ record }: { record: CaseRecord }): ReactEleme
           date: earliestDate && formatDate(earliestDate, language),
         }),
       ]),
-    { formName: 'splitRequest', caseId: record.id },
+    draftKey,
   );
   const { control, values } = form;
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
