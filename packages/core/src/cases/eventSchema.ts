@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { REFUSAL_GROUNDS } from './refusalGrounds';
 
-/** Years 1900 to 2999, so that every date calculated from a stored one has a four-digit year. */
-export const calendarDateSchema = z.iso.date().regex(/^(19|2)/);
+/** Years 1 to 2999, so that every date calculated from a stored one has a four-digit year. */
+export const calendarDateSchema = z.iso.date().regex(/^(?!0000)[0-2]/);
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const refusalGroundsSchema = z.array(z.enum(REFUSAL_GROUNDS));
 
