@@ -50,6 +50,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   onTabBarMuted: '#9AA5A0',
   chartRed: '#F87171',
   chartAmber: '#F7C667',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
 export interface Theme {
@@ -110,5 +111,5 @@ export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 62;
 export const TAB_BAR_INSET = 14;
 export const FLOATING_SHADOW = '0 6px 16px rgba(0, 0, 0, 0.22)';
-/** Text in the header and the tab bar grows no further, as in the system's own bars. */
+/** Text in a title bar and in the tab bar grows no further, as in the system's own bars. */
 export const MAX_BAR_FONT_SCALE = 1.3;

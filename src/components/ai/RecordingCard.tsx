@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
@@ -51,9 +52,9 @@ export function RecordingCard({
         <AppText role="timer" variant="display" style={{ fontVariant: ['tabular-nums'] }}>
           {formatDuration(seconds)}
         </AppText>
-        <AppText aria-live="polite" variant="secondary" color="onSurfaceVariant" align="center">
+        <LiveText variant="secondary" color="onSurfaceVariant" align="center">
           {t(`tool.voice.${isRecording ? 'recording' : finishedKey}`)}
-        </AppText>
+        </LiveText>
       </Column>
       <ProgressBar
         label={t('tool.voice.caption')}

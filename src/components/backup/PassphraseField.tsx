@@ -3,7 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/ui/FormField';
+import { Row } from '@/components/ui/Layout';
 import { TextButton } from '@/components/ui/TextButton';
+import { SPACING } from '@/constants/theme';
 
 export function PassphraseField<Values extends FieldValues>(
   fieldProps: ComponentProps<typeof FormField<Values>>,
@@ -18,12 +20,14 @@ export function PassphraseField<Values extends FieldValues>(
       autoCapitalize="none"
       autoCorrect={false}
       accessory={
-        <TextButton
-          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-          label={toggleLabel}
-          accessibilityLabel={`${toggleLabel}: ${fieldProps.label}`}
-          onPress={() => setIsVisible(!isVisible)}
-        />
+        <Row style={{ marginVertical: -SPACING.sm }}>
+          <TextButton
+            icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={toggleLabel}
+            accessibilityLabel={`${toggleLabel}: ${fieldProps.label}`}
+            onPress={() => setIsVisible(!isVisible)}
+          />
+        </Row>
       }
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import type { TaskProgress } from '@/hooks/backup/useBackupTask';
@@ -24,9 +24,7 @@ export function TaskFooter({
     const label = t(`phase.${progress.phase}`);
     return (
       <Column grow gap="sm" style={{ paddingVertical: SPACING.sm }}>
-        <AppText variant="bodyStrong" aria-live="polite">
-          {label}
-        </AppText>
+        <LiveText variant="bodyStrong">{label}</LiveText>
         <ProgressBar label={label} fraction={progress.fraction} />
       </Column>
     );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { CaseStatusTag } from './CaseStatusTag';
 
@@ -18,18 +19,19 @@ interface TaggedHeadingProps {
 export function TaggedHeading({ title, caption, tag, variant }: TaggedHeadingProps): ReactElement {
   const isCard = variant === 'card';
   const numberOfLines = isCard ? 2 : undefined;
+  const { isVeryNarrow } = useWidthClass();
   return (
     <Column>
-      <Row align="flex-start" justify="space-between" wrap={!isCard} style={{ rowGap: 0 }}>
+      <Row align="flex-start">
         <AppText
-          grow={isCard}
+          grow
           role={isCard ? undefined : 'heading'}
           variant={isCard ? 'title' : 'headline'}
           numberOfLines={numberOfLines}
         >
           {title}
         </AppText>
-        <Column style={{ maxWidth: '45%' }}>{tag}</Column>
+        {!isVeryNarrow && <Column style={{ maxWidth: '45%' }}>{tag}</Column>}
       </Row>
       <AppText
         variant={isCard ? 'caption' : 'secondary'}
@@ -38,6 +40,7 @@ export function TaggedHeading({ title, caption, tag, variant }: TaggedHeadingPro
       >
         {caption}
       </AppText>
+      {isVeryNarrow && <Row>{tag}</Row>}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SPACING } from '@/constants/theme';
@@ -30,9 +31,9 @@ export function WordingHints({
   const undoNotice =
     change?.replacement === text ? (
       <Row justify="space-between" style={{ marginVertical: -SPACING.sm }}>
-        <AppText aria-live="polite" variant="secondary" color="onSurfaceVariant">
+        <LiveText variant="secondary" color="onSurfaceVariant">
           {t('hint.applied')}
-        </AppText>
+        </LiveText>
         <TextButton
           icon="arrow-undo-outline"
           label={t('hint.undo')}

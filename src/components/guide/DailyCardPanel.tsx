@@ -31,14 +31,16 @@ export function DailyCardPanel(): ReactElement | null {
         overline={t('dailyCard.overline', { date: formatDate(date, language, 'dayMonth') })}
         headline={card?.text ?? BLANK_HEADLINE}
       >
-        <Row gap="xs">
-          <AppText grow variant="secondary" color="onHeroMuted">
+        <Row gap="xs" justify="space-between" wrap>
+          <AppText variant="secondary" color="onHeroMuted">
             {card?.section && t('dailyCard.source', { section: card.section })}
           </AppText>
-          <AppText variant="label" color="onHero">
-            {t('dailyCard.open')}
-          </AppText>
-          <Icon name="arrow-forward" size={16} color="onHero" />
+          <Row gap="xs">
+            <AppText variant="label" color="onHero">
+              {t('dailyCard.open')}
+            </AppText>
+            <Icon name="arrow-forward" size={16} color="onHero" />
+          </Row>
         </Row>
       </HeroPanel>
     </Touchable>

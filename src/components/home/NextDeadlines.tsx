@@ -3,7 +3,6 @@ import { type CaseDeadline, selectNextDeadlines } from '@arzi/core/deadlines/nex
 import { getUrgency } from '@arzi/core/deadlines/timeLeft';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { DeadlineChip, URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
 import { DateTile } from '@/components/ui/DateTile';
@@ -16,9 +15,7 @@ import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-
-/** Below this window width, divided by the font scale, the chip goes under the title. */
-const MIN_WIDTH_FOR_TRAILING_CHIP = 360;
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 function DeadlineRow({
   record,
@@ -28,12 +25,12 @@ function DeadlineRow({
   const navigation = useAppNavigation();
   const { title } = useCaseText(record);
   const { formatLabel } = useDeadlineText();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_CHIP;
+  const { isNarrow } = useWidthClass();
   const chip = <DeadlineChip deadline={deadline} now={now} />;
   return (
     <ListRow
       title={title}
+      maxTitleLines={2}
       caption={formatLabel(deadline, now)}
       leading={
         <DateTile date={deadline.date} tone={URGENCY_STYLES[getUrgency(deadline, now)].tone} />

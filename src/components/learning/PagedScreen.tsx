@@ -1,8 +1,9 @@
 import { type ComponentProps, type ReactElement, type RefObject, useEffect, useRef } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { announceMessage } from '@/services/announcements';
 
 interface PagedScreenProps extends ComponentProps<typeof Screen> {
   /** Names the position, such as "Lesson 2 of 6". */
@@ -28,7 +29,7 @@ export function PagedScreen({
     if (previousPageIndex.current === pageIndex) return;
     previousPageIndex.current = pageIndex;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(title);
+    announceMessage(title);
   }, [pageIndex, scrollRef, title]);
   return (
     <Screen {...screenProps} title={title} scrollRef={scrollRef}>

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
-import { AppText } from './AppText';
+import { AppText, MaxFontScaleContext } from './AppText';
+import { ButtonRow } from './Button';
 import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -41,6 +43,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isVeryNarrow } = useWidthClass();
   const bounds = {
     maxHeight: useWindowDimensions().height * MAX_HEIGHT_FRACTION,
     marginTop: insets.top + SPACING.sm,
@@ -51,26 +54,24 @@ export function BottomSheet({
       <View style={[styles.sheet, bounds]}>
         <View style={styles.handle} />
         <Row gap="md" style={styles.titleRow}>
-          {leading}
-          <Column grow>
-            <AppText role="heading" variant="headline">
-              {title}
-            </AppText>
-            {caption ? (
-              <AppText variant="secondary" color="onSurfaceVariant">
-                {caption}
+          {!isVeryNarrow && leading}
+          <Column grow role="banner">
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <AppText role="heading" variant="headline">
+                {title}
               </AppText>
-            ) : null}
+              {caption ? (
+                <AppText variant="secondary" color="onSurfaceVariant">
+                  {caption}
+                </AppText>
+              ) : null}
+            </MaxFontScaleContext>
           </Column>
           <IconButton icon="close" label={t('action.close')} onPress={onClose} />
         </Row>
         {header}
         <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
-        {footer ? (
-          <Row gap="md" wrap>
-            {footer}
-          </Row>
-        ) : null}
+        {footer ? <ButtonRow>{footer}</ButtonRow> : null}
       </View>
     </Overlay>
   );

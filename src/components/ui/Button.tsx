@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createContext, type ReactElement, useContext } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 
 import { type ColorName, RADII, SPACING, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'filled' | 'outlined' | 'tinted' | 'hero' | 'heroOutlined';
@@ -51,6 +53,17 @@ function getAppearance(
   }
 }
 
+const ButtonRowContext = createContext(false);
+
+/** A wrapping row in which a button that gets a line of its own fills it. */
+export function ButtonRow(viewProps: ViewProps): ReactElement {
+  return (
+    <ButtonRowContext value>
+      <Row {...viewProps} gap="md" wrap />
+    </ButtonRowContext>
+  );
+}
+
 export function Button({
   label,
   onPress,
@@ -66,6 +79,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const theme = useTheme();
   const { fill, border = fill, content } = getAppearance(theme, variant, tone);
+  const { isVeryNarrow } = useWidthClass();
+  const isInButtonRow = useContext(ButtonRowContext);
   const iconSize = compact ? 16 : 18;
   return (
     <Touchable
@@ -76,6 +91,7 @@ export function Button({
       style={[
         styles.button,
         !compact && styles.regular,
+        isInButtonRow && styles.rowItem,
         grow && styles.grow,
         { backgroundColor: fill, borderColor: border },
       ]}
@@ -83,12 +99,12 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={theme.colors[content.color ?? 'primary']} />
       ) : (
-        icon && <Icon name={icon} size={iconSize} {...content} />
+        icon && !isVeryNarrow && <Icon name={icon} size={iconSize} {...content} />
       )}
       <AppText variant={compact ? 'label' : 'title'} align="center" {...content}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={iconSize} {...content} />}
+      {trailingIcon && !isVeryNarrow && <Icon name={trailingIcon} size={iconSize} {...content} />}
     </Touchable>
   );
 }
@@ -104,6 +120,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     borderWidth: 1,
   },
-  regular: { minHeight: 50, minWidth: 96 },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  regular: { minHeight: 50, minWidth: 96, paddingHorizontal: SPACING.xl },
+  rowItem: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  grow: { flexGrow: 6, flexShrink: 1, paddingHorizontal: SPACING.md },
 });

@@ -6,10 +6,9 @@ import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Row } from './Layout';
 import { Overlay } from './Overlay';
 
 interface ConfirmDialogProps {
@@ -50,7 +49,7 @@ export function ConfirmDialog({
             {message}
           </AppText>
         </ScrollView>
-        <Row gap="md" wrap>
+        <ButtonRow>
           <Button
             grow
             variant="outlined"
@@ -66,7 +65,7 @@ export function ConfirmDialog({
               onConfirm();
             }}
           />
-        </Row>
+        </ButtonRow>
       </View>
     </Overlay>
   );

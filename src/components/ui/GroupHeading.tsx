@@ -41,7 +41,13 @@ export function GroupHeading({ title, caption, action }: GroupHeadingProps): Rea
 const useStyles = createStylesHook(({ colors }) => ({
   heading: { marginTop: SPACING.xs },
   title: { flexShrink: 1 },
-  bar: { width: 3, height: 16, borderRadius: 2, backgroundColor: colors.primary },
+  bar: {
+    width: 3,
+    alignSelf: 'stretch',
+    marginVertical: 2,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  },
   // The touch target extends into the gaps around the heading instead of making it taller.
   action: { marginVertical: -SPACING.md },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** For a title that the user wrote and that the next screen shows in full. */
+  maxTitleLines?: number;
   caption?: string;
   icon?: IconName;
   tone?: Tone;
@@ -26,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLines,
   caption,
   icon,
   tone,
@@ -35,11 +39,14 @@ export function ListRow({
   onPress,
   role,
 }: ListRowProps): ReactElement {
+  const { isVeryNarrow } = useWidthClass();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isVeryNarrow && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={maxTitleLines}>
+          {title}
+        </AppText>
         {caption ? (
           <AppText variant="caption" color="onSurfaceMuted">
             {caption}

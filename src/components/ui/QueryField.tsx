@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -24,22 +25,31 @@ export function QueryField({ label, ...inputProps }: QueryFieldProps): ReactElem
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const { lineHeight, ...textStyle } = useTextStyle('body', inputProps.value);
+  // An input cuts its placeholder at one line, so large text gets a wrapping one behind it.
+  const hasWrappingPlaceholder = useWidthClass().isVeryNarrow && inputProps.value === '';
   return (
     <View style={styles.field}>
       <Icon name="search-outline" size={18} color="onSurfaceMuted" />
-      <TextInput
-        {...inputProps}
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.onSurfaceMuted}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={[textStyle, styles.input]}
-      />
+      <View style={styles.inputFrame}>
+        {hasWrappingPlaceholder && (
+          <AppText aria-hidden color="onSurfaceMuted">
+            {label}
+          </AppText>
+        )}
+        <TextInput
+          {...inputProps}
+          role="searchbox"
+          aria-label={label}
+          placeholder={hasWrappingPlaceholder ? undefined : label}
+          placeholderTextColor={colors.onSurfaceMuted}
+          cursorColor={colors.primary}
+          keyboardAppearance={scheme}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={[textStyle, styles.input, hasWrappingPlaceholder && StyleSheet.absoluteFill]}
+        />
+      </View>
       {inputProps.value !== '' && (
         <IconButton
           plain
@@ -77,5 +87,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, padding: 0, color: colors.onSurface },
+  inputFrame: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  input: { width: '100%', minHeight: TOUCH_TARGET, padding: 0, color: colors.onSurface },
 }));

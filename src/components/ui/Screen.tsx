@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, type ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/theme';
+import { SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 
+import { ButtonRow } from './Button';
 import { FieldScrollView } from './FieldScrollView';
-import { Row } from './Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -37,7 +37,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { clearance } = useTabBarLayout();
+  const { offset, clearance } = useTabBarLayout();
   const paddingBottom = isTabRoot ? clearance : SPACING.lg + (footer ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView
@@ -58,10 +58,13 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
+      {isTabRoot && (
+        <View style={[styles.tabBarBackdrop, { height: offset + TAB_BAR_HEIGHT / 2 }]} />
+      )}
       {footer ? (
-        <Row gap="md" wrap style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+        <ButtonRow style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
           {footer}
-        </Row>
+        </ButtonRow>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -70,6 +73,16 @@ export function Screen({
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // Fades out the content that scrolls behind the tab bar.
+  tabBarBackdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 16px 24px ${colors.background}`,
+    pointerEvents: 'none',
+  },
   footer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isUnset = !options.some((option) => option.value === value);
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isActive && styles.active]}>
+            <View style={[styles.segment, isUnset && styles.unset, isActive && styles.active]}>
               <AppText
                 variant="label"
                 align="center"
@@ -71,5 +72,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  unset: { marginHorizontal: 2, backgroundColor: colors.surface },
   active: { borderColor: colors.outline, backgroundColor: colors.surface },
 }));

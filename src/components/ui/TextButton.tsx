@@ -32,7 +32,8 @@ export function TextButton({
       role={role}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      style={{ maxWidth: '100%' }}
+      // Callers pull this padding into their gaps, so it must remain when the text grows.
+      style={{ maxWidth: '100%', paddingVertical: 11 }}
     >
       <Row gap="xs">
         {icon && <Icon name={icon} size={16} tone={tone} />}

@@ -1,10 +1,10 @@
 import type { AiResponse, AiTool } from '@arzi/core/api/ai';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useApiMutation } from '@/hooks/useApi';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { announceMessage } from '@/services/announcements';
 import { type AiInput, runAiTool } from '@/services/api/ai';
 import { hasErrorCode } from '@/services/api/apiError';
 import { showToast } from '@/services/toast';
@@ -40,7 +40,7 @@ export function useAiRequest(tool: AiTool, onSettled?: (error: Error | null) => 
     },
     {
       gcTime: 0,
-      onSuccess: () => AccessibilityInfo.announceForAccessibility(t('result.ready')),
+      onSuccess: () => announceMessage(t('result.ready')),
       onError(failure) {
         if (!hasErrorCode(failure, 'unauthenticated', 'cancelled')) {
           showToast('error', t('failure.toast'));

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useRefusalGroundText } from '@/hooks/appeals/useRefusalGroundText';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { OutcomeSheet } from './OutcomeSheet';
 
@@ -32,6 +33,7 @@ export function QuestionOutcomeRow({ question, onChange }: QuestionOutcomeRowPro
   const { tones } = useTheme();
   const getGroundText = useRefusalGroundText();
   const [isOpen, setIsOpen] = useState(false);
+  const { isNarrow } = useWidthClass();
   const { number, text, outcome } = question;
   const tone = outcome ? STATUS_TONES[outcome.status] : 'neutral';
   const statusLabel = outcome ? t(`outcomes.${outcome.status}.label`) : t('outcomes.unmarked');
@@ -49,7 +51,7 @@ export function QuestionOutcomeRow({ question, onChange }: QuestionOutcomeRowPro
           <AppText variant="tag" color="primary" align="center" style={styles.number}>
             {number}
           </AppText>
-          <Column style={styles.question}>
+          <Column style={[styles.question, isNarrow && styles.wideQuestion]}>
             <AppText variant="secondary" numberOfLines={3}>
               {text}
             </AppText>
@@ -93,5 +95,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   question: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  wideQuestion: { flexBasis: '75%' },
   status: { minWidth: 102, padding: SPACING.sm, borderRadius: RADII.chip },
 }));

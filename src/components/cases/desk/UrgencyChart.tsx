@@ -6,7 +6,7 @@ import {
 } from '@arzi/core/caseSearch/caseUrgency';
 import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { PieChart } from 'react-native-chart-kit/v2';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +18,7 @@ import { type ColorName, RADII, SPACING } from '@/constants/theme';
 import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useDeskView } from '@/hooks/desk/useDeskView';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 const SLICE_COLORS: Record<CaseUrgency, ColorName> = {
   overdue: 'chartRed',
@@ -25,9 +26,6 @@ const SLICE_COLORS: Record<CaseUrgency, ColorName> = {
   onTrack: 'primary',
   noDeadline: 'outline',
 };
-
-/** Below this window width, divided by the font scale, the legend goes under the pie. */
-const MIN_WIDTH_FOR_SIDE_LEGEND = 360;
 
 /** chart-kit lays out at least this height, and clips a shorter chart. The width sets the radius. */
 const MIN_CHART_HEIGHT = 120;
@@ -58,6 +56,7 @@ function LegendItem({ urgency, count }: { urgency: CaseUrgency; count: number })
   const { colors } = useTheme();
   const styles = useStyles();
   const { view, updateView } = useDeskView();
+  const { isVeryNarrow } = useWidthClass();
   const isChecked = view.urgency === urgency;
   const label = t(`urgency.${urgency}`);
   return (
@@ -66,7 +65,11 @@ function LegendItem({ urgency, count }: { urgency: CaseUrgency; count: number })
       aria-checked={isChecked}
       aria-label={`${label} ${count}`}
       onPress={() => updateView({ urgency: isChecked ? 'all' : urgency })}
-      style={[styles.legendItem, isChecked && styles.checked]}
+      style={[
+        styles.legendItem,
+        { width: isVeryNarrow ? '100%' : '50%' },
+        isChecked && styles.checked,
+      ]}
     >
       <View style={[styles.swatch, { backgroundColor: colors[SLICE_COLORS[urgency]] }]} />
       <AppText grow variant="caption" color="onSurfaceVariant">
@@ -84,13 +87,12 @@ export const UrgencyChart = memo(function UrgencyChart({
 }: Pick<CaseList, 'records' | 'now'>): ReactElement | null {
   const { t } = useTranslation('desk');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWidthClass();
   const { counts, openCount, dueTodayCount } = useMemo(
     () => summarizeUrgency(records, now),
     [records, now],
   );
   if (openCount === 0) return null;
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_LEGEND;
   const legend = (
     <View style={styles.legend}>
       {CASE_URGENCIES.map((urgency) => (
@@ -122,7 +124,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   heading: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 2 },
   legend: { flexDirection: 'row', flexWrap: 'wrap' },
   legendItem: {
-    width: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

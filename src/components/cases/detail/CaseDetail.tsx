@@ -59,8 +59,8 @@ export function CaseDetail({ record, tab, onTabChange }: CaseDetailProps): React
       }
     >
       <CaseHeading record={record} variant="screen" />
-      <ReminderBanner record={record} />
       <NextStepPanel record={record} onReopen={() => setIsReopening(true)} />
+      <ReminderBanner record={record} />
       <PartsLink record={record} />
       <SegmentedControl
         role="tab"

@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { ArticleCard } from '@/components/guide/ArticleCard';
 import { PendingContent } from '@/components/guide/PendingContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { GroupHeading } from '@/components/ui/GroupHeading';
+import { useAnnouncement } from '@/components/ui/LiveText';
 import { useGuideSearch } from '@/hooks/guide/useGuideSearch';
 
 import { SearchSuggestions } from './SearchSuggestions';
@@ -24,9 +24,7 @@ export function CuratedResults({ query, onSelectSuggestion }: CuratedResultsProp
   const search = useGuideSearch(query);
   const [isExpanded, setIsExpanded] = useState(false);
   const countText = search.value && t('articleCount', { count: search.value.entries.length });
-  useEffect(() => {
-    if (countText) AccessibilityInfo.announceForAccessibility(countText);
-  }, [countText]);
+  useAnnouncement(countText);
 
   if (!search.value) return <PendingContent {...search} />;
   const { entries, findHighlights } = search.value;
