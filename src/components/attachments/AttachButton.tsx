@@ -1,4 +1,5 @@
 import { MAX_ATTACHMENT_BYTES } from '@arzi/core/attachments/attachmentSchema';
+import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +9,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAttachmentPicker } from '@/hooks/attachments/useAttachmentPicker';
-import { formatByteCount, useAttachmentText } from '@/hooks/attachments/useAttachmentText';
+import { useAttachmentText } from '@/hooks/attachments/useAttachmentText';
 
 import { ATTACHMENT_ICONS } from './attachmentIcons';
 

@@ -1,3 +1,4 @@
+import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import {
   isSelectedByDefault,
   listCaseDocuments,
@@ -21,7 +22,6 @@ import { LanguageSwitch } from '@/components/ui/LanguageSwitch';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import { formatByteCount } from '@/hooks/attachments/useAttachmentText';
 import { useDocumentText } from '@/hooks/caseFile/useDocumentText';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useNow } from '@/hooks/useNow';

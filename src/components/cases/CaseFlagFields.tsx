@@ -1,4 +1,4 @@
-import { CASE_FLAGS, type CaseFlag } from '@arzi/core/cases/caseForm';
+import { CASE_FLAGS, type CaseFlag } from '@arzi/core/cases/caseSchema';
 import { HOURS_PER_DAY, type Period, PERIODS } from '@arzi/core/deadlines/periods';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

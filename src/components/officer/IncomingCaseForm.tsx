@@ -1,5 +1,4 @@
-import type { CaseFlag } from '@arzi/core/cases/caseForm';
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { CaseFlag, CaseRecord } from '@arzi/core/cases/caseSchema';
 import { createCase } from '@arzi/core/cases/createCase';
 import {
   applyIncomingValues,

@@ -1,3 +1,4 @@
+import { AUTHORITY_LEVELS, CASE_DIRECTIONS } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
       <FieldFrame label={t('preview.direction.label')}>
         <SegmentedControl
           label={t('preview.direction.label')}
-          options={(['outgoing', 'incoming'] as const).map((value) => ({
+          options={CASE_DIRECTIONS.map((value) => ({
             value,
             label: t(`preview.direction.${value}`),
           }))}
@@ -31,7 +32,7 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
       <FieldFrame label={t('preview.level')}>
         <SegmentedControl
           label={t('preview.level')}
-          options={(['central', 'state'] as const).map((value) => ({
+          options={AUTHORITY_LEVELS.map((value) => ({
             value,
             label: t(`cases:level.${value}`),
           }))}

@@ -1,3 +1,4 @@
+import type { Bytes } from '@arzi/core/attachments/byteSource';
 import { formatCsv } from '@arzi/core/register/csv';
 import { REPORTING_PERIOD_KINDS } from '@arzi/core/register/reportingPeriods';
 import { Fragment, type ReactElement } from 'react';
@@ -55,7 +56,7 @@ export function Section25Figures(): ReactElement {
       </Screen>
     );
   }
-  const buildCsv = (): Uint8Array<ArrayBuffer> =>
+  const buildCsv = (): Bytes =>
     formatCsv([
       [t('figures.title'), formatPeriod(period), ''],
       ...groups.flatMap(({ name, figures }) =>

@@ -1,5 +1,6 @@
 import { findUnusedName } from '@arzi/core/attachments/attachments';
 import { type Attachment, MAX_ATTACHMENT_BYTES } from '@arzi/core/attachments/attachmentSchema';
+import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import { validateAttachmentFile } from '@arzi/core/attachments/validateFile';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { useState } from 'react';
@@ -17,8 +18,6 @@ import type { CachedFile } from '@/services/platform/fileExchange';
 import type { MediaFile } from '@/services/platform/mediaCache';
 import { showToast } from '@/services/toast';
 import { createAttachmentActions, createPhotoTargetStore } from '@/stores/attachmentActions';
-
-import { formatByteCount } from './useAttachmentText';
 
 interface AttachmentPicker {
   isBusy: boolean;

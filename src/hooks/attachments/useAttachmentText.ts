@@ -1,5 +1,6 @@
 import { findAttachmentEvent } from '@arzi/core/attachments/attachments';
-import { type Attachment, BYTES_PER_MEGABYTE } from '@arzi/core/attachments/attachmentSchema';
+import type { Attachment } from '@arzi/core/attachments/attachmentSchema';
+import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,6 @@ interface AttachmentText {
   describeEvent: (event: CaseEvent) => string;
   /** The attachment's event, or "The whole case". */
   describeOwner: (attachment: Attachment) => string;
-}
-
-/** Rounds up, so that a size above a limit never reads as equal to it. */
-export function formatByteCount(byteCount: number): string {
-  return byteCount < BYTES_PER_MEGABYTE
-    ? `${Math.ceil(byteCount / 1024)}\u00a0KB`
-    : `${Math.ceil((byteCount * 10) / BYTES_PER_MEGABYTE) / 10}\u00a0MB`;
 }
 
 export function useAttachmentText(record: CaseRecord): AttachmentText {

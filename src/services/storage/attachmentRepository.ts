@@ -1,4 +1,5 @@
-import { type Attachment, BYTES_PER_MEGABYTE } from '@arzi/core/attachments/attachmentSchema';
+import type { Attachment } from '@arzi/core/attachments/attachmentSchema';
+import { BYTES_PER_MEGABYTE } from '@arzi/core/attachments/byteCount';
 import type { Bytes, ByteSource } from '@arzi/core/attachments/byteSource';
 import type { Cipher } from '@arzi/core/backup/cryptography';
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';

@@ -1,4 +1,4 @@
-import { computeFingerprint } from '@arzi/core/backup/mergePlan';
+import { computeFingerprint } from '@arzi/core/fingerprint';
 
 import type { LoadedCases } from '@/services/storage/caseRepository';
 import { DAMAGED_KEY_PREFIX } from '@/services/storage/recordRepository';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from './byteCount';
+
 export const MAX_ATTACHMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const MAX_ATTACHMENT_NAME_LENGTH = 255;
 

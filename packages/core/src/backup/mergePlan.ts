@@ -1,8 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { stringify } from 'safe-stable-stringify';
 
 import type { CaseRecord } from '../cases/caseSchema';
+import { computeFingerprint } from '../fingerprint';
 
 const COPY_SUFFIX_PATTERN = /-copy-[0-9a-f]{16}$/;
 
@@ -39,10 +38,6 @@ export interface MergePlan {
   replacements: CaseRecord[];
   /** The case on the device that receives the attachments of each case in the backup. */
   targetIds: Map<string, string>;
-}
-
-export function computeFingerprint(text: string): string {
-  return bytesToHex(sha256(utf8ToBytes(text))).slice(0, 16);
 }
 
 function serializeContent(record: CaseRecord): string {

@@ -1,5 +1,6 @@
 import { findAttachmentEvent, listAttachments } from '../attachments/attachments';
-import { type Attachment, BYTES_PER_MEGABYTE } from '../attachments/attachmentSchema';
+import type { Attachment } from '../attachments/attachmentSchema';
+import { BYTES_PER_MEGABYTE } from '../attachments/byteCount';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findFirstEvent, getTimeline } from '../cases/timeline';

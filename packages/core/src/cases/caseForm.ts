@@ -1,12 +1,8 @@
 import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
-import type { CaseRecord } from './caseSchema';
+import type { CaseFlag, CaseRecord } from './caseSchema';
 import type { CaseEvent, FilingMethod, ReplyOutcome } from './eventSchema';
 import { saveEvent, updateDraft } from './updateCase';
 import { type EventFault, validateEvent } from './validateEvent';
-
-export const CASE_FLAGS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
-
-export type CaseFlag = (typeof CASE_FLAGS)[number];
 
 export interface CaseDetails {
   title: string;

@@ -14,6 +14,11 @@ import { FEE_MODES } from './feeModes';
 
 export const CASE_SCHEMA_VERSION = 1;
 
+export const CASE_DIRECTIONS = ['outgoing', 'incoming'] as const;
+export const AUTHORITY_LEVELS = ['central', 'state'] as const;
+/** The flags that change the reply period. */
+export const CASE_FLAGS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
+
 const timestampSchema = z.iso.datetime();
 const languageSchema = z.enum(LANGUAGES);
 const letterKindSchema = z.enum(LETTER_KINDS);
@@ -85,10 +90,10 @@ export const caseSchema = z.object({
   /** The case from which this part was split, which may have been deleted. */
   parentCaseId: z.string().optional(),
   assignment: assignmentSchema.optional(),
-  direction: z.enum(['outgoing', 'incoming']),
+  direction: z.enum(CASE_DIRECTIONS),
   title: z.string(),
   authorityName: z.string(),
-  level: z.enum(['central', 'state']),
+  level: z.enum(AUTHORITY_LEVELS),
   /** ISO 3166-2:IN code without the prefix, such as `MH`. Read it with `getJurisdictionCode`. */
   stateCode: z.string().optional(),
   viaApio: z.boolean(),
@@ -121,6 +126,7 @@ export const caseSchema = z.object({
 export type CaseRecord = z.infer<typeof caseSchema>;
 export type CaseDirection = CaseRecord['direction'];
 export type AuthorityLevel = CaseRecord['level'];
+export type CaseFlag = (typeof CASE_FLAGS)[number];
 export type Draft = z.infer<typeof draftSchema>;
 export type DraftStep = Draft['step'];
 export type Question = z.infer<typeof questionSchema>;

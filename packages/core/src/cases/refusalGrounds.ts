@@ -30,5 +30,5 @@ export type RefusalClause = (typeof REFUSAL_CLAUSES)[number];
 export type RefusalGround = (typeof REFUSAL_GROUNDS)[number];
 
 export function isRefusalClause(ground: string): ground is RefusalClause {
-  return REFUSAL_CLAUSES.includes(ground as RefusalClause);
+  return REFUSAL_CLAUSES.some((clause) => clause === ground);
 }

@@ -8,7 +8,7 @@ import { caseEventSchema, type CaseEvent, type EventType } from './eventSchema';
 import { filterEvents, findFirstEvent, getDispatchDate } from './timeline';
 import { removeEvent, saveEvent } from './updateCase';
 
-export const ACT_COMMENCEMENT_DATE = '2005-10-12';
+const ACT_COMMENCEMENT_DATE = '2005-10-12';
 
 /** Each comment names the fault's `otherDate`. */
 export type EventFaultCode =

@@ -1,5 +1,4 @@
-import type { CaseFlag } from '../cases/caseForm';
-import type { CaseRecord } from '../cases/caseSchema';
+import type { CaseFlag, CaseRecord } from '../cases/caseSchema';
 import { createCase } from '../cases/createCase';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findFirstEvent } from '../cases/timeline';

@@ -1,4 +1,4 @@
-import { CASE_FLAGS } from '../cases/caseForm';
+import { CASE_FLAGS } from '../cases/caseSchema';
 import {
   CALCULATOR_STAGES,
   type CalculatorEventType,

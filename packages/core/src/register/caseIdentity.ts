@@ -1,10 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { getCaseFacts, getCurrentOffice } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
+import { computeFingerprint } from '../fingerprint';
 
-const HASH_LENGTH = 16;
 const IMPORTED_ID_PATTERN = /^row-(\w{16})-(\w{16})$/;
 
 // Stored ids depend on this function, so it shares no normalisation with search, which may change.
@@ -12,10 +9,6 @@ function buildKey(parts: (string | undefined)[]): string {
   return parts
     .map((part = '') => part.normalize('NFC').toLowerCase().replace(/\s+/g, ''))
     .join('\t');
-}
-
-function hashKey(key: string): string {
-  return bytesToHex(sha256(utf8ToBytes(key))).slice(0, HASH_LENGTH);
 }
 
 /** What identifies a request, and stays the same when a reply or an appeal is added. */
@@ -40,7 +33,7 @@ export function getReferenceKey(record: CaseRecord): string | undefined {
 
 /** Holds a hash of the row and one of the request as imported, so it outlasts any edit of the case. */
 export function buildImportedId(cells: string[], record: CaseRecord): string {
-  return `row-${hashKey(buildKey(cells))}-${hashKey(getRequestKey(record))}`;
+  return `row-${computeFingerprint(buildKey(cells))}-${computeFingerprint(getRequestKey(record))}`;
 }
 
 /** Both are undefined for a case that was not imported. */

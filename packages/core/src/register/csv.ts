@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import type { Bytes } from '../attachments/byteSource';
 import { type FileFault, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './faults';
 
 export interface CsvRow {
@@ -28,7 +29,7 @@ const NEEDS_APOSTROPHE_PATTERN =
   /^['\s\p{Cc}\p{Cf}]*(?:[=+\-@＝＋－＠]|(?:0\d+|\d{12,}|\d{1,4}[/-]\d{1,4}|\d\d?[/-]\d\d?[/-]\d{2,4})$)/u;
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
-export function formatCsv(rows: (string | number)[][]): Uint8Array<ArrayBuffer> {
+export function formatCsv(rows: (string | number)[][]): Bytes {
   const text = Papa.unparse(rows, { quotes: true, escapeFormulae: NEEDS_APOSTROPHE_PATTERN });
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

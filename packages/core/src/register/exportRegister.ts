@@ -1,3 +1,4 @@
+import type { Bytes } from '../attachments/byteSource';
 import { getCaseFacts, getCurrentOffice, getWholeTransfers } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { listCitedGrounds } from '../cases/questionOutcomes';
@@ -68,10 +69,7 @@ export function isInRegister(record: CaseRecord): boolean {
 }
 
 /** One row per request, oldest first. Dates are ISO 8601, which Excel reads alike in any locale. */
-export function exportRegister(
-  records: readonly CaseRecord[],
-  options: ExportOptions,
-): Uint8Array<ArrayBuffer> {
+export function exportRegister(records: readonly CaseRecord[], options: ExportOptions): Bytes {
   const getFilingDate = (record: CaseRecord): string => getCaseFacts(record).filedOn ?? '';
   const rows = records
     .filter(isInRegister)

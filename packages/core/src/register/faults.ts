@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../attachments/byteCount';
 import type { RegisterField } from './fields';
 
 export const MAX_FILE_MEGABYTES = 10;
@@ -35,5 +36,5 @@ export type RowFault = { rowNumber: number } & (
 
 export function findSizeFault(byteCount: number): FileFault | undefined {
   const limit = MAX_FILE_MEGABYTES;
-  return byteCount > limit * 2 ** 20 ? { code: 'tooLarge', limit } : undefined;
+  return byteCount > limit * BYTES_PER_MEGABYTE ? { code: 'tooLarge', limit } : undefined;
 }

@@ -1,7 +1,5 @@
+import { CASE_FLAGS } from '../cases/caseSchema';
 import type { EventType } from '../cases/eventSchema';
-
-/** The flags of a case that change its reply period. */
-export const FLAG_FIELDS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
 
 /** What a column can hold, in the column order of an export. */
 export const REGISTER_FIELDS = [
@@ -27,7 +25,7 @@ export const REGISTER_FIELDS = [
   'hearingOn',
   'secondOrderOn',
   'closedOn',
-  ...FLAG_FIELDS,
+  ...CASE_FLAGS,
   'level',
   'direction',
   'remarks',

@@ -1,4 +1,5 @@
 import type { CaseRecord } from '../cases/caseSchema';
+import { groupByKey } from '../collections';
 import { getReferenceKey, getRequestKey, parseImportedId } from './caseIdentity';
 import type { FileFault, RowFault } from './faults';
 import { type ImportOptions, readRow, type RowCase } from './readRow';
@@ -34,14 +35,10 @@ function findNewRows(rows: RowCase[], storedCases: readonly StoredCase[]): Set<R
   const unmatchedCases = new Set(storedCases);
   for (const getKey of KEY_GETTERS) {
     if (newRows.size === 0 || unmatchedCases.size === 0) break;
-    const casesByKey = new Map<string | undefined, StoredCase[]>();
-    for (const storedCase of unmatchedCases) {
-      const key = getKey(storedCase);
-      if (key && !casesByKey.has(key)) casesByKey.set(key, []);
-      casesByKey.get(key)?.push(storedCase);
-    }
+    const casesByKey = groupByKey(unmatchedCases, getKey);
     for (const row of newRows) {
-      const match = casesByKey.get(getKey({ ...row, id: row.record.id }))?.pop();
+      const key = getKey({ ...row, id: row.record.id });
+      const match = key && casesByKey.get(key)?.pop();
       if (!match) continue;
       newRows.delete(row);
       unmatchedCases.delete(match);

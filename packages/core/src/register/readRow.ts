@@ -1,5 +1,10 @@
 import { getStatus } from '../cases/caseFacts';
-import type { AuthorityLevel, CaseDirection, CaseRecord } from '../cases/caseSchema';
+import {
+  type AuthorityLevel,
+  CASE_FLAGS,
+  type CaseDirection,
+  type CaseRecord,
+} from '../cases/caseSchema';
 import { createCase } from '../cases/createCase';
 import type { LocalDateTime } from '../dates/calendarDate';
 import type { Language } from '../language';
@@ -9,7 +14,7 @@ import { collectNotes } from './collectNotes';
 import type { CsvRow } from './csv';
 import { applyDeadlineDetails, parseDeadlineDetails } from './deadlineDetails';
 import { MAX_ROW_LENGTH, type RowFault } from './faults';
-import { DATE_FIELDS, FLAG_FIELDS, NAME_FIELDS } from './fields';
+import { DATE_FIELDS, NAME_FIELDS } from './fields';
 import { parseChoice } from './parseChoice';
 import { parseDate } from './parseDate';
 import { isReplyClaimed } from './parseDisposal';
@@ -91,7 +96,7 @@ export function readRow(
       officeAddress: office?.officeAddress ?? '',
     },
   });
-  for (const field of FLAG_FIELDS) {
+  for (const field of CASE_FLAGS) {
     const value = values[field];
     if (!value || parseDate(value).kind === 'blank') continue;
     const choice = parseChoice('flag', value);

@@ -25,7 +25,7 @@ export interface RegisterTable {
   rows: CsvRow[];
 }
 
-function hasDate({ cells }: CsvRow): boolean {
+function hasDateCell({ cells }: CsvRow): boolean {
   return cells.some((cell) => ['date', 'monthFirst'].includes(parseDate(cell).kind));
 }
 
@@ -37,10 +37,10 @@ function countKnownHeaders(row: CsvRow): number {
 /** The row with the most known headers or, failing that, the one above the first row with a date. */
 function findHeader(rows: CsvRow[]): CsvRow | undefined {
   const candidates = rows.filter(({ cells }) => cells.filter(Boolean).length > 1);
-  const counts = candidates.map((row) => (hasDate(row) ? 0 : countKnownHeaders(row)));
+  const counts = candidates.map((row) => (hasDateCell(row) ? 0 : countKnownHeaders(row)));
   const maxCount = Math.max(...counts);
   if (maxCount > 1) return candidates[counts.indexOf(maxCount)];
-  const firstDataIndex = candidates.findIndex(hasDate);
+  const firstDataIndex = candidates.findIndex(hasDateCell);
   return candidates[firstDataIndex === -1 ? 0 : firstDataIndex - 1];
 }
 
@@ -55,7 +55,7 @@ function findLayout(text: string, delimiters: string[]): { delimiter: string; he
       );
       const header = findHeader(rows);
       const headerScore = header ? countKnownHeaders(header) * HEADER_SEARCH_ROW_COUNT : 0;
-      return { delimiter, header, score: headerScore + rows.filter(hasDate).length };
+      return { delimiter, header, score: headerScore + rows.filter(hasDateCell).length };
     })
     .reduce((best, layout) => (layout.score > best.score ? layout : best));
 }
@@ -104,9 +104,9 @@ function parseTable(fileText: string): RegisterTable | FileFault {
   return {
     header,
     rows,
-    columns: columns.map((column, position) => ({
+    columns: columns.map((column, headerIndex) => ({
       ...column,
-      target: targets[position] ?? 'remarks',
+      target: targets[headerIndex] ?? 'remarks',
     })),
   };
 }

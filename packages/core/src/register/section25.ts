@@ -10,6 +10,7 @@ import {
 import { listCitedGrounds, listReviewedQuestions } from '../cases/questionOutcomes';
 import { isRefusalClause, REFUSAL_CLAUSES, type RefusalClause } from '../cases/refusalGrounds';
 import { filterEvents, getDispatchDate, getTimeline } from '../cases/timeline';
+import { groupByKey } from '../collections';
 import type { CalendarDate } from '../dates/calendarDate';
 import { toComparisonKey } from './parseChoice';
 import type { ReportingPeriod } from './reportingPeriods';
@@ -92,15 +93,11 @@ function countGrounds(refusedCases: CaseRecord[]): Figure[] {
 }
 
 function countByAuthority(records: CaseRecord[]): Figure[] {
-  const figures = new Map<string, { authorityName: string; value: number }>();
-  for (const { authorityName } of records) {
-    const key = toComparisonKey(authorityName);
-    const figure = figures.get(key) ?? { authorityName, value: 0 };
-    figures.set(key, { ...figure, value: figure.value + 1 });
-  }
-  return figures.size > 1
-    ? [...figures.values()].sort((left, right) => right.value - left.value)
-    : [];
+  const groups = groupByKey(records, ({ authorityName }) => toComparisonKey(authorityName));
+  if (groups.size < 2) return [];
+  return [...groups.values()]
+    .map((group) => ({ authorityName: group[0].authorityName, value: group.length }))
+    .sort((left, right) => right.value - left.value);
 }
 
 /** The figures of section 25(3) for the incoming cases among `records`. Empty groups are omitted. */

@@ -1,4 +1,5 @@
 import { CASE_STATUSES } from '@arzi/core/cases/caseFacts';
+import { AUTHORITY_LEVELS } from '@arzi/core/cases/caseSchema';
 import { CASE_URGENCIES } from '@arzi/core/caseSearch/caseUrgency';
 import { CASE_DATE_FIELDS } from '@arzi/core/caseSearch/filterCases';
 import { SORT_ORDERS } from '@arzi/core/caseSearch/sortCases';
@@ -16,8 +17,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import type { Tone } from '@/constants/theme';
 import type { DeskView } from '@/stores/deskViewStore';
-
-const LEVELS = ['central', 'state'] as const;
 
 interface ChipFieldProps {
   control: Control<DeskView>;
@@ -81,7 +80,7 @@ export function FilterFields({ control }: { control: Control<DeskView> }): React
       <ChipField
         control={control}
         name="level"
-        options={LEVELS.map((value) => ({ value, label: t(`cases:level.${value}`) }))}
+        options={AUTHORITY_LEVELS.map((value) => ({ value, label: t(`cases:level.${value}`) }))}
       />
       <GroupHeading title={t('filter.dates')} />
       <SegmentedControl

@@ -1,3 +1,4 @@
+import { groupByKey } from '@arzi/core/collections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +14,9 @@ export function UnreadableCasesNotice({
   const { t } = useTranslation(['cases', 'common']);
   const { reload } = useCaseActions();
   if (unreadableCases.size === 0) return null;
-  const reasons = [...unreadableCases.values()];
-  const sentences = [...new Set(reasons)].map((reason) =>
-    t(`unreadable.${reason}`, { count: reasons.filter((other) => other === reason).length }),
+  const groups = groupByKey(unreadableCases, ([, reason]) => reason);
+  const sentences = [...groups].map(([reason, { length }]) =>
+    t(`unreadable.${reason}`, { count: length }),
   );
   return (
     <Column style={{ paddingBottom: SPACING.md }}>

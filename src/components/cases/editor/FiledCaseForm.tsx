@@ -1,5 +1,5 @@
-import { buildFiledCase, type CaseFlag } from '@arzi/core/cases/caseForm';
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { buildFiledCase } from '@arzi/core/cases/caseForm';
+import type { CaseFlag, CaseRecord } from '@arzi/core/cases/caseSchema';
 import { createCase } from '@arzi/core/cases/createCase';
 import { findFirstEvent } from '@arzi/core/cases/timeline';
 import { randomUUID } from 'expo-crypto';

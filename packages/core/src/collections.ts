@@ -1,0 +1,16 @@
+type Group<Item> = [Item, ...Item[]];
+
+/** `Map.groupBy`, which Hermes lacks. Keys and items keep the order of `items`. */
+export function groupByKey<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Group<Item>> {
+  const groups = new Map<Key, Group<Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
