@@ -8,8 +8,8 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { useTimestampText } from '@/hooks/backup/useBackupSummary';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useDateText } from '@/hooks/useDateText';
 
 interface ResolutionProps {
   value: Resolution | undefined;
@@ -27,7 +27,7 @@ export function ResolutionField(fieldProps: ResolutionProps & { label: string })
 
 function CaseVersion({ label, record }: { label: string; record: CaseRecord }): ReactElement {
   const { t } = useTranslation('backup');
-  const formatTimestamp = useTimestampText();
+  const { formatTimestamp } = useDateText();
   return (
     <Column grow>
       <AppText variant="label">{label}</AppText>

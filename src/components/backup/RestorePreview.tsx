@@ -9,7 +9,7 @@ import { HeroPanel } from '@/components/ui/HeroPanel';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import { useTimestampText } from '@/hooks/backup/useBackupSummary';
+import { useDateText } from '@/hooks/useDateText';
 import { useAppStore } from '@/hooks/useStores';
 import type { ValidatedBackup } from '@/stores/backup/validateBackup';
 import { createCaseStore } from '@/stores/caseStore';
@@ -34,7 +34,7 @@ export function RestorePreview({
   ...status
 }: RestorePreviewProps): ReactElement {
   const { t } = useTranslation('backup');
-  const formatTimestamp = useTimestampText();
+  const { formatTimestamp } = useDateText();
   const localCases = useAppStore(createCaseStore, (state) => state);
   const [comparisons] = useState(() => compareCases(backup.cases, localCases));
   const [resolutions, setResolutions] = useState<ReadonlyMap<string, Resolution>>(new Map());

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { RADII, SPACING } from '@/constants/theme';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useWorkingText } from '@/hooks/deadlines/useWorkingText';
+import { useDateText } from '@/hooks/useDateText';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import type { DeadlineProps } from './DeadlineChip';
@@ -29,7 +30,8 @@ export function DeadlineWorking({
 }: DeadlineWorkingProps): ReactElement {
   const { t } = useTranslation('deadlines');
   const styles = useStyles();
-  const { formatDateTime, formatLabel } = useDeadlineText();
+  const { formatLabel } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   const { lines, equation, notes } = useWorkingText(deadline);
   const { pause } = deadline.working;
   const resultTone = getUrgency(deadline, now) === 'overdue' ? 'red' : undefined;

@@ -17,8 +17,8 @@ import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { type ReminderValues, useReminderForm } from '@/hooks/reminders/useReminderForm';
-import { useReminderText } from '@/hooks/reminders/useReminderText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateText } from '@/hooks/useDateText';
 import { useNow } from '@/hooks/useNow';
 
 import { ReminderTargetOptions } from './ReminderTargetOptions';
@@ -33,7 +33,7 @@ export function ReminderForm({ record, reminderId }: ReminderFormProps): ReactEl
   const navigation = useAppNavigation();
   const now = useNow();
   const caseTitle = useCaseText(record).title;
-  const { formatDateTime } = useReminderText();
+  const { formatDateTime } = useDateText();
   const { storeReminder, deleteReminder } = useReminderActions(record.id);
   const [existing] = useState(() => record.reminders.find(({ id }) => id === reminderId));
   const [isFinished, setIsFinished] = useState(false);

@@ -9,6 +9,7 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Touchable } from '@/components/ui/Touchable';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useReminderText } from '@/hooks/reminders/useReminderText';
+import { useDateText } from '@/hooks/useDateText';
 
 const STATUS_APPEARANCES = {
   due: { icon: 'notifications', tone: 'amber' },
@@ -31,7 +32,8 @@ export function ReminderRow({
   onPress,
 }: ReminderRowProps): ReactElement {
   const { t } = useTranslation('reminders');
-  const { getTitle, formatDateTime, describeSchedule } = useReminderText();
+  const { getTitle, describeSchedule } = useReminderText();
+  const { formatDateTime } = useDateText();
   const { setDone } = useReminderActions(record.id);
   const { icon, tone } = STATUS_APPEARANCES[state.status];
   const title = caseTitle ?? getTitle(reminder);

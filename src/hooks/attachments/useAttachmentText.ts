@@ -6,7 +6,7 @@ import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import { useTranslation } from 'react-i18next';
 
 import { useEventText } from '@/hooks/cases/useEventText';
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 
 interface AttachmentText {
   /** "PDF · 1.2 MB". */
@@ -20,7 +20,7 @@ interface AttachmentText {
 export function useAttachmentText(record: CaseRecord): AttachmentText {
   const { t } = useTranslation('attachments');
   const { getEventText } = useEventText(record.direction);
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   const describeEvent = ({ type, date }: CaseEvent): string =>
     `${getEventText(type, 'title')} · ${formatDateTime({ date })}`;
   return {

@@ -1,22 +1,16 @@
 import { filterChangedCases } from '@arzi/core/backup/backupStatus';
-import { toLocalDateTime } from '@arzi/core/dates/calendarDate';
 import { useTranslation } from 'react-i18next';
 
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 import { useRecord } from '@/hooks/useRecord';
 import { useAppStore } from '@/hooks/useStores';
 import { createBackupStatusStore } from '@/stores/backup/backupStatusStore';
 import { createCaseStore } from '@/stores/caseStore';
 
-export function useTimestampText(): (timestamp: string) => string {
-  const { formatDateTime } = useDeadlineText();
-  return (timestamp) => formatDateTime(toLocalDateTime(new Date(timestamp)));
-}
-
 /** When the last backup was made, and how many cases it lacks. */
 export function useBackupSummary(): { lastBackupText: string; changesText: string | undefined } {
   const { t } = useTranslation('backup');
-  const formatTimestamp = useTimestampText();
+  const { formatTimestamp } = useDateText();
   const { value: status } = useRecord(createBackupStatusStore);
   const cases = useAppStore(createCaseStore, (state) => state.cases);
   const count = filterChangedCases([...cases.values()], status).length;

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useEventDetails } from '@/hooks/cases/useEventDetails';
 import { useEventText } from '@/hooks/cases/useEventText';
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useStores';
@@ -36,7 +36,7 @@ export function useCaseFile({
   const services = useServices();
   const { title } = useCaseText(record);
   const { getEventText } = useEventText(record.direction);
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   const getEventDetails = useEventDetails(record);
   const describeDocument = useDocumentText();
 

@@ -6,7 +6,7 @@ import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatRupees } from '@arzi/core/letters/formatRupees';
 import { useTranslation } from 'react-i18next';
 
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 
 /** The office that held the request until `transfer`. */
 function findTransferringOffice(record: CaseRecord, transfer: CaseEvent): string | undefined {
@@ -27,7 +27,7 @@ export function useEventDetails(
   record: CaseRecord,
 ): (event: CaseEvent, options?: DetailOptions) => string[] {
   const { t } = useTranslation(['events', 'deadlines', 'register']);
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   return (event, { omitsDate, omitsRemarks } = {}) => {
     const clauses = event.type === 'replied' ? event.refusalGrounds?.filter(isRefusalClause) : [];
     const summaryParts = [

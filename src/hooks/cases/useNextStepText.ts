@@ -4,14 +4,14 @@ import type { NextStepFacts } from '@arzi/core/deadlines/nextStepActions';
 import { formatRupees } from '@arzi/core/letters/formatRupees';
 import { useTranslation } from 'react-i18next';
 
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 
 export function useNextStepText(): (
   step: NextStepFacts,
   now: LocalDateTime,
 ) => { headline: string; description: string } {
   const { t } = useTranslation('nextStep');
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   return ({ kind, deadline, availableFrom, penalty }, now) => {
     const dates = {
       date: hasDate(deadline) ? formatDateTime(deadline, now) : undefined,

@@ -1,14 +1,11 @@
-import type { CalendarDate, LocalDateTime, TimeOfDay } from '@arzi/core/dates/calendarDate';
-import { formatDate, formatTime } from '@arzi/core/dates/formatDate';
+import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
 import { type Deadline, hasDate } from '@arzi/core/deadlines/deadline';
 import { getTimeLeft, getUrgency, hasPassed } from '@arzi/core/deadlines/timeLeft';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/hooks/useLanguage';
+import { useDateText } from '@/hooks/useDateText';
 
 interface DeadlineText {
-  /** "8 Mar 2026, 4:30 pm". With `now`, a date in the current year omits the year. */
-  formatDateTime: (value: { date: CalendarDate; time?: TimeOfDay }, now?: LocalDateTime) => string;
   /** "Reply due" or "Reply was due", for use beside a date. */
   formatLabel: (deadline: Deadline, now: LocalDateTime) => string;
   /** "Reply due 11 Jan". */
@@ -19,16 +16,9 @@ interface DeadlineText {
 
 export function useDeadlineText(): DeadlineText {
   const { t } = useTranslation('deadlines');
-  const language = useLanguage();
-
-  const formatDateTime: DeadlineText['formatDateTime'] = ({ date, time }, now) => {
-    const isCurrentYear = date.slice(0, 4) === now?.date.slice(0, 4);
-    const dateText = formatDate(date, language, isCurrentYear ? 'short' : 'medium');
-    return time ? `${dateText}, ${formatTime(time, language)}` : dateText;
-  };
+  const { formatDateTime } = useDateText();
 
   return {
-    formatDateTime,
     formatLabel(deadline, now) {
       const text = t(`kind.${deadline.kind}.${hasPassed(deadline, now) ? 'passed' : 'due'}`);
       return deadline.isEstimate ? t('estimate', { text }) : text;

@@ -4,9 +4,8 @@ import type { Deadline, WorkingStep } from '@arzi/core/deadlines/deadline';
 import { FEE_PAUSE_SECTION, HOURS_PER_DAY } from '@arzi/core/deadlines/periods';
 import { useTranslation } from 'react-i18next';
 
+import { useDateText } from '@/hooks/useDateText';
 import { useLanguage } from '@/hooks/useLanguage';
-
-import { useDeadlineText } from './useDeadlineText';
 
 export interface WorkingLine {
   label: string;
@@ -24,7 +23,7 @@ interface WorkingText {
 export function useWorkingText(deadline: Deadline): WorkingText {
   const { t } = useTranslation('deadlines');
   const language = useLanguage();
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   const {
     start,
     steps,

@@ -1,3 +1,4 @@
+import { compareDateTimes } from '@arzi/core/dates/calendarDate';
 import { summarizeReminders } from '@arzi/core/reminders/listReminders';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function useNotifications(): void {
     const { cases } = registry.resolve(createCaseStore).getState();
     const { latestDue } = summarizeReminders(cases.values(), now);
     const firesAt = latestDue?.state.firesAt;
-    if (!latestDue || firesAt?.date !== now.date || firesAt.time !== now.time) return;
+    if (!firesAt || compareDateTimes(firesAt, now) !== 0) return;
     showToast('reminder', t('banner.toast', { title: getTitle(latestDue.reminder) }), {
       label: t('openCase'),
       onPress: () => openCase(latestDue.record.id),

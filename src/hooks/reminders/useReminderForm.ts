@@ -15,9 +15,8 @@ import { useState } from 'react';
 import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDateText } from '@/hooks/useDateText';
 import { getNow } from '@/hooks/useNow';
-
-import { useReminderText } from './useReminderText';
 
 const DEFAULT_DAY_OFFSET = 7;
 const TIMING_FIELDS = ['target', 'date', 'time', 'leadDays'] as const;
@@ -54,7 +53,7 @@ export function useReminderForm(
   existing: Reminder | undefined,
 ): ReminderFormState {
   const { t } = useTranslation('reminders');
-  const { formatDateTime } = useReminderText();
+  const { formatDateTime } = useDateText();
   const [id] = useState(() => existing?.id ?? randomUUID());
   const [defaultValues] = useState(() => getInitialValues(record, existing));
 

@@ -1,5 +1,4 @@
-import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
-import { formatDate, formatTime } from '@arzi/core/dates/formatDate';
+import { formatDate } from '@arzi/core/dates/formatDate';
 import type { Reminder } from '@arzi/core/reminders/reminderSchema';
 import type { ReminderState } from '@arzi/core/reminders/reminderState';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 
 interface ReminderText {
   getTitle: (reminder: Pick<Reminder, 'target' | 'label'>) => string;
-  formatDateTime: (dateTime: LocalDateTime) => string;
   /** The lead time and the due date, or the reason that there is no date. */
   describeSchedule: (reminder: Pick<Reminder, 'leadDays'>, state: ReminderState) => string;
 }
@@ -20,11 +18,6 @@ export function useReminderText(): ReminderText {
     getTitle: ({ target, label }) =>
       label ||
       (target.type === 'deadline' ? t(`deadlines:kind.${target.kind}.name`) : t('defaultTitle')),
-    formatDateTime: ({ date, time }) =>
-      t('dateTime', {
-        date: formatDate(date, language, 'medium'),
-        time: formatTime(time, language),
-      }),
     describeSchedule({ leadDays }, state) {
       if (!state.dueAt) return t(`schedule.${state.status}`);
       const date = formatDate(state.dueAt.date, language, 'dayMonth');

@@ -1,5 +1,5 @@
 import { toInstant } from '@arzi/core/dates/calendarDate';
-import { formatDate, formatTime } from '@arzi/core/dates/formatDate';
+import { formatDateTime } from '@arzi/core/dates/formatDate';
 import type { Language } from '@arzi/core/language';
 import type { NotificationItem, PlannedNotification } from '@arzi/core/reminders/notificationPlan';
 import type { TFunction } from 'i18next';
@@ -15,11 +15,10 @@ function describeItem(
   { deadlineKind, dueAt, deadlineTime, leadDays }: NotificationItem,
   { t, language }: NotificationWording,
 ): string {
-  const date = formatDate(dueAt.date, language, 'dayMonth');
   return t('notification.item', {
     subject: deadlineKind ? t(`deadlines:kind.${deadlineKind}.name`) : t('defaultTitle'),
     timeLeft: leadDays ? t('notification.daysLeft', { count: leadDays }) : t('notification.today'),
-    date: deadlineTime ? t('dateTime', { date, time: formatTime(deadlineTime, language) }) : date,
+    date: formatDateTime({ date: dueAt.date, time: deadlineTime }, language, 'dayMonth'),
   });
 }
 

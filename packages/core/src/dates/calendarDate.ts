@@ -15,6 +15,11 @@ export interface LocalDateTime {
   time: TimeOfDay;
 }
 
+export interface DateWithOptionalTime {
+  date: CalendarDate;
+  time?: TimeOfDay;
+}
+
 export function toCalendarDate(instant: Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }
@@ -41,4 +46,8 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
 /** Sort comparator for two ISO 8601 values of one format: dates, times or UTC timestamps. */
 export function compareDates(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
+}
+
+export function compareDateTimes(left: LocalDateTime, right: LocalDateTime): number {
+  return compareDates(left.date, right.date) || compareDates(left.time, right.time);
 }

@@ -1,5 +1,5 @@
 import type { Language, Localized } from '../language';
-import type { CalendarDate, TimeOfDay } from './calendarDate';
+import type { CalendarDate, DateWithOptionalTime, TimeOfDay } from './calendarDate';
 
 interface CalendarWording {
   months: string[];
@@ -57,4 +57,14 @@ export function formatDate(
 export function formatTime(time: TimeOfDay, language: Language): string {
   const hour = Number(time.slice(0, 2));
   return CALENDAR_WORDING[language].formatTime(`${hour % 12 || 12}:${time.slice(3)}`, hour);
+}
+
+/** "8 Mar 2026, 4:30 pm", or only the date when `time` is absent. */
+export function formatDateTime(
+  { date, time }: DateWithOptionalTime,
+  language: Language,
+  style: DateStyle,
+): string {
+  const dateText = formatDate(date, language, style);
+  return time ? `${dateText}, ${formatTime(time, language)}` : dateText;
 }

@@ -1,5 +1,5 @@
 import type { CaseRecord } from '../cases/caseSchema';
-import { compareDates, type LocalDateTime } from '../dates/calendarDate';
+import { compareDateTimes, type LocalDateTime } from '../dates/calendarDate';
 import type { Reminder } from './reminderSchema';
 import { getReminderState, type ReminderState, type ReminderStatus } from './reminderState';
 
@@ -20,9 +20,7 @@ const STATUS_RANKS: Record<ReminderStatus, number> = {
 function compareStates(left: ReminderState, right: ReminderState): number {
   if (left.status !== right.status) return STATUS_RANKS[left.status] - STATUS_RANKS[right.status];
   if (!left.firesAt || !right.firesAt) return 0;
-  const order =
-    compareDates(left.firesAt.date, right.firesAt.date) ||
-    compareDates(left.firesAt.time, right.firesAt.time);
+  const order = compareDateTimes(left.firesAt, right.firesAt);
   return left.status === 'upcoming' ? order : -order;
 }
 

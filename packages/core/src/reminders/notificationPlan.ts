@@ -1,5 +1,5 @@
 import type { CaseRecord } from '../cases/caseSchema';
-import { compareDates, type LocalDateTime, type TimeOfDay } from '../dates/calendarDate';
+import { compareDateTimes, type LocalDateTime, type TimeOfDay } from '../dates/calendarDate';
 import type { DeadlineKind } from '../deadlines/deadlineKinds';
 import { findCurrentDeadline } from '../deadlines/openDeadlines';
 import type { LeadDays } from './reminderSchema';
@@ -78,9 +78,7 @@ export function planNotifications(
     .flatMap((record) => planCaseNotifications(record, now))
     .sort(
       (left, right) =>
-        compareDates(left.firesAt.date, right.firesAt.date) ||
-        compareDates(left.firesAt.time, right.firesAt.time) ||
-        (left.id < right.id ? -1 : 1),
+        compareDateTimes(left.firesAt, right.firesAt) || (left.id < right.id ? -1 : 1),
     );
   const firesAt = notifications[maxCount - 1]?.firesAt;
   if (!firesAt || notifications.length === maxCount) return notifications;

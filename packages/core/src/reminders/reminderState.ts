@@ -1,7 +1,12 @@
 import { getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { saveReminder } from '../cases/updateCase';
-import { addCalendarDays, type CalendarDate, type LocalDateTime } from '../dates/calendarDate';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  compareDateTimes,
+  type LocalDateTime,
+} from '../dates/calendarDate';
 import type { Deadline } from '../deadlines/deadline';
 import { findCurrentDeadline } from '../deadlines/openDeadlines';
 import type { LeadDays, Reminder } from './reminderSchema';
@@ -45,7 +50,7 @@ export function getReminderState(
   const firingTime = leadDays === 0 && dueAt.time < time ? dueAt.time : time;
   const firesAt = { date: getFiringDate(due.date, leadDays), time: firingTime };
   if (doneForDate === due.date) return { status: 'done', dueAt, firesAt };
-  const isUpcoming = firesAt.date === now.date ? firesAt.time > now.time : firesAt.date > now.date;
+  const isUpcoming = compareDateTimes(firesAt, now) > 0;
   return { status: isUpcoming ? 'upcoming' : 'due', dueAt, firesAt };
 }
 

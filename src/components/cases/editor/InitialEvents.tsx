@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 
 /** The events with which a new case starts. They can be edited once it is saved. */
 export function InitialEvents({ events }: { events: CaseEvent[] }): ReactElement | null {
   const { t } = useTranslation('events');
-  const { formatDateTime } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   if (events.length === 0) return null;
   return (
     <SurfaceCard>

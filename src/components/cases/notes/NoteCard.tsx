@@ -1,6 +1,5 @@
 import type { Note } from '@arzi/core/cases/caseSchema';
 import { removeNote } from '@arzi/core/cases/updateCase';
-import { toLocalDateTime } from '@arzi/core/dates/calendarDate';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +10,8 @@ import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
-import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDateText } from '@/hooks/useDateText';
 
 export const NoteCard = memo(function NoteCard({
   caseId,
@@ -24,13 +23,13 @@ export const NoteCard = memo(function NoteCard({
   const { t } = useTranslation(['cases', 'common']);
   const navigation = useAppNavigation();
   const applyUpdate = useCaseUpdate(caseId);
-  const { formatDateTime } = useDeadlineText();
+  const { formatTimestamp } = useDateText();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <SurfaceCard testID="note-card" style={{ gap: 0, paddingTop: SPACING.xs }}>
       <Row gap="xs" style={{ marginRight: -SPACING.sm }}>
         <AppText grow variant="caption" color="onSurfaceMuted">
-          {formatDateTime(toLocalDateTime(new Date(note.createdAt)))}
+          {formatTimestamp(note.createdAt)}
         </AppText>
         <IconButton
           plain

@@ -9,12 +9,14 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
+import { useDateText } from '@/hooks/useDateText';
 import { useNow } from '@/hooks/useNow';
 
 export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): ReactElement {
   const { t } = useTranslation(['guide', 'deadlines']);
   const now = useNow();
-  const { formatDateTime, formatSummary } = useDeadlineText();
+  const { formatSummary } = useDeadlineText();
+  const { formatDateTime } = useDateText();
   return (
     <>
       <GroupHeading title={t('calculator.results')} />
