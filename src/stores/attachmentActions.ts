@@ -2,14 +2,11 @@ import { addAttachment, removeAttachment } from '@arzi/core/attachments/attachme
 import type { Attachment } from '@arzi/core/attachments/attachmentSchema';
 import type { ByteSource } from '@arzi/core/attachments/byteSource';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
 
 import { writeAttachment } from '@/services/storage/attachmentRepository';
 
 import { createAttachmentQueue } from './attachmentQueue';
 import { createCaseStore } from './caseStore';
-import { createRecordStore, type RecordState } from './recordStore';
 import type { StoreRegistry } from './storeRegistry';
 
 type AttachmentFields = Pick<Attachment, 'kind' | 'name' | 'eventId'>;
@@ -34,18 +31,4 @@ export function createAttachmentActions(registry: StoreRegistry): AttachmentActi
     deleteAttachment: (caseId, attachmentId) =>
       runExclusive(() => updateCase(caseId, (record) => removeAttachment(record, attachmentId))),
   };
-}
-
-const photoTargetSchema = z.object({ caseId: z.string(), eventId: z.string() }).partial();
-
-/** Where the photo now being taken belongs. Android may destroy the app while the camera is open. */
-export function createPhotoTargetStore({
-  services,
-}: StoreRegistry): StoreApi<RecordState<z.infer<typeof photoTargetSchema>>> {
-  return createRecordStore(services.keyValueStore, {
-    key: 'attachmentPhotoTarget',
-    schemaVersion: 1,
-    schema: photoTargetSchema,
-    createDefault: () => ({}),
-  });
 }

@@ -6,7 +6,7 @@ import { type AppRuntime, AppRuntimeContext } from '@/hooks/useStores';
 import { clearCacheAtLaunch } from '@/services/media/pickerSession';
 import type { Services } from '@/services/platform/services';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
-import { createAppLockSettingsStore } from '@/stores/appLockStore';
+import { createAppLockSettingsStore } from '@/stores/appLockSettingsStore';
 import { createAttachmentQueue } from '@/stores/attachmentQueue';
 import { createCaseStore } from '@/stores/caseStore';
 import { createProfileStore } from '@/stores/profileStore';

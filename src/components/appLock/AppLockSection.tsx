@@ -15,10 +15,10 @@ import { useAppStore } from '@/hooks/useStores';
 import {
   type AppLockSettings,
   createAppLockSettingsStore,
-  isAccessGranted,
   isLockEnabled,
   LOCK_DELAY_MINUTES,
-} from '@/stores/appLockStore';
+} from '@/stores/appLockSettingsStore';
+import { isAccessGranted } from '@/stores/appLockStore';
 
 export function AppLockSection(): ReactElement {
   const { t } = useTranslation('appLock');

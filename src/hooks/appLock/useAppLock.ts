@@ -5,11 +5,8 @@ import { BackHandler, Keyboard } from 'react-native';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useAppStore, useServices } from '@/hooks/useStores';
 import { deferToasts, showToast } from '@/services/toast';
-import {
-  createAppLockSettingsStore,
-  createAppLockStore,
-  isLockEnabled,
-} from '@/stores/appLockStore';
+import { createAppLockSettingsStore, isLockEnabled } from '@/stores/appLockSettingsStore';
+import { createAppLockStore } from '@/stores/appLockStore';
 
 import { useAuthenticate } from './useAuthenticate';
 

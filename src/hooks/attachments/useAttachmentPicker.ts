@@ -17,7 +17,8 @@ import {
 import type { CachedFile } from '@/services/platform/fileExchange';
 import type { MediaFile } from '@/services/platform/mediaCache';
 import { showToast } from '@/services/toast';
-import { createAttachmentActions, createPhotoTargetStore } from '@/stores/attachmentActions';
+import { createAttachmentActions } from '@/stores/attachmentActions';
+import { createPhotoTargetStore } from '@/stores/photoTargetStore';
 
 interface AttachmentPicker {
   isBusy: boolean;

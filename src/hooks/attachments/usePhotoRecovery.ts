@@ -2,7 +2,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppStore } from '@/hooks/useStores';
-import { createPhotoTargetStore } from '@/stores/attachmentActions';
+import { createPhotoTargetStore } from '@/stores/photoTargetStore';
 
 import { useAttachmentPicker } from './useAttachmentPicker';
 

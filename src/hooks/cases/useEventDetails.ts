@@ -1,21 +1,11 @@
-import { getWholeTransfers } from '@arzi/core/cases/caseFacts';
+import { findTransferringOffice } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import { isRefusalClause } from '@arzi/core/cases/refusalGrounds';
-import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatRupees } from '@arzi/core/letters/formatRupees';
 import { useTranslation } from 'react-i18next';
 
 import { useDateText } from '@/hooks/useDateText';
-
-/** The office that held the request until `transfer`. */
-function findTransferringOffice(record: CaseRecord, transfer: CaseEvent): string | undefined {
-  const timeline = getTimeline(record);
-  const previousTransfer = getWholeTransfers(record).findLast(
-    (candidate) => timeline.indexOf(candidate) < timeline.indexOf(transfer),
-  );
-  return previousTransfer ? previousTransfer.officeName : record.authorityName;
-}
 
 interface DetailOptions {
   omitsDate?: boolean;

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { CaseRecord, Question } from './caseSchema';
-import type { EventOf } from './eventSchema';
+import type { CaseEvent, EventOf } from './eventSchema';
 import { memoizeByCase } from './memoizeByCase';
-import { filterEvents, findFirstEvent } from './timeline';
+import { filterEvents, findFirstEvent, getTimeline } from './timeline';
 
 export const CASE_STATUSES = [
   'draft',
@@ -37,6 +37,18 @@ export function findFiling(record: CaseRecord): EventOf<'filed' | 'received'> | 
 
 export function getWholeTransfers(record: CaseRecord): EventOf<'transferred'>[] {
   return filterEvents(record, 'transferred').filter((transfer) => !transfer.isPartial);
+}
+
+/** The office that held the request until `transfer`. */
+export function findTransferringOffice(
+  record: CaseRecord,
+  transfer: CaseEvent,
+): string | undefined {
+  const timeline = getTimeline(record);
+  const previousTransfer = getWholeTransfers(record).findLast(
+    (candidate) => timeline.indexOf(candidate) < timeline.indexOf(transfer),
+  );
+  return previousTransfer ? previousTransfer.officeName : record.authorityName;
 }
 
 /** Whether a second appeal is filed and not returned. On one date, the counts decide. */

@@ -1,3 +1,5 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import { getCaseFacts } from './caseFacts';
 import type { CaseRecord } from './caseSchema';
 import type { CaseEvent, EventType } from './eventSchema';
 import { parseRupees } from './parseRupees';
@@ -53,6 +55,17 @@ export function getEventFormFields(record: CaseRecord, type: EventType): EventFo
   return (['date', ...(SPECIFIC_FIELDS[type] ?? []), 'referenceNumber', 'remarks'] as const).filter(
     (field) => !isOmitted[field],
   );
+}
+
+/** `today`, or an empty string where the user must enter the date. */
+export function getDefaultEventDate(
+  record: CaseRecord,
+  type: EventType,
+  today: CalendarDate,
+): CalendarDate {
+  // A delivery is usually looked up days later, and a default of today would restart the reply clock.
+  const { filedOn = today } = getCaseFacts(record);
+  return type === 'hearingScheduled' || (type === 'received' && filedOn < today) ? '' : today;
 }
 
 export function toEventFormValues(event: CaseEvent): EventFormValues {

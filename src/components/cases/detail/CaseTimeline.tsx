@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EventAttachments } from '@/components/attachments/EventAttachments';
-import { CaseDeadline } from '@/components/deadlines/DeadlineCard';
 import { DeadlineChip } from '@/components/deadlines/DeadlineChip';
+import { TimelineDeadline } from '@/components/deadlines/TimelineDeadline';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
@@ -60,7 +60,7 @@ export function CaseTimeline({ record }: { record: CaseRecord }): ReactElement {
                   {deadline && <DeadlineChip deadline={deadline} now={now} />}
                 </TimelineEvent>
               ) : (
-                <CaseDeadline record={record} deadline={deadline} />
+                <TimelineDeadline record={record} deadline={deadline} />
               )}
               {event && <EventAttachments record={record} event={event} />}
             </Column>

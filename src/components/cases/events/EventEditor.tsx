@@ -1,6 +1,6 @@
 import { getAllowedEventTypes } from '@arzi/core/cases/allowedEvents';
-import { getCaseFacts } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { getDefaultEventDate } from '@arzi/core/cases/eventForm';
 import type { CaseEvent, EventType } from '@arzi/core/cases/eventSchema';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
@@ -20,10 +20,7 @@ function getInitialEvent({ record, type, eventId }: EventEditorProps): CaseEvent
   if (eventId) return record.events.find(({ id }) => id === eventId);
   const now = getNow();
   if (!type || !getAllowedEventTypes(record, now).includes(type)) return undefined;
-  // A delivery is usually looked up days later, and a default of today would restart the reply clock.
-  const { filedOn = now.date } = getCaseFacts(record);
-  const isDateUnknown = type === 'hearingScheduled' || (type === 'received' && filedOn < now.date);
-  return { id: randomUUID(), type, date: isDateUnknown ? '' : now.date };
+  return { id: randomUUID(), type, date: getDefaultEventDate(record, type, now.date) };
 }
 
 /** The form for the requested event, or the choice of events if the case cannot take that one. */

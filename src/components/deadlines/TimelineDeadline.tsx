@@ -1,13 +1,12 @@
-import { getAllowedEventTypes } from '@arzi/core/cases/allowedEvents';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { Deadline } from '@arzi/core/deadlines/deadline';
 import { isComputedDeadlineKind } from '@arzi/core/deadlines/deadlineKinds';
+import { findMissingReceiptType, lacksStartTime } from '@arzi/core/deadlines/missingFacts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
-import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -17,24 +16,20 @@ import { DeadlineChip } from './DeadlineChip';
 import { DeadlineEditor } from './DeadlineEditor';
 import { DeadlineWorking } from './DeadlineWorking';
 
-interface CaseDeadlineProps {
+interface TimelineDeadlineProps {
   record: CaseRecord;
   deadline: Deadline;
 }
 
 /** A case's deadline with its working, and the ways to correct it. */
-export function CaseDeadline({ record, deadline }: CaseDeadlineProps): ReactElement {
+export function TimelineDeadline({ record, deadline }: TimelineDeadlineProps): ReactElement {
   const { t } = useTranslation('deadlines');
   const navigation = useAppNavigation();
   const now = useNow();
   const [isEditing, setIsEditing] = useState(false);
-  const { kind, isEstimate, isProjection, isEdited, working } = deadline;
+  const { kind, working } = deadline;
   const name = t(`kind.${kind}.name`);
-  const receiptType = kind === 'representation' ? 'thirdPartyNoticeReceived' : 'received';
-  const lacksReceipt =
-    isEstimate && !isProjection && getAllowedEventTypes(record, now).includes(receiptType);
-  const lacksTime =
-    kind === 'reply' && record.lifeOrLiberty && !deadline.time && !isEdited && !working.pause;
+  const receiptType = findMissingReceiptType(record, deadline, now);
   const editStartEvent = (): void =>
     navigation.navigate('EventEditor', { caseId: record.id, eventId: working.start.eventId });
   return (
@@ -57,7 +52,7 @@ export function CaseDeadline({ record, deadline }: CaseDeadlineProps): ReactElem
           />
         }
       >
-        {lacksReceipt && (
+        {receiptType && (
           <TextButton
             icon="add-circle-outline"
             label={t('addReceipt')}
@@ -66,7 +61,7 @@ export function CaseDeadline({ record, deadline }: CaseDeadlineProps): ReactElem
             }
           />
         )}
-        {lacksTime && !lacksReceipt && (
+        {!receiptType && lacksStartTime(record, deadline) && (
           <TextButton icon="time-outline" label={t('addTime')} onPress={editStartEvent} />
         )}
       </DeadlineWorking>
@@ -78,13 +73,5 @@ export function CaseDeadline({ record, deadline }: CaseDeadlineProps): ReactElem
         />
       )}
     </Column>
-  );
-}
-
-export function DeadlineCard(props: CaseDeadlineProps): ReactElement {
-  return (
-    <SurfaceCard>
-      <CaseDeadline {...props} />
-    </SurfaceCard>
   );
 }
