@@ -1,4 +1,5 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import type { ReminderValues } from '@arzi/core/reminders/reminderForm';
 import { LEAD_DAY_OPTIONS, MAX_REMINDER_LABEL_LENGTH } from '@arzi/core/reminders/reminderSchema';
 import { getReminderState } from '@arzi/core/reminders/reminderState';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -16,7 +17,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
-import { type ReminderValues, useReminderForm } from '@/hooks/reminders/useReminderForm';
+import { useReminderForm } from '@/hooks/reminders/useReminderForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDateText } from '@/hooks/useDateText';
 import { useNow } from '@/hooks/useNow';

@@ -2,13 +2,13 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { formatDate } from '@arzi/core/dates/formatDate';
 import { findCurrentDeadline, getCurrentDeadlines } from '@arzi/core/deadlines/openDeadlines';
 import { hasPassed } from '@arzi/core/deadlines/timeLeft';
+import type { ReminderValues } from '@arzi/core/reminders/reminderForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
-import type { ReminderValues } from '@/hooks/reminders/useReminderForm';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 

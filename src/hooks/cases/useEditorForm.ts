@@ -1,4 +1,3 @@
-import { toNestErrors } from '@hookform/resolvers';
 import { useRef, useState } from 'react';
 import {
   type Control,
@@ -8,6 +7,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 
+import { createResolver, type FieldMessage } from '@/hooks/forms/createResolver';
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
 import type { FormDraftKey } from '@/stores/formDraftStore';
 
@@ -31,29 +31,16 @@ export interface EditorForm<Values extends FieldValues> {
   submit: (write: (values: Values) => Promise<void>) => Promise<boolean>;
 }
 
-/**
- * A form with a Save button. `validate` returns pairs of a field's path and its message. With a
- * `draftKey`, unsaved values outlive the process.
- */
+/** A form with a Save button. With a `draftKey`, unsaved values outlive the process. */
 export function useEditorForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
-  validate: (values: Values) => (readonly [string, string])[],
+  validate: (values: Values) => FieldMessage[],
   draftKey?: FormDraftKey,
 ): EditorForm<Values> {
   const getErrorMessage = useSaveErrorMessage();
   const [saveError, setSaveError] = useState<string>();
   const isSaved = useRef(false);
-  const form = useForm<Values>({
-    defaultValues,
-    resolver(values, _context, options) {
-      const errors = validate(values).map(
-        ([path, message]) => [path, { type: 'validate', message }] as const,
-      );
-      if (errors.length === 0) return { values, errors: {} };
-      // Reversed, so that the first message for a field is the one kept.
-      return { values: {}, errors: toNestErrors(Object.fromEntries(errors.reverse()), options) };
-    },
-  });
+  const form = useForm<Values>({ defaultValues, resolver: createResolver(validate) });
   const { control, handleSubmit, formState } = form;
   const { isRestored, removeDraft } = useFormDraft(form, draftKey);
   return {

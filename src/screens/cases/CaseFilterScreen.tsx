@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type ResolverResult, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FilterFields } from '@/components/cases/desk/FilterFields';
@@ -8,6 +8,7 @@ import { ErrorScope } from '@/components/ui/ErrorText';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { useDeskView } from '@/hooks/desk/useDeskView';
+import { createResolver } from '@/hooks/forms/createResolver';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useErrorScroll } from '@/hooks/useErrorScroll';
 import { DEFAULT_DESK_VIEW, type DeskView } from '@/stores/deskViewStore';
@@ -19,10 +20,9 @@ export default function CaseFilterScreen(): ReactElement {
   const { view, updateView } = useDeskView();
   const { control, handleSubmit, reset } = useForm<DeskView>({
     defaultValues: view,
-    resolver: (values): ResolverResult<DeskView> =>
-      values.endDate && values.endDate < values.startDate
-        ? { values: {}, errors: { endDate: { type: 'min', message: t('filter.reversedRange') } } }
-        : { values, errors: {} },
+    resolver: createResolver(({ startDate, endDate }) =>
+      endDate && endDate < startDate ? [['endDate', t('filter.reversedRange')]] : [],
+    ),
   });
 
   function applyView(values: DeskView): void {
