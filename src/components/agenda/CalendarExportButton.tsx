@@ -34,7 +34,7 @@ export function CalendarExportButton({
           title={t('export.title', { count: entries.length })}
           message={t('export.message')}
           confirmLabel={t('export.confirm')}
-          onConfirm={() => runAfterOverlayCloses(() => void shareCalendar(entries))}
+          onConfirm={() => runAfterOverlayCloses(() => shareCalendar(entries))}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,9 +1,10 @@
 import { renderCaseFileHtml } from '@arzi/core/caseFile/renderCaseFile';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { type CaseFileSelection, useCaseFile } from '@/hooks/caseFile/useCaseFile';
 import { getNow } from '@/hooks/useNow';
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { useServices } from '@/hooks/useStores';
 
 const ACTIONS = [
@@ -28,17 +29,11 @@ export function CaseFileActions({
 }: CaseFileActionsProps): ReactElement[] {
   const { documentExporter } = useServices();
   const buildCaseFile = useCaseFile(selection);
-  const [pendingMethod, setPendingMethod] = useState<ExportMethod>();
+  const { pendingName: pendingMethod, runTask } = usePendingTask<ExportMethod>();
 
-  function exportCaseFile(method: ExportMethod): void {
+  async function exportCaseFile(method: ExportMethod): Promise<void> {
     const fileName = `rti-case-file-${getNow().date}.pdf`;
-    setPendingMethod(method);
-    void buildCaseFile()
-      .then((caseFile) =>
-        documentExporter[method]({ html: renderCaseFileHtml(caseFile), fileName }),
-      )
-      .catch(onFailure)
-      .finally(() => setPendingMethod(undefined));
+    await documentExporter[method]({ html: renderCaseFileHtml(await buildCaseFile()), fileName });
   }
 
   return ACTIONS.map(({ method, ...appearance }) => (
@@ -49,7 +44,7 @@ export function CaseFileActions({
       label={labels[method]}
       busy={pendingMethod === method}
       disabled={disabled || pendingMethod !== undefined}
-      onPress={() => exportCaseFile(method)}
+      onPress={() => runTask(method, () => exportCaseFile(method), onFailure)}
     />
   ));
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
-import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonCards } from '@/components/ui/SkeletonCards';
-import { useCase, useCaseActions, useCaseLoadStatus } from '@/hooks/useCase';
+import { useCase, useCaseLoadStatus } from '@/hooks/useCase';
+
+import { PendingCases } from './PendingCases';
 
 interface CaseLoaderProps {
   caseId: string;
@@ -18,12 +18,10 @@ export function CaseLoader({ caseId, children }: CaseLoaderProps): ReactElement 
   const { t } = useTranslation();
   const record = useCase(caseId);
   const status = useCaseLoadStatus();
-  const { reload } = useCaseActions();
   if (record) return children(record);
   return (
     <Screen>
-      {status === 'loading' && <SkeletonCards />}
-      {status === 'failed' && <LoadFailure onRetry={() => void reload()} />}
+      <PendingCases status={status} />
       {status === 'ready' && (
         <EmptyPlaceholder
           icon="folder-open-outline"

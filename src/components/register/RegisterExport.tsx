@@ -8,14 +8,14 @@ import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useCaseList } from '@/hooks/cases/useCaseList';
-import { useShareCsv } from '@/hooks/register/useShareCsv';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useShareFile } from '@/hooks/useShareFile';
 
 export function RegisterExport(): ReactElement {
   const { t } = useTranslation('register');
   const language = useLanguage();
   const { records, now } = useCaseList();
-  const { isSharing, shareCsv } = useShareCsv();
+  const { isSharing, shareFile } = useShareFile('text/csv', t('shareFailure'));
   const [includesNotes, setIncludesNotes] = useState(false);
   const count = records.filter(isInRegister).length;
   if (count === 0) return <InlineNotice message={t('export.empty')} />;
@@ -33,7 +33,7 @@ export function RegisterExport(): ReactElement {
         label={t('export.action')}
         busy={isSharing}
         onPress={() =>
-          void shareCsv(`arzi-register-${now.date}.csv`, () =>
+          shareFile(`arzi-register-${now.date}.csv`, () =>
             exportRegister(records, { language, now, includesNotes }),
           )
         }

@@ -17,8 +17,8 @@ import { RowGroup } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { useFigureText } from '@/hooks/register/useFigureText';
 import { useSection25Figures } from '@/hooks/register/useSection25Figures';
-import { useShareCsv } from '@/hooks/register/useShareCsv';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useShareFile } from '@/hooks/useShareFile';
 
 function FigureRow({ label, value }: { label: string; value: number }): ReactElement {
   const color = value === 0 ? 'onSurfaceMuted' : 'onSurface';
@@ -38,7 +38,7 @@ export function Section25Figures(): ReactElement {
   const { t } = useTranslation('register');
   const navigation = useAppNavigation();
   const { getFigureLabel, formatPeriod } = useFigureText();
-  const { isSharing, shareCsv } = useShareCsv();
+  const { isSharing, shareFile } = useShareFile('text/csv', t('shareFailure'));
   const { kind, setKind, periods, period, setPeriodStart, isRunning, groups } =
     useSection25Figures();
   if (!period) {
@@ -77,7 +77,7 @@ export function Section25Figures(): ReactElement {
           label={t('figures.export')}
           busy={isSharing}
           onPress={() =>
-            void shareCsv(`arzi-section-25-${period.start}-to-${period.end}.csv`, buildCsv)
+            shareFile(`arzi-section-25-${period.start}-to-${period.end}.csv`, buildCsv)
           }
         />
       }

@@ -2,27 +2,24 @@ import type { AgendaEntry } from '@arzi/core/agenda/agenda';
 import { type CalendarEvent, renderCalendar } from '@arzi/core/agenda/renderCalendar';
 import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeCase } from '@/hooks/cases/useCaseText';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useServices } from '@/hooks/useStores';
-import { showToast } from '@/services/toast';
+import { useShareFile } from '@/hooks/useShareFile';
 
 import { useAgendaLabel } from './useAgendaLabel';
 
 interface CalendarExport {
   isSharing: boolean;
-  shareCalendar: (entries: AgendaEntry[]) => Promise<void>;
+  shareCalendar: (entries: AgendaEntry[]) => void;
 }
 
 export function useCalendarExport(now: LocalDateTime): CalendarExport {
   const { t } = useTranslation('agenda');
   const { t: translateCases } = useTranslation('cases');
-  const { fileExchange } = useServices();
   const formatEntryLabel = useAgendaLabel(now);
-  const [isSharing, setIsSharing] = useState(false);
+  const { isSharing, shareFile } = useShareFile('text/calendar', t('export.failure'));
   const description = t('export.description', { date: formatDate(now.date, useLanguage()) });
 
   function createEvent(entry: AgendaEntry): CalendarEvent {
@@ -31,18 +28,10 @@ export function useCalendarExport(now: LocalDateTime): CalendarExport {
     return { id, date, time, summary, description };
   }
 
-  async function shareCalendar(entries: AgendaEntry[]): Promise<void> {
-    setIsSharing(true);
-    try {
-      await fileExchange.shareFile({
-        fileName: `arzi-agenda-${now.date}.ics`,
-        mimeType: 'text/calendar',
-        chunks: [new TextEncoder().encode(renderCalendar(entries.map(createEvent), new Date()))],
-      });
-    } catch {
-      showToast('error', t('export.failure'));
-    }
-    setIsSharing(false);
+  function shareCalendar(entries: AgendaEntry[]): void {
+    shareFile(`arzi-agenda-${now.date}.ics`, () =>
+      new TextEncoder().encode(renderCalendar(entries.map(createEvent), new Date())),
+    );
   }
 
   return { isSharing, shareCalendar };

@@ -1,7 +1,7 @@
 import type { Attachment } from '@arzi/core/attachments/attachmentSchema';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { useReportedSave } from '@/hooks/useReportedSave';
 import { useAppRuntime } from '@/hooks/useStores';
 import { readAttachment, UnreadableAttachmentError } from '@/services/storage/attachmentRepository';
@@ -26,23 +26,25 @@ export function useAttachmentActions(caseId: string, attachment: Attachment): At
   const { t } = useTranslation('attachments');
   const { resolve, services } = useAppRuntime().registry;
   const reportSave = useReportedSave();
-  const [pendingMethod, setPendingMethod] = useState<ExportMethod>();
+  const { pendingName: pendingMethod, runTask } = usePendingTask<ExportMethod>();
   const { extension, mimeType } = FILE_TYPES[attachment.kind];
   const fileName = `rti-${attachment.id.slice(0, 8)}.${extension}`;
+  async function exportFile(method: ExportMethod): Promise<void> {
+    const chunks = await readAttachment(services, caseId, attachment);
+    await services.fileExchange[method]({ fileName, mimeType, chunks });
+  }
+
   return {
     pendingMethod,
-    exportAttachment(method) {
-      setPendingMethod(method);
-      void readAttachment(services, caseId, attachment)
-        .then((chunks) => services.fileExchange[method]({ fileName, mimeType, chunks }))
-        .catch((error) =>
-          showToast(
-            'error',
-            t(`fault.${error instanceof UnreadableAttachmentError ? 'unreadable' : method}`),
-          ),
-        )
-        .finally(() => setPendingMethod(undefined));
-    },
+    exportAttachment: (method) =>
+      runTask(
+        method,
+        () => exportFile(method),
+        (error) => {
+          const fault = error instanceof UnreadableAttachmentError ? 'unreadable' : method;
+          showToast('error', t(`fault.${fault}`));
+        },
+      ),
     deleteAttachment: () =>
       reportSave(resolve(createAttachmentActions).deleteAttachment(caseId, attachment.id)),
   };

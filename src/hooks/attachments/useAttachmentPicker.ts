@@ -3,9 +3,9 @@ import { type Attachment, MAX_ATTACHMENT_BYTES } from '@arzi/core/attachments/at
 import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import { validateAttachmentFile } from '@arzi/core/attachments/validateFile';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { useReportedSave } from '@/hooks/useReportedSave';
 import { useAppRuntime } from '@/hooks/useStores';
 import {
@@ -31,7 +31,7 @@ export function useAttachmentPicker(record: CaseRecord, eventId?: string): Attac
   const { t } = useTranslation(['attachments', 'common']);
   const { resolve, services } = useAppRuntime().registry;
   const reportSave = useReportedSave();
-  const [isBusy, setIsBusy] = useState(false);
+  const { pendingName, runTask } = usePendingTask();
 
   async function attachFile(
     file: CachedFile,
@@ -83,13 +83,8 @@ export function useAttachmentPicker(record: CaseRecord, eventId?: string): Attac
   }
 
   return {
-    isBusy,
-    openPicker(source) {
-      setIsBusy(true);
-      void pickAndAttach(source)
-        .catch(reportFailure)
-        .finally(() => setIsBusy(false));
-    },
+    isBusy: pendingName !== undefined,
+    openPicker: (source) => runTask(source, () => pickAndAttach(source), reportFailure),
     attachInterruptedPhoto(targetEventId) {
       recoverPhoto(services)
         .then((photo) => attachPhoto(photo, targetEventId))

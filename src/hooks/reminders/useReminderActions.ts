@@ -3,11 +3,9 @@ import type { Reminder } from '@arzi/core/reminders/reminderSchema';
 import { setReminderDone } from '@arzi/core/reminders/reminderState';
 import { useTranslation } from 'react-i18next';
 
-import { useCaseActions } from '@/hooks/useCase';
+import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
 import { getNow } from '@/hooks/useNow';
-import { useReportedSave } from '@/hooks/useReportedSave';
 import { showToast } from '@/services/toast';
-import type { CaseUpdate } from '@/stores/caseStore';
 
 import { useDeliveryRequest } from './useDeliveryRequest';
 
@@ -20,11 +18,8 @@ interface ReminderActions {
 
 export function useReminderActions(caseId: string): ReminderActions {
   const { t } = useTranslation(['reminders', 'common']);
-  const { updateCase } = useCaseActions();
+  const applyUpdate = useCaseUpdate(caseId);
   const requestDelivery = useDeliveryRequest();
-  const reportSave = useReportedSave();
-  const writeUpdate = (update: CaseUpdate): Promise<boolean> =>
-    reportSave(updateCase(caseId, update));
 
   function offerUndo(message: string, revertChange: () => Promise<boolean>): void {
     showToast('success', message, {
@@ -34,7 +29,7 @@ export function useReminderActions(caseId: string): ReminderActions {
   }
 
   async function setDone(reminders: Reminder[], isDone: boolean): Promise<boolean> {
-    const isStored = await writeUpdate((record) =>
+    const isStored = await applyUpdate((record) =>
       reminders.reduce((updated, { id }) => setReminderDone(updated, id, isDone, getNow()), record),
     );
     if (isStored && isDone) offerUndo(t('markedDone'), () => setDone(reminders, false));
@@ -44,7 +39,7 @@ export function useReminderActions(caseId: string): ReminderActions {
   return {
     setDone,
     async storeReminder(reminder) {
-      const isStored = await writeUpdate((record) => saveReminder(record, reminder));
+      const isStored = await applyUpdate((record) => saveReminder(record, reminder));
       if (isStored) {
         showToast('success', t('saved'));
         void requestDelivery();
@@ -52,9 +47,9 @@ export function useReminderActions(caseId: string): ReminderActions {
       return isStored;
     },
     async deleteReminder(reminder) {
-      const isStored = await writeUpdate((record) => removeReminder(record, reminder.id));
+      const isStored = await applyUpdate((record) => removeReminder(record, reminder.id));
       if (isStored)
-        offerUndo(t('deleted'), () => writeUpdate((record) => saveReminder(record, reminder)));
+        offerUndo(t('deleted'), () => applyUpdate((record) => saveReminder(record, reminder)));
       return isStored;
     },
   };

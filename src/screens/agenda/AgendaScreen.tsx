@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaView } from '@/components/agenda/AgendaView';
-import { AllCasesLoader } from '@/components/register/AllCasesLoader';
+import { AllCasesLoader } from '@/components/cases/AllCasesLoader';
 
 export default function AgendaScreen(): ReactElement {
   const { t } = useTranslation('agenda');

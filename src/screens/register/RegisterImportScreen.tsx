@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AllCasesLoader } from '@/components/cases/AllCasesLoader';
 import { OfficeLoader } from '@/components/officer/OfficeLoader';
-import { AllCasesLoader } from '@/components/register/AllCasesLoader';
 import { ImportInstructions } from '@/components/register/ImportInstructions';
 import { ImportPreview } from '@/components/register/ImportPreview';
 import { ImportResult } from '@/components/register/ImportResult';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AllCasesLoader } from '@/components/cases/AllCasesLoader';
 import { UnreadableCasesNotice } from '@/components/cases/desk/UnreadableCasesNotice';
-import { AllCasesLoader } from '@/components/register/AllCasesLoader';
 import { RegisterExport } from '@/components/register/RegisterExport';
 import { Button } from '@/components/ui/Button';
 import { GroupHeading } from '@/components/ui/GroupHeading';

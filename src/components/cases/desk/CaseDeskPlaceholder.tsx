@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingCases } from '@/components/cases/PendingCases';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { Column } from '@/components/ui/Layout';
-import { LoadFailure } from '@/components/ui/LoadFailure';
-import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { TextButton } from '@/components/ui/TextButton';
 import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCaseActions } from '@/hooks/useCase';
 import { useProfile } from '@/hooks/useProfile';
 
 interface CaseDeskPlaceholderProps extends Pick<CaseList, 'status'> {
@@ -24,10 +22,8 @@ export function CaseDeskPlaceholder({
 }: CaseDeskPlaceholderProps): ReactElement {
   const { t } = useTranslation(['cases', 'register']);
   const navigation = useAppNavigation();
-  const { reload } = useCaseActions();
   const isOfficer = useProfile().profile.role === 'authority';
-  if (status === 'loading') return <SkeletonCards />;
-  if (status === 'failed') return <LoadFailure onRetry={() => void reload()} />;
+  if (status !== 'ready') return <PendingCases status={status} />;
   if (isFiltered) {
     return (
       <EmptyPlaceholder
