@@ -2,7 +2,7 @@ import type { Authority } from '@arzi/core/drafting/authority';
 import { tokenizeText } from '@arzi/core/search/text';
 
 import { type BuildContext, listSources, readYamlSource } from '../files';
-import { resolveReference } from './references';
+import { resolveReference } from '../references';
 import { authoritiesSchema, type AuthoritySource } from './sourceSchemas';
 
 export function readAuthorities(context: BuildContext): AuthoritySource[] {

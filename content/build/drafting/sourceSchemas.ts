@@ -3,16 +3,16 @@ import { contentIdSchema, localizedTextSchema } from '@arzi/core/guide/articleSc
 import { mapLanguages } from '@arzi/core/language';
 import { z } from 'zod';
 
-/** Comma-separated terms. */
-const termListSchema = z.string().transform((text) => text.split(',').map((term) => term.trim()));
+import { commaListSchema } from '../schemas';
+
 const idListSchema = z.array(contentIdSchema).min(1);
 
 const weightedTermsSchema = z
   .strictObject({
-    defining: termListSchema.default([]),
-    strong: termListSchema.default([]),
-    weak: termListSchema.default([]),
-    supporting: termListSchema.default([]),
+    defining: commaListSchema.default([]),
+    strong: commaListSchema.default([]),
+    weak: commaListSchema.default([]),
+    supporting: commaListSchema.default([]),
   })
   .prefault({});
 
@@ -28,8 +28,8 @@ export const authoritiesSchema = z.record(
     replaces: idListSchema.optional(),
     stateCode: z.string().optional(),
     isStateDefault: z.boolean().optional(),
-    aliases: termListSchema.default([]),
-    regulatedBodies: termListSchema.default([]),
+    aliases: commaListSchema.default([]),
+    regulatedBodies: commaListSchema.default([]),
     terms: weightedTermsSchema,
   }),
 );
@@ -56,12 +56,11 @@ export const blanksSchema = z.record(
   }),
 );
 
-export const textsByIdSchema = z.record(z.string(), localizedTextSchema);
-export const termsByIdSchema = z.record(z.string(), termListSchema);
-export const commonWordsSchema = z.strictObject({ words: termListSchema });
+export const termsByIdSchema = z.record(z.string(), commaListSchema);
+export const commonWordsSchema = z.strictObject({ words: commaListSchema });
 export const locationsSchema = z.strictObject({
-  rural: termListSchema,
-  ignored: termListSchema,
+  rural: commaListSchema,
+  ignored: commaListSchema,
   states: termsByIdSchema,
 });
 

@@ -5,13 +5,13 @@ import { BLANK_PATTERN, type Template } from '@arzi/core/drafting/template';
 import { DEFAULT_LANGUAGE, LANGUAGES, type Localized } from '@arzi/core/language';
 
 import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
-import { resolveReference } from './references';
+import { resolveReference } from '../references';
+import { textsByIdSchema } from '../schemas';
 import {
   type AuthoritySource,
   blanksSchema,
   subjectSchema,
   type SubjectSource,
-  textsByIdSchema,
 } from './sourceSchemas';
 
 const MAX_TEMPLATE_QUESTION_COUNT = 6;

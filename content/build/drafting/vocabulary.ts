@@ -3,7 +3,7 @@ import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { normalizeText } from '@arzi/core/search/text';
 
 import { type BuildContext, readYamlSource } from '../files';
-import { resolveReference } from './references';
+import { resolveReference } from '../references';
 import {
   type AuthoritySource,
   commonWordsSchema,
@@ -13,7 +13,7 @@ import {
   type WeightedTerms,
 } from './sourceSchemas';
 
-export interface TermGroup {
+interface TermGroup {
   target: Target;
   weight: number;
   terms: string[];

@@ -11,12 +11,8 @@ import {
 import { z } from 'zod';
 
 import { type BuildContext, ContentError, listSources } from '../files';
-import {
-  estimateReadingMinutes,
-  readMarkdownSource,
-  validateArticleIds,
-  validateMarkdown,
-} from './markdown';
+import { validateKnownIds } from '../references';
+import { estimateReadingMinutes, readMarkdownSource, validateMarkdown } from './markdown';
 import { readOfficialSources, type SourceTable } from './sources';
 
 export const DECISIONS_PACK_ID = 'decisions';
@@ -84,7 +80,7 @@ function readArticle(
   const original = readMarkdownSource(context, metadataPath, metadataSchema);
   const { sections, sources, related, action, updatedAt, decision } = original.frontMatter;
   const isDecision = location.topic === 'decisions';
-  validateArticleIds(metadataPath, related, articleIds);
+  validateKnownIds(metadataPath, 'article', related, articleIds);
 
   const keywords: string[] = [];
   const translations = mapLanguages((language): Article => {

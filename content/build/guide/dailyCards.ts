@@ -5,7 +5,7 @@ import { type Localized, mapLanguages } from '@arzi/core/language';
 import { z } from 'zod';
 
 import { type BuildContext, listSources, readYamlSource } from '../files';
-import { validateArticleIds } from './markdown';
+import { validateKnownIds } from '../references';
 
 const cardSchema = z.strictObject({
   articleId: z.string(),
@@ -31,8 +31,9 @@ export function readDailyCards(
 ): Localized<DailyCardContent[]> {
   const cardLists = listSources(context, 'daily-cards', '.yaml').map((sourcePath) => {
     const cards = readYamlSource(context, sourcePath, z.array(cardSchema).min(1));
-    validateArticleIds(
+    validateKnownIds(
       sourcePath,
+      'article',
       cards.map((card) => card.articleId),
       articleIds,
     );

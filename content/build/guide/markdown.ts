@@ -28,15 +28,6 @@ export function readMarkdownSource<FrontMatter>(
   return { frontMatter: parseYamlSource(sourcePath, yaml, schema), body };
 }
 
-export function validateArticleIds(
-  sourcePath: string,
-  ids: string[],
-  knownIds: ReadonlySet<string>,
-): void {
-  const unknownId = ids.find((id) => !knownIds.has(id));
-  if (unknownId !== undefined) throw new ContentError(sourcePath, `Unknown article "${unknownId}"`);
-}
-
 /** Rejects images, raw HTML and any link that is not `article:<id>` with an id in `articleIds`. */
 export function validateMarkdown(
   sourcePath: string,

@@ -2,8 +2,8 @@ import { type Article, FORUMS, TOPICS } from '@arzi/core/guide/article';
 import { z } from 'zod';
 
 import { type BuildContext, readYamlSource } from '../files';
+import { validateKnownIds } from '../references';
 import { type ArticleSource, getArticleIds } from './articles';
-import { validateArticleIds } from './markdown';
 
 const SOURCE_PATH = 'reading-order.yaml';
 
@@ -23,7 +23,7 @@ export function sortByReadingOrder(
   articles: ArticleSource[],
 ): ArticleSource[] {
   const listedIds = Object.values(readYamlSource(context, SOURCE_PATH, readingOrderSchema)).flat();
-  validateArticleIds(SOURCE_PATH, listedIds, getArticleIds(articles));
+  validateKnownIds(SOURCE_PATH, 'article', listedIds, getArticleIds(articles));
   const getIndex = ({ id }: Article): number =>
     listedIds.includes(id) ? listedIds.indexOf(id) : listedIds.length;
   return [...articles].sort(

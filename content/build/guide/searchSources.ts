@@ -1,5 +1,4 @@
 import { SECTIONS } from '@arzi/core/guide/article';
-import { localizedTextSchema } from '@arzi/core/guide/articleSchema';
 import { LANGUAGES } from '@arzi/core/language';
 import type {
   ConceptDefinition,
@@ -10,10 +9,10 @@ import type { SearchRule } from '@arzi/core/search/searchIndex';
 import { z } from 'zod';
 
 import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
+import { validateKnownIds } from '../references';
+import { commaListSchema, textsByIdSchema } from '../schemas';
 import type { ArticleSource } from './articles';
-import { removeLinkTargets, validateArticleIds } from './markdown';
-
-const commaListSchema = z.string().transform((text) => text.trim().split(/\s*,\s*/));
+import { removeLinkTargets } from './markdown';
 
 const conceptsSchema = z.record(
   z.string().regex(/^[a-z][A-Za-z]*$/),
@@ -30,23 +29,15 @@ const rulesSchema = z.record(
 const provisionsSchema = z.record(z.string().regex(/^\d+(\(\w+\))+$/), z.array(z.string()));
 const suggestionsSchema = z.record(z.enum(LANGUAGES), z.array(z.string()).min(1));
 
-function validateConceptIds(
-  sourcePath: string,
-  ids: string[],
-  concepts: ConceptDefinition[],
-): void {
-  const unknownId = ids.find((id) => !concepts.some((concept) => concept.id === id));
-  if (unknownId !== undefined) throw new ContentError(sourcePath, `Unknown concept "${unknownId}"`);
-}
-
 function readConcepts(context: BuildContext): ConceptDefinition[] {
   const concepts = listSources(context, 'search/concepts', '.yaml').flatMap((sourcePath) =>
     Object.entries(readYamlSource(context, sourcePath, conceptsSchema)).map(
       ([id, { broader, ...phrases }]) => ({ id, broaderIds: broader, phrases, sourcePath }),
     ),
   );
+  const conceptIds = new Set(concepts.map(({ id }) => id));
   for (const concept of concepts) {
-    validateConceptIds(concept.sourcePath, concept.broaderIds, concepts);
+    validateKnownIds(concept.sourcePath, 'concept', concept.broaderIds, conceptIds);
     if (concepts.find(({ id }) => id === concept.id) !== concept) {
       throw new ContentError(concept.sourcePath, `Duplicate concept "${concept.id}"`);
     }
@@ -57,16 +48,16 @@ function readConcepts(context: BuildContext): ConceptDefinition[] {
 function readRules(
   context: BuildContext,
   articleIds: ReadonlySet<string>,
-  concepts: ConceptDefinition[],
+  conceptIds: ReadonlySet<string>,
 ): SearchRule[] {
   return listSources(context, 'search/rules', '.yaml').flatMap((sourcePath) => {
     const rulesByArticle = readYamlSource(context, sourcePath, rulesSchema);
-    validateArticleIds(sourcePath, Object.keys(rulesByArticle), articleIds);
+    validateKnownIds(sourcePath, 'article', Object.keys(rulesByArticle), articleIds);
     return Object.entries(rulesByArticle).flatMap(([articleId, rules]) =>
       (['strong', 'weak'] as const).flatMap((strength) =>
         rules[strength].map((rule) => {
           const conditions = rule.split(/\s*\+\s*/).map((condition) => condition.split('|'));
-          validateConceptIds(sourcePath, conditions.flat(), concepts);
+          validateKnownIds(sourcePath, 'concept', conditions.flat(), conceptIds);
           return { articleId, isStrong: strength === 'strong', conditions };
         }),
       ),
@@ -83,7 +74,7 @@ function readProvisions(
     ...Object.fromEntries(SECTIONS.map((section) => [section, [`section-${section}`]])),
     ...readYamlSource(context, sourcePath, provisionsSchema),
   };
-  validateArticleIds(sourcePath, Object.values(provisions).flat(), articleIds);
+  validateKnownIds(sourcePath, 'article', Object.values(provisions).flat(), articleIds);
   return provisions;
 }
 
@@ -93,12 +84,8 @@ function readSituations(
 ): Map<string, string> {
   return new Map(
     listSources(context, 'search/situations', '.yaml').flatMap((sourcePath) => {
-      const situations = readYamlSource(
-        context,
-        sourcePath,
-        z.record(z.string(), localizedTextSchema),
-      );
-      validateArticleIds(sourcePath, Object.keys(situations), articleIds);
+      const situations = readYamlSource(context, sourcePath, textsByIdSchema);
+      validateKnownIds(sourcePath, 'article', Object.keys(situations), articleIds);
       return Object.entries(situations).map(
         ([id, text]) => [id, Object.values(text).join('\n')] as const,
       );
@@ -129,7 +116,7 @@ export function readSearchVocabulary(
   return {
     concepts,
     situations: readSituations(context, articleIds),
-    rules: readRules(context, articleIds, concepts),
+    rules: readRules(context, articleIds, new Set(concepts.map(({ id }) => id))),
     provisions: readProvisions(context, articleIds),
     suggestions: readYamlSource(context, 'search/suggestions.yaml', suggestionsSchema),
   };

@@ -5,8 +5,9 @@ import { chapterSchema } from '@arzi/core/guide/pack';
 import { z } from 'zod';
 
 import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
+import { validateKnownIds, validateUniqueIds } from '../references';
 import { type ArticleSource, getArticleIds } from '../guide/articles';
-import { validateArticleIds, validateMarkdown } from '../guide/markdown';
+import { validateMarkdown } from '../guide/markdown';
 import type { PackSource } from '../guide/packs';
 
 const bookSourceSchema = z.strictObject({
@@ -16,11 +17,6 @@ const bookSourceSchema = z.strictObject({
   updatedAt: z.iso.date(),
   chapters: z.array(chapterSchema.strict()).min(1),
 });
-
-function validateUniqueIds(sourcePath: string, kind: string, ids: string[]): void {
-  const duplicateId = ids.find((id, index) => ids.indexOf(id) < index);
-  if (duplicateId) throw new ContentError(sourcePath, `Duplicate ${kind} "${duplicateId}"`);
-}
 
 function readBook(
   context: BuildContext,
@@ -37,7 +33,7 @@ function readBook(
   const articleIds = chapters.flatMap((chapter) => chapter.articleIds);
   validateUniqueIds(sourcePath, 'chapter', chapterIds);
   validateUniqueIds(sourcePath, 'article', articleIds);
-  validateArticleIds(sourcePath, articleIds, knownIds);
+  validateKnownIds(sourcePath, 'article', articleIds, knownIds);
   for (const markdown of chapters.flatMap(({ introduction }) => Object.values(introduction))) {
     validateMarkdown(sourcePath, markdown, knownIds);
   }
