@@ -9,7 +9,7 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from '../config';
 import { listenOnLoopback, sendStandInPage, type StandIn } from './standIn';
 
-export interface InboxMessage {
+interface InboxMessage {
   to: string;
   subject: string;
   text: string;

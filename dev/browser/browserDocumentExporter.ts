@@ -1,5 +1,7 @@
 import type { DocumentExporter, PdfDocument } from '@/services/platform/services';
 
+import { downloadBlob } from './blobs';
+
 const PRINT_FRAME_ID = 'print-frame';
 
 /** Opens the browser's print dialog, whose "Save as PDF" stands in for the phone's renderer. */
@@ -15,14 +17,6 @@ function printHtml({ html, fileName }: PdfDocument): Promise<void> {
     frame.onload = () => resolve(frame.contentWindow?.print());
     document.body.append(frame);
   });
-}
-
-export function downloadBlob(blob: Blob, fileName: string): Promise<void> {
-  Object.assign(document.createElement('a'), {
-    href: URL.createObjectURL(blob),
-    download: fileName,
-  }).click();
-  return Promise.resolve();
 }
 
 export const browserDocumentExporter: DocumentExporter = {

@@ -2,10 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { CachedFile, FileExchange, OutgoingFile } from '@/services/platform/fileExchange';
 
-import { downloadBlob } from './browserDocumentExporter';
+import { downloadBlob, readBlob } from './blobs';
 
 async function openCachedFile(uri: string): Promise<CachedFile> {
-  const blob = await (await fetch(uri)).blob();
+  const blob = await readBlob(uri);
   return {
     byteCount: blob.size,
     read: async (offset, length) =>

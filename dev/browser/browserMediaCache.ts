@@ -1,8 +1,6 @@
 import type { MediaCache } from '@/services/platform/mediaCache';
 
-async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
+import { readBlob } from './blobs';
 
 /** In a browser the picker, the image encoder and the recorder return `blob:` URLs. */
 export const browserMediaCache: MediaCache = {

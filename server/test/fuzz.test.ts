@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { AI_TEXT_TOOLS } from '@arzi/core/api/ai';
 import { apiErrorSchema } from '@arzi/core/api/errors';
 
-import { createSession } from '../src/account/repository';
+import { createSession } from '../src/auth/sessionRepository';
 import { DAY_MS } from '../src/time';
 import {
   createCorruptionArbitrary,

@@ -1,7 +1,8 @@
 import { getSession } from '../auth/requireSession';
+import { deleteSession } from '../auth/sessionRepository';
 import type { Dependencies } from '../dependencies';
 import { NO_CONTENT_RESPONSE, type RouteScope } from '../http/routeRegistrar';
-import { deleteAccount, deleteSession } from './repository';
+import { deleteAccount } from './repository';
 
 export function registerAccountRoutes(scope: RouteScope, { database }: Dependencies): void {
   // These routes take no body, but HTTP clients label an empty one with various content types.

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { type ActiveSession, findSession } from '../account/repository';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { type ActiveSession, findSession } from './sessionRepository';
 
 const SESSION_DECORATOR = 'session';
 

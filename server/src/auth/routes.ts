@@ -4,10 +4,10 @@ import {
   unparsedVerifyRequestSchema,
 } from '@arzi/core/api/auth';
 
-import { createSession } from '../account/repository';
 import type { Dependencies } from '../dependencies';
 import { NO_CONTENT_RESPONSE, type RouteScope } from '../http/routeRegistrar';
 import { sendEmailCode, verifyEmailCode } from './emailCodes';
+import { createSession } from './sessionRepository';
 
 export function registerSignInRoutes(scope: RouteScope, dependencies: Dependencies): void {
   scope.post(

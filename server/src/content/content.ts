@@ -35,3 +35,9 @@ export function requireCourse(content: Content, courseId: string): Course {
   if (!course) throw new ApiError('notFound', 'Unknown courseId');
   return course;
 }
+
+export function requirePack(content: Content, packId: string): Pack {
+  const pack = content.packs.find(({ manifestEntry }) => manifestEntry.id === packId);
+  if (!pack) throw new ApiError('notFound', 'Unknown packId');
+  return pack;
+}

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { type Article, TOPICS } from '@arzi/core/guide/article';
 import { articleSchema } from '@arzi/core/guide/articleSchema';
 import { packFileSchema, type PackManifestEntry, packManifestSchema } from '@arzi/core/guide/pack';
-import { type Language, LANGUAGES, type Localized } from '@arzi/core/language';
+import { type Language, mapLanguages } from '@arzi/core/language';
 import { courseSchema } from '@arzi/core/learning/course';
 import { loadGuideSearch } from '@arzi/core/search/guideSearch';
 import type { SearchIndex } from '@arzi/core/search/searchIndex';
@@ -19,11 +19,6 @@ function readContentFile(name: string): Buffer {
 
 function readContentJson(name: string): unknown {
   return JSON.parse(readContentFile(name).toString());
-}
-
-function loadPerLanguage<Value>(loadValue: (language: Language) => Value): Localized<Value> {
-  const entries = LANGUAGES.map((language) => [language, loadValue(language)]);
-  return Object.fromEntries(entries) as Localized<Value>;
 }
 
 function loadPack(manifestEntry: PackManifestEntry): Pack {
@@ -43,10 +38,10 @@ function loadArticlesById(packs: Pack[], language: Language): Map<string, Articl
 /** Reads the output of the content build. */
 export function loadContent(): Content {
   const packs = packManifestSchema.parse(readContentJson('packs/manifest')).map(loadPack);
-  const articlesById = loadPerLanguage((language) => loadArticlesById(packs, language));
+  const articlesById = mapLanguages((language) => loadArticlesById(packs, language));
   const search = loadGuideSearch(readContentJson('guide/search-index') as SearchIndex);
   return {
-    courses: loadPerLanguage((language) =>
+    courses: mapLanguages((language) =>
       z.array(courseSchema).parse(readContentJson(`courses.${language}`)),
     ),
     packs,

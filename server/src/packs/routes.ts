@@ -6,17 +6,11 @@ import { packArticleParametersSchema, packParametersSchema } from '@arzi/core/ap
 import { articleSchema } from '@arzi/core/guide/articleSchema';
 import { packFileSchema, packManifestSchema } from '@arzi/core/guide/pack';
 
-import type { Content, Pack } from '../content/content';
+import { type Pack, requirePack } from '../content/content';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { getRequestLanguage } from '../http/language';
 import type { RouteScope } from '../http/routeRegistrar';
-
-function requirePack(content: Content, packId: string): Pack {
-  const pack = content.packs.find(({ manifestEntry }) => manifestEntry.id === packId);
-  if (!pack) throw new ApiError('notFound', 'Unknown packId');
-  return pack;
-}
 
 /** Sends the built bytes: serialising the pack again could change its checksum. */
 function sendPackFile(reply: FastifyReply, { manifestEntry, fileBytes }: Pack): void {
