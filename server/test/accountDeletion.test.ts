@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { EMAIL, expectError, sendConcurrently, setUpBackend } from './support/backend';
+import { EMAIL, setUpBackend } from './support/backend';
 import { createAttempt } from './support/content';
+import { expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 
@@ -31,7 +32,7 @@ it('deletes everything of one account and nothing of another', async () => {
 });
 
 it('answers writes that race the deletion with 200 or 401 and keeps none', async () => {
-  const user = await (await backend.createApi()).signIn();
+  const user = await backend.createUser();
   const responses = await sendConcurrently(30, (index) =>
     index === 5
       ? user.delete('/account')

@@ -4,9 +4,10 @@ import { runInNewContext } from 'node:vm';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { connectProvider } from './support/ai';
-import { expectError, setUpBackend } from './support/backend';
+import { setUpBackend } from './support/backend';
 import { createToolPayload } from './support/files';
 import { sendCompletion, sendJson } from './support/network';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 

@@ -7,20 +7,15 @@ import { CANNED_ANSWERS, CANNED_TRANSCRIPT } from '../../dev/backend/cannedText'
 import { extractQuestions } from '../src/ai/questions';
 import { DAY_MS } from '../src/time';
 import { connectProvider } from './support/ai';
-import {
-  countStatuses,
-  EMAIL,
-  expectError,
-  sendConcurrently,
-  setUpBackend,
-} from './support/backend';
+import { EMAIL, setUpBackend } from './support/backend';
 import { createToolPayload } from './support/files';
+import { countStatuses, expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 
 describe('answers', () => {
   it.each(LANGUAGES)('runs each tool with its own prompt and articles in %s', async (language) => {
-    const user = await (await backend.createApi()).signIn();
+    const user = await backend.createUser();
     for (const tool of AI_TOOLS) {
       const response = await user.post(`/ai/${tool}`, createToolPayload(tool), {
         'accept-language': language,
@@ -56,7 +51,7 @@ describe('answers', () => {
     [0, 400],
     [100_000, 413],
   ])('answers %i escaped Hindi characters with %i', async (length, statusCode) => {
-    const user = await (await backend.createApi()).signIn();
+    const user = await backend.createUser();
     const body = `{"text":"${'\\u0915'.repeat(length)}"}`;
     const response = await user.post('/ai/check', body, { 'content-type': 'application/json' });
     expect(response.statusCode).toBe(statusCode);
@@ -78,12 +73,12 @@ describe('quota', () => {
 
   it('holds per user and day, across instances and account deletion', async () => {
     const apis = [await backend.createApi(variables), await backend.createApi(variables)];
-    const phones = [await apis[0].signIn(), await apis[1].signIn()];
-    const responses = await sendConcurrently(10, (index) => explainText(phones[index % 2]));
+    const clients = [await apis[0].signIn(), await apis[1].signIn()];
+    const responses = await sendConcurrently(10, (index) => explainText(clients[index % 2]));
     expect(countStatuses(responses)).toEqual({ 200: 3, 429: 7 });
     expect((await explainText(await apis[0].signIn('ravi@example.org'))).statusCode).toBe(200);
 
-    await phones[0].delete('/account');
+    await clients[0].delete('/account');
     const user = await apis[0].signIn();
     expectError(await explainText(user), 429, 'quotaExceeded');
     backend.advanceClock(DAY_MS);
@@ -91,7 +86,7 @@ describe('quota', () => {
   });
 
   it('leaves failures out of the quota but bounds them', async () => {
-    const user = await (await backend.createApi(variables)).signIn();
+    const user = await backend.createUser(variables);
     for (let count = 0; count < 32; count += 1) {
       expectError(await explainText(user, '[error]'), 502, 'upstreamFailed');
     }
@@ -101,7 +96,7 @@ describe('quota', () => {
 });
 
 it('fails while the stand-in is switched to failure', async () => {
-  const user = await (await backend.createApi()).signIn();
+  const user = await backend.createUser();
   const switchUrl = new URL('/failure', backend.services.environment.AI_BASE_URL);
   for (const [method, statusCode] of [
     ['PUT', 502],
@@ -147,7 +142,7 @@ describe('configuration', () => {
 });
 
 it('mails ten reports a day to the publisher, anonymously', async () => {
-  const user = await (await backend.createApi()).signIn();
+  const user = await backend.createUser();
   const report = { tool: 'explain', output: 'गलत जवाब', reason: 'Wrong section' };
   const responses = await sendConcurrently(11, () => user.post('/ai/report', report));
   expect(countStatuses(responses)).toEqual({ 204: 10, 429: 1 });

@@ -7,9 +7,10 @@ import { MAX_UPLOAD_BYTES } from '@arzi/core/api/ai';
 
 import { createUploadQueue } from '../src/ai/uploadQueue';
 import { connectProvider } from './support/ai';
-import { expectError, sendConcurrently, setUpBackend } from './support/backend';
+import { setUpBackend } from './support/backend';
 import { createPhoto, createUpload, readFixture } from './support/files';
 import { waitUntil } from './support/network';
+import { expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 

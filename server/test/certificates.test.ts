@@ -1,14 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import {
-  countStatuses,
-  EMAIL,
-  expectError,
-  sendConcurrently,
-  setUpBackend,
-  START_TIME,
-} from './support/backend';
+import { EMAIL, setUpBackend, START_TIME } from './support/backend';
 import { createAttempt } from './support/content';
+import { countStatuses, expectError, sendConcurrently } from './support/responses';
 
 const BROWSER_HEADERS = { accept: 'text/html,application/xhtml+xml,*/*;q=0.8' };
 

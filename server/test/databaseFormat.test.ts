@@ -5,13 +5,9 @@ import journal from '../migrations/meta/_journal.json';
 import { runWithConnection } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrate';
 import * as schema from '../src/database/schema';
-import {
-  createEmptyDatabase,
-  expectError,
-  sendConcurrently,
-  setUpBackend,
-} from './support/backend';
+import { createEmptyDatabase, setUpBackend } from './support/backend';
 import { readFixture } from './support/files';
+import { expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 

@@ -155,7 +155,7 @@ it.each([
   ['voice', 'silence-1s.mp3'],
   ['voice', 'video.mp4'],
 ])('/ai/%s answers a corrupt %s without a server error', async (tool, fixtureName) => {
-  const user = await (await backend.createApi({ AI_DAILY_QUOTA: '1000' })).signIn();
+  const user = await backend.createUser({ AI_DAILY_QUOTA: '1000' });
   const file = readFixture(`media/${fixtureName}`).toString('latin1');
   const truncations = fc.nat(file.length).map((length) => file.slice(0, length));
   await fc.assert(
@@ -167,7 +167,7 @@ it.each([
 });
 
 it('answers corrupt multipart framing without a server error', async () => {
-  const user = await (await backend.createApi({ AI_DAILY_QUOTA: '1000' })).signIn();
+  const user = await backend.createUser({ AI_DAILY_QUOTA: '1000' });
   const partHeader = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
   const body = `${partHeader}${createPhoto(20).toString('latin1')}\r\n--b--\r\n`;
   const headers = { 'content-type': 'multipart/form-data; boundary=b' };

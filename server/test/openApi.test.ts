@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { expectError, listOperations, setUpBackend } from './support/backend';
+import { listOperations, setUpBackend } from './support/backend';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 

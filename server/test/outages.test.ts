@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { runWithConnection } from '../src/database/connection';
-import { EMAIL, expectError, setUpBackend } from './support/backend';
+import { EMAIL, setUpBackend } from './support/backend';
 import { createAttempt } from './support/content';
 import { startProxy, waitUntil } from './support/network';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 

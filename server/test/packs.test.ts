@@ -3,7 +3,8 @@ import { gunzipSync } from 'node:zlib';
 
 import { expect, it } from 'vitest';
 
-import { expectError, setUpBackend } from './support/backend';
+import { setUpBackend } from './support/backend';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 

@@ -1,10 +1,11 @@
 import { expect, it } from 'vitest';
 
 import { connectProvider } from './support/ai';
-import { EMAIL, expectError, setUpBackend } from './support/backend';
+import { EMAIL, setUpBackend } from './support/backend';
 import { content, createAttempt } from './support/content';
 import { createToolPayload } from './support/files';
 import { sendCompletion, sendJson, startProxy } from './support/network';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 

@@ -1,13 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import {
-  countStatuses,
-  expectError,
-  sendConcurrently,
-  setUpBackend,
-  START_TIME,
-} from './support/backend';
+import { setUpBackend, START_TIME } from './support/backend';
 import { createAttempt } from './support/content';
+import { countStatuses, expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 let api;
@@ -24,9 +19,9 @@ async function uploadAttempt(attempt, client = user) {
 
 describe('lessons', () => {
   it('merges concurrent writes from two phones and restores them on a third', async () => {
-    const phones = [user, await api.signIn()];
+    const clients = [user, await api.signIn()];
     const responses = await sendConcurrently(20, (index) =>
-      phones[index % 2].put('/progress/basics', {
+      clients[index % 2].put('/progress/basics', {
         completedLessonIds: index % 2 ? ['lesson-2', 'lesson-1'] : ['lesson-1', 'lesson-0'],
       }),
     );

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { MAX_FEED_BYTES } from '../src/search/wikiClient';
-import { expectError, setUpBackend } from './support/backend';
+import { setUpBackend } from './support/backend';
 import { readFixture } from './support/files';
 import { startUpstream } from './support/network';
+import { expectError } from './support/responses';
 
 const backend = setUpBackend();
 const feed = readFixture('wiki/hits.xml');

@@ -2,13 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { deleteExpiredRows } from '../src/database/lifecycle';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/time';
-import {
-  countStatuses,
-  EMAIL,
-  expectError,
-  sendConcurrently,
-  setUpBackend,
-} from './support/backend';
+import { EMAIL, setUpBackend } from './support/backend';
+import { countStatuses, expectError, sendConcurrently } from './support/responses';
 
 const backend = setUpBackend();
 const verifyCode = (api, code, email = EMAIL) => api.post('/auth/verify', { email, code });
@@ -144,10 +139,10 @@ describe('sessions', () => {
     { 'content-type': 'application/x-www-form-urlencoded' },
   ])('signs out one phone and leaves the other, with headers %o', async (headers) => {
     const api = await backend.createApi();
-    const [firstPhone, secondPhone] = [await api.signIn(), await api.signIn()];
-    expect((await firstPhone.post('/auth/signout', undefined, headers)).statusCode).toBe(204);
-    expectError(await firstPhone.get('/progress'), 401, 'unauthenticated');
-    expect((await secondPhone.get('/progress')).statusCode).toBe(200);
+    const [firstClient, secondClient] = [await api.signIn(), await api.signIn()];
+    expect((await firstClient.post('/auth/signout', undefined, headers)).statusCode).toBe(204);
+    expectError(await firstClient.get('/progress'), 401, 'unauthenticated');
+    expect((await secondClient.get('/progress')).statusCode).toBe(200);
   });
 
   it('expires a token after 90 days and then deletes its row', async () => {

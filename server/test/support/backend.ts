@@ -90,6 +90,9 @@ export function setUpBackend() {
       const startListening = () => server.listen({ host: '127.0.0.1', port: 0 });
       return { ...client, server, dependencies, logLines, requestCode, signIn, startListening };
     },
+
+    /** A signed-in client of a new instance. */
+    createUser: async (variables) => (await backend.createApi(variables)).signIn(),
   };
 
   beforeAll(async () => {
@@ -103,21 +106,6 @@ export function setUpBackend() {
     );
   });
   return backend;
-}
-
-export function expectError(response, statusCode, code) {
-  expect([response.statusCode, response.json().code]).toEqual([statusCode, code]);
-}
-
-export function sendConcurrently(requestCount, sendRequest) {
-  return Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)));
-}
-
-/** The number of responses with each status. */
-export function countStatuses(responses) {
-  const counts = {};
-  for (const { statusCode } of responses) counts[statusCode] = (counts[statusCode] ?? 0) + 1;
-  return counts;
 }
 
 export async function listOperations(api) {

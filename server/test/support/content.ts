@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { createAnswers, createCourse } from '../../../packages/core/test/learning/courseFixture';
 
-export const course = createCourse();
+const course = createCourse();
 
 function createArticle(id, title) {
   return {

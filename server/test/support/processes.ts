@@ -5,6 +5,7 @@ import { onTestFinished } from 'vitest';
 
 import { waitUntil } from './network';
 
+/** Runs `command` until the test ends. */
 export function startProcess(command, commandArguments, environment) {
   const child = spawn(command, commandArguments, {
     cwd: new URL('../../..', import.meta.url),
@@ -24,17 +25,16 @@ export function startProcess(command, commandArguments, environment) {
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (chunk) => (handle.output += chunk));
   }
-  return handle;
-}
-
-/** Runs a TypeScript entry point, given relative to the repository, until the test ends. */
-export function startEntryPoint(entryPath, environment) {
-  const handle = startProcess(process.execPath, ['--import', 'tsx', entryPath], environment);
   onTestFinished(async () => {
     handle.sendSignal('SIGKILL');
     await handle.exitCode;
   });
   return handle;
+}
+
+/** Runs a TypeScript entry point, given relative to the repository. */
+export function startEntryPoint(entryPath, environment) {
+  return startProcess(process.execPath, ['--import', 'tsx', entryPath], environment);
 }
 
 export function postJson(url, body, headers = {}) {

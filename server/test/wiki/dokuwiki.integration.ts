@@ -39,10 +39,6 @@ async function startDokuWiki(settings = {}) {
     stdio: 'pipe',
   });
   const php = startProcess('php', [...phpOptions, '-S', '127.0.0.1:0', '-t', DOKUWIKI_DIRECTORY]);
-  onTestFinished(async () => {
-    php.sendSignal('SIGTERM');
-    await php.exitCode;
-  });
   const [url] = await php.waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
   const searchPages = (query) => searchWiki(url, query, 30_000);
   const searchTitles = async (query) => (await searchPages(query)).map(({ title }) => title);
