@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { escape as escapeHtml } from 'html-escaper';
 
+import { renderHtmlDocument } from '@arzi/core/htmlDocument';
 import { type Language, LANGUAGE_NAMES, LANGUAGES, type Localized } from '@arzi/core/language';
 
 import { PAGE_STYLES } from './pageStyles';
@@ -38,21 +39,15 @@ export function sendPage(reply: FastifyReply, { language, title, bodyHtml }: Pag
   const languageLinks = LANGUAGES.filter((code) => code !== language).map(
     (code) => `<a href="?lang=${code}" lang="${code}">${LANGUAGE_NAMES[code]}</a>`,
   );
-  reply.helmet();
-  return reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-store')
-    .send(`<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<title>${escapeHtml(title)} · Arzi</title>
-<style>${PAGE_STYLES}</style>
-</head>
-<body>
-<header><strong>Arzi</strong><nav>${languageLinks.join(' ')}</nav></header>
+  const html = renderHtmlDocument({
+    language,
+    title: `${title} · Arzi`,
+    styles: PAGE_STYLES,
+    headHtml: '<meta name="robots" content="noindex">',
+    bodyHtml: `<header><strong>Arzi</strong><nav>${languageLinks.join(' ')}</nav></header>
 <main><h1>${escapeHtml(title)}</h1>${bodyHtml}</main>
-<footer>${FOOTERS[language]}</footer>
-</body>
-</html>`);
+<footer>${FOOTERS[language]}</footer>`,
+  });
+  reply.helmet();
+  return reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-store').send(html);
 }

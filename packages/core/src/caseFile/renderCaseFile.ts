@@ -1,5 +1,6 @@
 import { escape } from 'html-escaper';
 
+import { renderHtmlDocument } from '../htmlDocument';
 import type { Language } from '../language';
 import type { Letter } from '../letters/letter';
 import { LETTER_STYLES, renderLetterElement } from '../letters/renderHtml';
@@ -127,22 +128,13 @@ export function renderCaseFileHtml(caseFile: CaseFile): string {
   const factRows = facts
     .filter(({ value }) => value.trim())
     .map(({ label, value }) => [renderText(label), renderText(value, 'strong')]);
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<style>${STYLES}</style>
-</head>
-<body>
-${renderText(labels.heading, 'caption')}
+  const bodyHtml = `${renderText(labels.heading, 'caption')}
 <h1>${escape(title)}</h1>
 ${renderTable([], factRows)}
 ${renderIndex(caseFile)}
 ${renderText(footnote, 'footnote')}
 ${renderChronology(caseFile)}
 ${annexures.map(renderAnnexure).join('\n')}
-${renderNotes(caseFile)}
-</body>
-</html>`;
+${renderNotes(caseFile)}`;
+  return renderHtmlDocument({ language, styles: STYLES, bodyHtml });
 }

@@ -1,6 +1,7 @@
 import { escape } from 'html-escaper';
 
 import type { Certificate } from '../api/certificates';
+import { renderHtmlDocument } from '../htmlDocument';
 import type { Language } from '../language';
 import { renderQrSvg } from './qrCode';
 
@@ -66,15 +67,7 @@ export function renderCertificateHtml(
   text: CertificateText,
   language: Language,
 ): string {
-  return `<!doctype html>
-<html lang="${language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escape(text.heading)}</title>
-<style>${STYLES}</style>
-</head>
-<body><main>
+  const bodyHtml = `<main>
 <header><p class="issuer">${escape(text.issuer)}</p><h1>${escape(text.heading)}</h1>${SEAL}</header>
 <section>
 <p>${escape(text.beforeName)}</p>
@@ -93,6 +86,6 @@ export function renderCertificateHtml(
 </div></div>
 <p class="disclaimer">${escape(text.disclaimer)}</p>
 </footer>
-</main></body>
-</html>`;
+</main>`;
+  return renderHtmlDocument({ language, title: text.heading, styles: STYLES, bodyHtml });
 }

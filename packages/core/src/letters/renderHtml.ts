@@ -1,5 +1,6 @@
 import { escape } from 'html-escaper';
 
+import { renderHtmlDocument } from '../htmlDocument';
 import type { Letter, LetterBlock } from './letter';
 
 /** The least text of the body that shares a page with the signature. */
@@ -92,13 +93,9 @@ export function renderLetterElement(letter: Letter): string {
 
 /** A self-contained A4 document, which loads nothing. */
 export function renderLetterHtml(letter: Letter): string {
-  return `<!doctype html>
-<html lang="${letter.language}">
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<style>${LETTER_STYLES}</style>
-</head>
-<body>${renderLetterElement(letter)}</body>
-</html>`;
+  return renderHtmlDocument({
+    language: letter.language,
+    styles: LETTER_STYLES,
+    bodyHtml: renderLetterElement(letter),
+  });
 }
