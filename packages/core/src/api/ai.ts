@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createTextSchema } from './text';
 
 export const AI_TEXT_TOOLS = ['draft', 'explain', 'translate', 'check'] as const;
-export const AI_MEDIA_TOOLS = ['voice', 'photo'] as const;
+const AI_MEDIA_TOOLS = ['voice', 'photo'] as const;
 export const AI_TOOLS = [...AI_TEXT_TOOLS, ...AI_MEDIA_TOOLS] as const;
 
 export type AiTextTool = (typeof AI_TEXT_TOOLS)[number];

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { toAsciiDigits } from '../digits';
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_WRONG_CODE_COUNT = 5;
@@ -8,9 +10,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) =>
-    code.replace(/[\s-]/g, '').replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit))),
-  )
+  .overwrite((code) => toAsciiDigits(code.replace(/[\s-]/g, '')))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 /** `POST /auth/request-code` */

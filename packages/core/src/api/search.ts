@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from './text';
 
-export const MIN_LIVE_QUERY_LENGTH = 2;
+const MIN_LIVE_QUERY_LENGTH = 2;
 export const MAX_LIVE_QUERY_LENGTH = 200;
 export const LIVE_SEARCH_TIMEOUT_MS = 8_000;
 

@@ -13,8 +13,7 @@ export const chapterSchema = z.object({
 export type Chapter = z.infer<typeof chapterSchema>;
 
 /** A book takes its title and description from its pack. */
-export const bookSchema = z.object({ chapters: z.array(chapterSchema).min(1) });
-export type Book = z.infer<typeof bookSchema>;
+const bookSchema = z.object({ chapters: z.array(chapterSchema).min(1) });
 
 const packHeaderSchema = z.object({
   id: contentIdSchema,

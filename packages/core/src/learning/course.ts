@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DEFAULT_PASS_MARK = 70;
+const DEFAULT_PASS_MARK = 70;
 export const ASSESSMENT_QUESTION_COUNT = 10;
 
 /** Stored progress refers to courses, lessons and questions by id, so an id is never reused. */

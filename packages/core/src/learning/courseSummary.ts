@@ -2,7 +2,7 @@ import type { Course } from './course';
 import { type CourseRecord, hasPassed } from './courseRecord';
 import { getCourseRecord, type Learner } from './learners';
 
-export interface LessonSummary {
+interface LessonSummary {
   id: string;
   title: string;
   readingMinutes: number;

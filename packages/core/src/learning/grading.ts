@@ -10,8 +10,7 @@ export const answerSchema = z.object({
 
 export type Answer = z.infer<typeof answerSchema>;
 
-export type GradingFault =
-  'wrongAnswerCount' | 'repeatedQuestion' | 'unknownQuestion' | 'unknownOption';
+type GradingFault = 'wrongAnswerCount' | 'repeatedQuestion' | 'unknownQuestion' | 'unknownOption';
 
 export type GradingResult =
   { isValid: true; score: number; passed: boolean } | { isValid: false; fault: GradingFault };

@@ -1,3 +1,4 @@
+import { applyReplacements, type Replacement } from './replacements';
 import { isDevanagari, isNumeral } from './text';
 
 function parseLetterTable(table: string): Map<string, string> {
@@ -11,7 +12,7 @@ const LATIN_BY_LETTER = parseLetterTable(
 );
 
 /** Applied in order. Upper-case C stands for च, so that the rules for Latin c leave it alone. */
-const SPELLING_RULES: [RegExp, string][] = [
+const SPELLING_RULES: Replacement[] = [
   [/^n(?:a?hin|a?i)$/, 'nahi'],
   [/c+h+/g, 'C'],
   [/c(?=[eiy])/g, 's'],
@@ -43,10 +44,7 @@ export function transliterateWord(word: string): string {
 }
 
 function foldSpelling(word: string): string {
-  return SPELLING_RULES.reduce(
-    (spelling, [pattern, replacement]) => spelling.replace(pattern, replacement),
-    isDevanagari(word) ? transliterateWord(word) : word,
-  );
+  return applyReplacements(isDevanagari(word) ? transliterateWord(word) : word, SPELLING_RULES);
 }
 
 /** Typists keep or omit the vowel a freely (jawab, jwab, javaab), so only an initial one counts. */

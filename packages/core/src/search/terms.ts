@@ -1,7 +1,7 @@
 /**
  * The kinds of index term, which never collide: English stems, Devanagari stems, upper-case
  * phonetic keys (for Hindi words known only in romanised form), and, each with its own prefix,
- * function words, concepts and provisions.
+ * stop words, concepts and provisions.
  */
 import { getPhoneticKey } from './phoneticKey';
 import { stemEnglishWord, stemHindiWord } from './stem';

@@ -1,4 +1,4 @@
-const DEVANAGARI_ZERO = 0x0966;
+import { toAsciiDigits } from '../digits';
 
 /** A run of letters, with inner apostrophes and joiners, or a run of digits with group commas. */
 const WORD_PATTERN = /\p{L}(?:[\p{L}\p{M}]|\u200c|\u200d|['’](?=\p{L}))*|\p{Nd}+(?:,\p{Nd}{3})*/gu;
@@ -22,11 +22,9 @@ export interface Token extends TextRange {
 export function normalizeText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (NORMALIZED_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  return text
-    .normalize('NFKD')
+  return toAsciiDigits(text.normalize('NFKD'))
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\u093c|[\u200b-\u200d]|['’\u00ad\ufeff]/g, '')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
     .replace(/\u0901|[ङञणन]\u094d(?=[क-घच-झट-ढत-ध])|म\u094d(?=[प-भ])/g, '\u0902');
 }
 

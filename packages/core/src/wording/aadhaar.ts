@@ -31,9 +31,9 @@ interface DigitGroup extends TextRange {
 }
 
 function passesVerhoeff(digits: string): boolean {
-  const checksum = [...digits].reverse().reduce((product, digit, position) => {
+  const checksum = [...digits].reverse().reduce((product, digit, index) => {
     let value = Number(digit);
-    for (let step = 0; step < position % 8; step += 1) value = Number(PERMUTATION[value]);
+    for (let step = 0; step < index % 8; step += 1) value = Number(PERMUTATION[value]);
     return Number(MULTIPLICATION[product * 10 + value]);
   }, 0);
   return checksum === 0;

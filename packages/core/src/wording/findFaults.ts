@@ -8,11 +8,11 @@ import { SEEKS_OPINION } from './faults/seeksOpinion';
 import { THIRD_PARTY_PERSONAL } from './faults/thirdPartyPersonal';
 import { TOO_BROAD } from './faults/tooBroad';
 import type { Pattern } from './matching/pattern';
-import { parseQuestion, type Question } from './matching/question';
+import { parseQuestion, type ParsedQuestion } from './matching/question';
 import { WORDING_FAULTS, type WordingFault, type WordingHint } from './wordingFault';
 
 /** Bounds the cost of a pasted page. The Aadhaar search is linear and reads the whole text. */
-export const MAX_PARSED_LENGTH = 1500;
+const MAX_PARSED_LENGTH = 1500;
 
 const FAULT_PATTERNS: Record<Exclude<WordingFault, 'containsAadhaar'>, Pattern> = {
   abusiveLanguage: ABUSIVE_LANGUAGE,
@@ -25,9 +25,9 @@ const FAULT_PATTERNS: Record<Exclude<WordingFault, 'containsAadhaar'>, Pattern> 
 };
 
 /** Returns the leftmost, then longest, match of `pattern`. */
-function findFirstSpan(pattern: Pattern, question: Question): TextRange | undefined {
+function findFirstSpan(pattern: Pattern, question: ParsedQuestion): TextRange | undefined {
   const [match] = [...pattern.findMatches(question)].sort(
-    (a, b) => a.first - b.first || b.last - a.last,
+    (left, right) => left.first - right.first || right.last - left.last,
   );
   const firstToken = match && question.tokens[match.first];
   const lastToken = match && question.tokens[match.last];

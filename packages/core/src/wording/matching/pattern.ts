@@ -1,4 +1,4 @@
-import type { Question, Token } from './question';
+import type { ParsedQuestion, Token } from './question';
 
 /** Inclusive token indexes within one sentence. */
 export interface Match {
@@ -24,14 +24,14 @@ function isBefore(left: Match, right: Match, tokens: Token[], maxGap: number): b
  * compares their match lists, so there is no backtracking. `maxGap` counts intervening tokens.
  */
 export class Pattern {
-  private readonly cache = new WeakMap<Question, Match[]>();
-  private readonly computeMatches: (question: Question) => Match[];
+  private readonly cache = new WeakMap<ParsedQuestion, Match[]>();
+  private readonly computeMatches: (question: ParsedQuestion) => Match[];
 
-  constructor(computeMatches: (question: Question) => Match[]) {
+  constructor(computeMatches: (question: ParsedQuestion) => Match[]) {
     this.computeMatches = computeMatches;
   }
 
-  findMatches(question: Question): Match[] {
+  findMatches(question: ParsedQuestion): Match[] {
     const matches = this.cache.get(question) ?? this.computeMatches(question);
     this.cache.set(question, matches);
     return matches;
@@ -40,7 +40,9 @@ export class Pattern {
   /** Matches from this pattern to the end of `next`. */
   concat(next: Pattern, maxGap = 0): Pattern {
     return new Pattern((question) => {
-      const leftMatches = [...this.findMatches(question)].sort((a, b) => b.last - a.last);
+      const leftMatches = [...this.findMatches(question)].sort(
+        (left, right) => right.last - left.last,
+      );
       if (leftMatches.length === 0) return [];
       return next.findMatches(question).flatMap((right) => {
         const nearest = leftMatches.find((left) => isBefore(left, right, question.tokens, maxGap));
@@ -122,7 +124,7 @@ export class Pattern {
     );
   }
 
-  private filterMatches(predicate: (match: Match, question: Question) => boolean): Pattern {
+  private filterMatches(predicate: (match: Match, question: ParsedQuestion) => boolean): Pattern {
     return new Pattern((question) =>
       this.findMatches(question).filter((match) => predicate(match, question)),
     );

@@ -13,7 +13,7 @@ export interface Token extends TextRange {
   clauseIndex: number;
 }
 
-export interface Question {
+export interface ParsedQuestion {
   language: QuestionLanguage;
   tokens: Token[];
 }
@@ -61,7 +61,7 @@ function replaceBlanksWithDigits(text: string): string {
 }
 
 /** Splits `text` into tokens that keep their offsets, sentence and clause. */
-export function parseQuestion(text: string): Question {
+export function parseQuestion(text: string): ParsedQuestion {
   const matches = [...replaceBlanksWithDigits(text).matchAll(WORD)];
   const words = matches.map(([word]) => normalizeText(word));
   const hasHindi = words.some((word) => isDevanagari(word) || ROMAN_HINDI_FUNCTION_WORD.test(word));

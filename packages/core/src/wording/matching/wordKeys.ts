@@ -1,11 +1,4 @@
-type Replacement = [pattern: RegExp, replacement: string];
-
-function applyReplacements(word: string, replacements: Replacement[]): string {
-  return replacements.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    word,
-  );
-}
+import { applyReplacements, type Replacement } from '../../search/replacements';
 
 /**
  * Folds plurals and, in long words, doubled consonants and interior vowels ("explaination").

@@ -18,7 +18,7 @@ const SECOND_CLAUSE =
   /,(?!\d)|\b(?:who|whom|what|how|why|whether|otherwise|else|but|please|kindly|should|must|will|be)\b|\band (?:when|where|give|provide|tell|send|show|state)\b/i;
 const REMEDY = matchAny(REMEDY_VERB, REMEDY_NOUN_OR_VERB).atClauseStart();
 
-function lowerLeadingWord(phrase: string): string {
+function lowercaseLeadingWord(phrase: string): string {
   return phrase.replace(/^(?:The|A|An|My|Our|All|This|That|These|Those|Strict|Action)\b/, (word) =>
     word.toLowerCase(),
   );
@@ -84,7 +84,7 @@ function rewriteDemand(sentence: string): string | null {
   const isPassive = containsPattern(participle, REMEDY_PARTICIPLE);
   if (!isPassive && !containsPattern(demand, REMEDY)) return null;
   const action = isPassive
-    ? `have ${lowerLeadingWord(subject)} ${participle}${rest}`
+    ? `have ${lowercaseLeadingWord(subject)} ${participle}${rest}`
     : demand.replace(/^\w+/, (verb) => verb.toLowerCase());
   if (SECOND_CLAUSE.test(action) || /\b(?:I|we|is|are|has|that)\b/i.test(action)) return null;
   const target = /^take [\w ]*?action (against .+|on .+)/.exec(action)?.[1];

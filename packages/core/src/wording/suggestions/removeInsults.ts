@@ -2,7 +2,7 @@ import { ABUSIVE_LANGUAGE, ATTRIBUTIVE_INSULT } from '../faults/abusiveLanguage'
 import { NUMBER } from '../faults/grammar';
 import { INFORMATION, RECORD } from '../faults/records';
 import { matchAny, type Pattern } from '../matching/pattern';
-import { parseQuestion, type Question, type Token } from '../matching/question';
+import { parseQuestion, type ParsedQuestion, type Token } from '../matching/question';
 import { matchWords } from '../matching/vocabulary';
 import { containsPattern } from './rewriter';
 
@@ -16,14 +16,14 @@ const REMOVABLE_WORD = matchAny(
   matchWords('and', 'और|व|एवं').precededBy(ATTRIBUTIVE_INSULT).followedBy(ATTRIBUTIVE_INSULT),
 );
 
-function findTokens(pattern: Pattern, question: Question): Token[] {
+function findMatchedTokens(pattern: Pattern, question: ParsedQuestion): Token[] {
   return pattern
     .findMatches(question)
     .flatMap(({ first, last }) => question.tokens.slice(first, last + 1));
 }
 
-function findClauseIndexes(pattern: Pattern, question: Question): Set<number> {
-  return new Set(findTokens(pattern, question).map((token) => token.clauseIndex));
+function findClauseIndexes(pattern: Pattern, question: ParsedQuestion): Set<number> {
+  return new Set(findMatchedTokens(pattern, question).map((token) => token.clauseIndex));
 }
 
 /** Removes clauses that only insult, and insulting adjectives. Null if no request remains. */
@@ -33,7 +33,7 @@ export function removeInsults(text: string): string | null {
   const removedClauses = [...findClauseIndexes(ABUSIVE_LANGUAGE, question)].filter(
     (index) => !substantiveClauses.has(index),
   );
-  const removableTokens = new Set(findTokens(REMOVABLE_WORD, question));
+  const removableTokens = new Set(findMatchedTokens(REMOVABLE_WORD, question));
   // A comma between adjectives ("that arrogant, lazy clerk") does not end a real clause.
   if (
     [...removableTokens].some(

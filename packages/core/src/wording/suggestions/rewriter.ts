@@ -3,7 +3,7 @@ import { parseQuestion } from '../matching/question';
 import type { WordingFault } from '../wordingFault';
 
 /** Rewrites one sentence, given with single spaces and no final punctuation. Null if its form is unknown. */
-export type Rewriter = (sentence: string) => string | null;
+type Rewriter = (sentence: string) => string | null;
 
 export type Rewriters = Partial<Record<WordingFault, Rewriter>>;
 
