@@ -20,7 +20,7 @@ export interface ApiQueryOptions<Data> extends Omit<UseQueryOptions<Data>, 'quer
   enabled?: boolean;
 }
 
-export function useApiClient(): ApiClient {
+function useApiClient(): ApiClient {
   return useAppRuntime().registry.resolve(createSessionApiClient);
 }
 

@@ -23,7 +23,7 @@ import { showToast } from '@/services/toast';
 
 import { CodeInput } from './CodeInput';
 import { SignInFailure } from './SignInFailure';
-import { StepHeading } from './StepHeading';
+import { SignInHeading } from './SignInHeading';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation('account');
@@ -84,7 +84,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         />
       }
     >
-      <StepHeading
+      <SignInHeading
         icon="keypad-outline"
         headline={t('code.headline')}
         description={t('code.description', { email })}

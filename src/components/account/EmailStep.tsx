@@ -19,7 +19,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useRequestCode } from '@/hooks/account/useAccountActions';
 
 import { SignInFailure } from './SignInFailure';
-import { StepHeading } from './StepHeading';
+import { SignInHeading } from './SignInHeading';
 
 const FACTS = [
   { key: 'certificates', icon: 'ribbon-outline' },
@@ -63,7 +63,7 @@ export function EmailStep({ defaultEmail, onContinue }: EmailStepProps): ReactEl
         />
       }
     >
-      <StepHeading
+      <SignInHeading
         icon="mail-outline"
         headline={t('email.headline')}
         description={t('email.description', { length: SIGN_IN_CODE_LENGTH })}

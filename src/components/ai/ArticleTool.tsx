@@ -5,13 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArticleReader } from '@/components/guide/article/ArticleReader';
-import { MissingGuidePage } from '@/components/guide/MissingGuidePage';
-import { PendingContent } from '@/components/guide/PendingContent';
+import { CatalogueEntryLoader } from '@/components/guide/article/CatalogueEntryLoader';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useArticle } from '@/hooks/guide/useArticle';
-import { useCatalogue } from '@/hooks/guide/useCatalogue';
 import { getArticleText } from '@/services/content/articleText';
 
 import { TextTool } from './TextTool';
@@ -63,13 +60,9 @@ export function ArticleTool({
   tool: AiTextTool;
   articleId: string;
 }): ReactElement {
-  const catalogue = useCatalogue();
-  const entry = catalogue.value?.find(({ id }) => id === articleId);
-  if (entry) return <ArticleLoader key={articleId} tool={tool} entry={entry} />;
-  if (catalogue.value) return <MissingGuidePage />;
   return (
-    <Screen>
-      <PendingContent {...catalogue} />
-    </Screen>
+    <CatalogueEntryLoader articleId={articleId}>
+      {(entry) => <ArticleLoader key={entry.id} tool={tool} entry={entry} />}
+    </CatalogueEntryLoader>
   );
 }

@@ -8,9 +8,9 @@ import { useIsAvailableOffline } from '@/hooks/packs/usePacks';
 export function OfflineTag({ entry }: { entry: CatalogueEntry }): ReactElement {
   const { t } = useTranslation('guide');
   const isAvailableOffline = useIsAvailableOffline(entry);
-  return !isAvailableOffline ? (
-    <StatusTag tone="neutral" icon="cloud-download-outline" label={t('article.notDownloaded')} />
-  ) : (
+  return isAvailableOffline ? (
     <StatusTag tone="primary" icon="cloud-done-outline" label={t('article.offline')} />
+  ) : (
+    <StatusTag tone="neutral" icon="cloud-download-outline" label={t('article.notDownloaded')} />
   );
 }

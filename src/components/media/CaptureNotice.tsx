@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import type { PhotoPicker } from '@/hooks/media/usePhotoPicker';
+import type { VoiceRecorder } from '@/hooks/media/useVoiceRecorder';
 import { useServices } from '@/hooks/useStores';
 
 interface CaptureNoticeProps {
   device: 'camera' | 'microphone';
-  /** The status of `usePhotoPicker` or `useVoiceRecorder`. */
-  status: string;
+  status: PhotoPicker['status'] | VoiceRecorder['status'];
 }
 
 /** Reports a failed capture, or a denied permission with a link to the system settings. */

@@ -9,7 +9,7 @@ import {
 } from '@/services/media/photos';
 import type { MediaFile } from '@/services/platform/mediaCache';
 
-interface PhotoPicker {
+export interface PhotoPicker {
   status: 'idle' | 'picking' | 'denied' | 'failed';
   openPicker: (source: PhotoSource) => void;
 }

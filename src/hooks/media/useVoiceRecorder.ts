@@ -11,7 +11,7 @@ import { useServices } from '@/hooks/useStores';
 import type { MediaFile } from '@/services/platform/mediaCache';
 import { runSystemActivity } from '@/services/platform/systemActivity';
 
-interface VoiceRecorder {
+export interface VoiceRecorder {
   status: 'idle' | 'starting' | 'recording' | 'stopping' | 'denied' | 'failed';
   /** The duration of the running recording or, after it, of the finished one. */
   seconds: number;

@@ -7,7 +7,6 @@ import { ArticleTool } from '@/components/ai/ArticleTool';
 import { ConsentSheet } from '@/components/ai/ConsentSheet';
 import { PhotoTool } from '@/components/ai/PhotoTool';
 import { TextTool } from '@/components/ai/TextTool';
-import { ToolGrid } from '@/components/ai/ToolGrid';
 import { VoiceTool } from '@/components/ai/VoiceTool';
 import { CaseLoader } from '@/components/cases/CaseLoader';
 import { InlineNotice } from '@/components/ui/InlineNotice';
@@ -16,13 +15,15 @@ import { useAiConsent } from '@/hooks/ai/useAiConsent';
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
 import { getInputKind } from '@/stores/aiConsentStore';
 
+import AiToolsScreen from './AiToolsScreen';
+
 export default function AiToolScreen(): ReactElement {
   const { t } = useTranslation('ai');
   const navigation = useAppNavigation();
   const { tool, articleId, caseId } = useRouteParams<'AiTool'>();
   const { acceptedAt, isLoading } = useAiConsent();
 
-  if (!AI_TOOLS.includes(tool)) return <ToolGrid />;
+  if (!AI_TOOLS.includes(tool)) return <AiToolsScreen />;
   if (!acceptedAt[getInputKind(tool)]) {
     return (
       <Screen title={t(`tool.${tool}.name`)} caption={t(`tool.${tool}.caption`)}>

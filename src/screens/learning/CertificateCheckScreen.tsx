@@ -1,4 +1,4 @@
-import { parseVerifyCode, VERIFY_CODE_LENGTH } from '@arzi/core/learning/verifyCode';
+import { parseVerifyCodeOrUrl, VERIFY_CODE_LENGTH } from '@arzi/core/learning/verifyCode';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +15,13 @@ import { useFormChange } from '@/hooks/useFormChange';
 import { hasErrorCode } from '@/services/api/apiError';
 import { verifyCertificate } from '@/services/api/certificates';
 
-const VERIFY_URL_PATTERN = /\/certificates\/([\w-]+)/i;
-
 export default function CertificateCheckScreen(): ReactElement {
   const { t } = useTranslation('learning');
   const { data, error, isPending, mutate, reset } = useApiMutation(verifyCertificate);
   const form = useForm({ defaultValues: { code: '' } });
   useFormChange(form, reset);
   const checkCode = form.handleSubmit(({ code }) => {
-    const verifyCode = parseVerifyCode(VERIFY_URL_PATTERN.exec(code)?.[1] ?? code);
+    const verifyCode = parseVerifyCodeOrUrl(code);
     if (!verifyCode) {
       return form.setError('code', {
         message: t('check.malformed', { length: VERIFY_CODE_LENGTH }),

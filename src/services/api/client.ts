@@ -9,7 +9,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 /** The body of a 204 response. It rejects the page with which a captive portal answers. */
 export const noContentSchema = z.literal(['', null, undefined]).transform((): void => undefined);
 
-export interface ApiRequest<Data> extends AxiosRequestConfig {
+interface ApiRequest<Data> extends AxiosRequestConfig {
   responseSchema: z.ZodType<Data>;
   /** Sends the Bearer token. Without a session, rejects as `unauthenticated` and sends nothing. */
   authenticated?: boolean;

@@ -5,6 +5,7 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const VERIFY_CODE_LENGTH = 12;
 
 const SYMBOLS_PATTERN = new RegExp(`^[${ALPHABET}]{${VERIFY_CODE_LENGTH}}$`);
+const VERIFY_URL_PATTERN = /\/certificates\/([\w-]+)/i;
 
 function groupSymbols(symbols: string): string {
   return symbols.replace(/.{4}(?=.)/g, '$&-');
@@ -23,4 +24,9 @@ export function parseVerifyCode(input: string): string | null {
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return SYMBOLS_PATTERN.test(symbols) ? groupSymbols(symbols) : null;
+}
+
+/** As `parseVerifyCode`, but `input` may also be a certificate's `verifyUrl`. */
+export function parseVerifyCodeOrUrl(input: string): string | null {
+  return parseVerifyCode(VERIFY_URL_PATTERN.exec(input)?.[1] ?? input);
 }

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JurisdictionResults } from '@/components/jurisdictions/JurisdictionResults';
-import { LiveResults } from '@/components/search/LiveResults';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 
 import { CuratedResults } from './CuratedResults';
+import { LiveResults } from './LiveResults';
 
 interface SearchResultsProps extends ComponentProps<typeof CuratedResults> {
   isOnline: boolean;

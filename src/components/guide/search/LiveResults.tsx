@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import { useLiveSearch } from '@/hooks/search/useLiveSearch';
+import { useLiveSearch } from '@/hooks/guide/useLiveSearch';
 import { useOpenLink } from '@/hooks/useOpenLink';
 
 /** The Live wiki group. It goes below the curated results, so that its arrival moves none of them. */

@@ -6,13 +6,13 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 
-interface StepHeadingProps {
+interface SignInHeadingProps {
   icon: IconName;
   headline: string;
   description: string;
 }
 
-export function StepHeading({ icon, headline, description }: StepHeadingProps): ReactElement {
+export function SignInHeading({ icon, headline, description }: SignInHeadingProps): ReactElement {
   return (
     <Column gap="md" style={{ paddingVertical: SPACING.sm }}>
       <Row gap="md">
