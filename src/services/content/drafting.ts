@@ -1,6 +1,6 @@
 import type { Authority } from '@arzi/core/drafting/authority';
 import type { RoutingData } from '@arzi/core/drafting/authorityFinder';
-import type { RoutingIndex } from '@arzi/core/drafting/routingIndex';
+import type { IndexedTerm, Target } from '@arzi/core/drafting/routingIndex';
 import type { SubjectCatalogue } from '@arzi/core/drafting/subject';
 import type { Template } from '@arzi/core/drafting/template';
 
@@ -17,10 +17,18 @@ export async function loadTemplates(): Promise<Template[]> {
 }
 
 export async function loadRoutingData(): Promise<RoutingData> {
-  const [index, { subjects }, authorities] = await Promise.all([
+  const [{ default: index }, { subjects }, authorities] = await Promise.all([
     import('@arzi/content/drafting/routing-index.json'),
     loadSubjects(),
     loadAuthorities(),
   ]);
-  return { index: index.default as unknown as RoutingIndex, subjects, authorities };
+  return {
+    index: {
+      ...index,
+      targets: index.targets as Target[],
+      termsByFeature: index.termsByFeature as IndexedTerm[][],
+    },
+    subjects,
+    authorities,
+  };
 }
