@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   createDeferredReply,
@@ -62,6 +63,17 @@ describe('sign-in', () => {
 
     await press('Change email');
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(TEST_ACCOUNT.email);
+  });
+
+  test('the back button returns from the code step to the email step, then closes sign-in', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openSettings();
+    await requestCode();
+    await expectText('Check your email');
+    await act(async () => addListener.mock.lastCall[1]());
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(TEST_ACCOUNT.email);
+    await act(async () => addListener.mock.lastCall[1]());
+    expect(screen.queryByLabelText('Email address')).toBeNull();
   });
 
   test('a wrong code is reported, and a new one can be requested after 30 seconds', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
+import { CLOSE_ACTION, UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useSession } from '@/hooks/account/useSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/services/toast';
@@ -21,16 +22,20 @@ export default function SignInScreen(): ReactElement {
     useCallback(() => {
       if (!account) return;
       showToast('success', t('signedInAs', { email: account.email }));
-      navigation.goBack();
+      navigation.dispatch(CLOSE_ACTION);
     }, [account, navigation, t]),
   );
 
+  const showEmailStep = (): void => setProgress({ step: 'email', email });
   return step === 'email' ? (
     <EmailStep
       defaultEmail={email}
       onContinue={(address) => setProgress({ step: 'code', email: address })}
     />
   ) : (
-    <CodeStep email={email} onBack={() => setProgress({ step: 'email', email })} />
+    <>
+      <CodeStep email={email} onBack={showEmailStep} />
+      <UnsavedChangesGuard hasUnsavedChanges={false} onBack={showEmailStep} />
+    </>
   );
 }
