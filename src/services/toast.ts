@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { announceMessage } from './announcements';
 
@@ -9,6 +9,7 @@ export interface ToastProps {
 }
 
 let deferral: { lastToast?: Parameters<typeof showToast> } | undefined;
+let visibleToast: ToastShowParams | undefined;
 
 export function showToast(type: ToastType, message: string, action?: ToastProps['action']): void {
   if (deferral) {
@@ -16,8 +17,29 @@ export function showToast(type: ToastType, message: string, action?: ToastProps[
     return;
   }
   const visibilityTime = action || type === 'error' ? 7000 : 4000;
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  const toast: ToastShowParams = {
+    type,
+    text1: message,
+    props: { action },
+    visibilityTime,
+    onHide: () => {
+      if (visibleToast === toast) visibleToast = undefined;
+    },
+  };
+  visibleToast = toast;
+  Toast.show(toast);
   announceMessage(message);
+}
+
+/**
+ * An effect for a modal with its own `ToastHost`. The cleanup moves a toast that appeared in that
+ * host, and is still visible, to the host that remains mounted.
+ */
+export function retainToastOnUnmount(): () => void {
+  const toastAtMount = visibleToast;
+  return () => {
+    if (visibleToast && visibleToast !== toastAtMount) Toast.show(visibleToast);
+  };
 }
 
 /** Toasts are neither shown nor spoken until the returned function runs; it shows the last one. */
