@@ -79,7 +79,7 @@ test('an offline pass is certified after sign-in, verified by code and restored 
   await openApp(newPhone, { path: 'certificates' });
   await expect(getVisibleText(newPhone, 'No certificates yet')).toBeVisible();
   await press(newPhone, /^Check a certificate/);
-  await enterText(newPhone, 'Verify code', verifyCode.toLowerCase().replaceAll('-', ''));
+  await enterText(newPhone, 'Verification code', verifyCode.toLowerCase().replaceAll('-', ''));
   await press(newPhone, 'Check code');
   await expect(getVisibleText(newPhone, holderName)).toBeVisible();
 

@@ -14,7 +14,7 @@ test('an officer registers a request, transfers part of it and refuses the rest,
 }) => {
   await openApp(page, { path: 'cases', now: '2026-07-02T10:00', profile: { role: 'authority' } });
   await goOffline(page);
-  await press(page, 'Add a request received');
+  await press(page, 'Record a received request');
   await enterText(page, 'Date of receipt', '2026-07-01');
   await enterText(page, 'Register number (optional)', 'RTI/42');
   await enterText(page, 'Applicant’s name', 'Asha Verma');

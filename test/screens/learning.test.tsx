@@ -231,7 +231,7 @@ test('checking a code distinguishes malformed, unknown, unchecked and valid code
     ['111111111111', 'Could not check the code'],
     [`${verifyUrl}?source=chat`, HOLDER_NAME],
   ]) {
-    await enterText('Verify code', input);
+    await enterText('Verification code', input);
     await waitFor(() => expect(screen.queryByText(HOLDER_NAME)).toBeNull());
     await press('Check code');
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -76,7 +76,7 @@ describe('a letter', () => {
     expect(screen.queryByText('The details changed after you edited this letter')).toBeNull();
     expect(screen.getByText(/^Respected/)).toBeOnTheScreen();
 
-    await press('Regenerate');
+    await press('Write it afresh');
     await press('Discard edits');
     expect(await screen.findByText('Provide the measurement book.')).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ async function sendLetter() {
 
 test('S19: a request for assistance adds no time, and the delay shows the possible penalty', async () => {
   const services = await renderApp({ path: 'cases', now: '2026-07-02T10:00', profile });
-  await press('Add a request received');
+  await press('Record a received request');
   await press('Save to Case Desk');
   expect(screen.getByText('Enter the applicant’s name.')).toBeOnTheScreen();
   await enterText('Date of receipt', '2026-07-01');
