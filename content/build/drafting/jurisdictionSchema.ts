@@ -1,7 +1,8 @@
 import { PAYMENT_MODES } from '@arzi/core/cases/feeModes';
-import { localizedTextSchema } from '@arzi/core/guide/articleSchema';
 import { CONFIDENCE_LEVELS, type Rule } from '@arzi/core/jurisdictions/jurisdiction';
 import { z } from 'zod';
+
+import { localizedTextSchema } from '../schemas';
 
 function createRuleSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Rule<Value>> {
   return z

@@ -1,9 +1,9 @@
 import { BLANK_TYPES } from '@arzi/core/drafting/template';
-import { contentIdSchema, localizedTextSchema } from '@arzi/core/guide/articleSchema';
+import { contentIdSchema } from '@arzi/core/guide/articleSchema';
 import { mapLanguages } from '@arzi/core/language';
 import { z } from 'zod';
 
-import { commaListSchema } from '../schemas';
+import { commaListSchema, localizedTextSchema } from '../schemas';
 
 const idListSchema = z.array(contentIdSchema).min(1);
 

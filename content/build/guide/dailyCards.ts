@@ -1,11 +1,11 @@
 import { SECTIONS } from '@arzi/core/guide/article';
-import { localizedTextSchema } from '@arzi/core/guide/articleSchema';
 import type { DailyCardContent } from '@arzi/core/guide/dailyCard';
 import { type Localized, mapLanguages } from '@arzi/core/language';
 import { z } from 'zod';
 
 import { type BuildContext, listSources, readYamlSource } from '../files';
 import { validateKnownIds } from '../references';
+import { localizedTextSchema } from '../schemas';
 
 const cardSchema = z.strictObject({
   articleId: z.string(),

@@ -1,13 +1,10 @@
 import type { SourceRef } from '@arzi/core/guide/article';
-import {
-  contentIdSchema,
-  localizedTextSchema,
-  sourceRefSchema,
-} from '@arzi/core/guide/articleSchema';
+import { contentIdSchema, sourceRefSchema } from '@arzi/core/guide/articleSchema';
 import { type Localized, mapLanguages } from '@arzi/core/language';
 import { z } from 'zod';
 
 import { type BuildContext, readYamlSource } from '../files';
+import { localizedTextSchema } from '../schemas';
 
 /** Official sources by id. */
 export type SourceTable = Localized<Record<string, SourceRef>>;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { contentIdSchema, localizedTextSchema } from '@arzi/core/guide/articleSchema';
+import { contentIdSchema } from '@arzi/core/guide/articleSchema';
 import { chapterSchema } from '@arzi/core/guide/pack';
 import { z } from 'zod';
 
@@ -9,13 +9,18 @@ import { validateKnownIds, validateUniqueIds } from '../references';
 import { type ArticleSource, getArticleIds } from '../guide/articles';
 import { validateMarkdown } from '../guide/markdown';
 import type { PackSource } from '../guide/packs';
+import { localizedTextSchema } from '../schemas';
+
+const chapterSourceSchema = chapterSchema
+  .extend({ title: localizedTextSchema, introduction: localizedTextSchema })
+  .strict();
 
 const bookSourceSchema = z.strictObject({
   sortOrder: z.int(),
   title: localizedTextSchema,
   description: localizedTextSchema,
   updatedAt: z.iso.date(),
-  chapters: z.array(chapterSchema.strict()).min(1),
+  chapters: z.array(chapterSourceSchema).min(1),
 });
 
 function readBook(

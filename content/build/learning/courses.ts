@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { localizedTextSchema } from '@arzi/core/guide/articleSchema';
 import { LANGUAGES, type Localized, mapLanguages } from '@arzi/core/language';
 import {
   ASSESSMENT_QUESTION_COUNT,
@@ -14,6 +13,7 @@ import { z } from 'zod';
 
 import { type BuildContext, ContentError, listSources, readYamlSource } from '../files';
 import { readMarkdownSource, validateMarkdown } from '../guide/markdown';
+import { localizedTextSchema } from '../schemas';
 import { findAnswerBias } from './answerBias';
 import { readQuestions } from './questions';
 

@@ -45,6 +45,7 @@ describe('readBooks', () => {
     ['Duplicate article "section-1"', '- section-31', '- section-1'],
     ['Duplicate chapter "limits"', 'id: schedules', 'id: limits'],
     ['Broken link "article:unknown"', '**लोक प्राधिकरण**', '[लोक प्राधिकरण](article:unknown)'],
+    ['Unrecognized key', '      hi: अनुसूचियाँ\n', '$&      xx: Schedules\n'],
     ['title.hi', '      hi: अनुसूचियाँ\n', ''],
   ])('reports %s', (expectedMessage, original, replacement) => {
     const editedContext = createEditedContext('books/rti-act.yaml', original, replacement);

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-import { LANGUAGES } from '../language';
 import { type Article, ARTICLE_ACTIONS, FORUMS, SECTIONS, SOURCE_KINDS, TOPICS } from './article';
 
 export const contentIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
-
-export const localizedTextSchema = z.record(z.enum(LANGUAGES), z.string().min(1));
 
 export const sourceRefSchema = z.object({
   label: z.string().min(1),

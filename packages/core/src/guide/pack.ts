@@ -1,7 +1,14 @@
 import { z } from 'zod';
 
-import { LANGUAGES } from '../language';
-import { articleSchema, contentIdSchema, localizedTextSchema } from './articleSchema';
+import { type Localized, mapLanguages } from '../language';
+import { articleSchema, contentIdSchema } from './articleSchema';
+
+/** Strips other languages, which a server that is newer than the app may send. */
+function createLocalizedSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Localized<Value>> {
+  return z.object(mapLanguages(() => valueSchema));
+}
+
+const localizedTextSchema = createLocalizedSchema(z.string().min(1));
 
 export const chapterSchema = z.object({
   id: contentIdSchema,
@@ -25,7 +32,7 @@ const packHeaderSchema = z.object({
 
 /** The contents of `packs/<id>.json`. */
 export const packFileSchema = packHeaderSchema.extend({
-  articles: z.record(z.enum(LANGUAGES), z.array(articleSchema)),
+  articles: createLocalizedSchema(z.array(articleSchema)),
   book: bookSchema.optional(),
 });
 export type PackFile = z.infer<typeof packFileSchema>;
