@@ -1,9 +1,10 @@
 import { findFiling, getQuestions } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { isCommissionFiling } from '@arzi/core/letters/addressee';
-import { formatItemLabel, type Optional, toLines } from '@arzi/core/letters/blocks';
-import type { LetterContext } from '@arzi/core/letters/commonParts';
+import { formatItemLabel, toLines } from '@arzi/core/letters/blocks';
 import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import type { Optional } from '@arzi/core/letters/letter';
+import type { LetterContext } from '@arzi/core/letters/letterContext';
 import { type FollowUpKind, updateLetterForm } from '@arzi/core/letters/letterForms';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';

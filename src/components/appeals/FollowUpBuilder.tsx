@@ -1,8 +1,8 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { formatDate } from '@arzi/core/dates/formatDate';
 import { isTimingFault } from '@arzi/core/letters/appealFaults';
-import { createLetterContext, type LetterContext } from '@arzi/core/letters/commonParts';
 import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import { createLetterContext, type LetterContext } from '@arzi/core/letters/letterContext';
 import type { FollowUpKind } from '@arzi/core/letters/letterForms';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';

@@ -7,7 +7,7 @@ import {
 } from '@arzi/core/caseFile/documents';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
-import { createLetterContext } from '@arzi/core/letters/commonParts';
+import { createLetterContext } from '@arzi/core/letters/letterContext';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE, type PortalAttachment } from '@arzi/core/drafting/portalText';
+import { type PortalAttachment, toDecimalMegabytes } from '@arzi/core/drafting/portalText';
 import type { Letter } from '@arzi/core/letters/letter';
 import { renderLetterHtml } from '@arzi/core/letters/renderHtml';
 import { setStringAsync } from 'expo-clipboard';
@@ -17,10 +17,6 @@ interface PortalAttachmentStepsProps {
   attachment: PortalAttachment;
 }
 
-function toMegabytes(byteCount: number): number {
-  return Math.ceil((byteCount * 10) / BYTES_PER_MEGABYTE) / 10;
-}
-
 /** The cover text and the PDF. Outcomes are shown inline, since a sheet covers the toasts. */
 export function PortalAttachmentSteps({
   letter,
@@ -31,7 +27,7 @@ export function PortalAttachmentSteps({
   const [isCopied, setIsCopied] = useState<boolean>();
   const [isSharing, setIsSharing] = useState(false);
   const [shareError, setShareError] = useState<string>();
-  const limit = maxByteCount && toMegabytes(maxByteCount);
+  const limit = maxByteCount && toDecimalMegabytes(maxByteCount);
 
   async function sharePdf(): Promise<void> {
     setIsSharing(true);
@@ -41,7 +37,7 @@ export function PortalAttachmentSteps({
     } catch (error) {
       setShareError(
         error instanceof PdfTooLargeError
-          ? t('portal.pdfTooLarge', { size: toMegabytes(error.byteCount), limit })
+          ? t('portal.pdfTooLarge', { size: toDecimalMegabytes(error.byteCount), limit })
           : t('letters:export.failure.sharePdf'),
       );
     }

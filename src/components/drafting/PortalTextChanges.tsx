@@ -1,5 +1,4 @@
-import type { PortalText } from '@arzi/core/drafting/portalText';
-import type { TextRange } from '@arzi/core/search/text';
+import { listMarkedRanges, type PortalText } from '@arzi/core/drafting/portalText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,16 +10,6 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 
 /** In a Hindi letter every word is an unsupported run. */
 const MAX_LISTED_RUN_COUNT = 6;
-
-/** The ranges of `text` that were substituted or have no equivalent. */
-function listMarkedRanges({ segments }: PortalText): TextRange[] {
-  let end = 0;
-  return segments.flatMap((segment) => {
-    const start = end;
-    end += (segment.kind === 'replaced' ? segment.replacement : segment.original).length;
-    return segment.kind === 'accepted' || start === end ? [] : [{ start, end }];
-  });
-}
 
 /** The portal's version of a text, with what was replaced and what the portal cannot take. */
 export function PortalTextChanges({ portalText }: { portalText: PortalText }): ReactElement {

@@ -1,4 +1,4 @@
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { type CaseRecord, DRAFT_STEPS } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,6 @@ import { RowGroup } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-
-const STEP_COUNT = 4;
 
 export function UnfinishedDraft({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('home');
@@ -31,7 +29,7 @@ export function UnfinishedDraft({ record }: { record: CaseRecord }): ReactElemen
           onPress={() => navigation.navigate('DraftWizard', { caseId: record.id })}
         >
           <Column style={{ paddingVertical: SPACING.xs }}>
-            <ProgressBar label={progressText} fraction={step / STEP_COUNT} />
+            <ProgressBar label={progressText} fraction={step / DRAFT_STEPS.length} />
           </Column>
         </ListRow>
       </RowGroup>

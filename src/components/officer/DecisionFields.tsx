@@ -1,5 +1,5 @@
 import { type DecisionItem, listDecisions } from '@arzi/core/letters/officer/officerForm';
-import type { Decision } from '@arzi/core/letters/officer/officerSchema';
+import { ACCESS_OPTIONS, type Decision } from '@arzi/core/letters/officer/officerSchema';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,6 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { LetterFieldsProps } from '@/hooks/officer/useOfficerLetterForm';
 
 import { ExemptionField } from './ExemptionField';
-
-const ACCESS_OPTIONS = ['supplied', 'severed', 'withheld'] as const;
 
 /** The answer to each question, or the exemption and reasons for withholding it. */
 export function DecisionFields({

@@ -1,4 +1,4 @@
-import { createLetterContext } from '@arzi/core/letters/commonParts';
+import { createLetterContext } from '@arzi/core/letters/letterContext';
 import {
   canDispatchLetter,
   createDispatchEvent,

@@ -1,4 +1,4 @@
-import { isAddressedToApplicant } from '@arzi/core/letters/officer/officerForm';
+import { namesApplicant } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function LetterDetailsFields({ control, kind, getError }: LetterFieldsPro
         label={t('details.additionalText')}
       />
       <FormField multiline control={control} name="enclosures" label={t('details.enclosures')} />
-      {(isAddressedToApplicant(kind) || kind === 'transfer') && (
+      {namesApplicant(kind) && (
         <>
           <GroupHeading title={t('applicant.title')} />
           <FormField

@@ -3,6 +3,8 @@ import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { findCaseJurisdiction } from '@arzi/core/jurisdictions/officeJurisdiction';
 import { findFeeWaiver } from '@arzi/core/letters/officer/furtherFee';
 import {
+  canDemandFee,
+  DECISION_KINDS,
   isAddressedToApplicant,
   isDecisionKind,
   type OfficerLetterKind,
@@ -32,8 +34,6 @@ import { LetterDetailsFields } from './LetterDetailsFields';
 import { LetterGuidance } from './LetterGuidance';
 import { OfficeFields } from './OfficeFields';
 import { RecipientFields } from './RecipientFields';
-
-const DECISION_KINDS = ['reply', 'partialSupply', 'refusal'] as const;
 
 interface OfficerLetterFormProps {
   storedRecord: CaseRecord;
@@ -120,9 +120,7 @@ export function OfficerLetterForm({
           )}
           <LetterGuidance record={record} kind={kind} />
           <DecisionFields {...fieldProps} />
-          {(kind === 'feeNotice' || kind === 'partialSupply') && (
-            <FurtherFeeFields {...fieldProps} jurisdiction={jurisdiction} />
-          )}
+          {canDemandFee(kind) && <FurtherFeeFields {...fieldProps} jurisdiction={jurisdiction} />}
           {!isAddressedToApplicant(kind) && <RecipientFields {...fieldProps} kind={kind} />}
           <LetterDetailsFields {...fieldProps} />
           <OfficeFields {...fieldProps} />

@@ -1,3 +1,4 @@
+import { isPartialTransfer } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { getGroupId } from '@arzi/core/splitRequests/groupParts';
 import { canSplitRequest } from '@arzi/core/splitRequests/splitForm';
@@ -35,10 +36,7 @@ export function PartsLink({ record }: { record: CaseRecord }): ReactElement | nu
       </RowGroup>
     );
   }
-  const hasPartialTransfer = record.events.some(
-    (event) => event.type === 'transferred' && event.isPartial,
-  );
-  if (!hasPartialTransfer || !canSplitRequest(record)) return null;
+  if (!record.events.some(isPartialTransfer) || !canSplitRequest(record)) return null;
   return (
     <InlineNotice
       icon="git-branch-outline"

@@ -1,4 +1,4 @@
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { type CaseRecord, DRAFT_STEPS } from '@arzi/core/cases/caseSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { CLOSE_ACTION } from '@/components/ui/UnsavedChangesGuard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { createDraftSession, DraftSessionContext } from '@/hooks/drafting/draftSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { DRAFT_STEPS, useDraftWizard } from '@/hooks/wizard/useDraftWizard';
+import { useDraftWizard } from '@/hooks/wizard/useDraftWizard';
 
 import { ApplicantStep } from './ApplicantStep';
 import { AuthorityStep } from './AuthorityStep';

@@ -1,4 +1,4 @@
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
+import { AUTHORITY_LEVELS, type CaseRecord } from '@arzi/core/cases/caseSchema';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +8,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
 import { useLanguage } from '@/hooks/useLanguage';
-
-const LEVELS = ['central', 'state'] as const;
 
 export type JurisdictionChoice = Pick<CaseRecord, 'level' | 'stateCode'>;
 
@@ -38,7 +36,7 @@ export function JurisdictionFields({ value, onChange }: JurisdictionFieldsProps)
       <FieldFrame label={t('level.label')} hint={t(`level.hint.${value.level}`)}>
         <SegmentedControl
           label={t('level.label')}
-          options={LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }))}
+          options={AUTHORITY_LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }))}
           value={value.level}
           onChange={(level) => onChange({ ...value, level })}
         />

@@ -1,4 +1,4 @@
-import type { DraftStep } from '@arzi/core/cases/caseSchema';
+import { DRAFT_STEPS, type DraftStep } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
-import { DRAFT_STEPS } from '@/hooks/wizard/useDraftWizard';
 
 interface StepProgressProps {
   step: DraftStep;

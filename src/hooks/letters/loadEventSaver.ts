@@ -1,5 +1,5 @@
 import type { saveEvent } from '@arzi/core/cases/updateCase';
-import { createLetterContext } from '@arzi/core/letters/commonParts';
+import { createLetterContext } from '@arzi/core/letters/letterContext';
 import { saveEventWithLetter } from '@arzi/core/letters/letterDefinitions';
 
 import { preloadValue } from '@/hooks/useLazyValue';

@@ -3,8 +3,8 @@ import type { CaseEvent } from '@arzi/core/cases/eventSchema';
 import { validateBlanks } from '@arzi/core/cases/validateText';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import { type ChecklistEntry, getChecklist } from '@arzi/core/letters/checklist';
-import { createLetterContext } from '@arzi/core/letters/commonParts';
 import type { Letter } from '@arzi/core/letters/letter';
+import { createLetterContext } from '@arzi/core/letters/letterContext';
 import {
   LETTER_DEFINITIONS,
   type LetterFault,

@@ -18,8 +18,6 @@ import { useFormChange } from '@/hooks/useFormChange';
 import { applyDraftValues, type DraftValues, getDraftValues } from './draftValues';
 import { type DraftChange, useDraftAutosave } from './useDraftAutosave';
 
-export const DRAFT_STEPS: readonly DraftStep[] = [1, 2, 3, 4];
-
 interface DraftWizardState extends Omit<ErrorScroll, 'scrollToFirstError'> {
   form: UseFormReturn<DraftValues>;
   autosave: Autosave<DraftChange>;

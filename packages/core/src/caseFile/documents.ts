@@ -5,8 +5,8 @@ import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent } from '../cases/eventSchema';
 import { findFirstEvent, getTimeline } from '../cases/timeline';
 import { validateBlanks } from '../cases/validateText';
-import type { LetterContext } from '../letters/commonParts';
 import type { Letter } from '../letters/letter';
+import type { LetterContext } from '../letters/letterContext';
 import {
   LETTER_DEFINITIONS,
   WRITABLE_LETTER_KINDS,

@@ -35,6 +35,10 @@ export function findFiling(record: CaseRecord): EventOf<'filed' | 'received'> | 
   return findFirstEvent(record, 'filed') ?? findFirstEvent(record, 'received');
 }
 
+export function isPartialTransfer(event: CaseEvent): boolean {
+  return event.type === 'transferred' && event.isPartial === true;
+}
+
 export function getWholeTransfers(record: CaseRecord): EventOf<'transferred'>[] {
   return filterEvents(record, 'transferred').filter((transfer) => !transfer.isPartial);
 }

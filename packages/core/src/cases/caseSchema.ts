@@ -16,6 +16,7 @@ export const CASE_SCHEMA_VERSION = 1;
 
 export const CASE_DIRECTIONS = ['outgoing', 'incoming'] as const;
 export const AUTHORITY_LEVELS = ['central', 'state'] as const;
+export const DRAFT_STEPS = [1, 2, 3, 4] as const;
 /** The flags that change the reply period. */
 export const CASE_FLAGS = ['lifeOrLiberty', 'viaApio', 'thirdParty'] as const;
 
@@ -48,7 +49,7 @@ const questionOutcomeSchema = z.discriminatedUnion('status', [
 
 /** The request. In an incoming case, the applicant is the person who sent it. */
 const draftSchema = z.object({
-  step: z.literal([1, 2, 3, 4]),
+  step: z.literal(DRAFT_STEPS),
   /** Set on saving from the review step. The wizard resumes only an unfinished draft. */
   isFinished: z.boolean().optional(),
   pioDesignation: z.string(),

@@ -6,7 +6,7 @@ import { createDeadline, createStart, type DatedDeadline } from './deadline';
 
 export type Order = EventOf<'firstAppealDecided' | 'secondAppealDecided'>;
 
-function findLatestOrder(record: CaseRecord): Order | undefined {
+export function findLatestOrder(record: CaseRecord): Order | undefined {
   return findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
 }
 

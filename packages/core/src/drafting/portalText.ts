@@ -1,5 +1,6 @@
 import type { PortalLimits } from '../jurisdictions/jurisdiction';
 import { countWords } from '../jurisdictions/wordLimit';
+import type { TextRange } from '../search/text';
 import { type PortalSegment, segmentForPortal } from './portalCharacters';
 
 export type PortalFilingKind = 'request' | 'firstAppeal';
@@ -36,7 +37,7 @@ export interface PortalAttachment {
 }
 
 /** The smaller reading of "1 MB", since portals do not say which they apply. */
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_DECIMAL_MEGABYTE = 1_000_000;
 
 const ATTACHMENTS: Record<PortalFilingKind, PortalAttachment> = {
   request: {
@@ -50,6 +51,10 @@ const ATTACHMENTS: Record<PortalFilingKind, PortalAttachment> = {
     fileName: 'RTI-first-appeal.pdf',
   },
 };
+
+function getSegmentText(segment: PortalSegment): string {
+  return segment.kind === 'replaced' ? segment.replacement : segment.original;
+}
 
 function summarizeReplacements(segments: PortalSegment[]): PortalReplacement[] {
   const replacements = new Map<string, PortalReplacement>();
@@ -67,9 +72,7 @@ export function preparePortalText(source: string, limits: PortalLimits): PortalT
   const segments: PortalSegment[] = limits.restrictsCharacters
     ? segmentForPortal(original)
     : [{ kind: 'accepted', original }];
-  const text = segments
-    .map((segment) => (segment.kind === 'replaced' ? segment.replacement : segment.original))
-    .join('');
+  const text = segments.map(getSegmentText).join('');
   const unsupportedRuns = segments
     .filter((segment) => segment.kind === 'unsupported')
     .map((segment) => segment.original);
@@ -91,11 +94,27 @@ export function preparePortalText(source: string, limits: PortalLimits): PortalT
   };
 }
 
+/** The ranges of `text` that were substituted or have no equivalent. */
+export function listMarkedRanges({ segments }: PortalText): TextRange[] {
+  let end = 0;
+  return segments.flatMap((segment) => {
+    const start = end;
+    end += getSegmentText(segment).length;
+    return segment.kind === 'accepted' || start === end ? [] : [{ start, end }];
+  });
+}
+
 /** What to paste and attach when the text itself cannot go in the portal's field. */
 export function getPortalAttachment(
   kind: PortalFilingKind,
   { maxAttachmentMegabytes }: PortalLimits,
 ): PortalAttachment {
-  const maxByteCount = maxAttachmentMegabytes && maxAttachmentMegabytes * BYTES_PER_MEGABYTE;
+  const maxByteCount =
+    maxAttachmentMegabytes && maxAttachmentMegabytes * BYTES_PER_DECIMAL_MEGABYTE;
   return { ...ATTACHMENTS[kind], maxByteCount };
+}
+
+/** Rounds up to one decimal place. */
+export function toDecimalMegabytes(byteCount: number): number {
+  return Math.ceil((byteCount * 10) / BYTES_PER_DECIMAL_MEGABYTE) / 10;
 }

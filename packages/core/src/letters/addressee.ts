@@ -1,5 +1,5 @@
 import type { CaseRecord } from '../cases/caseSchema';
-import { findLastEvent } from '../cases/timeline';
+import { findLatestOrder } from '../deadlines/orderDates';
 import type { LetterKind } from './letterKinds';
 
 /** A Commission's registry scrutinises these before it registers them. */
@@ -10,8 +10,5 @@ export function isCommissionFiling(kind: LetterKind): boolean {
 /** A letter about an order goes to the authority that made the order. */
 export function isAddressedToCommission(record: CaseRecord, kind: LetterKind): boolean {
   if (kind !== 'nonCompliance') return isCommissionFiling(kind);
-  return (
-    findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided')?.type ===
-    'secondAppealDecided'
-  );
+  return findLatestOrder(record)?.type === 'secondAppealDecided';
 }

@@ -1,9 +1,10 @@
 import type { Language, Localized } from '../language';
 import { APPEAL_WORDING, type Appeal } from './appealParts';
-import { joinSentences, type Optional } from './blocks';
+import { joinSentences } from './blocks';
 import { checkCaseFeeDemand } from './feeCheck';
 import { formatRupees } from './formatRupees';
 import { GROUND_RULES } from './groundRules';
+import type { Optional } from './letter';
 import { PRECEDENTS, type PrecedentId } from './precedents';
 import { isRefusal, type GroundOption } from './selectGrounds';
 import { groundsEn, type GroundsWording } from './wording/grounds.en';

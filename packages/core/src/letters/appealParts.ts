@@ -8,19 +8,12 @@ import { hasDate } from '../deadlines/deadline';
 import type { Jurisdiction } from '../jurisdictions/jurisdiction';
 import type { Language, Localized } from '../language';
 import type { AppealGround } from './appealGrounds';
-import {
-  createParagraph,
-  fillBlank,
-  formatItemLabel,
-  joinSentences,
-  toLines,
-  type Optional,
-} from './blocks';
-import { describeFeePayment, type FeePayment, type FeeText } from './commonParts';
+import { createParagraph, fillBlank, formatItemLabel, joinSentences, toLines } from './blocks';
+import { describeFeePayment, type FeePayment, type FeeText } from './feePayment';
 import type { AppealForm } from './formSchemas';
-import type { LetterBlock } from './letter';
+import type { LetterBlock, Optional } from './letter';
 import type { AppealFacts, RequestFacts } from './requestFacts';
-import { formatDateAndTime } from './requestHistory';
+import { formatLetterDateTime } from './requestHistory';
 import { isRefusal, type GroundOption } from './selectGrounds';
 import { firstAppealEn, type FirstAppealWording } from './wording/firstAppeal.en';
 import { firstAppealHi } from './wording/firstAppeal.hi';
@@ -51,7 +44,7 @@ export function describeMissedTimeLimit(
   if (!isTimeLimitMissed || !hasDate(replyDeadline)) return undefined;
   const { replyWasDue, noDecision } = APPEAL_WORDING[language];
   return joinSentences(
-    replyWasDue(formatDateAndTime(replyDeadline, language)),
+    replyWasDue(formatLetterDateTime(replyDeadline, language)),
     !reply && noDecision,
   );
 }

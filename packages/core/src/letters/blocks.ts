@@ -1,8 +1,5 @@
 import type { Language } from '../language';
-import { BLANK, type Letter, type LetterBlock } from './letter';
-
-/** Lets a builder write `condition && value` for an optional part. */
-export type Optional<Value> = Value | false | '' | undefined;
+import { BLANK, type Letter, type LetterBlock, type Optional } from './letter';
 
 export function fillBlank(text: string | undefined): string {
   return text?.trim() || BLANK;

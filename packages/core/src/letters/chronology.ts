@@ -7,8 +7,9 @@ import { formatDate } from '../dates/formatDate';
 import { calculateDecisionDeadline } from '../deadlines/appealDeadlines';
 import type { Language } from '../language';
 import { describeMissedTimeLimit } from './appealParts';
-import { joinSentences, type Optional } from './blocks';
+import { joinSentences } from './blocks';
 import { COMMISSION_WORDING } from './commissionParts';
+import type { Optional } from './letter';
 import type { RequestFacts } from './requestFacts';
 import { describeRequestEvent, getEventValues } from './requestHistory';
 

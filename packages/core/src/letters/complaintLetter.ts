@@ -24,13 +24,9 @@ import {
   createIndex,
   listDocuments,
 } from './commissionParts';
-import {
-  COMMON_WORDING,
-  createApplicantSignature,
-  createSubject,
-  type LetterContext,
-} from './commonParts';
+import { COMMON_WORDING, createApplicantSignature, createSubject } from './commonParts';
 import type { Letter, LetterOutline } from './letter';
+import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { findUnmetOrder } from './nonComplianceLetter';
 import { getParticulars } from './particulars';

@@ -14,16 +14,12 @@ import {
   type Appeal,
 } from './appealParts';
 import { createLetter, createParagraph, createSection, fillBlank, toLines } from './blocks';
-import {
-  COMMON_WORDING,
-  createApplicantSignature,
-  createSubject,
-  type FeeText,
-  type LetterContext,
-} from './commonParts';
+import { COMMON_WORDING, createApplicantSignature, createSubject } from './commonParts';
+import type { FeeText } from './feePayment';
 import { getFirstAppealFacts } from './firstAppealForm';
 import type { FirstAppealForm } from './formSchemas';
 import type { Letter, LetterOutline } from './letter';
+import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { describeRequestHistory } from './requestHistory';
 import { selectGrounds } from './selectGrounds';

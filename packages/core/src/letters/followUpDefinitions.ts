@@ -5,7 +5,6 @@ import { findFirstEvent } from '../cases/timeline';
 import { validateRequestExport } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
-import type { LetterContext } from './commonParts';
 import {
   buildComplaintLetter,
   findComplaintFiling,
@@ -15,6 +14,7 @@ import {
 import { validateFirstAppealExport } from './firstAppealForm';
 import { buildFirstAppealLetter, outlineFirstAppeal } from './firstAppealLetter';
 import type { LetterOutline } from './letter';
+import type { LetterContext } from './letterContext';
 import type { LetterDefinition } from './letterDefinitions';
 import { updateLetterForm, type FollowUpKind } from './letterForms';
 import {

@@ -3,6 +3,9 @@ import type { Language } from '../language';
 /** Stands for a value that the app does not know, to be filled in by hand. */
 export const BLANK = '__________';
 
+/** Lets a builder write `condition && value` for an optional part. */
+export type Optional<Value> = Value | false | '' | undefined;
+
 export interface ListItem {
   /** `1.` or `(1)`. */
   label: string;
@@ -21,7 +24,4 @@ export interface Letter {
 }
 
 /** The lists of a letter that its form shows before the preview. Empty entries are omitted. */
-export type LetterOutline = Record<
-  'facts' | 'relief' | 'enclosures',
-  (string | false | undefined)[]
->;
+export type LetterOutline = Record<'facts' | 'relief' | 'enclosures', Optional<string>[]>;

@@ -1,4 +1,4 @@
-export const APPLICANT_LETTER_KINDS = [
+const APPLICANT_LETTER_KINDS = [
   'request',
   'firstAppeal',
   'secondAppeal',

@@ -4,26 +4,22 @@ import { findLastEvent, getDispatchDate } from '../cases/timeline';
 import { validateApplicant } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
-import { isCompliedWith, type Order } from '../deadlines/orderDates';
+import { findLatestOrder, isCompliedWith, type Order } from '../deadlines/orderDates';
 import type { ApplicantFault } from './appealFaults';
 import { APPEAL_WORDING, createQuestionSection, describeReference } from './appealParts';
 import { createLetter, createParagraph, createSection, fillBlank, toLines } from './blocks';
 import { describeChronology } from './chronology';
 import { COMMISSION_WORDING, createCommissionAddress } from './commissionParts';
-import {
-  COMMON_WORDING,
-  createApplicantSignature,
-  createSubject,
-  type LetterContext,
-} from './commonParts';
+import { COMMON_WORDING, createApplicantSignature, createSubject } from './commonParts';
 import type { Letter, LetterOutline } from './letter';
+import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { getParticulars } from './particulars';
-import { getFactsBeforeFiling } from './requestFacts';
+import { getFactsBeforeFiling, type RequestFacts } from './requestFacts';
 
 /** The latest order, if it granted something that no complete reply has delivered since. */
 export function findUnmetOrder(record: CaseRecord): Order | undefined {
-  const order = findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
+  const order = findLatestOrder(record);
   if (!order || isCompliedWith(record, order)) return undefined;
   const isGranted = order.outcome ? order.outcome !== 'dismissed' : Boolean(order.complianceDate);
   return isGranted ? order : undefined;
@@ -40,15 +36,15 @@ export function findNonComplianceReport(record: CaseRecord): CaseEvent | undefin
   return event?.type === 'nonComplianceReported' ? event : undefined;
 }
 
+function getNonComplianceFacts(record: CaseRecord, now: LocalDateTime): RequestFacts {
+  return getFactsBeforeFiling(record, now, findNonComplianceReport(record));
+}
+
 export function validateNonComplianceExport(
   currentRecord: CaseRecord,
   now: LocalDateTime,
 ): ApplicantFault[] {
-  const { record } = getFactsBeforeFiling(
-    currentRecord,
-    now,
-    findNonComplianceReport(currentRecord),
-  );
+  const { record } = getNonComplianceFacts(currentRecord, now);
   const order = findUnmetOrder(record);
   const date = order?.complianceDate;
   const faults = validateApplicant(record);
@@ -58,7 +54,7 @@ export function validateNonComplianceExport(
 }
 
 export function outlineNonCompliance(record: CaseRecord, { now }: LetterContext): LetterOutline {
-  const facts = getFactsBeforeFiling(record, now, findNonComplianceReport(record));
+  const facts = getNonComplianceFacts(record, now);
   const form = getLetterForm(record, 'nonCompliance');
   const { nonCompliance: wording, documents, penalty } = COMMISSION_WORDING[form.language];
   const orderType = findUnmetOrder(facts.record)?.type ?? 'firstAppealDecided';
@@ -83,11 +79,7 @@ export function buildNonComplianceLetter(
   currentRecord: CaseRecord,
   context: LetterContext,
 ): Letter {
-  const { record, date } = getFactsBeforeFiling(
-    currentRecord,
-    context.now,
-    findNonComplianceReport(currentRecord),
-  );
+  const { record, date } = getNonComplianceFacts(currentRecord, context.now);
   const { language, additionalGrounds } = getLetterForm(record, 'nonCompliance');
   const common = COMMON_WORDING[language];
   const appeal = APPEAL_WORDING[language];

@@ -1,10 +1,11 @@
+import { isPartialTransfer } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { REQUEST_EVENT_TYPES, type RequestEventType } from '../cases/eventRules';
 import type { CaseEvent, EventOf } from '../cases/eventSchema';
 import { listCitedGrounds } from '../cases/questionOutcomes';
 import { isRefusalClause } from '../cases/refusalGrounds';
 import { filterEvents, findLastEvent } from '../cases/timeline';
-import type { CalendarDate, TimeOfDay } from '../dates/calendarDate';
+import type { DateWithOptionalTime } from '../dates/calendarDate';
 import { formatDate, formatTime } from '../dates/formatDate';
 import type { Language, Localized } from '../language';
 import { fillBlank, joinSentences } from './blocks';
@@ -14,8 +15,8 @@ import { historyHi } from './wording/history.hi';
 
 const WORDING: Localized<HistoryWording> = { en: historyEn, hi: historyHi };
 
-export function formatDateAndTime(
-  { date, time }: { date: CalendarDate; time?: TimeOfDay },
+export function formatLetterDateTime(
+  { date, time }: DateWithOptionalTime,
   language: Language,
 ): string {
   return formatDate(date, language) + (time ? ` (${formatTime(time, language)})` : '');
@@ -31,7 +32,7 @@ export function getEventValues(
   const officeName =
     event.type === 'transferred' ? event.officeName : fillBlank(record.authorityName);
   return {
-    date: formatDateAndTime(event, language),
+    date: formatLetterDateTime(event, language),
     letterDate: letterDate ? formatDate(letterDate, language) : '',
     referenceNumber: event.referenceNumber?.trim() ?? '',
     amount: amountInr ? formatRupees(amountInr) : '',
@@ -45,7 +46,7 @@ export function describeRequestEvent(
   language: Language,
 ): string {
   const { events, replyOutcomes, citedClauses } = WORDING[language];
-  const key = event.type === 'transferred' && event.isPartial ? 'partlyTransferred' : event.type;
+  const key = isPartialTransfer(event) ? 'partlyTransferred' : event.type;
   const outcome = event.type === 'replied' && event.outcome && replyOutcomes[event.outcome];
   const clauses =
     event === findLastEvent(record, 'replied')

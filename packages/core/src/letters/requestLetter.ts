@@ -3,15 +3,10 @@ import type { CaseRecord, Draft } from '../cases/caseSchema';
 import type { LetterFees } from '../jurisdictions/letterFees';
 import type { Localized } from '../language';
 import { createLetter, createParagraph, createSection, fillBlank, joinSentences } from './blocks';
-import {
-  COMMON_WORDING,
-  createApplicantSignature,
-  createSubject,
-  describeFeePayment,
-  type FeeText,
-  type LetterContext,
-} from './commonParts';
+import { COMMON_WORDING, createApplicantSignature, createSubject } from './commonParts';
+import { describeFeePayment, type FeeText } from './feePayment';
 import { BLANK, type Letter } from './letter';
+import type { LetterContext } from './letterContext';
 import { requestEn, type RequestWording } from './wording/request.en';
 import { requestHi } from './wording/request.hi';
 

@@ -20,7 +20,6 @@ import {
   fillBlank,
   formatSubitemLabel,
   joinSentences,
-  type Optional,
 } from './blocks';
 import { describeChronology } from './chronology';
 import {
@@ -29,14 +28,11 @@ import {
   createIndex,
   listDocuments,
 } from './commissionParts';
-import {
-  createApplicantSignature,
-  createSubject,
-  type FeeText,
-  type LetterContext,
-} from './commonParts';
+import { createApplicantSignature, createSubject } from './commonParts';
+import type { FeeText } from './feePayment';
 import type { SecondAppealForm } from './formSchemas';
-import type { Letter, LetterBlock, LetterOutline } from './letter';
+import type { Letter, LetterBlock, LetterOutline, Optional } from './letter';
+import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { findUnmetOrder } from './nonComplianceLetter';
 import { getParticulars } from './particulars';

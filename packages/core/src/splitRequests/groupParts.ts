@@ -1,4 +1,5 @@
 import type { CaseRecord } from '../cases/caseSchema';
+import { groupByKey } from '../collections';
 
 /** A Case Desk row: one case, or all the parts of a split request. */
 export interface CaseGroup {
@@ -22,12 +23,7 @@ export function groupParts(
   listedRecords: readonly CaseRecord[],
   allRecords: readonly CaseRecord[] = listedRecords,
 ): CaseGroup[] {
-  const partsByGroupId = new Map<string, CaseRecord[]>();
-  for (const record of allRecords) {
-    const parts = partsByGroupId.get(getGroupId(record));
-    if (parts) parts.push(record);
-    else partsByGroupId.set(getGroupId(record), [record]);
-  }
+  const partsByGroupId = groupByKey(allRecords, getGroupId);
   const groups = new Map<string, CaseGroup>();
   for (const record of listedRecords) {
     const id = getGroupId(record);

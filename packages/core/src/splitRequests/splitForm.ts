@@ -1,4 +1,4 @@
-import { getCurrentOffice, getQuestions, getStatus } from '../cases/caseFacts';
+import { getCurrentOffice, getQuestions, getStatus, isPartialTransfer } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { EventOf } from '../cases/eventSchema';
 import { filterEvents } from '../cases/timeline';
@@ -45,7 +45,7 @@ export function listArrivalEvents(
   record: CaseRecord,
 ): EventOf<'filed' | 'received' | 'transferred'>[] {
   return filterEvents(record, 'filed', 'received', 'transferred').filter(
-    (event) => !(event.type === 'transferred' && event.isPartial),
+    (event) => !isPartialTransfer(event),
   );
 }
 

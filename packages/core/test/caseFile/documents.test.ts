@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { isSelectedByDefault, listCaseDocuments } from '../../src/caseFile/documents';
-import { createLetterContext } from '../../src/letters/commonParts';
+import { createLetterContext } from '../../src/letters/letterContext';
 import { buildCase, createNow } from '../cases/caseFixtures';
 
 test.each([

@@ -8,11 +8,10 @@ import {
   createSection,
   fillBlank,
   joinSentences,
-  type Optional,
   toLines,
 } from '../blocks';
 import { formatRupees } from '../formatRupees';
-import { BLANK, type LetterBlock } from '../letter';
+import { BLANK, type LetterBlock, type Optional } from '../letter';
 import { calculateFurtherFee, findFeeWaiver, findStatedWaiver } from './furtherFee';
 import { describeExemptions, type LetterBody, type OfficerLetterInput } from './letterFrame';
 import { type DecisionItem, listDecisions, listHeldQuestions } from './officerForm';

@@ -1,8 +1,9 @@
+import { isPartialTransfer } from '../../cases/caseFacts';
 import type { CaseRecord, QuestionOutcome } from '../../cases/caseSchema';
 import type { CaseEvent } from '../../cases/eventSchema';
 import { saveEvent } from '../../cases/updateCase';
 import type { CalendarDate, LocalDateTime } from '../../dates/calendarDate';
-import type { LetterContext } from '../commonParts';
+import type { LetterContext } from '../letterContext';
 import { OFFICER_LETTER_KINDS } from '../letterKinds';
 import { saveFiledLetter } from '../savedLetters';
 import { calculateFurtherFee, findFeeWaiver } from './furtherFee';
@@ -147,8 +148,7 @@ export function saveOfficerEvent(
   context: LetterContext,
 ): CaseRecord {
   const enteredFields = Object.entries(event).filter(([, value]) => value !== undefined);
-  const isPartial = (candidate: CaseEvent): boolean =>
-    candidate.type === 'transferred' && Boolean(candidate.isPartial);
+
   const matches = OFFICER_LETTER_KINDS.flatMap((kind) => {
     const expected = createDispatchEvent(record, kind, event.id, event.date);
     const expectedFields = new Map(Object.entries(expected));
@@ -157,7 +157,7 @@ export function saveOfficerEvent(
         ([field, value]) =>
           !IDENTIFYING_FIELDS.includes(field) || expectedFields.get(field) === value,
       ) &&
-      isPartial(event) === isPartial(expected) &&
+      isPartialTransfer(event) === isPartialTransfer(expected) &&
       validateOfficerExport(record, kind, getDispatchTime(event, context.now)).length === 0;
     return isMatch ? { kind, expected } : [];
   });

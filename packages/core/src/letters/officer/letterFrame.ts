@@ -1,17 +1,11 @@
 import { findFiling, getCurrentOffice } from '../../cases/caseFacts';
 import type { CaseRecord } from '../../cases/caseSchema';
 import type { Language, Localized } from '../../language';
-import {
-  createLetter,
-  createParagraph,
-  createSection,
-  fillBlank,
-  type Optional,
-  toLines,
-} from '../blocks';
-import { COMMON_WORDING, createSignature, createSubject, type LetterContext } from '../commonParts';
-import type { Letter, LetterBlock } from '../letter';
-import { formatDateAndTime } from '../requestHistory';
+import { createLetter, createParagraph, createSection, fillBlank, toLines } from '../blocks';
+import { COMMON_WORDING, createSignature, createSubject } from '../commonParts';
+import type { Letter, LetterBlock, Optional } from '../letter';
+import type { LetterContext } from '../letterContext';
+import { formatLetterDateTime } from '../requestHistory';
 import {
   type ExemptionClause,
   getOfficerForm,
@@ -82,7 +76,7 @@ export function buildOfficerLetter(
   const input = { ...context, record, form, language, wording };
   const { addressee, blocks, enclosure, copyTo = [] } = buildBody(input);
   const receipt = findFiling(record);
-  const receivedOn = fillBlank(receipt && formatDateAndTime(receipt, language));
+  const receivedOn = fillBlank(receipt && formatLetterDateTime(receipt, language));
   const lines = [
     ...new Set([
       fillBlank(office.officerName),

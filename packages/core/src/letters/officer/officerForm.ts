@@ -8,7 +8,11 @@ import { type Decision, EMPTY_OFFICE, type OfficerForm } from './officerSchema';
 
 export type OfficerLetterKind = (typeof OFFICER_LETTER_KINDS)[number];
 
-export const WHOLE_REQUEST_ID = 'request';
+/** The letters that decide a request. */
+export const DECISION_KINDS = ['reply', 'partialSupply', 'refusal'] as const;
+type DecisionKind = (typeof DECISION_KINDS)[number];
+
+const WHOLE_REQUEST_ID = 'request';
 
 /** Section 11 is a procedure and s.7(9) concerns form, so neither supports a refusal. */
 export const EXEMPTION_CLAUSES = REFUSAL_CLAUSES.filter(
@@ -29,16 +33,23 @@ export function isOfficerLetterKind(kind: string): kind is OfficerLetterKind {
   return OFFICER_LETTER_KINDS.some((candidate) => candidate === kind);
 }
 
-export function isDecisionKind(
-  kind: OfficerLetterKind,
-): kind is 'reply' | 'refusal' | 'partialSupply' {
-  return kind === 'reply' || kind === 'refusal' || kind === 'partialSupply';
+export function isDecisionKind(kind: OfficerLetterKind): kind is DecisionKind {
+  return DECISION_KINDS.some((candidate) => candidate === kind);
 }
 
 export function isAddressedToApplicant(
   kind: OfficerLetterKind,
-): kind is 'reply' | 'refusal' | 'partialSupply' | 'feeNotice' {
+): kind is DecisionKind | 'feeNotice' {
   return isDecisionKind(kind) || kind === 'feeNotice';
+}
+
+/** These letters print the applicant's name and address. */
+export function namesApplicant(kind: OfficerLetterKind): boolean {
+  return isAddressedToApplicant(kind) || kind === 'transfer';
+}
+
+export function canDemandFee(kind: OfficerLetterKind): boolean {
+  return kind === 'feeNotice' || kind === 'partialSupply';
 }
 
 /** These letters state the right of appeal. */

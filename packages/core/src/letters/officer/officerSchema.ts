@@ -14,9 +14,11 @@ export const officeSchema = z.object({
   appellateContact: z.string(),
 });
 
+export const ACCESS_OPTIONS = ['supplied', 'severed', 'withheld'] as const;
+
 /** `text` is the answer supplied to the applicant, and otherwise the reasons for the decision. */
 const decisionSchema = z.object({
-  access: z.enum(['supplied', 'severed', 'withheld']),
+  access: z.enum(ACCESS_OPTIONS),
   clauses: z.array(z.enum(REFUSAL_CLAUSES)),
   text: z.string(),
 });

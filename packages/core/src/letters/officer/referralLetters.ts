@@ -14,7 +14,7 @@ import {
   toLines,
 } from '../blocks';
 import type { LetterBlock } from '../letter';
-import { formatDateAndTime } from '../requestHistory';
+import { formatLetterDateTime } from '../requestHistory';
 import { describeExemptions, type LetterBody, type OfficerLetterInput } from './letterFrame';
 import { listDecisions, listSelectedQuestions } from './officerForm';
 import type { OfficerForm } from './officerSchema';
@@ -128,7 +128,7 @@ export function buildAssistanceRequestBody(input: OfficerLetterInput): LetterBod
       createParagraph(
         joinSentences(
           record.lifeOrLiberty && wording.lifeOrLiberty,
-          hasDate(reply) && describeDueDate(formatDateAndTime(reply, language)),
+          hasDate(reply) && describeDueDate(formatLetterDateTime(reply, language)),
           form.responseDate > now.date
             ? assistance.sendBy(formatDate(form.responseDate, language))
             : assistance.sendAtOnce,

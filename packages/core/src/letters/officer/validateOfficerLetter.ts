@@ -5,6 +5,7 @@ import { formatRupees } from '../formatRupees';
 import { calculateFurtherFee, findFeeWaiver } from './furtherFee';
 import { OFFICER_WORDING } from './letterFrame';
 import {
+  canDemandFee,
   findUnsentForm,
   getOfficerForm,
   isAddressedToApplicant,
@@ -12,6 +13,7 @@ import {
   listDecisions,
   listHeldQuestions,
   listSelectedQuestions,
+  namesApplicant,
   type OfficerLetterKind,
 } from './officerForm';
 
@@ -90,8 +92,8 @@ function validateFee(
   kind: OfficerLetterKind,
   now: LocalDateTime,
 ): OfficerFault[] {
+  if (!canDemandFee(kind)) return [];
   const isNotice = kind === 'feeNotice';
-  if (!isNotice && kind !== 'partialSupply') return [];
   const waiver = findFeeWaiver(record, now);
   const form = getOfficerForm(record, kind);
   const fee = calculateFurtherFee(form);
@@ -155,7 +157,6 @@ export function validateOfficerForm(
   const form = getOfficerForm(record, kind);
   const { office } = form;
   const isAppealable = isAppealableKind(kind);
-  const namesApplicant = isAddressedToApplicant(kind) || kind === 'transfer';
   return [
     ...validateDecisions(record, kind),
     ...validateFee(record, kind, now),
@@ -163,8 +164,8 @@ export function validateOfficerForm(
       recipientRequired: !isAddressedToApplicant(kind) && !form.recipientName.trim(),
       selectionRequired:
         listHeldQuestions(record).length > 0 && listSelectedQuestions(record, form).length === 0,
-      applicantNameRequired: namesApplicant && !record.draft.applicantName.trim(),
-      addressRequired: namesApplicant && !record.draft.address.trim(),
+      applicantNameRequired: namesApplicant(kind) && !record.draft.applicantName.trim(),
+      addressRequired: namesApplicant(kind) && !record.draft.address.trim(),
       authorityRequired: !record.authorityName.trim(),
       officerNameRequired: !office.officerName.trim(),
       designationRequired: !office.officerDesignation.trim(),
