@@ -3,6 +3,7 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { isCommissionFiling } from '@arzi/core/letters/addressee';
 import { formatItemLabel, toLines } from '@arzi/core/letters/blocks';
 import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import type { Optional } from '@arzi/core/letters/letter';
 import type { LetterContext } from '@arzi/core/letters/letterContext';
 import { type FollowUpKind, updateLetterForm } from '@arzi/core/letters/letterForms';
@@ -16,7 +17,6 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup, SurfaceCard } from '@/components/ui/SurfaceCard';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 

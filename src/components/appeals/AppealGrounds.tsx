@@ -2,6 +2,7 @@ import type { DatedDeadline } from '@arzi/core/deadlines/deadline';
 import { PERIODS } from '@arzi/core/deadlines/periods';
 import { toLines } from '@arzi/core/letters/blocks';
 import { FOLLOW_UP_DEFINITIONS } from '@arzi/core/letters/followUpDefinitions';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import { GROUND_RULES } from '@arzi/core/letters/groundRules';
 import { getLetterForm } from '@arzi/core/letters/letterForms';
 import type { AppealFacts } from '@arzi/core/letters/requestFacts';
@@ -14,7 +15,6 @@ import { CaseFeeCheck } from '@/components/appeals/reply/FeeVerdict';
 import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { FormField } from '@/components/ui/FormField';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
 import { AppealDeadline } from './AppealDeadline';
 import type { FollowUpFieldsProps } from './FollowUpBuilder';

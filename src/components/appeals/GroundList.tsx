@@ -1,4 +1,5 @@
 import type { AppealGround, ComplaintGround } from '@arzi/core/letters/appealGrounds';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Column } from '@/components/ui/Layout';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
 import { GroundCard, type GroundCardProps } from './GroundCard';
 

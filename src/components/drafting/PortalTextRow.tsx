@@ -7,6 +7,7 @@ import {
 } from '@arzi/core/drafting/portalText';
 import type { PortalLimits } from '@arzi/core/jurisdictions/jurisdiction';
 import { joinSentences } from '@arzi/core/letters/blocks';
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,6 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
-import type { CurrentLetter } from '@/hooks/letters/useLetter';
 import { useCopyText } from '@/hooks/useCopyText';
 
 import { PortalAttachmentSteps } from './PortalAttachmentSteps';

@@ -1,11 +1,11 @@
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { RuleName } from '@/hooks/jurisdictions/useRuleText';
-import type { LetterSource } from '@/hooks/letters/useLetter';
 
 import { JurisdictionRow } from './JurisdictionRow';
 import { RuleRow } from './RuleRow';

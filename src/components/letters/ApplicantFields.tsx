@@ -1,3 +1,4 @@
+import type { Applicant } from '@arzi/core/cases/applicant';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { FaultMessages } from '@/hooks/letters/useFaultMessages';
-import type { Applicant } from '@/stores/applicantStore';
 
 /** For a form whose values include an `Applicant`. */
 export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactElement {

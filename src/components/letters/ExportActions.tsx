@@ -1,3 +1,4 @@
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,6 @@ import { Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { Action } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
-import type { CurrentLetter } from '@/hooks/letters/useLetter';
 import { useLetterExport } from '@/hooks/letters/useLetterExport';
 
 import { ExportGuard } from './ExportGuard';

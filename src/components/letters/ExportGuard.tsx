@@ -1,3 +1,4 @@
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,6 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useFaultMessages } from '@/hooks/letters/useFaultMessages';
-import type { CurrentLetter } from '@/hooks/letters/useLetter';
 
 import { FilingChecklist } from './FilingChecklist';
 

@@ -1,4 +1,5 @@
 import { setChecklistEntry } from '@arzi/core/letters/checklist';
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,6 @@ import { AppText } from '@/components/ui/AppText';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
-import type { CurrentLetter } from '@/hooks/letters/useLetter';
 
 /** The papers without which a Commission returns a filing. Ticks are stored in the case. */
 export function FilingChecklist({

@@ -1,5 +1,6 @@
 import { formatDate } from '@arzi/core/dates/formatDate';
 import type { Language } from '@arzi/core/language';
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { BLANK } from '@arzi/core/letters/letter';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
 import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
@@ -13,7 +14,6 @@ import { LanguageSwitch } from '@/components/ui/LanguageSwitch';
 import { Column, Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
-import type { CurrentLetter } from '@/hooks/letters/useLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 import { useLanguage } from '@/hooks/useLanguage';

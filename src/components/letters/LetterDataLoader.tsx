@@ -1,3 +1,4 @@
+import type { Applicant } from '@arzi/core/cases/applicant';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,7 @@ import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
 import { useCaseLoadStatus } from '@/hooks/useCase';
 import { useRecord } from '@/hooks/useRecord';
-import { type Applicant, createApplicantStore } from '@/stores/applicantStore';
+import { createApplicantStore } from '@/stores/applicantStore';
 
 export interface LetterData {
   jurisdictions: readonly Jurisdiction[];

@@ -1,4 +1,5 @@
 import { findFirstEvent } from '@arzi/core/cases/timeline';
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
 import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useCaseText } from '@/hooks/cases/useCaseText';
-import { type LetterSource, useLetter } from '@/hooks/letters/useLetter';
+import { useLetter } from '@/hooks/letters/useLetter';
 import { LETTER_FORM_ROUTES } from '@/hooks/letters/useOpenLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';

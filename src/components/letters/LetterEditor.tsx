@@ -1,3 +1,4 @@
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { saveLetterEdit } from '@arzi/core/letters/savedLetters';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { AutosaveScreen } from '@/components/ui/AutosaveScreen';
 import { Button } from '@/components/ui/Button';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { LabeledField } from '@/components/ui/LabeledField';
-import { type LetterSource, useLetter } from '@/hooks/letters/useLetter';
+import { useLetter } from '@/hooks/letters/useLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useCaseActions } from '@/hooks/useCase';

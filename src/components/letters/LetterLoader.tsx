@@ -1,3 +1,4 @@
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { isWritableLetterKind } from '@arzi/core/letters/letterDefinitions';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { CaseLoader } from '@/components/cases/CaseLoader';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { Screen } from '@/components/ui/Screen';
-import type { LetterSource } from '@/hooks/letters/useLetter';
 import type { LettersParamList } from '@/navigation/routes/letters';
 
 import { LetterDataLoader } from './LetterDataLoader';

@@ -1,3 +1,4 @@
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { createLetterContext } from '@arzi/core/letters/letterContext';
 import {
   canDispatchLetter,
@@ -12,7 +13,6 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
 import { EventForm } from '@/components/cases/events/EventForm';
-import type { LetterSource } from '@/hooks/letters/useLetter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { getNow } from '@/hooks/useNow';
 

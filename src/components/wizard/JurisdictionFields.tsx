@@ -1,4 +1,5 @@
 import { AUTHORITY_LEVELS, type CaseRecord } from '@arzi/core/cases/caseSchema';
+import { listJurisdictions } from '@arzi/core/jurisdictions/searchJurisdictions';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,17 +21,17 @@ export function JurisdictionFields({ value, onChange }: JurisdictionFieldsProps)
   const { t } = useTranslation('wizard');
   const language = useLanguage();
   const { value: jurisdictions, hasFailed, retry } = useJurisdictions();
-  const stateOptions = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return (jurisdictions ?? [])
-      .filter(({ kind }) => kind !== 'union')
-      .map(({ code, name }) => ({
-        value: code,
-        label: name[language],
-        keywords: [code, ...Object.values(name)].join(' '),
-      }))
-      .sort((left, right) => collator.compare(left.label, right.label));
-  }, [jurisdictions, language]);
+  const stateOptions = useMemo(
+    () =>
+      listJurisdictions(jurisdictions ?? [], language)
+        .filter(({ kind }) => kind !== 'union')
+        .map(({ code, name }) => ({
+          value: code,
+          label: name[language],
+          keywords: [code, ...Object.values(name)].join(' '),
+        })),
+    [jurisdictions, language],
+  );
   return (
     <>
       <FieldFrame label={t('level.label')} hint={t(`level.hint.${value.level}`)}>

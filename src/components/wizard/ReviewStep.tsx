@@ -1,5 +1,6 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -8,7 +9,7 @@ import { WordLimitNotice } from '@/components/drafting/WordLimitNotice';
 import { ExportTiles } from '@/components/letters/ExportActions';
 import { HowToFile } from '@/components/letters/HowToFile';
 import { LetterCard } from '@/components/letters/LetterCard';
-import { type LetterSource, useLetter } from '@/hooks/letters/useLetter';
+import { useLetter } from '@/hooks/letters/useLetter';
 import { applyDraftValues, type DraftValues } from '@/hooks/wizard/draftValues';
 
 interface ReviewStepProps {

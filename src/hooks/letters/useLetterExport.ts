@@ -1,3 +1,4 @@
+import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { renderLetterHtml } from '@arzi/core/letters/renderHtml';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -7,8 +8,6 @@ import { getNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useStores';
 import type { PdfDocument } from '@/services/platform/services';
 import { showToast } from '@/services/toast';
-
-import type { CurrentLetter } from './useLetter';
 
 type ExportMethod = 'sharePdf' | 'printPdf' | 'shareText' | 'copyText';
 

@@ -1,8 +1,9 @@
+import { type Applicant, pickApplicant } from '@arzi/core/cases/applicant';
 import { useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { useRecord } from '@/hooks/useRecord';
-import { type Applicant, createApplicantStore, pickApplicant } from '@/stores/applicantStore';
+import { createApplicantStore } from '@/stores/applicantStore';
 
 /**
  * Returns a function that stores a form's applicant for the next request, if it differs from what

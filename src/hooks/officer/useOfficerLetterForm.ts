@@ -1,18 +1,12 @@
-import type { CaseRecord, Draft } from '@arzi/core/cases/caseSchema';
-import { updateDraft } from '@arzi/core/cases/updateCase';
+import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
 import {
-  findUnsentForm,
-  getOfficerForm,
-  type OfficerLetterKind,
-  updateOfficerForm,
-} from '@arzi/core/letters/officer/officerForm';
-import {
-  type OfficeDetails,
-  type OfficerForm,
-  officerFormSchema,
-} from '@arzi/core/letters/officer/officerSchema';
-import { suggestResponseDate, suggestThirdParty } from '@arzi/core/letters/officer/referralLetters';
+  applyOfficerLetterValues,
+  type OfficerLetterValues,
+  toOfficerLetterValues,
+} from '@arzi/core/letters/officer/letterValues';
+import type { OfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
+import type { OfficeDetails } from '@arzi/core/letters/officer/officerSchema';
 import type { OfficerFault } from '@arzi/core/letters/officer/validateOfficerLetter';
 import { useRef, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
@@ -24,13 +18,6 @@ import { getNow } from '@/hooks/useNow';
 import { pickAuthority } from '@/stores/officeStore';
 
 import { useRememberOffice } from './useRememberOffice';
-
-/** The preview sets the language, and the dispatch sets `sentEventId`. */
-const editableFieldsSchema = officerFormSchema.omit({ language: true, sentEventId: true });
-
-export type OfficerLetterValues = Omit<OfficerForm, 'language' | 'sentEventId'> &
-  Pick<CaseRecord, 'authorityName'> &
-  Pick<Draft, 'officeAddress' | 'applicantName' | 'address'>;
 
 /** What each section of the form receives. */
 export interface LetterFieldsProps {
@@ -47,20 +34,6 @@ interface OfficerLetterFormState extends Pick<LetterFieldsProps, 'control' | 're
   saveForm: () => Promise<boolean>;
 }
 
-function applyValues(
-  record: CaseRecord,
-  kind: OfficerLetterKind,
-  values: OfficerLetterValues,
-): CaseRecord {
-  const { authorityName, officeAddress, applicantName, address } = values;
-  const updated = updateDraft(
-    { ...record, authorityName },
-    { officeAddress, applicantName, address },
-  );
-  // Parsing copies the nested values, which react-hook-form mutates.
-  return updateOfficerForm(updated, kind, editableFieldsSchema.parse(values));
-}
-
 function serializeOffice({ authorityName, officeAddress, office }: OfficerLetterValues): string {
   return JSON.stringify([authorityName, officeAddress, office]);
 }
@@ -73,32 +46,18 @@ export function useOfficerLetterForm(
 ): OfficerLetterFormState {
   const { updateCase } = useCaseActions();
   const rememberOffice = useRememberOffice();
-  const [defaultValues] = useState((): OfficerLetterValues => {
-    const { officeAddress, applicantName, address } = storedRecord.draft;
-    const fields = findUnsentForm(storedRecord, kind) ?? {
-      ...getOfficerForm(storedRecord, kind),
-      office,
-      feePerPage: String(jurisdiction?.copyFeePerPage.value ?? ''),
-      responseDate: suggestResponseDate(storedRecord, getNow().date),
-      ...(kind === 'thirdPartyDecision' && suggestThirdParty(storedRecord)),
-    };
-    return {
-      ...fields,
-      authorityName: storedRecord.authorityName,
-      officeAddress,
-      applicantName,
-      address,
-    };
-  });
+  const [defaultValues] = useState(() =>
+    toOfficerLetterValues(storedRecord, kind, office, jurisdiction, getNow().date),
+  );
   const form = useForm({ defaultValues });
   const previousOffice = useRef(serializeOffice(defaultValues));
   const autosave = useAutosave(async (values: OfficerLetterValues) => {
-    await updateCase(storedRecord.id, (record) => applyValues(record, kind, values));
+    await updateCase(storedRecord.id, (record) => applyOfficerLetterValues(record, kind, values));
     // Opening an older letter must not replace the remembered office.
     if (serializeOffice(values) === previousOffice.current) return;
     previousOffice.current = serializeOffice(values);
     await rememberOffice({
-      ...pickAuthority(applyValues(storedRecord, kind, values)),
+      ...pickAuthority(applyOfficerLetterValues(storedRecord, kind, values)),
       details: { ...values.office },
     });
   });
@@ -106,7 +65,7 @@ export function useOfficerLetterForm(
   const values = useWatch({ control: form.control }) as OfficerLetterValues;
   return {
     control: form.control,
-    record: applyValues(storedRecord, kind, values),
+    record: applyOfficerLetterValues(storedRecord, kind, values),
     autosave,
     saveForm() {
       autosave.schedule(form.getValues());

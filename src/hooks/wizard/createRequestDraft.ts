@@ -1,3 +1,4 @@
+import type { Applicant } from '@arzi/core/cases/applicant';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { createCase } from '@arzi/core/cases/createCase';
 import {
@@ -7,8 +8,6 @@ import {
 } from '@arzi/core/jurisdictions/jurisdiction';
 import type { Language } from '@arzi/core/language';
 import { randomUUID } from 'expo-crypto';
-
-import type { Applicant } from '@/stores/applicantStore';
 
 /** The record from which a new request starts. It is not stored. */
 export function createRequestDraft(

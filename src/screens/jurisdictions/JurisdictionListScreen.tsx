@@ -1,5 +1,4 @@
-import { searchJurisdictions } from '@arzi/core/jurisdictions/searchJurisdictions';
-import { normalizeText } from '@arzi/core/search/text';
+import { listJurisdictions } from '@arzi/core/jurisdictions/searchJurisdictions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,21 +16,7 @@ export default function JurisdictionListScreen(): ReactElement {
   const language = useLanguage();
   const { value: jurisdictions, ...loadState } = useJurisdictions();
   const [query, setQuery] = useState('');
-  const collator = new Intl.Collator(language);
-  const namedJurisdictions = searchJurisdictions(jurisdictions ?? [], query);
-  const matches = jurisdictions
-    ?.filter(
-      (jurisdiction) =>
-        namedJurisdictions.includes(jurisdiction) ||
-        normalizeText(Object.values(jurisdiction.name).join(' ')).includes(
-          normalizeText(query.trim()),
-        ),
-    )
-    .sort(
-      (left, right) =>
-        Number(right.kind === 'union') - Number(left.kind === 'union') ||
-        collator.compare(left.name[language], right.name[language]),
-    );
+  const matches = jurisdictions && listJurisdictions(jurisdictions, language, query);
   return (
     <Screen title={t('title')} caption={t('list.caption')}>
       <QueryField label={t('list.search')} value={query} onChangeText={setQuery} />

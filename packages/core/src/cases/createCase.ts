@@ -1,4 +1,5 @@
 import type { Language } from '../language';
+import { EMPTY_APPLICANT } from './applicant';
 import { CASE_SCHEMA_VERSION, type CaseRecord, type Draft } from './caseSchema';
 
 export interface NewCase extends Partial<Omit<CaseRecord, 'schemaVersion' | 'draft'>> {
@@ -35,12 +36,7 @@ export function createCase({ language, draft, ...fields }: NewCase): CaseRecord 
       officeAddress: '',
       questions: [],
       lifeOrLibertyReason: '',
-      applicantName: '',
-      address: '',
-      phone: '',
-      email: '',
-      place: '',
-      bpl: false,
+      ...EMPTY_APPLICANT,
       feeInstrumentNumber: '',
       language,
       ...draft,

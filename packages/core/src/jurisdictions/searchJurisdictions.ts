@@ -1,4 +1,5 @@
-import { tokenizeText } from '../search/text';
+import type { Language } from '../language';
+import { normalizeText, tokenizeText } from '../search/text';
 import type { Jurisdiction } from './jurisdiction';
 
 const MIN_PREFIX_LENGTH = 4;
@@ -35,4 +36,26 @@ export function searchJurisdictions(
           (text.length >= MIN_PREFIX_LENGTH && name.startsWith(text)),
       ),
   );
+}
+
+/** The Union first, then by name in `language`. `query` also matches any part of a name. */
+export function listJurisdictions(
+  jurisdictions: readonly Jurisdiction[],
+  language: Language,
+  query = '',
+): Jurisdiction[] {
+  const collator = new Intl.Collator(language);
+  const namedJurisdictions = query ? searchJurisdictions(jurisdictions, query) : [];
+  const fragment = normalizeText(query.trim());
+  return jurisdictions
+    .filter(
+      (jurisdiction) =>
+        namedJurisdictions.includes(jurisdiction) ||
+        normalizeText(Object.values(jurisdiction.name).join(' ')).includes(fragment),
+    )
+    .sort(
+      (left, right) =>
+        Number(right.kind === 'union') - Number(left.kind === 'union') ||
+        collator.compare(left.name[language], right.name[language]),
+    );
 }

@@ -1,5 +1,6 @@
 import { calculateFirstAppealDeadline } from '@arzi/core/deadlines/appealDeadlines';
 import { getFirstAppealFacts } from '@arzi/core/letters/firstAppealForm';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
 import { AppealFeeFields } from './AppealFeeFields';
 

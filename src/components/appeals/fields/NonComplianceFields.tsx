@@ -1,6 +1,7 @@
 import { formatDate } from '@arzi/core/dates/formatDate';
 import { findCurrentDeadline } from '@arzi/core/deadlines/openDeadlines';
 import { isAddressedToCommission } from '@arzi/core/letters/addressee';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import type { FollowUpFieldsProps } from '@/components/appeals/FollowUpBuilder';
 import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { FormField } from '@/components/ui/FormField';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 import { useLanguage } from '@/hooks/useLanguage';
 
 import { PartyFields } from './PartyFields';

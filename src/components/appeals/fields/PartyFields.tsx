@@ -1,4 +1,5 @@
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import type { Particulars } from '@arzi/core/letters/formSchemas';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -8,7 +9,6 @@ import { CommissionRow } from '@/components/letters/CommissionRow';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
 type Party = Exclude<keyof Particulars, 'requestSummary'>;
 

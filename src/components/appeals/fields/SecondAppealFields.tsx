@@ -1,4 +1,5 @@
 import { calculateSecondAppealDeadline } from '@arzi/core/deadlines/appealDeadlines';
+import type { FollowUpValues } from '@arzi/core/letters/followUpValues';
 import { getSecondAppealFacts } from '@arzi/core/letters/secondAppealForm';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -10,7 +11,6 @@ import type { FollowUpFieldsProps } from '@/components/appeals/FollowUpBuilder';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import type { FollowUpValues } from '@/hooks/appeals/useFollowUpForm';
 
 import { AppealFeeFields } from './AppealFeeFields';
 import { PartyFields } from './PartyFields';
