@@ -11,7 +11,6 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CaseFeeCheck } from '@/components/appeals/reply/FeeVerdict';
 import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { FormField } from '@/components/ui/FormField';
 import { InlineNotice } from '@/components/ui/InlineNotice';
@@ -19,6 +18,7 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { AppealDeadline } from './AppealDeadline';
 import type { FollowUpFieldsProps } from './FollowUpBuilder';
 import { GroundList } from './GroundList';
+import { CaseFeeCheck } from './reply/CaseFeeCheck';
 
 interface AppealGroundsProps extends FollowUpFieldsProps {
   kind: 'firstAppeal' | 'secondAppeal';

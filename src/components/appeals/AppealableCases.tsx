@@ -5,20 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { CaseCard } from '@/components/cases/CaseCard';
+import { PendingCases } from '@/components/cases/PendingCases';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { GroupHeading } from '@/components/ui/GroupHeading';
-import { LoadFailure } from '@/components/ui/LoadFailure';
-import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { SPACING } from '@/constants/theme';
 import { useCaseList } from '@/hooks/cases/useCaseList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCaseActions } from '@/hooks/useCase';
 
 /** The cases in which a first appeal can be filed now, the most urgent first. */
 export function AppealableCases(): ReactElement {
   const { t } = useTranslation('appeals');
   const navigation = useAppNavigation();
-  const { reload } = useCaseActions();
   const { status, records, now } = useCaseList();
   const appealableRecords = useMemo(
     () => records.filter((record) => LETTER_DEFINITIONS.firstAppeal.isApplicable(record, now)),
@@ -28,17 +25,16 @@ export function AppealableCases(): ReactElement {
     (record: CaseRecord) => navigation.navigate('FirstAppeal', { caseId: record.id }),
     [navigation],
   );
-  const placeholder = {
-    loading: <SkeletonCards />,
-    failed: <LoadFailure onRetry={() => void reload()} />,
-    ready: (
+  const placeholder =
+    status === 'ready' ? (
       <EmptyPlaceholder
         icon="layers-outline"
         title={t('start.empty.title')}
         message={t('start.empty.message')}
       />
-    ),
-  }[status];
+    ) : (
+      <PendingCases status={status} />
+    );
   return (
     <FlatList
       windowSize={5}

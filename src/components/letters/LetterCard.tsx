@@ -14,10 +14,9 @@ import { LanguageSwitch } from '@/components/ui/LanguageSwitch';
 import { Column, Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TextButton } from '@/components/ui/TextButton';
+import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCaseActions } from '@/hooks/useCase';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useReportedSave } from '@/hooks/useReportedSave';
 import type { CaseUpdate } from '@/stores/caseStore';
 
 import { LetterPreview } from './LetterPreview';
@@ -38,13 +37,12 @@ export function LetterCard({
   const { t } = useTranslation(['letters', 'common', 'officer']);
   const appLanguage = useLanguage();
   const navigation = useAppNavigation();
-  const { updateCase } = useCaseActions();
-  const reportSave = useReportedSave();
+  const applyUpdate = useCaseUpdate(caseId);
   /** The language to regenerate in, once the user agrees to discard the edit. */
   const [pendingLanguage, setPendingLanguage] = useState<Language>();
 
   async function saveChange(update: CaseUpdate): Promise<void> {
-    if (await flushForm()) await reportSave(updateCase(caseId, update));
+    if (await flushForm()) await applyUpdate(update);
   }
 
   async function openEditor(): Promise<void> {

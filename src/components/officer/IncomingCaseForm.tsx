@@ -1,5 +1,4 @@
 import type { CaseFlag, CaseRecord } from '@arzi/core/cases/caseSchema';
-import { createCase } from '@arzi/core/cases/createCase';
 import {
   applyIncomingValues,
   createReceipt,
@@ -14,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/cases/editor/EditorScreen';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
+import { createNewCase } from '@/hooks/cases/createNewCase';
 import { useEditorForm } from '@/hooks/cases/useEditorForm';
 import { useEventText } from '@/hooks/cases/useEventText';
 import { useRememberOffice } from '@/hooks/officer/useRememberOffice';
@@ -46,9 +46,7 @@ export function IncomingCaseForm({
   const { describeFault } = useEventText('incoming');
   const rememberOffice = useRememberOffice();
   const [blankRecord] = useState(() =>
-    createCase({
-      id: randomUUID(),
-      createdAt: new Date().toISOString(),
+    createNewCase({
       language,
       ...initialFields,
       direction: 'incoming',

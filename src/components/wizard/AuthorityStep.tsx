@@ -9,7 +9,8 @@ import { AuthorityNameField } from '@/components/drafting/AuthorityNameField';
 import { FormField } from '@/components/ui/FormField';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { useDraftErrors } from '@/hooks/wizard/useDraftErrors';
-import { useDraftJurisdiction, useFeeModeReset } from '@/hooks/wizard/useDraftJurisdiction';
+import { useDraftJurisdiction } from '@/hooks/wizard/useDraftJurisdiction';
+import { useFeeModeReset } from '@/hooks/wizard/useFeeModeReset';
 
 import { type JurisdictionChoice, JurisdictionFields } from './JurisdictionFields';
 import { StepHeading } from './StepHeading';

@@ -1,10 +1,10 @@
 import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
 import { renderLetterHtml } from '@arzi/core/letters/renderHtml';
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNow } from '@/hooks/useNow';
+import { usePendingTask } from '@/hooks/usePendingTask';
 import { useServices } from '@/hooks/useStores';
 import type { PdfDocument } from '@/services/platform/services';
 import { showToast } from '@/services/toast';
@@ -19,7 +19,7 @@ interface LetterExport {
 export function useLetterExport({ kind, letter, text, filing }: CurrentLetter): LetterExport {
   const { t } = useTranslation('letters');
   const { documentExporter } = useServices();
-  const [pendingMethod, setPendingMethod] = useState<ExportMethod>();
+  const { pendingName: pendingMethod, runTask } = usePendingTask<ExportMethod>();
 
   function createPdfDocument(): PdfDocument {
     // The portals reject a file name that has spaces.
@@ -38,10 +38,11 @@ export function useLetterExport({ kind, letter, text, filing }: CurrentLetter): 
   }
 
   function exportLetter(method: ExportMethod): void {
-    setPendingMethod(method);
-    void runExport(method)
-      .catch(() => showToast('error', t(`export.failure.${method}`)))
-      .finally(() => setPendingMethod(undefined));
+    runTask(
+      method,
+      () => runExport(method),
+      () => showToast('error', t(`export.failure.${method}`)),
+    );
   }
 
   return { exportLetter, pendingMethod };

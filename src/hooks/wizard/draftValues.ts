@@ -14,7 +14,7 @@ export function createEmptyQuestion(): Draft['questions'][number] {
   return { id: randomUUID(), text: '' };
 }
 
-export function getDraftValues(record: CaseRecord): DraftValues {
+export function toDraftValues(record: CaseRecord): DraftValues {
   const { title, authorityName, level, lifeOrLiberty, stateCode = null } = record;
   const { step, isFinished, language, questions, feeMode = null, ...draft } = record.draft;
   return {

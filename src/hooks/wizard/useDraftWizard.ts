@@ -15,7 +15,7 @@ import { useCase } from '@/hooks/useCase';
 import { type ErrorScroll, useErrorScroll } from '@/hooks/useErrorScroll';
 import { useFormChange } from '@/hooks/useFormChange';
 
-import { applyDraftValues, type DraftValues, getDraftValues } from './draftValues';
+import { applyDraftValues, type DraftValues, toDraftValues } from './draftValues';
 import { type DraftChange, useDraftAutosave } from './useDraftAutosave';
 
 interface DraftWizardState extends Omit<ErrorScroll, 'scrollToFirstError'> {
@@ -47,7 +47,7 @@ export function useDraftWizard(initialRecord: CaseRecord): DraftWizardState {
   const navigation = useAppNavigation();
   const storedRecord = useCase(caseId);
   const record = storedRecord ?? initialRecord;
-  const [defaultValues] = useState(() => getDraftValues(record));
+  const [defaultValues] = useState(() => toDraftValues(record));
   const form = useForm({ defaultValues });
   const autosave = useDraftAutosave(initialRecord, storedRecord !== undefined);
   const { scrollRef, scopeProps, scrollToFirstError } = useErrorScroll();

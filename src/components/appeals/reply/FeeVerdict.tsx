@@ -1,6 +1,5 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventOf } from '@arzi/core/cases/eventSchema';
-import { findLastEvent } from '@arzi/core/cases/timeline';
 import type { FeeDemandFault } from '@arzi/core/jurisdictions/feeDemand';
 import { findCaseJurisdiction } from '@arzi/core/jurisdictions/officeJurisdiction';
 import { joinSentences, toLines } from '@arzi/core/letters/blocks';
@@ -12,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import type { Action } from '@/components/ui/TextButton';
 import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 interface FeeVerdictProps {
   record: CaseRecord;
@@ -72,17 +70,4 @@ export function FeeVerdict({ record, demand, actions }: FeeVerdictProps): ReactE
       actions={actions}
     />
   );
-}
-
-/** The verdict on the latest demand made to the user, with a link to its details. */
-export function CaseFeeCheck({ record }: { record: CaseRecord }): ReactElement | null {
-  const { t } = useTranslation('appeals');
-  const navigation = useAppNavigation();
-  const demand = findLastEvent(record, 'feeDemanded');
-  if (!demand || record.direction === 'incoming') return null;
-  const action = {
-    label: t('feeCheck.open'),
-    onPress: () => navigation.navigate('FeeCheck', { caseId: record.id }),
-  };
-  return <FeeVerdict record={record} demand={demand} actions={[action]} />;
 }

@@ -4,7 +4,7 @@ import { findCurrentDeadline } from '@arzi/core/deadlines/openDeadlines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaseFeeCheck } from '@/components/appeals/reply/FeeVerdict';
+import { CaseFeeCheck } from '@/components/appeals/reply/CaseFeeCheck';
 import { ReplyReview } from '@/components/appeals/reply/ReplyReview';
 import { CaseAttachments } from '@/components/attachments/CaseAttachments';
 import { CaseFlagFields } from '@/components/cases/CaseFlagFields';

@@ -1,8 +1,6 @@
 import { buildFiledCase } from '@arzi/core/cases/caseForm';
 import type { CaseFlag, CaseRecord } from '@arzi/core/cases/caseSchema';
-import { createCase } from '@arzi/core/cases/createCase';
 import { findFirstEvent } from '@arzi/core/cases/timeline';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +10,7 @@ import { FilingMethodField, OutcomeField } from '@/components/cases/events/Event
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
+import { createNewCase } from '@/hooks/cases/createNewCase';
 import { useCaseForm } from '@/hooks/cases/useCaseForm';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
 import { useCaseActions } from '@/hooks/useCase';
@@ -34,14 +33,7 @@ export function FiledCaseForm({ initialFields, onSaved }: FiledCaseFormProps): R
   const { t } = useTranslation(['cases', 'events']);
   const language = useLanguage();
   const { addCases } = useCaseActions();
-  const [blankRecord] = useState(() =>
-    createCase({
-      id: randomUUID(),
-      createdAt: new Date().toISOString(),
-      language,
-      ...initialFields,
-    }),
-  );
+  const [blankRecord] = useState(() => createNewCase({ language, ...initialFields }));
   const form = useCaseForm(
     blankRecord,
     // A restored draft would replace the dates in `initialFields`.
