@@ -14,10 +14,15 @@ import {
   AI_FAILURE_TOAST,
   AI_LABEL,
   AI_RESPONSE,
-  readStoredCases,
   renderAiTools,
 } from '../support/aiTools';
-import { advanceTime, enterText, press, readStoredRecord } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  press,
+  readStoredCases,
+  readStoredRecord,
+} from '../support/renderApp';
 
 jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeAudio'));
 jest.mock('expo-image-picker', () => jest.requireActual('../fakes/fakeImagePicker'));

@@ -10,10 +10,9 @@ import {
   AI_FAILURE_TOAST,
   AI_LABEL,
   AI_RESPONSE,
-  readStoredCases,
   renderAiTools,
 } from '../support/aiTools';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { enterText, press, readStoredCases, renderApp } from '../support/renderApp';
 
 jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeAudio'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -5,7 +5,7 @@ import { runSystemActivity } from '@/services/platform/systemActivity';
 import { showToast } from '@/services/toast';
 
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildCase, buildStoredEntries } from '../fixtures/storedData';
+import { buildCase, writeStoredData } from '../fixtures/storedData';
 import {
   advanceTime,
   changeAppState,
@@ -28,8 +28,7 @@ async function launchLockedApp({
     typeof settings === 'string'
       ? settings
       : { schemaVersion: 1, isEnabled: true, delayMinutes: 0, ...settings };
-  for (const [key, value] of buildStoredEntries({ cases: [buildCase()], records: { appLock } }))
-    services.keyValueStore.entries.set(key, value);
+  writeStoredData(services, { cases: [buildCase()], records: { appLock } });
   services.deviceSecurity.authenticate.mockResolvedValue(result);
   await renderApp({ services, path });
   await advanceTime(0);

@@ -2,6 +2,7 @@ import * as openDeadlines from '@arzi/core/deadlines/openDeadlines';
 import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../fixtures/storedData';
+import { expectRows } from '../support/expectRows';
 import {
   advanceTime,
   changeAppState,
@@ -26,24 +27,18 @@ const CASES = [
   buildFiledCase('Ignored', '2026-03-15'),
 ];
 
-async function expectCards(...expectedTexts) {
-  const cards = await screen.findAllByTestId('case-card');
-  expect(cards).toHaveLength(expectedTexts.length);
-  expectedTexts.forEach((text, index) => expect(cards[index]).toHaveTextContent(text));
-}
-
 test('lists cases by next deadline and filters them by status', async () => {
   await renderApp({ path: 'cases', cases: CASES });
-  await expectCards(
+  await expectRows([
     /^Ignored.*Reply was due 14 Apr.*5 days overdue/,
     /^Waiting.*Reply due 22 Apr.*3 days left/,
     /^Answered.*Appeal by 1 May.*12 days left/,
     /^Unsent.*File your request/,
     /^Finished/,
-  );
+  ]);
   expect(screen.getByRole('radio', { name: 'All 5' })).toBeChecked();
   await press('Replied 1', 'radio');
-  await expectCards(/^Answered/);
+  await expectRows([/^Answered/]);
 });
 
 test('a filter whose last case moved on offers all cases', async () => {
@@ -68,20 +63,20 @@ test('an empty desk starts a draft', async () => {
 test('unreadable records are reported and kept, and the others are listed', async () => {
   const records = { 'case:truncated': '{"schemaV', 'case:future': { schemaVersion: 99 } };
   const services = await renderApp({ path: 'cases', cases: [buildCase()], records });
-  await expectCards(/^Ward 12/);
+  await expectRows([/^Ward 12/]);
   expect(screen.getByText(/1 case could not be read.*1 case comes from a newer/)).toBeOnTheScreen();
   expect(services.keyValueStore.entries.get('case:truncated')).toBe('{"schemaV');
 });
 
 test('days left follow midnight and a return to the foreground', async () => {
   await renderApp({ path: 'cases', now: '2026-04-21T23:59', cases: [CASES[3]] });
-  await expectCards(/1 day left/);
+  await expectRows([/1 day left/]);
   await advanceTime(60_000);
-  await expectCards(/Due today/);
+  await expectRows([/Due today/]);
   await changeAppState('background');
   jest.setSystemTime(new Date('2026-04-24T08:00'));
   await changeAppState('active');
-  await expectCards(/2 days overdue/);
+  await expectRows([/2 days overdue/]);
 });
 
 test('saving a note does not sort the hidden list', async () => {
@@ -126,7 +121,7 @@ test('records a request filed without the wizard, after errors and a failed save
   expect(await screen.findByText('File a first appeal by 2 May')).toBeOnTheScreen();
   expect(screen.getByText('No. WR/26/118')).toBeOnTheScreen();
   await press('Go back');
-  await expectCards(/^Western Railway.*Replied/);
+  await expectRows([/^Western Railway.*Replied/]);
 });
 
 test('edits, closes and deletes a case', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { NEXT_STEP_CASES, NEXT_STEP_NOW } from '../fixtures/nextStepCases';
 import { addEvent, expectDeadline, renderCaseDetail } from '../support/caseDetail';
-import { advanceTime, enterText, press } from '../support/renderApp';
+import { advanceTime, enterText, press, readStoredCases } from '../support/renderApp';
 
 const FILED = { type: 'filed', date: '2026-03-01', method: 'online' };
 
@@ -200,10 +200,7 @@ test('a returned request is copied into a new draft', async () => {
   await press('Copy to a new draft');
   await press(/^To the same office/);
   expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
-  const [, copyJson] = [...services.keyValueStore.entries].findLast(([key]) =>
-    key.startsWith('case:'),
-  );
-  expect(JSON.parse(copyJson)).toMatchObject({
+  expect(readStoredCases(services).at(-1)).toMatchObject({
     events: [],
     draft: { questions: readCase().draft.questions },
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCaseWithReminders, buildDailyCases } from '../fixtures/reminderCases';
 import { buildCase } from '../fixtures/storedData';
+import { expectRows } from '../support/expectRows';
 import { advanceTime, enterText, press, readStoredRecord, renderApp } from '../support/renderApp';
 
 const SEARCH_LABEL = 'Search title, office, number';
@@ -14,12 +15,6 @@ const CASES = [
   buildFiledCase('Drain', '2026-03-15'),
   buildFiledCase('बिजली का बिल', '2026-04-01', { level: 'state' }),
 ];
-
-async function expectRows(expectedTexts, testId = 'case-card') {
-  const rows = await screen.findAllByTestId(testId);
-  expect(rows).toHaveLength(expectedTexts.length);
-  expectedTexts.forEach((text, index) => expect(rows[index]).toHaveTextContent(text));
-}
 
 async function chooseTool(name) {
   await press('Case Desk tools');

@@ -4,8 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { PdfTooLargeError } from '@/services/platform/PdfTooLargeError';
 
 import { buildCase } from '../fixtures/storedData';
-import { advanceTime, enterText, press, renderApp } from '../support/renderApp';
-import { buildQuestions, chooseState, readCases, renderDraft } from '../support/wizard';
+import { advanceTime, enterText, press, readStoredCases, renderApp } from '../support/renderApp';
+import { buildQuestions, chooseState, renderDraft } from '../support/wizard';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -26,7 +26,7 @@ async function enterQuestion(text) {
 
 async function readDraft(services) {
   await advanceTime(1000);
-  return readCases(services).at(-1);
+  return readStoredCases(services).at(-1);
 }
 
 function getFieldValue(label) {
@@ -148,7 +148,7 @@ describe('templates', () => {
       authorityName: original.authorityName,
       draft: { officeAddress, questions: [{ text: questions[0].text }], feeInstrumentNumber: '' },
     });
-    expect(readCases(services)[0]).toEqual(original);
+    expect(readStoredCases(services)[0]).toEqual(original);
   });
 });
 

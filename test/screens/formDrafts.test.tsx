@@ -5,6 +5,7 @@ import {
   changeAppState,
   enterText,
   press,
+  readStoredCases,
   readStoredRecord,
   renderApp,
 } from '../support/renderApp';
@@ -75,7 +76,5 @@ test('an interrupted new-case editor creates no case and reopens with its values
   await enterText('Public authority', 'Ministry of Rail');
   await relaunchApp(services, 'case-editor');
   expect(await screen.findByDisplayValue('Ministry of Rail')).toBeOnTheScreen();
-  expect(
-    [...services.keyValueStore.entries.keys()].filter((key) => key.startsWith('case:')),
-  ).toEqual([]);
+  expect(readStoredCases(services)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../fixtures/storedData';
-import { press, renderApp } from '../support/renderApp';
+import { press, readStoredCases, renderApp } from '../support/renderApp';
 
 const SAMPLE = readFileSync('packages/core/test/fixtures/register.csv', 'utf8');
 
@@ -17,12 +17,6 @@ async function previewFile(text, options = {}) {
   await press('Choose a CSV file');
   expect(file.discard).toHaveBeenCalled();
   return services;
-}
-
-function readStoredCases({ keyValueStore }) {
-  return [...keyValueStore.entries].flatMap(([key, json]) =>
-    key.startsWith('case:') ? JSON.parse(json) : [],
-  );
 }
 
 function readSharedText({ fileExchange }) {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/fakeServices';
 import { buildCaseWithReminders, buildReplyReminder } from '../fixtures/reminderCases';
-import { buildCase, buildStoredEntries } from '../fixtures/storedData';
+import { buildCase, writeStoredData } from '../fixtures/storedData';
 import {
   advanceTime,
   changeAppState,
@@ -17,7 +17,7 @@ const REMINDERS_TAB = 'case/road-repair?tab=reminders';
 function renderWithNotifier(notifierState, { cases, ...options }) {
   const services = createFakeServices();
   Object.assign(services.notifier, notifierState);
-  buildStoredEntries({ cases }).forEach((entry) => services.keyValueStore.entries.set(...entry));
+  writeStoredData(services, { cases });
   return renderApp({ ...options, services });
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../fixtures/storedData';
 import { addEvent, expectDeadline } from '../support/caseDetail';
-import { changeAppState, enterText, press, renderApp } from '../support/renderApp';
+import { changeAppState, enterText, press, readStoredCases, renderApp } from '../support/renderApp';
 
 const QUESTIONS = ['work order', 'tender notice', 'bids', 'inspection report', 'bills'].map(
   (subject, index) => ({
@@ -15,12 +15,6 @@ const REQUEST = buildCase({
   events: [{ type: 'filed', date: '2026-09-03', method: 'online', referenceNumber: 'CPWD/41' }],
 });
 const CASE_PATH = `case/${REQUEST.id}`;
-
-function readCases({ keyValueStore }) {
-  return [...keyValueStore.entries]
-    .filter(([key]) => key.startsWith('case:'))
-    .map(([, json]) => JSON.parse(json));
-}
 
 async function relaunchApp(services, path, now = '2026-10-07T10:00') {
   screen.unmount();
@@ -47,7 +41,7 @@ test('S1: a returned request becomes a state draft that does not link to the cen
   expect(
     screen.queryByText(/RTI Online portal|^rtionline\.gov\.in|Central Public|Nirman Bhawan/),
   ).toBeNull();
-  const [original, copy] = readCases(services);
+  const [original, copy] = readStoredCases(services);
   expect(original.events[1]).toMatchObject({ date: '2026-02-10', outcome: 'returned' });
   expect(copy).toMatchObject({
     level: 'state',
@@ -86,7 +80,7 @@ test('S3: each part has its own deadline, and its appeal lists only its question
   await addEvent(/^Reply received/, { 'Date you got the reply': '2026-10-06' });
   await expectDeadline('firstAppeal', /5 Nov 2026/);
 
-  await relaunchApp(services, `letters/${readCases(services)[1].id}/firstAppeal`);
+  await relaunchApp(services, `letters/${readStoredCases(services)[1].id}/firstAppeal`);
   expect(await screen.findByText(/^Reference:.*NHAI\/9/)).toBeOnTheScreen();
   expect(screen.root).toHaveTextContent(
     /2\.\s*Provide the tender notice\..*5\.\s*Provide the bills\./s,
@@ -119,7 +113,7 @@ test('forty parts are one row, and deleting the original keeps them', async () =
   expect(await screen.findByTestId('case-card')).toHaveTextContent(
     /Ward 12 road repair.*40 parts.*Overdue 40/,
   );
-  expect(readCases(services)).toHaveLength(40);
+  expect(readStoredCases(services)).toHaveLength(40);
 });
 
 test('an interrupted split loses no question, and a retry adds no duplicate', async () => {
@@ -137,11 +131,11 @@ test('an interrupted split loses no question, and a retry adds no duplicate', as
   });
   await press('Create the parts');
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
-  expect(readCases(services)).toMatchObject([REQUEST, { parentCaseId: REQUEST.id }]);
+  expect(readStoredCases(services)).toMatchObject([REQUEST, { parentCaseId: REQUEST.id }]);
   write.mockRestore();
   await press('Create the parts');
   expect(await screen.findByText(/Questions 1–4/)).toBeOnTheScreen();
-  expect(readCases(services)).toHaveLength(2);
+  expect(readStoredCases(services)).toHaveLength(2);
 });
 
 test('an interrupted split form reopens with its values', async () => {
@@ -151,5 +145,5 @@ test('an interrupted split form reopens with its values', async () => {
   await changeAppState('background');
   await relaunchApp(services, path);
   expect(await screen.findByDisplayValue('Highways Auth')).toBeOnTheScreen();
-  expect(readCases(services)).toHaveLength(1);
+  expect(readStoredCases(services)).toHaveLength(1);
 });

@@ -4,8 +4,15 @@ import { BackHandler } from 'react-native';
 import * as labeledField from '@/components/ui/LabeledField';
 
 import { buildCase } from '../fixtures/storedData';
-import { advanceTime, changeAppState, enterText, press, renderApp } from '../support/renderApp';
-import { buildQuestions, chooseState, readCases, renderDraft } from '../support/wizard';
+import {
+  advanceTime,
+  changeAppState,
+  enterText,
+  press,
+  readStoredCases,
+  renderApp,
+} from '../support/renderApp';
+import { buildQuestions, chooseState, renderDraft } from '../support/wizard';
 
 const DISK_FULL_ERROR = new Error('database or disk is full');
 
@@ -25,7 +32,7 @@ test('a request goes through four steps into the Case Desk, and the next has the
   ).toBeOnTheScreen();
   await press('Save to Case Desk');
   expect(await screen.findByRole('button', { name: 'Mark as filed' })).toBeOnTheScreen();
-  expect(readCases(services)).toMatchObject([
+  expect(readStoredCases(services)).toMatchObject([
     {
       authorityName: 'Ministry of Railways',
       draft: { questions: [{ text: 'Provide the refund file.' }] },
@@ -36,7 +43,7 @@ test('a request goes through four steps into the Case Desk, and the next has the
   await renderApp({ services, path: 'draft' });
   await enterText('Public authority', 'India Post');
   await advanceTime(500);
-  expect(readCases(services)[1].draft).toMatchObject({
+  expect(readStoredCases(services)[1].draft).toMatchObject({
     applicantName: 'Asha Verma',
     address: '14 Station Road, Indore',
     feeInstrumentNumber: '',
@@ -52,7 +59,7 @@ test('Next shows the error, and leaving without typing creates no case', async (
   expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
   await press('Go back');
   await advanceTime(1000);
-  expect(readCases(services)).toEqual([]);
+  expect(readStoredCases(services)).toEqual([]);
 });
 
 test.each([
@@ -65,7 +72,7 @@ test.each([
   await enterText('Question 1', 'Provide a copy of the');
   await interrupt();
   // Read before unmounting, which saves too and which a killed process never reaches.
-  const cases = readCases(services);
+  const cases = readStoredCases(services);
   screen.unmount();
 
   await renderApp({ path: 'draft', now: '2026-11-09T10:05', cases });
@@ -79,7 +86,7 @@ test('starting another request keeps the resumed one', async () => {
   await press('Start another request');
   await enterText('Public authority', 'India Post');
   await advanceTime(500);
-  expect(readCases(services).map((record) => record.authorityName)).toEqual([
+  expect(readStoredCases(services).map((record) => record.authorityName)).toEqual([
     'Central Public Works Department',
     'India Post',
   ]);
@@ -95,7 +102,7 @@ test('the back button and the header go to the previous step, and keep the step 
   await press('Go back');
   await advanceTime(500);
   expect(screen.queryByText('Step 1 of 4')).toBeNull();
-  expect(readCases(services)[0].draft.step).toBe(3);
+  expect(readStoredCases(services)[0].draft.step).toBe(3);
 });
 
 test('questions can be reordered, and removing one asks first', async () => {
@@ -111,7 +118,7 @@ test('questions can be reordered, and removing one asks first', async () => {
   await press('Remove');
   await advanceTime(500);
   expect(screen.getByLabelText('Question 1')).toHaveDisplayValue('Third');
-  expect(readCases(services)[0].draft.questions).toEqual([
+  expect(readStoredCases(services)[0].draft.questions).toEqual([
     { id: 'question-2', text: 'Third' },
     { id: 'question-1', text: 'Second' },
   ]);
@@ -127,7 +134,7 @@ test('the 501st character is named, kept and stops Next, wherever its question m
   await advanceTime(500);
   expect(screen.getByText(/can have 500 characters, and this one has 501/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Question 2').props.accessibilityHint).toContain('501');
-  expect(readCases(services)[0].draft.questions[1].text).toHaveLength(501);
+  expect(readStoredCases(services)[0].draft.questions[1].text).toHaveLength(501);
 });
 
 test('the 21st question is refused with the limit', async () => {
@@ -175,7 +182,7 @@ test('with a full disk the text stays, the letter can be shared, leaving asks an
   setItem.mockImplementation(storeItem);
   await press('Try again');
   expect(await screen.findByLabelText('Saved')).toBeOnTheScreen();
-  expect(readCases(services)).toMatchObject([
+  expect(readStoredCases(services)).toMatchObject([
     { authorityName: 'Ministry of Railways', draft: { step: 4 } },
   ]);
 });
@@ -227,7 +234,7 @@ test('S16: the letter states the urgency of a life-or-liberty request', async ()
   await press('Review', 'tab');
   expect(screen.getByText(/^Subject:.*reply due in 48 hours/)).toBeOnTheScreen();
   expect(screen.getByText(/Reason for urgency: My pension has stopped/)).toBeOnTheScreen();
-  expect(readCases(services)[0].lifeOrLiberty).toBe(true);
+  expect(readStoredCases(services)[0].lifeOrLiberty).toBe(true);
 });
 
 test('marking the request as filed keeps its text and opens the case', async () => {
@@ -236,7 +243,7 @@ test('marking the request as filed keeps its text and opens the case', async () 
   await enterText('Date of filing', '2026-04-17');
   await press('Save');
   expect(await screen.findByRole('tab', { name: /^Letters/ })).toBeOnTheScreen();
-  expect(readCases(services)[0].filedLetters).toMatchObject([
+  expect(readStoredCases(services)[0].filedLetters).toMatchObject([
     { kind: 'request', text: expect.stringContaining('Date: 17 April 2026') },
   ]);
 });

@@ -12,7 +12,7 @@ import {
   buildDailyCases,
   buildReplyReminder,
 } from '../fixtures/reminderCases';
-import { buildStoredEntries } from '../fixtures/storedData';
+import { writeStoredData } from '../fixtures/storedData';
 
 const INITIAL_IDS = ['road-repair@2026-04-28T09:00', 'road-repair@2026-04-30T09:00'];
 
@@ -29,8 +29,8 @@ async function launchStores({
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createFakeServices();
-  const { notifier, keyValueStore } = services;
-  buildStoredEntries({ cases, records }).forEach((entry) => keyValueStore.entries.set(...entry));
+  const { notifier } = services;
+  writeStoredData(services, { cases, records });
   scheduledIds.forEach((id) => notifier.scheduled.set(id, { id }));
   prepareServices(services);
   const registry = createStoreRegistry(services);

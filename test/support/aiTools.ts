@@ -45,9 +45,3 @@ export async function acceptSignInPrompt() {
   await enterText('6-digit code', '123456');
   await screen.findByText(`Signed in as ${TEST_ACCOUNT.email}`);
 }
-
-export function readStoredCases(services) {
-  return [...services.keyValueStore.entries]
-    .filter(([key]) => key.startsWith('case:'))
-    .map(([, json]) => JSON.parse(json));
-}

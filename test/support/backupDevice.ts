@@ -15,15 +15,13 @@ import { createStoreRegistry } from '@/stores/storeRegistry';
 
 import { createFakeFile } from '../fakes/fakeFileExchange';
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildStoredEntries } from '../fixtures/storedData';
+import { writeStoredData } from '../fixtures/storedData';
 
 const LOW_COST_EXPONENT = 2;
 
 /** The app's stores without its screens. Passing `services` relaunches on the data that they hold. */
 export async function launchDevice({ services = createFakeServices(), ...storedData } = {}) {
-  for (const [key, value] of buildStoredEntries({ profile: null, ...storedData })) {
-    services.keyValueStore.entries.set(key, value);
-  }
+  writeStoredData(services, { profile: null, ...storedData });
   const registry = createStoreRegistry(services);
   const actions = registry.resolve(createAttachmentActions);
   const caseActions = registry.resolve(createCaseStore).getState();

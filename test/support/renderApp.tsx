@@ -4,7 +4,7 @@ import { AppState, Linking } from 'react-native';
 import { App } from '@/App';
 
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildStoredEntries } from '../fixtures/storedData';
+import { writeStoredData } from '../fixtures/storedData';
 
 /**
  * Renders the whole app at a link's `path`, with the clock set to the local time `now`. Passing the
@@ -18,8 +18,7 @@ export async function renderApp({
 } = {}) {
   if (!services) {
     services = createFakeServices();
-    for (const [key, value] of buildStoredEntries(storedData))
-      services.keyValueStore.entries.set(key, value);
+    writeStoredData(services, storedData);
   }
   jest.useFakeTimers({ now: new Date(now) });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`arzi://${path}`);
@@ -54,4 +53,10 @@ export async function changeAppState(appState) {
 
 export function readStoredRecord(services, key) {
   return JSON.parse(services.keyValueStore.entries.get(key) ?? 'null');
+}
+
+export function readStoredCases(services) {
+  return [...services.keyValueStore.entries]
+    .filter(([key]) => key.startsWith('case:'))
+    .map(([, json]) => JSON.parse(json));
 }

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCase } from '../fixtures/storedData';
-import { enterText, press, readStoredRecord, renderApp } from './renderApp';
-
-export function readCases(services) {
-  return [...services.keyValueStore.entries.keys()]
-    .filter((key) => key.startsWith('case:'))
-    .map((key) => readStoredRecord(services, key));
-}
+import { enterText, press, renderApp } from './renderApp';
 
 export function buildQuestions(texts) {
   return texts.map((text, index) => ({ id: `question-${index}`, text }));
