@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column } from '@/components/ui/Layout';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
 import { useAuthenticate } from '@/hooks/appLock/useAuthenticate';
@@ -50,14 +49,12 @@ export function AppLockSection(): ReactElement {
         />
         {settings.value.isEnabled && (
           <Column style={{ paddingVertical: SPACING.md }}>
-            <FieldFrame label={t('delay.label')}>
-              <SegmentedControl
-                label={t('delay.label')}
-                options={LOCK_DELAY_MINUTES.map((value) => ({ value, label: t(`delay.${value}`) }))}
-                value={settings.value.delayMinutes}
-                onChange={(delayMinutes) => saveSettings({ delayMinutes })}
-              />
-            </FieldFrame>
+            <SegmentedField
+              label={t('delay.label')}
+              options={LOCK_DELAY_MINUTES.map((value) => ({ value, label: t(`delay.${value}`) }))}
+              value={settings.value.delayMinutes}
+              onChange={(delayMinutes) => saveSettings({ delayMinutes })}
+            />
           </Column>
         )}
       </RowGroup>

@@ -11,7 +11,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from '@/components/cases/editor/FormDateField';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { NumberedList } from '@/components/letters/LetterPreview';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/cases/editor/EditorScreen';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { FormField } from '@/components/ui/FormField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useAttachmentText } from '@/hooks/attachments/useAttachmentText';
-import { useEditorForm } from '@/hooks/cases/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 

@@ -7,13 +7,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
-import { FormDateField } from '@/components/cases/editor/FormDateField';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { JurisdictionFields } from '@/components/wizard/JurisdictionFields';
-import type { EditorForm } from '@/hooks/cases/useEditorForm';
+import type { EditorForm } from '@/hooks/forms/useEditorForm';
 
 export function IncomingCaseFields({
   form: { control, values },

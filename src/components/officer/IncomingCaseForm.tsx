@@ -11,11 +11,11 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/cases/editor/EditorScreen';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { createNewCase } from '@/hooks/cases/createNewCase';
-import { useEditorForm } from '@/hooks/cases/useEditorForm';
 import { useEventText } from '@/hooks/cases/useEventText';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useRememberOffice } from '@/hooks/officer/useRememberOffice';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

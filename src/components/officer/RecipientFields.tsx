@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from '@/components/cases/editor/FormDateField';
 import { QuestionChecklist } from '@/components/cases/QuestionChecklist';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { FormField } from '@/components/ui/FormField';
 import type { LetterFieldsProps } from '@/hooks/officer/useOfficerLetterForm';
 

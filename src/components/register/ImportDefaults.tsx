@@ -2,9 +2,8 @@ import { AUTHORITY_LEVELS, CASE_DIRECTIONS } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { FieldFrame } from '@/components/ui/FieldFrame';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { ImportSettings } from '@/hooks/register/useImportPlan';
 
@@ -18,28 +17,24 @@ export function ImportDefaults({ settings, onChange }: ImportSettingsProps): Rea
   const { t } = useTranslation(['register', 'cases']);
   return (
     <SurfaceCard>
-      <FieldFrame label={t('preview.direction.label')}>
-        <SegmentedControl
-          label={t('preview.direction.label')}
-          options={CASE_DIRECTIONS.map((value) => ({
-            value,
-            label: t(`preview.direction.${value}`),
-          }))}
-          value={settings.direction}
-          onChange={(direction) => onChange({ ...settings, direction })}
-        />
-      </FieldFrame>
-      <FieldFrame label={t('preview.level')}>
-        <SegmentedControl
-          label={t('preview.level')}
-          options={AUTHORITY_LEVELS.map((value) => ({
-            value,
-            label: t(`cases:level.${value}`),
-          }))}
-          value={settings.level}
-          onChange={(level) => onChange({ ...settings, level })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('preview.direction.label')}
+        options={CASE_DIRECTIONS.map((value) => ({
+          value,
+          label: t(`preview.direction.${value}`),
+        }))}
+        value={settings.direction}
+        onChange={(direction) => onChange({ ...settings, direction })}
+      />
+      <SegmentedField
+        label={t('preview.level')}
+        options={AUTHORITY_LEVELS.map((value) => ({
+          value,
+          label: t(`cases:level.${value}`),
+        }))}
+        value={settings.level}
+        onChange={(level) => onChange({ ...settings, level })}
+      />
       <CheckboxRow
         label={t('preview.reminders')}
         checked={settings.addsReminders === true}

@@ -6,14 +6,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { type PathValue, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { FormField } from '@/components/ui/FormField';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
@@ -102,17 +101,16 @@ export function ReminderForm({ record, reminderId }: ReminderFormProps): ReactEl
         error={errors.time?.message}
         onChange={(time) => setTiming('time', time)}
       />
-      <FieldFrame label={t('editor.lead')} error={errors.leadDays?.message}>
-        <SegmentedControl
-          label={t('editor.lead')}
-          options={LEAD_DAY_OPTIONS.map((count) => ({
-            value: count,
-            label: count ? t('lead.days', { count }) : t('lead.sameDay'),
-          }))}
-          value={values.leadDays}
-          onChange={(leadDays) => setTiming('leadDays', leadDays)}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('editor.lead')}
+        error={errors.leadDays?.message}
+        options={LEAD_DAY_OPTIONS.map((count) => ({
+          value: count,
+          label: count ? t('lead.days', { count }) : t('lead.sameDay'),
+        }))}
+        value={values.leadDays}
+        onChange={(leadDays) => setTiming('leadDays', leadDays)}
+      />
       {state?.status === 'upcoming' && (
         <InlineNotice
           icon="notifications"

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { LanguageSwitch } from '@/components/ui/LanguageSwitch';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { SPACING } from '@/constants/theme';
@@ -32,14 +32,12 @@ export function PreferenceFields(): ReactElement {
           onChange={(language) => void updateProfile({ language })}
         />
       </FieldFrame>
-      <FieldFrame label={t('theme.label')}>
-        <SegmentedControl
-          label={t('theme.label')}
-          options={themeOptions}
-          value={profile.theme}
-          onChange={(theme) => void updateProfile({ theme })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('theme.label')}
+        options={themeOptions}
+        value={profile.theme}
+        onChange={(theme) => void updateProfile({ theme })}
+      />
     </SurfaceCard>
   );
 }

@@ -5,8 +5,8 @@ import { Fragment, type ReactElement } from 'react';
 import { type Control, Controller, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from '@/components/cases/editor/FormDateField';
 import { QuestionChecklist } from '@/components/cases/QuestionChecklist';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';

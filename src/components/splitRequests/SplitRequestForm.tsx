@@ -14,15 +14,15 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/cases/editor/EditorScreen';
-import { FormDateField } from '@/components/cases/editor/FormDateField';
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCaseText } from '@/hooks/cases/useCaseText';
-import { useEditorForm } from '@/hooks/cases/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useSplitWriter } from '@/hooks/splitRequests/useSplitWriter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';

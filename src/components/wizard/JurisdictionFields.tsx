@@ -3,9 +3,8 @@ import { listJurisdictions } from '@arzi/core/jurisdictions/searchJurisdictions'
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { LoadFailure } from '@/components/ui/LoadFailure';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -34,14 +33,13 @@ export function JurisdictionFields({ value, onChange }: JurisdictionFieldsProps)
   );
   return (
     <>
-      <FieldFrame label={t('level.label')} hint={t(`level.hint.${value.level}`)}>
-        <SegmentedControl
-          label={t('level.label')}
-          options={AUTHORITY_LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }))}
-          value={value.level}
-          onChange={(level) => onChange({ ...value, level })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('level.label')}
+        hint={t(`level.hint.${value.level}`)}
+        options={AUTHORITY_LEVELS.map((level) => ({ value: level, label: t(`level.${level}`) }))}
+        value={value.level}
+        onChange={(level) => onChange({ ...value, level })}
+      />
       {value.level === 'state' &&
         (hasFailed ? (
           <LoadFailure onRetry={retry} />

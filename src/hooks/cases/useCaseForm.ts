@@ -3,9 +3,9 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventFault } from '@arzi/core/cases/validateEvent';
 import { useTranslation } from 'react-i18next';
 
+import { type EditorForm, useEditorForm } from '@/hooks/forms/useEditorForm';
 import type { FormDraftKey } from '@/stores/formDraftStore';
 
-import { type EditorForm, useEditorForm } from './useEditorForm';
 import { useEventText } from './useEventText';
 
 export function useCaseForm(

@@ -6,13 +6,12 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { CalculatorFields } from '@/components/guide/calculator/CalculatorFields';
 import { CalculatorResults } from '@/components/guide/calculator/CalculatorResults';
 import { TrackCaseRow } from '@/components/guide/calculator/TrackCaseRow';
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 const EMPTY_INPUT: CalculatorInput = {
   stage: 'request',
@@ -30,17 +29,15 @@ export default function DeadlineCalculatorScreen(): ReactElement {
     setInput((previous) => ({ ...previous, ...changes }));
   return (
     <Screen title={t('calculator.title')}>
-      <FieldFrame label={t('calculator.stageLabel')}>
-        <SegmentedControl
-          label={t('calculator.stageLabel')}
-          options={CALCULATOR_STAGES.map((value) => ({
-            value,
-            label: t(`calculator.stage.${value}`),
-          }))}
-          value={input.stage}
-          onChange={(stage) => updateInput({ stage })}
-        />
-      </FieldFrame>
+      <SegmentedField
+        label={t('calculator.stageLabel')}
+        options={CALCULATOR_STAGES.map((value) => ({
+          value,
+          label: t(`calculator.stage.${value}`),
+        }))}
+        value={input.stage}
+        onChange={(stage) => updateInput({ stage })}
+      />
       <CalculatorFields input={input} faults={faults} onChange={updateInput} />
       {deadlines.length > 0 ? (
         <>

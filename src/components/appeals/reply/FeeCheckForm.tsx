@@ -10,12 +10,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/cases/editor/EditorScreen';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
-import { useEditorForm } from '@/hooks/cases/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 

@@ -8,8 +8,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { STATUS_TONES } from '@/components/cases/CaseStatusTag';
-import { FormDateField } from '@/components/cases/editor/FormDateField';
 import { URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { CountChip } from '@/components/ui/CountChip';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Column, Row } from '@/components/ui/Layout';

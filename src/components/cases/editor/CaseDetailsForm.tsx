@@ -3,13 +3,13 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { AssignmentFields } from '@/components/splitRequests/AssignmentFields';
 import { useCaseForm } from '@/hooks/cases/useCaseForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
 
 import { CaseDetailsFields } from './CaseDetailsFields';
-import { EditorScreen } from './EditorScreen';
 
 export function CaseDetailsForm({ record }: { record: CaseRecord }): ReactElement {
   const { t } = useTranslation('cases');

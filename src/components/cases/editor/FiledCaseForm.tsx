@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseFlagFields } from '@/components/cases/CaseFlagFields';
 import { FilingMethodField, OutcomeField } from '@/components/cases/events/EventChoices';
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -18,8 +20,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getNow } from '@/hooks/useNow';
 
 import { CaseDetailsFields } from './CaseDetailsFields';
-import { EditorScreen } from './EditorScreen';
-import { FormDateField } from './FormDateField';
 import { InitialEvents } from './InitialEvents';
 
 interface FiledCaseFormProps {

@@ -8,10 +8,10 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/forms/SegmentedField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column } from '@/components/ui/Layout';
 import { OptionCard } from '@/components/ui/OptionCard';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 
 interface ChoiceProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -24,14 +24,12 @@ export function FilingMethodField<Values extends FieldValues>(
   const { t } = useTranslation('events');
   const { field } = useController(props);
   return (
-    <FieldFrame label={t('field.method')}>
-      <SegmentedControl
-        label={t('field.method')}
-        options={FILING_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </FieldFrame>
+    <SegmentedField
+      label={t('field.method')}
+      options={FILING_METHODS.map((value) => ({ value, label: t(`method.${value}`) }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from '@/components/cases/editor/FormDateField';
+import { FormDateField } from '@/components/forms/FormDateField';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { FormField } from '@/components/ui/FormField';
 import { useEventText } from '@/hooks/cases/useEventText';

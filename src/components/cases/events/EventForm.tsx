@@ -13,15 +13,15 @@ import { getEarliestSecondAppealDate } from '@arzi/core/deadlines/appealDeadline
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '@/components/cases/editor/EditorScreen';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column } from '@/components/ui/Layout';
 import { useBackwardMoveText } from '@/hooks/cases/useBackwardMoveText';
 import { useCaseText } from '@/hooks/cases/useCaseText';
-import { useEditorForm } from '@/hooks/cases/useEditorForm';
 import { useEventText } from '@/hooks/cases/useEventText';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { loadEventSaver } from '@/hooks/letters/loadEventSaver';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

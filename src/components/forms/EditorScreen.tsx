@@ -10,7 +10,7 @@ import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
-import type { EditorForm } from '@/hooks/cases/useEditorForm';
+import type { EditorForm } from '@/hooks/forms/useEditorForm';
 import { useErrorScroll } from '@/hooks/useErrorScroll';
 
 interface EditorScreenProps<Values extends FieldValues> {

@@ -7,10 +7,10 @@ import {
   useWatch,
 } from 'react-hook-form';
 
-import { createResolver, type FieldMessage } from '@/hooks/forms/createResolver';
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
 import type { FormDraftKey } from '@/stores/formDraftStore';
 
+import { createResolver, type FieldMessage } from './createResolver';
 import { useFormDraft } from './useFormDraft';
 
 export interface EditorForm<Values extends FieldValues> {
