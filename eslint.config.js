@@ -100,6 +100,22 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'react/forbid-component-props': [
+        'error',
+        {
+          forbid: [
+            {
+              propName: 'aria-live',
+              message: 'iOS ignores aria-live; use LiveText or useAnnouncement.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   restrictImports(['index.ts', 'src/**'], APP_PATTERNS),
   ...LAYERS.map((layer) => restrictImports([`src/${layer}/**`], getLayerPatterns(layer))),
   restrictImports(

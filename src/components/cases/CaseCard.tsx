@@ -1,8 +1,13 @@
 import { getStatus } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
+import type { Deadline } from '@arzi/core/deadlines/deadline';
 import { getNextStep } from '@arzi/core/deadlines/nextStep';
-import { findCurrentDeadline, getPrimaryDeadline } from '@arzi/core/deadlines/openDeadlines';
+import {
+  findCurrentDeadline,
+  findNoResponseAppealDeadline,
+  getPrimaryDeadline,
+} from '@arzi/core/deadlines/openDeadlines';
 import { getUrgency } from '@arzi/core/deadlines/timeLeft';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +63,14 @@ export const CaseCard = memo(function CaseCard({
   const describeNextStep = useNextStepText();
   const deadline = getPrimaryDeadline(record, now);
   const isOverdue = deadline && getUrgency(deadline, now) === 'overdue';
+  const appealDeadline = findNoResponseAppealDeadline(record, now);
   const isPaused = findCurrentDeadline(record, 'reply', now)?.date === null;
+
+  function formatEstimatedSummary(summarized: Deadline): string {
+    const text = formatSummary(summarized, now);
+    return summarized.isEstimate ? t('estimate', { text }) : text;
+  }
+
   return (
     <SurfaceCard
       testID="case-card"
@@ -76,15 +88,17 @@ export const CaseCard = memo(function CaseCard({
         <Row justify="space-between" wrap>
           <SummaryLine
             icon="calendar-outline"
-            text={
-              deadline.isEstimate
-                ? t('estimate', { text: formatSummary(deadline, now) })
-                : formatSummary(deadline, now)
-            }
+            text={formatEstimatedSummary(deadline)}
             isOverdue={isOverdue}
           />
           <DeadlineChip deadline={deadline} now={now} />
         </Row>
+      )}
+      {appealDeadline && (
+        <SummaryLine
+          icon="arrow-forward-circle-outline"
+          text={formatEstimatedSummary(appealDeadline)}
+        />
       )}
     </SurfaceCard>
   );

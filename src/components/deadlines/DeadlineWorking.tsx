@@ -11,6 +11,7 @@ import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useWorkingText } from '@/hooks/deadlines/useWorkingText';
 import { useDateText } from '@/hooks/useDateText';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import type { DeadlineProps } from './DeadlineChip';
 
@@ -33,6 +34,8 @@ export function DeadlineWorking({
   const { formatLabel } = useDeadlineText();
   const { formatDateTime } = useDateText();
   const { lines, equation, notes } = useWorkingText(deadline);
+  const { isVeryNarrow } = useWidthClass();
+  const labelStyle = isVeryNarrow ? styles.stackedLabel : styles.label;
   const { pause } = deadline.working;
   const resultTone = getUrgency(deadline, now) === 'overdue' ? 'red' : undefined;
   return (
@@ -44,20 +47,20 @@ export function DeadlineWorking({
       ) : (
         <Column gap="xs" style={styles.table}>
           {lines.map(({ label, value }, index) => (
-            <Row key={index} accessible align="flex-start">
-              <AppText grow variant="secondary" color="onSurfaceVariant">
+            <Row key={index} accessible align="flex-start" wrap>
+              <AppText style={labelStyle} variant="secondary" color="onSurfaceVariant">
                 {label}
               </AppText>
-              <AppText variant="label" align="right" style={styles.value}>
+              <AppText variant="label" style={!isVeryNarrow && styles.value}>
                 {value}
               </AppText>
             </Row>
           ))}
-          <Row accessible align="flex-start" style={lines.length > 0 && styles.result}>
-            <AppText grow variant="label" tone={resultTone}>
+          <Row accessible align="flex-start" wrap style={lines.length > 0 && styles.result}>
+            <AppText style={labelStyle} variant="label" tone={resultTone}>
               {hasDate(deadline) ? formatLabel(deadline, now) : t('pausedSince')}
             </AppText>
-            <AppText variant="label" align="right" tone={resultTone} style={styles.value}>
+            <AppText variant="label" tone={resultTone} style={!isVeryNarrow && styles.value}>
               {hasDate(deadline)
                 ? formatDateTime(deadline)
                 : pause && formatDateTime({ date: pause.since })}
@@ -86,7 +89,9 @@ export function DeadlineWorking({
 
 const useStyles = createStylesHook(({ colors }) => ({
   table: { padding: 10, borderRadius: RADII.field, backgroundColor: colors.background },
-  value: { maxWidth: '55%' },
+  label: { flex: 1 },
+  stackedLabel: { width: '100%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
   result: { paddingTop: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
   footer: { rowGap: 0 },
   confirmation: { flexShrink: 1 },

@@ -1,10 +1,12 @@
 import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
 import { type CaseDeadline, selectNextDeadlines } from '@arzi/core/deadlines/nextDeadlines';
+import { findNoResponseAppealDeadline } from '@arzi/core/deadlines/openDeadlines';
 import { getUrgency } from '@arzi/core/deadlines/timeLeft';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeadlineChip, URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
+import { AppText } from '@/components/ui/AppText';
 import { DateTile } from '@/components/ui/DateTile';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Row } from '@/components/ui/Layout';
@@ -24,8 +26,9 @@ function DeadlineRow({
 }: CaseDeadline & { now: LocalDateTime }): ReactElement {
   const navigation = useAppNavigation();
   const { title } = useCaseText(record);
-  const { formatLabel } = useDeadlineText();
+  const { formatLabel, formatSummary } = useDeadlineText();
   const { isNarrow } = useWidthClass();
+  const appealDeadline = findNoResponseAppealDeadline(record, now);
   const chip = <DeadlineChip deadline={deadline} now={now} />;
   return (
     <ListRow
@@ -38,6 +41,11 @@ function DeadlineRow({
       trailing={isNarrow ? undefined : chip}
       onPress={() => navigation.navigate('CaseDetail', { caseId: record.id })}
     >
+      {appealDeadline && (
+        <AppText variant="tag" color="onSurfaceVariant">
+          {formatSummary(appealDeadline, now)}
+        </AppText>
+      )}
       {isNarrow && <Row>{chip}</Row>}
     </ListRow>
   );

@@ -37,7 +37,7 @@ export function RuleRow({ jurisdiction, name, authorityName }: RuleRowProps): Re
           </>
         )}
       </Row>
-      <AppText variant="bodyStrong">{text}</AppText>
+      <AppText variant="bodyStrong">{text.charAt(0).toUpperCase() + text.slice(1)}</AppText>
       {note && (
         <AppText variant="secondary" color="onSurfaceVariant">
           {note[language]}

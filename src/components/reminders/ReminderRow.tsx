@@ -47,6 +47,7 @@ export function ReminderRow({
           icon={icon}
           tone={tone}
           title={title}
+          maxTitleLines={caseTitle ? 2 : undefined}
           caption={caseTitle ? `${getTitle(reminder)} · ${schedule}` : schedule}
           trailing={firingText ? false : undefined}
           onPress={onPress}

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     borderWidth: 1,
   },
-  regular: { minHeight: 50, minWidth: 96, paddingHorizontal: SPACING.xl },
+  regular: { minHeight: 50, minWidth: 96, paddingHorizontal: SPACING.xxl },
   rowItem: { flexGrow: 1, paddingHorizontal: SPACING.md },
   grow: { flexGrow: 6, flexShrink: 1, paddingHorizontal: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { FieldFrame, type FieldProps, useFieldStyles } from './FieldFrame';
@@ -22,6 +23,7 @@ export function LabeledField({
   error,
   accessory,
   characterLimit,
+  placeholder,
   style,
   onFocus,
   onBlur,
@@ -33,6 +35,8 @@ export function LabeledField({
   // iOS misaligns a single-line input that has a line height.
   const { lineHeight, ...textStyle } = useTextStyle('input', value);
   const [isFocused, setIsFocused] = useState(false);
+  // A single line would cut a large placeholder, so it joins the hint.
+  const isPlaceholderInHint = useWidthClass().isVeryNarrow && !multiline;
   const counter = characterLimit !== undefined && (
     <AppText
       variant="caption"
@@ -45,7 +49,7 @@ export function LabeledField({
   return (
     <FieldFrame
       label={label}
-      hint={hint}
+      hint={isPlaceholderInHint ? [placeholder, hint].filter(Boolean).join('\n') : hint}
       error={error}
       isFocused={isFocused}
       accessory={
@@ -58,6 +62,7 @@ export function LabeledField({
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
+        placeholder={isPlaceholderInHint ? undefined : placeholder}
         placeholderTextColor={colors.onSurfaceMuted}
         cursorColor={colors.primary}
         keyboardAppearance={scheme}

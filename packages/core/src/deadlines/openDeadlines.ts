@@ -86,6 +86,16 @@ export function getPrimaryDeadline(
     });
 }
 
+/** The applicant's time to appeal, once the office has missed the primary deadline. */
+export function findNoResponseAppealDeadline(
+  record: CaseRecord,
+  now: LocalDateTime,
+): Deadline | undefined {
+  const primary = getPrimaryDeadline(record, now);
+  if (record.direction === 'incoming' || !primary || !hasPassed(primary, now)) return undefined;
+  return getOpenDeadlines(record).find(({ isProjection }) => isProjection);
+}
+
 /** Earliest primary deadline first, then cases without one, then closed cases; ties by recency. */
 export function sortByNextDeadline(
   records: readonly CaseRecord[],

@@ -32,6 +32,7 @@ const MIN_CHART_HEIGHT = 120;
 
 function Pie({ counts, size }: Pick<UrgencySummary, 'counts'> & { size: number }): ReactElement {
   const { colors } = useTheme();
+  const sliceCount = CASE_URGENCIES.filter((name) => counts[name] > 0).length;
   return (
     <View aria-hidden style={{ height: size, justifyContent: 'center', overflow: 'hidden' }}>
       <PieChart
@@ -45,7 +46,7 @@ function Pie({ counts, size }: Pick<UrgencySummary, 'counts'> & { size: number }
         height={MIN_CHART_HEIGHT}
         legend={false}
         theme={{ background: colors.surface }}
-        sliceSeparator={{ visible: true, color: colors.surface, width: 2 }}
+        sliceSeparator={{ visible: sliceCount > 1, color: colors.surface, width: 2 }}
       />
     </View>
   );

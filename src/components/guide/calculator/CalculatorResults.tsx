@@ -7,6 +7,7 @@ import { DeadlineWorking } from '@/components/deadlines/DeadlineWorking';
 import { AppText } from '@/components/ui/AppText';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useDeadlineText } from '@/hooks/deadlines/useDeadlineText';
 import { useDateText } from '@/hooks/useDateText';
@@ -30,9 +31,9 @@ export function CalculatorResults({ deadlines }: { deadlines: Deadline[] }): Rea
               </AppText>
               <DeadlineChip deadline={deadline} now={now} />
             </Row>
-            <AppText role="heading" aria-live="polite" variant="headline">
+            <LiveText role="heading" variant="headline">
               {date ? formatDateTime({ date, time }) : formatSummary(deadline, now)}
-            </AppText>
+            </LiveText>
             <DeadlineWorking deadline={deadline} now={now} />
           </SurfaceCard>
         );
