@@ -30,8 +30,8 @@ const CASES = [
 test('lists cases by next deadline and filters them by status', async () => {
   await renderApp({ path: 'cases', cases: CASES });
   await expectRows([
-    /^Ignored.*Reply was due 14 Apr.*5 days overdue/,
-    /^Waiting.*Reply due 22 Apr.*3 days left/,
+    /^Ignored.*Reply was due 14 Apr.*5 days overdue.*Appeal by 14 May$/,
+    /^Waiting.*Reply due 22 Apr.*3 days left$/,
     /^Answered.*Appeal by 1 May.*12 days left/,
     /^Unsent.*File your request/,
     /^Finished/,

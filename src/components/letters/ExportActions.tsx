@@ -11,6 +11,7 @@ import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { Action } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
 import { useLetterExport } from '@/hooks/letters/useLetterExport';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { ExportGuard } from './ExportGuard';
 
@@ -25,12 +26,19 @@ interface ActionTileProps extends Action {
 }
 
 export function ActionTile({ label, icon, onPress, disabled }: ActionTileProps): ReactElement {
+  const { isVeryNarrow } = useWidthClass();
   return (
     <SurfaceCard
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={{ flex: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm }}
+      style={{
+        flexGrow: 1,
+        flexBasis: isVeryNarrow ? '40%' : 0,
+        alignItems: 'center',
+        gap: SPACING.xs,
+        padding: SPACING.sm,
+      }}
     >
       <Icon name={icon} color="primary" />
       <AppText variant="label" align="center">
@@ -53,7 +61,7 @@ export function ExportTiles({
     <>
       <ExportGuard current={current} onFixFaults={onFixFaults}>
         {(guardExport) => (
-          <Row align="stretch">
+          <Row align="stretch" wrap>
             <ActionTile
               icon="document-text-outline"
               label={t('export.pdf')}

@@ -40,7 +40,7 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} placement="center" onClose={onClose}>
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <IconTile round icon={icon} tone={tone} size={56} />
           <AppText role="heading" variant="headline" align="center">
             {title}

@@ -48,6 +48,7 @@ export function FieldScrollView({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       scrollEventThrottle={16}
       {...scrollProps}
       ref={scrollRef}
