@@ -1,9 +1,11 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { BackHandler, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { retainToastOnUnmount } from '@/services/toast';
 
 import { Concealable, CoverContext } from './Concealable';
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;
@@ -16,6 +18,7 @@ interface OverlayProps {
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const isConcealed = useContext(CoverContext) !== null;
+  useEffect(() => retainToastOnUnmount(), []);
   return (
     <Modal
       transparent
@@ -41,6 +44,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
             style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
           />
         </KeyboardAvoidingView>
+        {/* A native modal is a separate window, above the root view's host. */}
+        <ToastHost />
       </Concealable>
     </Modal>
   );
