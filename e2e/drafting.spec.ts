@@ -1,5 +1,6 @@
 import * as en from '../src/i18n/locales/en';
 import * as hi from '../src/i18n/locales/hi';
+import { buildCase } from '../test/fixtures/storedData';
 import {
   enterText,
   expect,
@@ -11,8 +12,23 @@ import {
   test,
 } from './support/app';
 
-const MAX_TAP_COUNT = 15;
+const MAX_REQUEST_TAP_COUNT = 15;
+const MAX_APPEAL_TAP_COUNT = 4;
 const UAN = '100200300400';
+
+function createTapCounter(page) {
+  return page.evaluateHandle(() => {
+    const counter = { count: 0 };
+    window.addEventListener('pointerdown', () => (counter.count += 1), true);
+    return counter;
+  });
+}
+
+async function expectTapCountWithin(tapCounter, maxTapCount) {
+  const { count } = await tapCounter.jsonValue();
+  expect(count).toBeGreaterThan(0);
+  expect(count).toBeLessThanOrEqual(maxTapCount);
+}
 
 async function tapAndEnterText(page, label, text) {
   await page.getByLabel(label, { exact: true }).click();
@@ -56,16 +72,12 @@ const VARIANTS = [
 
 for (const variant of VARIANTS) {
   const { languageName, labels, authorityName, expectedDate } = variant;
-  test(`a first request from a template takes at most ${MAX_TAP_COUNT} taps, offline, in ${languageName}`, async ({
+  test(`a first request from a template takes at most ${MAX_REQUEST_TAP_COUNT} taps, offline, in ${languageName}`, async ({
     page,
   }) => {
     await openApp(page, { profile: null });
     await goOffline(page);
-    const tapCounter = await page.evaluateHandle(() => {
-      const counter = { count: 0 };
-      window.addEventListener('pointerdown', () => (counter.count += 1), true);
-      return counter;
-    });
+    const tapCounter = await createTapCounter(page);
     await press(page, languageName, 'radio');
     await draftProvidentFundRequest(page, variant);
     for (const phrase of [authorityName, expectedDate, UAN])
@@ -74,11 +86,25 @@ for (const variant of VARIANTS) {
     await expect(
       page.getByRole('button', { name: labels.events.type.filed.action, exact: true }),
     ).toBeVisible();
-    const { count } = await tapCounter.jsonValue();
-    expect(count).toBeGreaterThan(0);
-    expect(count).toBeLessThanOrEqual(MAX_TAP_COUNT);
+    await expectTapCountWithin(tapCounter, MAX_REQUEST_TAP_COUNT);
   });
 }
+
+test(`the appeal PDF of an overdue case takes at most ${MAX_APPEAL_TAP_COUNT} taps from Home, offline`, async ({
+  page,
+}) => {
+  const record = buildCase({ events: [{ type: 'filed', date: '2026-03-01', method: 'post' }] });
+  await openApp(page, { cases: [record], now: '2026-04-19T10:00' });
+  await goOffline(page);
+  const tapCounter = await createTapCounter(page);
+  await press(page, new RegExp(record.title));
+  await press(page, en.nextStep.action.firstAppeal);
+  await press(page, en.appeals.kind.firstAppeal.preview);
+  await press(page, en.letters.export.sharePdf);
+  await expect(page.getByTitle('rti-first-appeal-2026-04-19.pdf')).toBeAttached();
+  expect(await getExportedHtml(page)).toContain('7(2)');
+  await expectTapCountWithin(tapCounter, MAX_APPEAL_TAP_COUNT);
+});
 
 test('"pf ka paisa nahi aaya" leads to the PDF of a second appeal, offline', async ({ page }) => {
   const { appeals, common, events, letters, nextStep, wizard } = en;
