@@ -224,6 +224,20 @@ describe('the first appeal', () => {
     expect(await screen.findByRole('checkbox', { name: 'No reply came in time' })).toBeChecked();
   });
 
+  test('Appeals drafting sorts open appeal windows before expired ones', async () => {
+    const cases = ['2025-11-03', '2026-01-05', '2026-02-20', '2026-03-10'].map((date) =>
+      buildCase({ id: date, title: date, events: [{ type: 'received', date }] }),
+    );
+    await renderApp({ path: 'appeals', now: '2026-04-19T10:00', cases });
+    const titles = await screen.findAllByText(/^\d{4}-/);
+    expect(titles.map(({ props }) => props.children)).toEqual([
+      '2026-02-20',
+      '2026-03-10',
+      '2026-01-05',
+      '2025-11-03',
+    ]);
+  });
+
   test('Appeals drafting serves a request that is not in the app', async () => {
     const services = await renderApp({ path: 'appeals' });
     await press('Appeal a request that is not here');

@@ -1,5 +1,5 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import { listAppealableCases } from '@arzi/core/letters/appealableCases';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -17,10 +17,7 @@ export function AppealableCases(): ReactElement {
   const { t } = useTranslation('appeals');
   const navigation = useAppNavigation();
   const { status, records, now } = useCaseList();
-  const appealableRecords = useMemo(
-    () => records.filter((record) => LETTER_DEFINITIONS.firstAppeal.isApplicable(record, now)),
-    [records, now],
-  );
+  const appealableRecords = useMemo(() => listAppealableCases(records, now), [records, now]);
   const openBuilder = useCallback(
     (record: CaseRecord) => navigation.navigate('FirstAppeal', { caseId: record.id }),
     [navigation],
