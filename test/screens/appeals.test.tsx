@@ -65,6 +65,20 @@ describe('after the reply', () => {
     expect(text).not.toContain('Sanction order');
   });
 
+  test('the clause of a whole refusal is chosen once for all questions', async () => {
+    const questions = ['Sanction order', 'Inquiry report'].map((text) => ({ id: text, text }));
+    const { services } = await renderCaseDetail({
+      now: '2026-03-10T10:00',
+      events,
+      draft: { questions },
+    });
+    await press('Draft first appeal');
+    await press(/What reason was given/);
+    await press('Section 8(1)(h)', 'checkbox');
+    await press('Done');
+    expect(await shareAppeal(services)).toMatch(/Questions 1\D+2: Section 8\(1\)\(h\)/);
+  });
+
   test('a case without questions takes the clause from its reply', async () => {
     const { services } = await renderCaseDetail({
       now: '2026-03-10T10:00',

@@ -16,7 +16,7 @@ interface ReplyGroundsRowProps {
   reply: EventOf<'replied'>;
 }
 
-/** The grounds that a reply cites, where they are not recorded question by question. */
+/** The grounds that a reply cites. They apply to each question without an outcome of its own. */
 export function ReplyGroundsRow({ caseId, reply }: ReplyGroundsRowProps): ReactElement {
   const { t } = useTranslation('appeals');
   const applyUpdate = useCaseUpdate(caseId);

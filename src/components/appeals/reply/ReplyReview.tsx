@@ -24,8 +24,10 @@ export function ReplyReview({ record }: { record: CaseRecord }): ReactElement | 
       <ReplyGroundsRow caseId={record.id} reply={reply} />
     );
   }
+  const hasReplyGrounds = reply.outcome === 'refused' || Boolean(reply.refusalGrounds?.length);
   return (
     <>
+      {hasReplyGrounds && <ReplyGroundsRow caseId={record.id} reply={reply} />}
       <GroupHeading title={t('outcomes.title')} />
       <RowGroup>
         {questions.map((question) => (
