@@ -102,9 +102,19 @@ describe('authority finder', () => {
 });
 
 describe('templates', () => {
+  test('a used template is no longer offered while the office lacks its location', async () => {
+    await renderApp({ path: 'draft' });
+    await describeProblem('ration card not issued');
+    await press(/District Supply Office/);
+    await press('Use ready-made questions');
+    await press('Use these questions');
+    expectTexts(/Now say where the office is/, 'Which village, town, district or branch?');
+    expect(screen.queryByText('Use ready-made questions')).toBeNull();
+  });
+
   test('an unfilled blank blocks every export until it is filled', async () => {
     await renderDraft({ step: 2, questions: buildQuestions(['A copy of my passbook.']) });
-    await press('Use a template');
+    await press('Ready-made questions');
     await enterText('Search subjects', 'pf with');
     await press(/PF withdrawal or transfer/);
     await advanceTime(500);
@@ -205,7 +215,7 @@ describe('how to file', () => {
       'पेंशन',
     );
     expect(screen.queryByText('Copy portal text')).toBeNull();
-    await press('Copy cover text');
+    await press('Copy this text');
     expect(setStringAsync.mock.lastCall[0]).toMatch(/^[\w ,.()]{50,150}$/);
     await press('Save the PDF');
     const [{ html, ...options }] = documentExporter.sharePdf.mock.lastCall;

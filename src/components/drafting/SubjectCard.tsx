@@ -21,18 +21,24 @@ interface SubjectCardProps {
   onTemplateUsed: () => void;
 }
 
-/** The chosen subject with its usual mistake and its template. */
+/**
+ * The chosen subject with its usual mistake and its template. Hidden once the template is used, which
+ * moves the location and state fields into the viewport.
+ */
 export function SubjectCard({
-  suggestion: { subject, authority, trap },
+  suggestion,
   letterLanguage,
   onTemplateUsed,
-}: SubjectCardProps): ReactElement {
+}: SubjectCardProps): ReactElement | null {
   const { t } = useTranslation('drafting');
   const language = useLanguage();
   const { getValues } = useFormContext<DraftValues>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [usedSuggestion, setUsedSuggestion] = useState<AuthoritySuggestion>();
+  const { subject, authority, trap } = suggestion;
 
   function continueDraft(): void {
+    setUsedSuggestion(suggestion);
     const { authorityName, level, stateCode } = getValues();
     const lacksLocation = authority.isGeneric && authorityName === authority.name[letterLanguage];
     if (lacksLocation || (level === 'state' && !stateCode))
@@ -40,6 +46,7 @@ export function SubjectCard({
     else onTemplateUsed();
   }
 
+  if (usedSuggestion === suggestion) return null;
   return (
     <SurfaceCard>
       <AppText variant="title">{subject.title[language]}</AppText>
