@@ -38,7 +38,7 @@ export function UnfilledBlanks({
   const { value: templates, ...loadState } = useLazyValue(isSheetOpen ? loadTemplates : undefined);
   if (labels.length === 0) return null;
 
-  function fillBlank(text: string, label: string): string {
+  function substituteBlank(text: string, label: string): string {
     const blank = findBlankByLabel(templates ?? [], label);
     const value = session.getState().blankValues[blank.id] ?? '';
     return replaceUnfilledBlank(text, label, formatBlankValue(blank, value, letterLanguage));
@@ -47,7 +47,7 @@ export function UnfilledBlanks({
   function applyValues(): void {
     setIsSheetOpen(false);
     getValues('questions').forEach(({ text }, index) =>
-      setValue(`questions.${index}.text`, labels.reduce(fillBlank, text)),
+      setValue(`questions.${index}.text`, labels.reduce(substituteBlank, text)),
     );
   }
 

@@ -1,8 +1,7 @@
 import { findFiling } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { getTimeline } from '@arzi/core/cases/timeline';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import { LETTER_DEFINITIONS, WRITABLE_LETTER_KINDS } from '@arzi/core/letters/letterDefinitions';
+import { type LetterEntry, listCaseLetters } from '@arzi/core/letters/listCaseLetters';
 import { isOfficerLetterKind } from '@arzi/core/letters/officer/officerForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,53 +14,61 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNow } from '@/hooks/useNow';
 
-/** A case's filed letters, those in progress, and those that can be written now. */
-export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
+function LetterRow({
+  record,
+  entry: { kind, state, filing },
+}: {
+  record: CaseRecord;
+  entry: LetterEntry;
+}): ReactElement {
   const { t } = useTranslation(['letters', 'officer']);
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const now = useNow();
   const openLetter = useOpenLetter();
 
-  const rows = WRITABLE_LETTER_KINDS.flatMap((kind) => {
-    const title = t(`kind.${kind}.name`);
+  function getCaption(): string {
     const namespace = isOfficerLetterKind(kind) ? 'officer' : 'letters';
-    const filedRows = getTimeline(record)
-      .filter(({ id }) =>
-        record.filedLetters.some((filed) => filed.eventId === id && filed.kind === kind),
-      )
-      .map(({ id: eventId, date }) => (
-        <ListRow
-          key={eventId}
-          icon="document-text-outline"
-          title={title}
-          caption={t(`${namespace}:list.filed`, { date: formatDate(date, language, 'medium') })}
-          onPress={() => navigation.navigate('Letter', { caseId: record.id, kind, eventId })}
-        />
-      ));
-    const isWritten = LETTER_DEFINITIONS[kind].isWritten(record);
-    const isApplicable = LETTER_DEFINITIONS[kind].isApplicable(record, now);
-    if (!isApplicable && (!isWritten || filedRows.length > 0 || isOfficerLetterKind(kind)))
-      return filedRows;
-    const writtenCaption = t(isApplicable ? `${namespace}:list.draft` : 'list.generated');
-    const applicantCaptionKey =
-      kind === 'complaint' && !findFiling(record) ? 'list.unaccepted' : 'list.unwritten';
-    const unwrittenCaption = t(
-      isOfficerLetterKind(kind) ? `officer:purpose.${kind}` : applicantCaptionKey,
-    );
-    return [
-      ...filedRows,
-      <ListRow
-        key={kind}
-        icon={isApplicable ? 'create-outline' : 'document-text-outline'}
-        title={title}
-        caption={isWritten ? writtenCaption : unwrittenCaption}
-        onPress={() => openLetter(record, kind)}
-      />,
-    ];
-  });
+    switch (state) {
+      case 'filed':
+        return t(`${namespace}:list.filed`, { date: formatDate(filing.date, language, 'medium') });
+      case 'draft':
+        return t(`${namespace}:list.draft`);
+      case 'generated':
+        return t('list.generated');
+      case 'unwritten':
+        if (isOfficerLetterKind(kind)) return t(`officer:purpose.${kind}`);
+        return t(
+          kind === 'complaint' && !findFiling(record) ? 'list.unaccepted' : 'list.unwritten',
+        );
+    }
+  }
 
-  if (rows.length > 0) return <RowGroup>{rows}</RowGroup>;
+  return (
+    <ListRow
+      icon={state === 'draft' || state === 'unwritten' ? 'create-outline' : 'document-text-outline'}
+      title={t(`kind.${kind}.name`)}
+      caption={getCaption()}
+      onPress={() =>
+        filing
+          ? navigation.navigate('Letter', { caseId: record.id, kind, eventId: filing.id })
+          : openLetter(record, kind)
+      }
+    />
+  );
+}
+
+export function CaseLetters({ record }: { record: CaseRecord }): ReactElement {
+  const { t } = useTranslation('letters');
+  const entries = listCaseLetters(record, useNow());
+  if (entries.length > 0) {
+    return (
+      <RowGroup>
+        {entries.map((entry) => (
+          <LetterRow key={entry.filing?.id ?? entry.kind} record={record} entry={entry} />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <EmptyPlaceholder
       icon="document-text-outline"

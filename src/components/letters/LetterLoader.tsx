@@ -1,5 +1,5 @@
 import type { LetterSource } from '@arzi/core/letters/currentLetter';
-import { isWritableLetterKind } from '@arzi/core/letters/letterDefinitions';
+import { isLetterKind } from '@arzi/core/letters/letterKinds';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,7 @@ export function LetterLoader({
   component: Component,
 }: LetterLoaderProps): ReactElement {
   const { t } = useTranslation('letters');
-  if (!isWritableLetterKind(kind)) {
+  if (!isLetterKind(kind)) {
     return (
       <Screen>
         <EmptyPlaceholder

@@ -1,10 +1,7 @@
 import type { LetterSource } from '@arzi/core/letters/currentLetter';
 import { createLetterContext } from '@arzi/core/letters/letterContext';
-import {
-  canDispatchLetter,
-  createDispatchEvent,
-  dispatchLetter,
-} from '@arzi/core/letters/officer/dispatchLetter';
+import { createDispatchEvent } from '@arzi/core/letters/officer/dispatchEvent';
+import { canDispatchLetter, dispatchLetter } from '@arzi/core/letters/officer/dispatchLetter';
 import {
   isOfficerLetterKind,
   type OfficerLetterKind,

@@ -1,5 +1,6 @@
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
-import { LETTER_DEFINITIONS, type WritableLetterKind } from '@arzi/core/letters/letterDefinitions';
+import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import type { LetterKind } from '@arzi/core/letters/letterKinds';
 import {
   isOfficerLetterKind,
   type OfficerLetterKind,
@@ -16,10 +17,10 @@ export const LETTER_FORM_ROUTES = {
   secondAppeal: 'SecondAppeal',
   complaint: 'Complaint',
   nonCompliance: 'NonCompliance',
-} as const satisfies Record<Exclude<WritableLetterKind, OfficerLetterKind>, keyof RootParamList>;
+} as const satisfies Record<Exclude<LetterKind, OfficerLetterKind>, keyof RootParamList>;
 
 /** Returns a function that opens a letter if it is ready to export, and otherwise its form. */
-export function useOpenLetter(): (record: CaseRecord, kind: WritableLetterKind) => void {
+export function useOpenLetter(): (record: CaseRecord, kind: LetterKind) => void {
   const navigation = useAppNavigation();
   return (record, kind) => {
     const caseId = record.id;

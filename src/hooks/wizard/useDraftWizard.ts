@@ -1,4 +1,4 @@
-import { getStatus } from '@arzi/core/cases/caseFacts';
+import { isUnfiledRequest } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord, DraftStep } from '@arzi/core/cases/caseSchema';
 import {
   type DraftFault,
@@ -61,7 +61,7 @@ export function useDraftWizard(initialRecord: CaseRecord): DraftWizardState {
     if (isStarted || hasAuthorityText(values)) autosave.schedule({ values, step });
   });
 
-  const isEditable = record.direction === 'outgoing' && getStatus(record) === 'draft';
+  const isEditable = isUnfiledRequest(record);
   useFocusEffect(
     useCallback(() => {
       if (!isEditable) navigation.popTo('CaseDetail', { caseId });

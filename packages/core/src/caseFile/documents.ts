@@ -7,11 +7,8 @@ import { findFirstEvent, getTimeline } from '../cases/timeline';
 import { validateBlanks } from '../cases/validateText';
 import type { Letter } from '../letters/letter';
 import type { LetterContext } from '../letters/letterContext';
-import {
-  LETTER_DEFINITIONS,
-  WRITABLE_LETTER_KINDS,
-  type WritableLetterKind,
-} from '../letters/letterDefinitions';
+import { LETTER_DEFINITIONS } from '../letters/letterDefinitions';
+import { LETTER_KINDS, type LetterKind } from '../letters/letterKinds';
 import { parseLetterText } from '../letters/parseText';
 import { resolveLetter } from '../letters/savedLetters';
 
@@ -19,15 +16,11 @@ import { resolveLetter } from '../letters/savedLetters';
 export const MAX_PHOTO_BYTES = 25 * BYTES_PER_MEGABYTE;
 
 export type CaseDocument = { id: string; event?: CaseEvent } & (
-  | { type: 'letter'; kind: WritableLetterKind; letter: Letter; isFiledCopy: boolean }
+  | { type: 'letter'; kind: LetterKind; letter: Letter; isFiledCopy: boolean }
   | { type: 'attachment'; attachment: Attachment }
 );
 
-function listLetters(
-  record: CaseRecord,
-  kind: WritableLetterKind,
-  context: LetterContext,
-): CaseDocument[] {
+function listLetters(record: CaseRecord, kind: LetterKind, context: LetterContext): CaseDocument[] {
   const filedCopies = record.filedLetters
     .filter((filed) => filed.kind === kind)
     .map(({ eventId, text, language }): CaseDocument => ({
@@ -49,7 +42,7 @@ function listLetters(
 /** The letters and attachments in the order of their events. Those without an event come last. */
 export function listCaseDocuments(record: CaseRecord, context: LetterContext): CaseDocument[] {
   const documents = [
-    ...WRITABLE_LETTER_KINDS.flatMap((kind) => listLetters(record, kind, context)),
+    ...LETTER_KINDS.flatMap((kind) => listLetters(record, kind, context)),
     ...listAttachments(record).map((attachment): CaseDocument => {
       const event = findAttachmentEvent(record, attachment);
       return { type: 'attachment', id: attachment.id, event, attachment };

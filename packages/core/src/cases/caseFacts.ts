@@ -86,6 +86,10 @@ export function getStatus(record: CaseRecord): CaseStatus {
   return getCaseFacts(record).status;
 }
 
+export function isUnfiledRequest(record: CaseRecord): boolean {
+  return record.direction === 'outgoing' && getStatus(record) === 'draft';
+}
+
 /** `IN` for a central authority. Undefined, never `IN`, for a state case with no state chosen. */
 export function getJurisdictionCode(
   record: Pick<CaseRecord, 'level' | 'stateCode'>,

@@ -47,7 +47,7 @@ export function fillTemplate(
   language: Language,
   values: BlankValues = {},
 ): string[] {
-  function fillBlank(
+  function substituteBlank(
     source: string,
     opening = '',
     optionalId = '',
@@ -60,7 +60,9 @@ export function fillTemplate(
     if (text) return opening + text + closing;
     return optionalId ? '' : `[[${blank.label[language]}]]`;
   }
-  return template.questions.map((question) => question[language].replace(BLANK_PATTERN, fillBlank));
+  return template.questions.map((question) =>
+    question[language].replace(BLANK_PATTERN, substituteBlank),
+  );
 }
 
 /** Works on any text, so it also covers a question or letter that the user has edited. */

@@ -6,13 +6,14 @@ import type { Jurisdiction } from '../jurisdictions/jurisdiction';
 import { type ChecklistEntry, getChecklist } from './checklist';
 import type { Letter } from './letter';
 import { createLetterContext } from './letterContext';
-import { LETTER_DEFINITIONS, type LetterFault, type WritableLetterKind } from './letterDefinitions';
+import { LETTER_DEFINITIONS, type LetterFault } from './letterDefinitions';
+import type { LetterKind } from './letterKinds';
 import { parseLetterText } from './parseText';
 import { findFiledLetter, type ResolvedLetter, resolveLetter } from './savedLetters';
 
 export interface LetterSource {
   record: CaseRecord;
-  kind: WritableLetterKind;
+  kind: LetterKind;
   jurisdictions: readonly Jurisdiction[];
   /** Selects the copy filed with this event. */
   eventId?: string;
@@ -20,7 +21,7 @@ export interface LetterSource {
 
 export interface CurrentLetter extends ResolvedLetter {
   caseId: string;
-  kind: WritableLetterKind;
+  kind: LetterKind;
   generated: Letter;
   /** What stops the export. */
   faults: LetterFault[];

@@ -1,4 +1,4 @@
-import { getStatus } from '../cases/caseFacts';
+import { getStatus, isUnfiledRequest } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent, EventType } from '../cases/eventSchema';
 import { saveEvent, updateDraft } from '../cases/updateCase';
@@ -33,31 +33,20 @@ export interface LetterDefinition {
   feeRule?: 'applicationFee' | 'firstAppealFee' | 'secondAppealFee';
 }
 
-const definitions = {
+export const LETTER_DEFINITIONS: Record<LetterKind, LetterDefinition> = {
   request: {
     build: buildRequestLetter,
     validateExport: (record) =>
       getStatus(record) === 'draft' ? validateRequestExport(record) : [],
     setLanguage: (record, language) => updateDraft(record, { language }),
-    isApplicable: (record) => record.direction === 'outgoing' && getStatus(record) === 'draft',
+    isApplicable: (record) => isUnfiledRequest(record),
     isWritten: (record) => record.direction === 'outgoing' && validateDraft(record).length === 0,
     filingEventType: 'filed',
     feeRule: 'applicationFee',
   },
   ...FOLLOW_UP_DEFINITIONS,
   ...OFFICER_DEFINITIONS,
-} satisfies Partial<Record<LetterKind, LetterDefinition>>;
-
-/** The kinds that have a builder. */
-export type WritableLetterKind = keyof typeof definitions;
-
-export const LETTER_DEFINITIONS: Record<WritableLetterKind, LetterDefinition> = definitions;
-
-export function isWritableLetterKind(kind: string): kind is WritableLetterKind {
-  return Object.keys(definitions).includes(kind);
-}
-
-export const WRITABLE_LETTER_KINDS = LETTER_KINDS.filter(isWritableLetterKind);
+};
 
 /** `saveEvent`, which also keeps the text of the letter that a new `event` files. */
 export function saveEventWithLetter(
@@ -67,7 +56,7 @@ export function saveEventWithLetter(
 ): CaseRecord {
   if (record.direction === 'incoming') return saveOfficerEvent(record, event, context);
   const updated = saveEvent(record, event);
-  const kind = WRITABLE_LETTER_KINDS.find((candidate) => {
+  const kind = LETTER_KINDS.find((candidate) => {
     const { filingEventType, isWritten } = LETTER_DEFINITIONS[candidate];
     return filingEventType === event.type && isWritten(record);
   });

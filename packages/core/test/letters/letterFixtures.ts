@@ -2,7 +2,7 @@ import { FOLLOW_UP_DEFINITIONS } from '../../src/letters/followUpDefinitions';
 import { renderLetterText } from '../../src/letters/renderText';
 import { createNow } from '../cases/caseFixtures';
 
-export const CENTRAL_FEES = {
+const CENTRAL_FEES = {
   applicationFeeInr: 10,
   firstAppealFeeInr: 0,
   payee: { en: 'the Accounts Officer', hi: 'लेखा अधिकारी' },

@@ -1,4 +1,4 @@
-import { getStatus } from '@arzi/core/cases/caseFacts';
+import { getStatus, isUnfiledRequest } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { getGroupId } from '@arzi/core/splitRequests/groupParts';
 import { canSplitRequest } from '@arzi/core/splitRequests/splitForm';
@@ -9,12 +9,9 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useDeleteCase } from '@/hooks/cases/useDeleteCase';
 import { useParts } from '@/hooks/splitRequests/useParts';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCaseActions } from '@/hooks/useCase';
-import { useReportedSave } from '@/hooks/useReportedSave';
-import { useAppStore } from '@/hooks/useStores';
-import { createFormDraftStore, removeFormDrafts } from '@/stores/formDraftStore';
 import { showToast } from '@/services/toast';
 
 export function CaseMenu({
@@ -26,9 +23,7 @@ export function CaseMenu({
 }): ReactElement {
   const { t } = useTranslation(['cases', 'events', 'common', 'splitRequests']);
   const navigation = useAppNavigation();
-  const { deleteCase } = useCaseActions();
-  const updateFormDrafts = useAppStore(createFormDraftStore, (state) => state.update);
-  const reportSave = useReportedSave();
+  const deleteCase = useDeleteCase();
   const { title } = useCaseText(record);
   const [overlay, setOverlay] = useState<'menu' | 'deletion'>();
   const closeOverlay = (): void => setOverlay(undefined);
@@ -47,13 +42,12 @@ export function CaseMenu({
       caption: t('editor.editCaption'),
       onPress: () => navigation.navigate('CaseEditor', { caseId }),
     },
-    status === 'draft' &&
-      record.direction === 'outgoing' && {
-        icon: 'create-outline',
-        label: t('editor.editRequest'),
-        caption: t('editor.editRequestCaption'),
-        onPress: () => navigation.navigate('DraftWizard', { caseId }),
-      },
+    isUnfiledRequest(record) && {
+      icon: 'create-outline',
+      label: t('editor.editRequest'),
+      caption: t('editor.editRequestCaption'),
+      onPress: () => navigation.navigate('DraftWizard', { caseId }),
+    },
     canSplitRequest(record) && {
       icon: 'git-branch-outline',
       label: t('splitRequests:action'),
@@ -77,10 +71,7 @@ export function CaseMenu({
   ];
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await reportSave(deleteCase(caseId)))) return;
-    void reportSave(
-      updateFormDrafts((stored) => removeFormDrafts(stored, (draft) => draft.caseId === caseId)),
-    );
+    if (!(await deleteCase(caseId))) return;
     showToast('success', t('delete.done'));
     navigation.popTo('Tabs', { screen: 'Cases' });
   }

@@ -2,10 +2,11 @@ import { isPartialTransfer } from '../../cases/caseFacts';
 import type { CaseRecord, QuestionOutcome } from '../../cases/caseSchema';
 import type { CaseEvent } from '../../cases/eventSchema';
 import { saveEvent } from '../../cases/updateCase';
-import type { CalendarDate, LocalDateTime } from '../../dates/calendarDate';
+import type { LocalDateTime } from '../../dates/calendarDate';
 import type { LetterContext } from '../letterContext';
 import { OFFICER_LETTER_KINDS } from '../letterKinds';
 import { saveFiledLetter } from '../savedLetters';
+import { createDispatchEvent } from './dispatchEvent';
 import { calculateFurtherFee, findFeeWaiver } from './furtherFee';
 import { OFFICER_DEFINITIONS } from './officerDefinitions';
 import {
@@ -13,7 +14,6 @@ import {
   isDecisionKind,
   listDecisions,
   listHeldQuestions,
-  listSelectedQuestions,
   type OfficerLetterKind,
   updateOfficerForm,
 } from './officerForm';
@@ -29,58 +29,6 @@ export function canDispatchLetter(
     OFFICER_DEFINITIONS[kind].isApplicable(record, now) &&
     validateOfficerExport(record, kind, now).every(({ code }) => code === 'feeNoticeLate')
   );
-}
-
-/** The event that records the sending of a letter, filled from its form. */
-export function createDispatchEvent(
-  record: CaseRecord,
-  kind: OfficerLetterKind,
-  id: string,
-  date: CalendarDate,
-): CaseEvent {
-  const form = getOfficerForm(record, kind);
-  const fields = { id, date, referenceNumber: form.letterNumber.trim() || undefined };
-  const recipientName = form.recipientName.trim();
-  switch (kind) {
-    case 'reply':
-      return { ...fields, type: 'replied', outcome: 'supplied' };
-    case 'refusal':
-    case 'partialSupply': {
-      const clauses = listDecisions(record, kind).flatMap((decision) =>
-        decision.access === 'supplied' ? [] : decision.clauses,
-      );
-      const outcome = kind === 'refusal' ? 'refused' : 'partlySupplied';
-      return { ...fields, type: 'replied', outcome, refusalGrounds: [...new Set(clauses)] };
-    }
-    case 'feeNotice': {
-      const { total, pageCount, otherCharges } = calculateFurtherFee(form);
-      return {
-        ...fields,
-        type: 'feeDemanded',
-        amountInr: total || undefined,
-        pageCount: pageCount || undefined,
-        otherChargesInr: otherCharges || undefined,
-      };
-    }
-    case 'transfer': {
-      const questionIds = listSelectedQuestions(record, form).map((question) => question.id);
-      const isPartial = questionIds.length < listHeldQuestions(record).length;
-      const officeAddress = form.recipientAddress.trim() || undefined;
-      return {
-        ...fields,
-        type: 'transferred',
-        officeName: recipientName,
-        officeAddress,
-        ...(isPartial && { isPartial, questionIds }),
-      };
-    }
-    case 'thirdPartyNotice':
-      return { ...fields, type: 'thirdPartyNoticeSent', recipientName };
-    case 'thirdPartyDecision':
-      return { ...fields, type: 'thirdPartyDecisionSent', recipientName };
-    case 'assistanceRequest':
-      return { ...fields, type: 'assistanceRequested', recipientName };
-  }
 }
 
 function getQuestionOutcomes(
