@@ -1,4 +1,3 @@
-import { CASE_STATUSES, getStatus } from '@arzi/core/cases/caseFacts';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
 import { getPrimaryDeadline } from '@arzi/core/deadlines/openDeadlines';
@@ -11,6 +10,7 @@ import { STATUS_TONES } from '@/components/cases/CaseStatusTag';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { useStatusCounts } from '@/hooks/cases/useStatusCounts';
 
 interface SplitRequestHeadingProps {
   /** Names the request if its original case is not among `parts`. */
@@ -27,9 +27,10 @@ export function SplitRequestHeading({
   now,
   variant,
 }: SplitRequestHeadingProps): ReactElement {
-  const { t } = useTranslation(['splitRequests', 'cases']);
+  const { t } = useTranslation('splitRequests');
   const original = parts.find(({ parentCaseId }) => !parentCaseId) ?? record;
   const { title, caption } = useCaseText(original, 'request');
+  const statusCounts = useStatusCounts(parts).filter(({ count }) => count > 0);
   const overdueCount = parts.filter((part) => hasPassed(getPrimaryDeadline(part, now), now)).length;
   return (
     <Column gap="sm">
@@ -47,19 +48,14 @@ export function SplitRequestHeading({
         {overdueCount > 0 && (
           <StatusTag icon="alert-circle" tone="red" label={`${t('overdue')} ${overdueCount}`} />
         )}
-        {CASE_STATUSES.map((status) => {
-          const count = parts.filter((part) => getStatus(part) === status).length;
-          return (
-            count > 0 && (
-              <StatusTag
-                key={status}
-                icon="dot"
-                tone={STATUS_TONES[status]}
-                label={`${t(`cases:status.${status}`)} ${count}`}
-              />
-            )
-          );
-        })}
+        {statusCounts.map(({ status, label, count }) => (
+          <StatusTag
+            key={status}
+            icon="dot"
+            tone={STATUS_TONES[status]}
+            label={`${label} ${count}`}
+          />
+        ))}
       </Row>
     </Column>
   );

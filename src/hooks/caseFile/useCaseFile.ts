@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useEventDetails } from '@/hooks/cases/useEventDetails';
 import { useEventText } from '@/hooks/cases/useEventText';
+import { useStatusText } from '@/hooks/cases/useStatusText';
 import { useDateText } from '@/hooks/useDateText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getNow } from '@/hooks/useNow';
@@ -31,7 +32,7 @@ export function useCaseFile({
   documents,
   includesNotes,
 }: CaseFileSelection): () => Promise<CaseFile> {
-  const { t } = useTranslation(['caseFile', 'cases']);
+  const { t } = useTranslation('caseFile');
   const language = useLanguage();
   const services = useServices();
   const { title } = useCaseText(record);
@@ -39,6 +40,7 @@ export function useCaseFile({
   const { formatDateTime } = useDateText();
   const getEventDetails = useEventDetails(record);
   const describeDocument = useDocumentText();
+  const describeStatus = useStatusText();
 
   function getLabel(caseDocument: CaseDocument): string {
     return t('annexure', { number: documents.indexOf(caseDocument) + 1 });
@@ -71,7 +73,7 @@ export function useCaseFile({
         { label: t('fact.applicant'), value: record.draft.applicantName },
         { label: t('fact.authority'), value: office.name },
         { label: t('fact.reference'), value: office.referenceNumber ?? '' },
-        { label: t('fact.status'), value: t(`cases:status.${getStatus(record)}`) },
+        { label: t('fact.status'), value: describeStatus(getStatus(record), record.direction) },
       ],
       chronology: getTimeline(record).map((event) => ({
         date: formatDateTime(event),

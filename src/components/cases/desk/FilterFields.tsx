@@ -1,4 +1,3 @@
-import { CASE_STATUSES } from '@arzi/core/cases/caseFacts';
 import { AUTHORITY_LEVELS } from '@arzi/core/cases/caseSchema';
 import { CASE_URGENCIES } from '@arzi/core/caseSearch/caseUrgency';
 import { CASE_DATE_FIELDS } from '@arzi/core/caseSearch/filterCases';
@@ -16,6 +15,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import type { Tone } from '@/constants/theme';
+import { useCaseList } from '@/hooks/cases/useCaseList';
+import { useStatusCounts } from '@/hooks/cases/useStatusCounts';
 import type { DeskView } from '@/stores/deskViewStore';
 
 interface ChipFieldProps {
@@ -49,6 +50,7 @@ function ChipField({ control, name, options }: ChipFieldProps): ReactElement {
 
 export function FilterFields({ control }: { control: Control<DeskView> }): ReactElement {
   const { t } = useTranslation(['desk', 'cases']);
+  const statusCounts = useStatusCounts(useCaseList().records);
   const { field: sortOrder } = useController({ control, name: 'sortOrder' });
   const { field: dateField } = useController({ control, name: 'dateField' });
   return (
@@ -71,10 +73,10 @@ export function FilterFields({ control }: { control: Control<DeskView> }): React
       <ChipField
         control={control}
         name="status"
-        options={CASE_STATUSES.map((value) => ({
-          value,
-          label: t(`cases:status.${value}`),
-          dotTone: STATUS_TONES[value],
+        options={statusCounts.map(({ status, label }) => ({
+          value: status,
+          label,
+          dotTone: STATUS_TONES[status],
         }))}
       />
       <ChipField
