@@ -11,8 +11,8 @@ import { FlatList } from 'react-native';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Column } from '@/components/ui/Layout';
-import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useListContentStyle } from '@/hooks/useListContentStyle';
 
 import { AgendaRow } from './AgendaRow';
 

@@ -3,12 +3,12 @@ import { normalizeText } from '@arzi/core/search/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { QueryField } from '@/components/ui/QueryField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useLanguage } from '@/hooks/useLanguage';

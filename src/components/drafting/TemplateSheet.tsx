@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { HighlightedText } from '@/components/guide/HighlightedText';
-import { PendingContent } from '@/components/guide/PendingContent';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { GroupHeading } from '@/components/ui/GroupHeading';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useAddQuestions } from '@/hooks/drafting/useAddQuestions';
 import { useLanguage } from '@/hooks/useLanguage';

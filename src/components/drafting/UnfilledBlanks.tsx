@@ -9,10 +9,10 @@ import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';

@@ -6,15 +6,15 @@ import { FlatList } from 'react-native';
 
 import { JurisdictionListRow } from '@/components/jurisdictions/JurisdictionRow';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
-import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
+import { useListContentStyle } from '@/hooks/useListContentStyle';
 import { useProfile } from '@/hooks/useProfile';
 
 import { ArticleCard } from './ArticleCard';
 import { CalculatorRow } from './calculator/CalculatorRow';
 import { DecisionFilters } from './DecisionFilters';
-import { PendingContent } from './PendingContent';
 
 const TOOL_ROWS: Partial<Record<Topic, () => ReactElement>> = {
   deadlines: CalculatorRow,

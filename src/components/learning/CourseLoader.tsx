@@ -3,7 +3,7 @@ import type { CourseStatus } from '@arzi/core/learning/courseSummary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { useCourses } from '@/hooks/learning/useCourses';
 import { useLanguage } from '@/hooks/useLanguage';

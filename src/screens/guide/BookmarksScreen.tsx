@@ -5,13 +5,13 @@ import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BookmarkRow } from '@/components/guide/BookmarkRow';
-import { PendingContent } from '@/components/guide/PendingContent';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { useBookmarks } from '@/hooks/guide/useBookmarks';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
-import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useListContentStyle } from '@/hooks/useListContentStyle';
 
 export default function BookmarksScreen(): ReactElement {
   const { t } = useTranslation('guide');

@@ -10,8 +10,8 @@ import { AppText } from '@/components/ui/AppText';
 import { QueryField } from '@/components/ui/QueryField';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
-import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useListContentStyle } from '@/hooks/useListContentStyle';
 
 const DEBOUNCE_MS = 300;
 

@@ -2,9 +2,9 @@ import { listJurisdictions } from '@arzi/core/jurisdictions/searchJurisdictions'
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
 import { JurisdictionRow } from '@/components/jurisdictions/JurisdictionRow';
 import { AppText } from '@/components/ui/AppText';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { QueryField } from '@/components/ui/QueryField';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';

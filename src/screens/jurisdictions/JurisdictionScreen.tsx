@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingGuidePage } from '@/components/guide/MissingGuidePage';
-import { PendingContent } from '@/components/guide/PendingContent';
 import { JurisdictionRules } from '@/components/jurisdictions/JurisdictionRules';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { useJurisdictions } from '@/hooks/letters/useJurisdictions';
 import { useRouteParams } from '@/hooks/useAppNavigation';

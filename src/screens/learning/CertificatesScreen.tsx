@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
 import { CertificateList } from '@/components/learning/certificates/CertificateList';
 import { ExpiredSessionNotice } from '@/components/learning/ExpiredSessionNotice';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { ListRow } from '@/components/ui/ListRow';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useSession } from '@/hooks/account/useSession';

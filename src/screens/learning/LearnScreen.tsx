@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingContent } from '@/components/guide/PendingContent';
 import { BookList } from '@/components/learning/books/BookList';
 import { CourseHero } from '@/components/learning/CourseHero';
 import { CourseList } from '@/components/learning/CourseList';
@@ -9,6 +8,7 @@ import { ExpiredSessionNotice } from '@/components/learning/ExpiredSessionNotice
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { IconButton } from '@/components/ui/IconButton';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { useCourses } from '@/hooks/learning/useCourses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -8,9 +8,9 @@ import { CaseLoader } from '@/components/cases/CaseLoader';
 import { PartHeading } from '@/components/splitRequests/PartHeading';
 import { SplitRequestHeading } from '@/components/splitRequests/SplitRequestHeading';
 import { Screen } from '@/components/ui/Screen';
-import { useListContentStyle } from '@/hooks/guide/useListContentStyle';
 import { useSortedParts } from '@/hooks/splitRequests/useParts';
 import { useAppNavigation, useRouteParams } from '@/hooks/useAppNavigation';
+import { useListContentStyle } from '@/hooks/useListContentStyle';
 import { useNow } from '@/hooks/useNow';
 
 export default function RequestPartsScreen(): ReactElement {

@@ -2,7 +2,7 @@ import type { CatalogueEntry } from '@arzi/core/guide/article';
 import type { ReactElement } from 'react';
 
 import { MissingGuidePage } from '@/components/guide/MissingGuidePage';
-import { PendingContent } from '@/components/guide/PendingContent';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
 

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArticleCard } from '@/components/guide/ArticleCard';
-import { PendingContent } from '@/components/guide/PendingContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { useAnnouncement } from '@/components/ui/LiveText';
+import { PendingContent } from '@/components/ui/PendingContent';
 import { useGuideSearch } from '@/hooks/guide/useGuideSearch';
 
 import { SearchSuggestions } from './SearchSuggestions';

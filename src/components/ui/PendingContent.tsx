@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { LoadFailure } from '@/components/ui/LoadFailure';
-import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import type { LazyValue } from '@/hooks/useLazyValue';
+
+import { LoadFailure } from './LoadFailure';
+import { SkeletonCards } from './SkeletonCards';
 
 /** The loading or failed state of a `LazyValue`. */
 export function PendingContent({
