@@ -96,7 +96,7 @@ test('saving a note does not sort the hidden list', async () => {
 test('records a request filed without the wizard, after errors and a failed save', async () => {
   const services = await renderApp({ path: 'cases' });
   await press('New case');
-  await press(/^Add a request already filed/);
+  await press(/^Record a request already filed/);
   await press('Save to Case Desk');
   expect(screen.getByText('Enter the name of the public authority.')).toBeOnTheScreen();
   expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
