@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
-  '@shopify/flash-list',
   'react-error-boundary',
 ];
 
