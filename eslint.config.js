@@ -1,3 +1,5 @@
+const { builtinModules } = require('node:module');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
@@ -7,32 +9,66 @@ const TEST_FILES = ['**/test/**', 'e2e/**'];
 /** App layers, outermost first. A layer imports only from the layers after it. */
 const LAYERS = ['screens', 'components', 'hooks', 'stores', 'services'];
 
+/** The features that use the server. No other app file may import the network modules. */
+const ONLINE_FILES = [
+  'src/*/{account,ai,api,learning,packs}/**',
+  'src/config/queryClient.ts',
+  'src/hooks/{useApi,guide/useLiveSearch}.ts',
+  'src/stores/{learningSync,learningSyncStore,packStore,sessionApiClient}.ts',
+];
+
 const DEVELOPMENT_CODE = {
   regex: '^(\\.\\.?/)+(dev|test|e2e|bench)/|^@arzi/dev',
   message: 'Shipped code must not import development or test code.',
 };
 const NODE_MODULES = {
-  regex: '^node:',
+  regex: `^node:|^(${builtinModules.join('|')})$`,
   message: 'This code runs on Hermes, without Node modules.',
 };
 const PARENT_DIRECTORIES = {
   regex: '^\\.\\./(?!(\\.\\./)*assets/)',
   message: 'Import other app directories through the @/ alias, so that the layer rules apply.',
 };
-const APP_PATTERNS = [DEVELOPMENT_CODE, NODE_MODULES, PARENT_DIRECTORIES];
+const NETWORK_MODULES = {
+  regex:
+    '^(@/services|\\.)/api/|^(axios|expo/fetch|@tanstack/react-query)$|/(useApi|sessionApiClient|learningSync(Store)?|packStore)$',
+  message: 'Case data stays on the device: only ONLINE_FILES may reach the network.',
+};
+const CLOCK_READS = {
+  selector:
+    "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+  message: 'Core reads no clock; take the time as a parameter.',
+};
 
-function restrictImports(files, patterns) {
-  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+/** `no-restricted-imports` ignores `import()` and `require()`, so each pattern is also a selector. */
+function restrictImports(files, patterns, otherSelectors = []) {
+  const selectors = patterns.map(({ regex, message }) => ({
+    selector: `:matches(ImportExpression, CallExpression[callee.name='require']) > Literal[value=/${regex.replaceAll('/', '\\x2F')}/]`,
+    message,
+  }));
+  return {
+    files,
+    rules: {
+      'no-restricted-imports': ['error', { patterns }],
+      'no-restricted-syntax': ['error', ...selectors, ...otherSelectors],
+    },
+  };
 }
 
-function getLayerPatterns(layer) {
-  const outerLayers = LAYERS.slice(0, LAYERS.indexOf(layer));
-  return [
-    ...APP_PATTERNS,
-    ...outerLayers.map((outerLayer) => ({
-      regex: `^@/${outerLayer}/`,
+/** `files` cannot import from `outerDirectories` or, except for `ONLINE_FILES`, the network modules. */
+function restrictAppImports(files, outerDirectories) {
+  const patterns = [
+    DEVELOPMENT_CODE,
+    NODE_MODULES,
+    PARENT_DIRECTORIES,
+    ...outerDirectories.map((directory) => ({
+      regex: `^@/${directory}/`,
       message: `Imports run one way: ${LAYERS.join(' → ')} → core.`,
     })),
+  ];
+  return [
+    restrictImports(files, patterns),
+    { ...restrictImports(files, [...patterns, NETWORK_MODULES]), ignores: ONLINE_FILES },
   ];
 }
 
@@ -73,7 +109,17 @@ module.exports = defineConfig([
     files: ['src/**', 'packages/core/src/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer'],
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'localStorage',
+        'crypto',
+        'Buffer',
+        'fetch',
+        'XMLHttpRequest',
+        'WebSocket',
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks toSorted.' },
@@ -87,19 +133,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  {
-    files: ['packages/core/src/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
-          message: 'Core reads no clock; take the time as a parameter.',
-        },
-      ],
-    },
-  },
+
   {
     files: ['src/**/*.tsx'],
     rules: {
@@ -116,22 +150,22 @@ module.exports = defineConfig([
       ],
     },
   },
-  restrictImports(['index.ts', 'src/**'], APP_PATTERNS),
-  ...LAYERS.map((layer) => restrictImports([`src/${layer}/**`], getLayerPatterns(layer))),
-  restrictImports(
-    ['src/services/storage/**'],
-    [
-      ...getLayerPatterns('services'),
-      { regex: '^@/services/api/|^axios$', message: 'Device storage must not reach the network.' },
-    ],
+  ...restrictAppImports(['index.ts', 'src/**'], []),
+  ...restrictAppImports(['src/{config,constants,i18n}/**'], LAYERS),
+  ...LAYERS.flatMap((layer, index) =>
+    restrictAppImports([`src/${layer}/**`], LAYERS.slice(0, index)),
   ),
   restrictImports(
     ['packages/core/src/**'],
     [
       DEVELOPMENT_CODE,
       NODE_MODULES,
-      { regex: '^(@/|@arzi/|@?react|@?expo)', message: 'Core is pure TypeScript.' },
+      {
+        regex: '^(@/|(\\.\\./)+src/|@arzi/|@?react|@?expo|axios)',
+        message: 'Core is pure TypeScript.',
+      },
     ],
+    [CLOCK_READS],
   ),
   restrictImports(['server/src/**'], [DEVELOPMENT_CODE]),
 ]);
