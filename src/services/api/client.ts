@@ -47,9 +47,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         if (token && apiError.code === 'unauthenticated') await options.onTokenRejected(token);
         throw apiError;
       });
-      const body = responseSchema.safeParse(response.data);
-      if (!body.success) throw new ApiError('invalidResponse');
-      return body.data;
+      // Unlike `safeParse`, this stops at the first issue, which bounds the memory of a bad reply.
+      if (!z.validate(responseSchema, response.data)) throw new ApiError('invalidResponse');
+      return responseSchema.parse(response.data);
     },
   };
 }

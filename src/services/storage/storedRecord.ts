@@ -1,4 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** `parse` collects every issue, and those of a longer invalid record could exhaust the heap. */
+const MAX_UNCHECKED_LENGTH = 20_000;
 
 /** `newer`: written by a later release. `damaged`: not valid in the version that it declares. */
 export type UnreadableReason = 'newer' | 'damaged';
@@ -22,9 +25,9 @@ export function decodeRecord<Value>(
 ): DecodedRecord<Value> {
   try {
     const record = JSON.parse(json) as { schemaVersion: number };
-    return record.schemaVersion > schemaVersion
-      ? { reason: 'newer' }
-      : { value: schema.parse(record) };
+    if (record.schemaVersion > schemaVersion) return { reason: 'newer' };
+    const isDamaged = json.length > MAX_UNCHECKED_LENGTH && !z.validate(schema, record);
+    return isDamaged ? { reason: 'damaged' } : { value: schema.parse(record) };
   } catch {
     return { reason: 'damaged' };
   }

@@ -51,6 +51,8 @@ function decodeEntry(payload: Bytes): z.infer<typeof entrySchema> {
   let value: unknown;
   try {
     value = JSON.parse(new TextDecoder().decode(payload));
+    // Unlike `parse`, this stops at the first issue; a million of them would exhaust the heap.
+    if (!z.validate(entrySchema, value)) throw new TypeError('The entry is invalid');
     return entrySchema.parse(value);
   } catch {
     throw newerCaseEntrySchema.safeParse(value).success
