@@ -6,7 +6,7 @@ import type { FileStore } from '@/services/platform/services';
 import type { RecordFormat } from './recordRepository';
 import { decodeRecord } from './storedRecord';
 
-const PACK_FILE_VERSION = 1;
+export const PACK_FILE_VERSION = 1;
 
 const installedPackSchema = packManifestEntrySchema.extend({ articleIds: z.array(z.string()) });
 

@@ -14,7 +14,7 @@ export interface StoredSession {
 }
 
 /** A token counts only together with this record, which, unlike the iOS keychain, no reinstall keeps. */
-const ACCOUNT_FORMAT: RecordFormat<{ account?: Account }> = {
+export const ACCOUNT_FORMAT: RecordFormat<{ account?: Account }> = {
   key: 'session',
   schemaVersion: 1,
   schema: z.object({ account: accountSchema }),
@@ -43,7 +43,8 @@ export async function writeSession(
   await writeRecord(keyValueStore, ACCOUNT_FORMAT, { value: { account } });
 }
 
+/** The record goes first: the next launch deletes a token that an interruption left behind. */
 export async function deleteSession({ keyValueStore, secretStore }: Services): Promise<void> {
-  await secretStore.deleteSecret('sessionToken');
   await keyValueStore.removeItem(ACCOUNT_FORMAT.key);
+  await secretStore.deleteSecret('sessionToken');
 }
