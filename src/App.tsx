@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PreferencesProvider } from '@/components/app/PreferencesProvider';
+import { QueuedToast } from '@/components/app/QueuedToast';
 import { RenderFailure } from '@/components/app/RenderFailure';
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
 import { AppLockGate } from '@/components/appLock/AppLockGate';
@@ -20,6 +21,7 @@ export function App({ services }: { services: Services }): ReactElement {
               <RootNavigator />
             </ErrorBoundary>
             <ToastHost />
+            <QueuedToast />
           </AppLockGate>
         </SafeAreaProvider>
       </PreferencesProvider>

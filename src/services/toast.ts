@@ -9,6 +9,7 @@ export interface ToastProps {
 }
 
 let deferral: { lastToast?: Parameters<typeof showToast> } | undefined;
+let queuedToast: Parameters<typeof showToast> | undefined;
 let visibleToast: ToastShowParams | undefined;
 
 export function showToast(type: ToastType, message: string, action?: ToastProps['action']): void {
@@ -50,4 +51,14 @@ export function deferToasts(): () => void {
     deferral = undefined;
     if (lastToast) showToast(...lastToast);
   };
+}
+
+/** For use while the interface restarts, which would unmount a toast shown at once. */
+export function queueToast(...toast: Parameters<typeof showToast>): void {
+  queuedToast = toast;
+}
+
+export function showQueuedToast(): void {
+  if (queuedToast) showToast(...queuedToast);
+  queuedToast = undefined;
 }

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSignOut } from '@/hooks/account/useAccountActions';
 import { useAppRuntime } from '@/hooks/useStores';
-import { showToast } from '@/services/toast';
+import { queueToast } from '@/services/toast';
 
 export function DeleteLocalDataRow(): ReactElement {
   const { t } = useTranslation('settings');
@@ -18,7 +18,7 @@ export function DeleteLocalDataRow(): ReactElement {
     signOut
       .mutateAsync()
       .then(resetApp, resetApp)
-      .catch(() => showToast('error', t('data.deleteFailure')));
+      .catch(() => queueToast('error', t('data.deleteFailure')));
   }
 
   return (
