@@ -1,12 +1,9 @@
 /// <reference types="expo/types/metro-require" />
 
-import { STACK_ROUTES } from '@/navigation/routes';
-import { TAB_ROUTES } from '@/navigation/routes/tabs';
-
 async function prefetchChunks(): Promise<void> {
   const content = require.context('../../content/dist', true, /^\.\/(?!packs\/).*\.json$/, 'lazy');
   await Promise.all([
-    ...Object.values({ ...TAB_ROUTES, ...STACK_ROUTES }).map((route) => route.load()),
+    import('@/screens'),
     ...content.keys().map((key) => content<Promise<unknown>>(key)),
     import('@arzi/core/wording/checkWording'),
   ]);

@@ -18,7 +18,7 @@ import { LINKING } from './linking';
 import { PillTabBar } from './PillTabBar';
 import { STACK_ROUTES } from './routes';
 import { TAB_ROUTES } from './routes/tabs';
-import type { RouteDefinition } from './routeTable';
+import { getRouteNames } from './routeTable';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -37,9 +37,9 @@ function TabNavigator(): ReactElement {
             </ScreenErrorBoundary>
           )}
         </Tabs.Screen>
-        {Object.entries<RouteDefinition>(TAB_ROUTES).map(([name, { load }]) => (
+        {getRouteNames(TAB_ROUTES).map((name) => (
           <Tabs.Screen key={name} name={name}>
-            {() => <LazyScreen isTabRoot load={load} />}
+            {() => <LazyScreen isTabRoot name={name} />}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
@@ -68,13 +68,15 @@ export function RootNavigator(): ReactElement {
         {profile.disclaimerAcceptedAt ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            {Object.entries(STACK_ROUTES).map(([name, { load, slidesUp }]) => (
+            {getRouteNames(STACK_ROUTES).map((name) => (
               <Stack.Screen
                 key={name}
                 name={name}
-                options={{ animation: slidesUp ? 'slide_from_bottom' : 'default' }}
+                options={{
+                  animation: STACK_ROUTES[name].slidesUp ? 'slide_from_bottom' : 'default',
+                }}
               >
-                {() => <LazyScreen load={load} />}
+                {() => <LazyScreen name={name} />}
               </Stack.Screen>
             ))}
           </>

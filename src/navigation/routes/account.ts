@@ -7,6 +7,6 @@ export type AccountParamList = {
 };
 
 export const ACCOUNT_ROUTES: RouteTable<AccountParamList> = {
-  SignIn: { path: 'sign-in', load: () => import('@/screens/account/SignInScreen'), slidesUp: true },
-  OfflinePacks: { path: 'packs', load: () => import('@/screens/packs/OfflinePacksScreen') },
+  SignIn: { path: 'sign-in', slidesUp: true },
+  OfflinePacks: { path: 'packs' },
 };

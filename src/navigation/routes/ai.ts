@@ -9,6 +9,6 @@ export type AiParamList = {
 };
 
 export const AI_ROUTES: RouteTable<AiParamList> = {
-  AiTools: { path: 'ai', load: () => import('@/screens/ai/AiToolsScreen') },
-  AiTool: { path: 'ai/:tool', load: () => import('@/screens/ai/AiToolScreen') },
+  AiTools: { path: 'ai' },
+  AiTool: { path: 'ai/:tool' },
 };

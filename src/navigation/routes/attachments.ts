@@ -7,13 +7,7 @@ export type AttachmentsParamList = {
 };
 
 export const ATTACHMENTS_ROUTES: RouteTable<AttachmentsParamList> = {
-  Attachment: {
-    path: 'case/:caseId/attachment/:attachmentId',
-    load: () => import('@/screens/attachments/AttachmentScreen'),
-  },
-  AttachmentEditor: {
-    path: 'case/:caseId/attachment/:attachmentId/edit',
-    load: () => import('@/screens/attachments/AttachmentEditorScreen'),
-  },
-  CaseFile: { path: 'case/:caseId/file', load: () => import('@/screens/caseFile/CaseFileScreen') },
+  Attachment: { path: 'case/:caseId/attachment/:attachmentId' },
+  AttachmentEditor: { path: 'case/:caseId/attachment/:attachmentId/edit' },
+  CaseFile: { path: 'case/:caseId/file' },
 };

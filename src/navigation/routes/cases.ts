@@ -19,22 +19,10 @@ export type CasesParamList = {
 };
 
 export const CASES_ROUTES: RouteTable<CasesParamList> = {
-  CaseDetail: { path: 'case/:caseId', load: () => import('@/screens/cases/CaseDetailScreen') },
-  EventEditor: {
-    path: 'case/:caseId/event',
-    load: () => import('@/screens/cases/EventEditorScreen'),
-  },
-  SplitRequest: {
-    path: 'case/:caseId/split',
-    load: () => import('@/screens/splitRequests/SplitRequestScreen'),
-  },
-  RequestParts: {
-    path: 'parts/:groupId',
-    load: () => import('@/screens/splitRequests/RequestPartsScreen'),
-  },
-  NoteEditor: {
-    path: 'case/:caseId/note/:noteId',
-    load: () => import('@/screens/cases/NoteEditorScreen'),
-  },
-  CaseEditor: { path: 'case-editor', load: () => import('@/screens/cases/CaseEditorScreen') },
+  CaseDetail: { path: 'case/:caseId' },
+  EventEditor: { path: 'case/:caseId/event' },
+  SplitRequest: { path: 'case/:caseId/split' },
+  RequestParts: { path: 'parts/:groupId' },
+  NoteEditor: { path: 'case/:caseId/note/:noteId' },
+  CaseEditor: { path: 'case-editor' },
 };

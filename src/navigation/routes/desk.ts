@@ -6,6 +6,6 @@ export type DeskParamList = {
 };
 
 export const DESK_ROUTES: RouteTable<DeskParamList> = {
-  CaseFilter: { path: 'case-filter', load: () => import('@/screens/cases/CaseFilterScreen') },
-  Agenda: { path: 'agenda', load: () => import('@/screens/agenda/AgendaScreen') },
+  CaseFilter: { path: 'case-filter' },
+  Agenda: { path: 'agenda' },
 };

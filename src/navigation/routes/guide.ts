@@ -15,24 +15,12 @@ export type GuideParamList = {
 };
 
 export const GUIDE_ROUTES: RouteTable<GuideParamList> = {
-  ArticleList: { path: 'topic/:topic', load: () => import('@/screens/guide/ArticleListScreen') },
-  Article: { path: 'article/:articleId', load: () => import('@/screens/guide/ArticleScreen') },
-  JurisdictionList: {
-    path: 'rules',
-    load: () => import('@/screens/jurisdictions/JurisdictionListScreen'),
-  },
-  Jurisdiction: {
-    path: 'rules/:code',
-    load: () => import('@/screens/jurisdictions/JurisdictionScreen'),
-  },
-  Search: { path: 'search', load: () => import('@/screens/guide/SearchScreen') },
-  Bookmarks: { path: 'bookmarks', load: () => import('@/screens/guide/BookmarksScreen') },
-  DeadlineCalculator: {
-    path: 'calculator',
-    load: () => import('@/screens/guide/DeadlineCalculatorScreen'),
-  },
-  CalculatedCase: {
-    path: 'calculator/case',
-    load: () => import('@/screens/guide/CalculatedCaseScreen'),
-  },
+  ArticleList: { path: 'topic/:topic' },
+  Article: { path: 'article/:articleId' },
+  JurisdictionList: { path: 'rules' },
+  Jurisdiction: { path: 'rules/:code' },
+  Search: { path: 'search' },
+  Bookmarks: { path: 'bookmarks' },
+  DeadlineCalculator: { path: 'calculator' },
+  CalculatedCase: { path: 'calculator/case' },
 };

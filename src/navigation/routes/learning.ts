@@ -13,34 +13,13 @@ export type LearningParamList = {
 };
 
 export const LEARNING_ROUTES: RouteTable<LearningParamList> = {
-  Course: { path: 'course/:courseId', load: () => import('@/screens/learning/CourseScreen') },
-  Lesson: {
-    path: 'course/:courseId/lesson/:lessonId',
-    load: () => import('@/screens/learning/LessonScreen'),
-  },
-  Assessment: {
-    path: 'course/:courseId/assessment',
-    load: () => import('@/screens/learning/AssessmentScreen'),
-  },
-  AssessmentResult: {
-    path: 'course/:courseId/result',
-    load: () => import('@/screens/learning/AssessmentResultScreen'),
-  },
-  Certificate: {
-    path: 'course/:courseId/certificate',
-    load: () => import('@/screens/learning/CertificateScreen'),
-  },
-  Certificates: {
-    path: 'certificates',
-    load: () => import('@/screens/learning/CertificatesScreen'),
-  },
-  CertificateCheck: {
-    path: 'certificates/check',
-    load: () => import('@/screens/learning/CertificateCheckScreen'),
-  },
-  Book: { path: 'book/:bookId', load: () => import('@/screens/learning/BookScreen') },
-  BookPage: {
-    path: 'book/:bookId/:pageId',
-    load: () => import('@/screens/learning/BookPageScreen'),
-  },
+  Course: { path: 'course/:courseId' },
+  Lesson: { path: 'course/:courseId/lesson/:lessonId' },
+  Assessment: { path: 'course/:courseId/assessment' },
+  AssessmentResult: { path: 'course/:courseId/result' },
+  Certificate: { path: 'course/:courseId/certificate' },
+  Certificates: { path: 'certificates' },
+  CertificateCheck: { path: 'certificates/check' },
+  Book: { path: 'book/:bookId' },
+  BookPage: { path: 'book/:bookId/:pageId' },
 };

@@ -21,34 +21,15 @@ export type LettersParamList = {
 };
 
 export const LETTERS_ROUTES: RouteTable<LettersParamList> = {
-  DraftWizard: { path: 'draft/:caseId?', load: () => import('@/screens/wizard/DraftWizardScreen') },
-  AppealStart: { path: 'appeals', load: () => import('@/screens/appeals/AppealStartScreen') },
-  FirstAppeal: {
-    path: 'first-appeal/:caseId',
-    load: () => import('@/screens/appeals/FirstAppealScreen'),
-  },
-  SecondAppeal: {
-    path: 'second-appeal/:caseId',
-    load: () => import('@/screens/appeals/SecondAppealScreen'),
-  },
-  Complaint: { path: 'complaint/:caseId', load: () => import('@/screens/appeals/ComplaintScreen') },
-  NonCompliance: {
-    path: 'non-compliance/:caseId',
-    load: () => import('@/screens/appeals/NonComplianceScreen'),
-  },
-  FeeCheck: { path: 'fee-check/:caseId', load: () => import('@/screens/appeals/FeeCheckScreen') },
-  Letter: { path: 'letters/:caseId/:kind', load: () => import('@/screens/letters/LetterScreen') },
-  OfficerLetter: {
-    path: 'officer-letter/:caseId/:kind',
-    load: () => import('@/screens/officer/OfficerLetterScreen'),
-  },
-  LetterDispatch: {
-    path: 'officer-letter/:caseId/:kind/dispatch',
-    load: () => import('@/screens/officer/LetterDispatchScreen'),
-  },
-  LetterEditor: {
-    path: 'letters/:caseId/:kind/edit',
-    load: () => import('@/screens/letters/LetterEditorScreen'),
-    slidesUp: true,
-  },
+  DraftWizard: { path: 'draft/:caseId?' },
+  AppealStart: { path: 'appeals' },
+  FirstAppeal: { path: 'first-appeal/:caseId' },
+  SecondAppeal: { path: 'second-appeal/:caseId' },
+  Complaint: { path: 'complaint/:caseId' },
+  NonCompliance: { path: 'non-compliance/:caseId' },
+  FeeCheck: { path: 'fee-check/:caseId' },
+  Letter: { path: 'letters/:caseId/:kind' },
+  OfficerLetter: { path: 'officer-letter/:caseId/:kind' },
+  LetterDispatch: { path: 'officer-letter/:caseId/:kind/dispatch' },
+  LetterEditor: { path: 'letters/:caseId/:kind/edit', slidesUp: true },
 };

@@ -7,13 +7,7 @@ export type RegisterParamList = {
 };
 
 export const REGISTER_ROUTES: RouteTable<RegisterParamList> = {
-  Register: { path: 'register', load: () => import('@/screens/register/RegisterScreen') },
-  RegisterImport: {
-    path: 'register/import',
-    load: () => import('@/screens/register/RegisterImportScreen'),
-  },
-  Section25: {
-    path: 'register/section-25',
-    load: () => import('@/screens/register/Section25Screen'),
-  },
+  Register: { path: 'register' },
+  RegisterImport: { path: 'register/import' },
+  Section25: { path: 'register/section-25' },
 };

@@ -6,9 +6,6 @@ export type RemindersParamList = {
 };
 
 export const REMINDERS_ROUTES: RouteTable<RemindersParamList> = {
-  Reminders: { path: 'reminders', load: () => import('@/screens/reminders/RemindersScreen') },
-  ReminderEditor: {
-    path: 'case/:caseId/reminder',
-    load: () => import('@/screens/reminders/ReminderEditorScreen'),
-  },
+  Reminders: { path: 'reminders' },
+  ReminderEditor: { path: 'case/:caseId/reminder' },
 };

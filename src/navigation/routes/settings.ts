@@ -8,8 +8,8 @@ export type SettingsParamList = {
 };
 
 export const SETTINGS_ROUTES: RouteTable<SettingsParamList> = {
-  More: { path: 'more', load: () => import('@/screens/settings/MoreScreen'), slidesUp: true },
-  Settings: { path: 'settings', load: () => import('@/screens/settings/SettingsScreen') },
-  Disclaimer: { path: 'disclaimer', load: () => import('@/screens/settings/DisclaimerScreen') },
-  About: { path: 'about', load: () => import('@/screens/settings/AboutScreen') },
+  More: { path: 'more', slidesUp: true },
+  Settings: { path: 'settings' },
+  Disclaimer: { path: 'disclaimer' },
+  About: { path: 'about' },
 };

@@ -9,7 +9,7 @@ export type TabParamList = {
 
 /** The tabs after Home, which loads at launch, in the order of the tab bar. */
 export const TAB_ROUTES: RouteTable<Omit<TabParamList, 'Home'>> = {
-  Topics: { path: 'topics', load: () => import('@/screens/guide/TopicsScreen') },
-  Cases: { path: 'cases', load: () => import('@/screens/cases/CaseDeskScreen') },
-  Learn: { path: 'learn', load: () => import('@/screens/learning/LearnScreen') },
+  Topics: { path: 'topics' },
+  Cases: { path: 'cases' },
+  Learn: { path: 'learn' },
 };
