@@ -62,7 +62,7 @@ function restrictAppImports(files, outerDirectories) {
     NODE_MODULES,
     PARENT_DIRECTORIES,
     ...outerDirectories.map((directory) => ({
-      regex: `^@/${directory}/`,
+      regex: `^@/${directory}(/|$)`,
       message: `Imports run one way: ${LAYERS.join(' → ')} → core.`,
     })),
   ];
