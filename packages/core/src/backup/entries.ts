@@ -8,11 +8,29 @@ import { BackupError } from './backupError';
 import type { BackupKey, ProgressListener } from './backupKey';
 import { type Frame, FRAME_TYPES, readFrames, writeFrames } from './frames';
 
+/**
+ * Above the byte limit of a stored case. `JSON.parse` allocates about 60 bytes for each array or
+ * object, so a frame full of brackets would exhaust the heap.
+ */
+const MAX_BRACKET_COUNT = 2 ** 20;
+
+/** Counts every "[" and "{", those inside strings included, and stops at the limit. */
+function isWithinBracketLimit(json: string): boolean {
+  if (json.length <= MAX_BRACKET_COUNT) return true;
+  const bracketPattern = /[[{]/g;
+  let bracketCount = 0;
+  while (bracketCount <= MAX_BRACKET_COUNT && bracketPattern.test(json)) bracketCount += 1;
+  return bracketCount <= MAX_BRACKET_COUNT;
+}
+
+/** The restore parses this text in turn, and Unicode escapes hide its brackets in the entry. */
+const recordTextSchema = z.string().refine(isWithinBracketLimit);
+
 const dataEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('manifest'), createdAt: z.iso.datetime() }),
   z.object({ type: z.literal('case'), record: caseSchema }),
   /** Any other stored value, or a case that could not be parsed, exactly as it was stored. */
-  z.object({ type: z.literal('record'), key: z.string(), text: z.string() }),
+  z.object({ type: z.literal('record'), key: z.string(), text: recordTextSchema }),
 ]);
 
 const entrySchema = z.discriminatedUnion('type', [
@@ -48,9 +66,13 @@ function encodeEntry(entry: z.infer<typeof entrySchema>): Frame {
 }
 
 function decodeEntry(payload: Bytes): z.infer<typeof entrySchema> {
+  const json = new TextDecoder().decode(payload);
+  if (!isWithinBracketLimit(json)) {
+    throw new BackupError('damaged', `An entry has over ${MAX_BRACKET_COUNT} opening brackets`);
+  }
   let value: unknown;
   try {
-    value = JSON.parse(new TextDecoder().decode(payload));
+    value = JSON.parse(json);
     // Unlike `parse`, this stops at the first issue; a million of them would exhaust the heap.
     if (!z.validate(entrySchema, value)) throw new TypeError('The entry is invalid');
     return entrySchema.parse(value);

@@ -162,6 +162,20 @@ describe('authentic frames with invalid content', () => {
     expect(await findContentFault([MANIFEST, ...values])).toBe(expectedFault);
   });
 
+  test.each([
+    ['a record as long as the largest case', '['.repeat(1_000_000), '', undefined],
+    ['an unknown field', '', '{},'.repeat(2 ** 20), 'damaged'],
+    ['Unicode escapes', '\\u005b'.repeat(2 ** 20 + 1), '', 'damaged'],
+  ])('the bracket limit is applied to %s', async (_, text, items, expectedFault) => {
+    const entryJson = `{"type":"record","key":"case:a","text":"${text}","extra":[${items}0]}`;
+    const frames = [JSON.stringify(MANIFEST), entryJson].map((json) => ({
+      type: FRAME_TYPES.entry,
+      payload: Buffer.from(json),
+    }));
+    const parts = await collectItems(writeFrames(await createKey(), frames));
+    expect(await findFault(parts)).toBe(expectedFault);
+  });
+
   test('arbitrary JSON and chunks are refused', async () => {
     const values = fc.array(fc.oneof(fc.jsonValue(), fc.uint8Array()), { maxLength: 4 });
     await fc.assert(

@@ -31,6 +31,12 @@ const READERS = {
     validInput: { type: 'case', record: buildCase([['filed', '03-01']]) },
     fragments: ['[', '{},', '0,', ' ', 'a'],
     floodLength: 2_000_000,
+    *generateLargeInputs() {
+      yield '['.repeat(7_500_000) + ']'.repeat(7_500_000);
+      yield `[${'{},'.repeat(5_000_000)}0]`;
+      // Just within the bracket limit, so this one is parsed.
+      yield `${'['.repeat(1_000_000)}${'0,'.repeat(6_500_000)}0${']'.repeat(1_000_000)}`;
+    },
     // The frames are sealed correctly, so that the entry reaches the parser behind the checksum.
     async read(text) {
       const key = await createBackupKey(nodeCryptography, {});
@@ -74,7 +80,7 @@ const READERS = {
 };
 
 /** Small corruptions, then each fragment repeated to `floodLength` bytes at structural offsets. */
-function* generateInputs({ validInput, fragments, floodLength }) {
+function* generateInputs({ validInput, fragments, floodLength, generateLargeInputs }) {
   const isJson = typeof validInput !== 'string';
   const text = isJson ? JSON.stringify(validInput) : validInput;
   yield* fc.sample(createMutationArbitrary(text), 300);
@@ -84,6 +90,7 @@ function* generateInputs({ validInput, fragments, floodLength }) {
     const flood = fragment.repeat(floodLength / Buffer.byteLength(fragment));
     for (const offset of offsets) yield text.slice(0, offset) + flood + text.slice(offset);
   }
+  yield* generateLargeInputs?.() ?? [];
 }
 
 async function fuzzReader(reader) {
