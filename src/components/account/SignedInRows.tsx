@@ -24,7 +24,10 @@ export function SignedInRows({ email }: { email: string }): ReactElement {
 
   function handleDeletion(): void {
     deletion.mutateAsync().then(
-      () => showToast('success', t('deletion.success')),
+      (isProgressDeleted) =>
+        isProgressDeleted
+          ? showToast('success', t('deletion.success'))
+          : showToast('error', t('deletion.progressKept')),
       (error) =>
         showToast(
           'error',

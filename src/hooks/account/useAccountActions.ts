@@ -35,13 +35,16 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+/** Resolves to whether the account's progress was also removed from the device. */
+export function useDeleteAccount(): UseMutationResult<boolean, Error, void> {
   const { account, getToken, invalidateToken } = useSession();
   const { deleteAccountProgress } = useProgressOwnership();
   return useApiMutation(async (client) => {
     const token = await getToken();
     await deleteAccount(client);
+    // The progress goes first: after an interruption, the next 401 deletes only the token.
+    const isProgressDeleted = !account || (await deleteAccountProgress(account.userId));
     await invalidateToken(token);
-    if (account) await deleteAccountProgress(account.userId);
+    return isProgressDeleted;
   });
 }
