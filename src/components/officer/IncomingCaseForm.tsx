@@ -3,6 +3,7 @@ import {
   applyIncomingValues,
   createReceipt,
   type IncomingValues,
+  normalizeIncomingValues,
   toIncomingValues,
 } from '@arzi/core/cases/incomingForm';
 import { saveEvent } from '@arzi/core/cases/updateCase';
@@ -82,6 +83,7 @@ export function IncomingCaseForm({
       return errors;
     },
     draftKey,
+    (values) => normalizeIncomingValues(record, values),
   );
   const offer = useReminderOffer(
     storedRecord,

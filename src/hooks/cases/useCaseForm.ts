@@ -1,4 +1,4 @@
-import { type CaseFormValues, toCaseFormValues } from '@arzi/core/cases/caseForm';
+import { applyCaseDetails, type CaseFormValues, toCaseFormValues } from '@arzi/core/cases/caseForm';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventFault } from '@arzi/core/cases/validateEvent';
 import { useTranslation } from 'react-i18next';
@@ -28,5 +28,6 @@ export function useCaseForm(
       }),
     ],
     draftKey,
+    (values) => toCaseFormValues(applyCaseDetails(record, values)),
   );
 }

@@ -31,18 +31,27 @@ export interface EditorForm<Values extends FieldValues> {
   submit: (write: (values: Values) => Promise<void>) => Promise<boolean>;
 }
 
-/** A form with a Save button. With a `draftKey`, unsaved values outlive the process. */
+/**
+ * A form with a Save button. With a `draftKey`, unsaved values outlive the process. For an edit,
+ * `normalizeValues` returns the values that the form would open with after saving `values`.
+ */
 export function useEditorForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
   validate: (values: Values) => FieldMessage[],
   draftKey?: FormDraftKey,
+  normalizeValues?: (values: Values) => Values,
 ): EditorForm<Values> {
   const getErrorMessage = useSaveErrorMessage();
   const [saveError, setSaveError] = useState<string>();
   const isSaved = useRef(false);
   const form = useForm<Values>({ defaultValues, resolver: createResolver(validate) });
   const { control, handleSubmit, formState } = form;
-  const { isRestored, removeDraft } = useFormDraft(form, draftKey);
+  const areValuesSaved = (values: Values): boolean =>
+    normalizeValues !== undefined &&
+    draftKey?.createdId === undefined &&
+    validate(values).length === 0 &&
+    JSON.stringify(normalizeValues(values)) === JSON.stringify(defaultValues);
+  const { isRestored, removeDraft } = useFormDraft(form, draftKey, areValuesSaved);
   return {
     control,
     values: useWatch({ control }) as Values,

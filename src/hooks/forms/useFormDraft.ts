@@ -20,10 +20,14 @@ interface FormDraftState {
   removeDraft: () => Promise<unknown>;
 }
 
-/** Stores the form's values as they change, and restores them after the process was killed. */
+/**
+ * Stores the form's values as they change, and restores them after the process was killed, unless
+ * `areValuesSaved` finds that the edited record already holds them.
+ */
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: FormDraftKey | undefined,
+  areValuesSaved: (values: Values) => boolean,
 ): FormDraftState {
   const { status, value, update } = useRecord(createFormDraftStore);
   const matchesKey = (draft: FormDraftKey): boolean =>
@@ -45,7 +49,11 @@ export function useFormDraft<Values extends FieldValues>(
   const isLoaded = ![status, useCaseLoadStatus()].includes('loading');
   if (!initialDraft && isLoaded) {
     const draft = value.drafts.find(matchesKey);
-    setInitialDraft(draft && !isDraftSaved(draft, caseStore.getState().cases) ? draft : {});
+    const isUnsaved =
+      draft &&
+      !isDraftSaved(draft, caseStore.getState().cases) &&
+      !areValuesSaved({ ...form.getValues(), ...draft.values });
+    setInitialDraft(isUnsaved ? draft : {});
   }
   const restoreValues = useEffectEvent((values: FieldValues) =>
     form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true }),

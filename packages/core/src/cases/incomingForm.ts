@@ -86,3 +86,14 @@ export function applyIncomingValues(
     createReceipt(record, values),
   );
 }
+
+/** `values` as the form shows them after a save, or unchanged if a save would add a new note. */
+export function normalizeIncomingValues(
+  record: CaseRecord,
+  values: IncomingValues,
+): IncomingValues {
+  const { preamble } = parseQuestionList(values.questionList);
+  if (preamble && !record.notes.some(({ text }) => text === preamble)) return values;
+  const updated = applyIncomingValues(record, values, () => 'unsaved', record.updatedAt);
+  return toIncomingValues(updated, values.receivedOn);
+}

@@ -73,6 +73,7 @@ export function EventForm({
       caseId: record.id,
       createdId: isNew ? event.id : undefined,
     },
+    (values) => toEventFormValues(applyEventForm(record, event, values)),
   );
   const isValid = findFaults(form.values).length === 0;
   const changedRecord = isValid
