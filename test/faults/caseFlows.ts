@@ -2,35 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildIncomingCase, OFFICE_RECORD } from '../fixtures/officerData';
 import { buildDailyCases, buildReplyReminder } from '../fixtures/reminderCases';
-import { buildCase } from '../fixtures/storedData';
-import { launchDevice } from '../support/backupDevice';
-import { advanceTime, enterText, press } from '../support/renderApp';
+import { enterText, press } from '../support/renderApp';
 import { buildQuestions } from '../support/wizard';
+import {
+  CASE_WITH_ATTACHMENT,
+  chooseSheetAction,
+  FILED,
+  isCaseDetailShown,
+  NOTE,
+  openCase,
+  REPLIED,
+} from './caseFlowSetup';
 import { isControlShown, isTextShown } from './faultHarness';
-
-const FILED = { type: 'filed', date: '2026-04-01', referenceNumber: 'CPWD/41' };
-const REPLIED = { type: 'replied', date: '2026-04-10', outcome: 'refused' };
-const NOTE = { id: 'note', text: 'Rang the office', createdAt: '2026-04-02T06:00:00.000Z' };
-
-function openCase(fields = {}, tab = 'timeline') {
-  const cases = [buildCase({ events: [FILED], ...fields })];
-  return { path: `case/road-repair?tab=${tab}`, storedData: { cases } };
-}
-
-async function chooseSheetAction(buttonName, actionName) {
-  await press(buttonName);
-  await press(actionName);
-  await advanceTime(500);
-}
-
-const isCaseDetailShown = () => isControlShown('Case options');
-
-const CASE_WITH_ATTACHMENT = {
-  ...openCase(),
-  async setUp({ services }) {
-    await (await launchDevice({ services })).attachFile('road-repair', 'photo');
-  },
-};
 
 export const CASE_FLOWS = {
   'draft a request': {

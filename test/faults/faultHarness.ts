@@ -26,12 +26,12 @@ function listStorageMaps({ keyValueStore, fileStore, secretStore }) {
 }
 
 /** The stored data without generated ids and times, so that two runs can be compared. */
-function summarizeStorage([entries, files, secrets], ignoredKey) {
+function summarizeStorage([entries, files, secrets], { ignoredKey, randomValuePattern }) {
   const normalizeAll = (texts) =>
     [...texts].map((text) => text.replace(GENERATED_VALUE_PATTERN, '*')).sort();
   const records = [...entries]
     .filter(([key]) => key !== ignoredKey && !AUXILIARY_KEY_PATTERN.test(key))
-    .map(([key, json]) => `${key} ${json}`);
+    .map(([key, json]) => `${key} ${json.replace(randomValuePattern ?? '', '')}`);
   return {
     records: normalizeAll(records),
     filePaths: normalizeAll(files.keys()),
@@ -74,7 +74,7 @@ export async function launchFlow(flow, { storageMaps, failingWriteIndex, onWrite
         const writeIndex = startedCount++;
         await new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
         finishedCount += 1;
-        onWrite?.(copyStorage());
+        onWrite?.(copyStorage(), context);
         if (writeIndex === failingWriteIndex) throw new Error('database or disk is full');
         return applyWrite(...parameters);
       });
@@ -89,13 +89,16 @@ export async function launchFlow(flow, { storageMaps, failingWriteIndex, onWrite
   /** Presses twice before React renders, and once more while the write is pending. */
   async function pressRepeatedly(control) {
     await act(async () => [1, 2].forEach(() => fireEvent.press(control)));
+    if (flow.isRepeatable) return;
     await advanceTime(100);
     await act(async () => fireEvent.press(control));
   }
 
   return {
+    context,
+    waitForWrites,
     copyStorage,
-    summarizeStorage: () => summarizeStorage(copyStorage(), flow.ignoredKey),
+    summarizeStorage: () => summarizeStorage(copyStorage(), flow),
     async enterValues() {
       await flow.openForm?.();
       await flow.enterValues?.(context);
