@@ -117,4 +117,10 @@ export const CASE_EDIT_FLOWS = {
     commitControl: ['Save'],
     isConfirmed: () => isControlShown('Home', 'tab'),
   },
+  'reset a deadline': {
+    ...openCase({ deadlineOverrides: { reply: '2026-05-15' } }),
+    enterValues: () => press('Edit date: Reply deadline'),
+    commitControl: ['Use calculated date'],
+    isConfirmed: () => !isControlShown('Use calculated date'),
+  },
 };

@@ -31,6 +31,13 @@ function openAiTool(tool) {
   };
 }
 
+function installPack({ api, services: { keyValueStore, fileStore } }) {
+  const { json, entry } = servePack(api);
+  const packs = [{ ...entry, articleIds: [] }];
+  keyValueStore.entries.set('packs', JSON.stringify({ schemaVersion: 1, packs }));
+  fileStore.files.set('packs/decisions.json', Buffer.from(json));
+}
+
 export const DEVICE_FLOWS = {
   'complete onboarding': {
     storedData: { profile: null },
@@ -50,6 +57,12 @@ export const DEVICE_FLOWS = {
     path: 'settings',
     commitControl: ['App lock', 'checkbox'],
     isConfirmed: () => isControlShown('App lock', 'checkbox', { checked: true }),
+  },
+  'change the app lock delay': {
+    path: 'settings',
+    storedData: { records: { appLock: { schemaVersion: 1, isEnabled: true, delayMinutes: 1 } } },
+    commitControl: ['5 minutes', 'radio'],
+    isConfirmed: () => isControlShown('5 minutes', 'radio', { checked: true }),
   },
   'add a bookmark': {
     path: 'article/first-appeal',
@@ -121,14 +134,18 @@ export const DEVICE_FLOWS = {
     commitControl: [new RegExp(`^(Download|Try again): ${PACK_TITLE}`)],
     isConfirmed: () => isTextShown('Downloaded'),
   },
+  'update a pack': {
+    path: 'packs',
+    setUp(context) {
+      installPack(context);
+      servePack(context.api, { version: 20270301, body: 'Second edition.' });
+    },
+    commitControl: [new RegExp(`^(Update|Try again): ${PACK_TITLE}`)],
+    isConfirmed: () => isTextShown('Downloaded') && isTextShown(/Version\s2027\.03\.01/),
+  },
   'delete a pack': {
     path: 'packs',
-    setUp({ api, services: { keyValueStore, fileStore } }) {
-      const { json, entry } = servePack(api);
-      const packs = [{ ...entry, articleIds: [] }];
-      keyValueStore.entries.set('packs', JSON.stringify({ schemaVersion: 1, packs }));
-      fileStore.files.set('packs/decisions.json', Buffer.from(json));
-    },
+    setUp: installPack,
     enterValues: () => press(`Delete: ${PACK_TITLE}`),
     // The card's own button also matches `commitControl`.
     restartsAfterFailure: true,

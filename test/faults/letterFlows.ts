@@ -1,5 +1,6 @@
-import { enterText, press } from '../support/renderApp';
-import { openCase } from './caseFlowSetup';
+import { buildIncomingCase, OFFICE_RECORD } from '../fixtures/officerData';
+import { advanceTime, enterText, press } from '../support/renderApp';
+import { FILED, isCaseDetailShown, openCase } from './caseFlowSetup';
 import { isControlShown, isTextShown } from './faultHarness';
 
 const CASE_WITH_IGNORED_ORDER = openCase({
@@ -15,6 +16,17 @@ const CASE_WITH_IGNORED_ORDER = openCase({
     },
   ],
 });
+
+const EDITED_REQUEST = {
+  ...openCase({
+    events: [],
+    letterEdits: { request: { text: 'My own letter', language: 'en', sourceText: 'Outdated' } },
+  }),
+  path: 'letters/road-repair/request',
+};
+
+/** Longer than the autosave delay and its writes on slow storage. */
+const AUTOSAVE_WAIT_MS = 2_000;
 
 function buildFollowUpFlow(route, fieldLabel, buttonName) {
   return {
@@ -59,5 +71,35 @@ export const LETTER_FLOWS = {
     enterValues: () => press('Mark as filed'),
     commitControl: ['Save'],
     isConfirmed: () => isTextShown('Filed'),
+  },
+  'record the dispatch of an officer’s letter': {
+    path: 'officer-letter/road-repair/assistanceRequest',
+    storedData: {
+      cases: [{ ...buildIncomingCase(), events: [{ ...FILED, id: 'receipt', type: 'received' }] }],
+      records: { office: OFFICE_RECORD },
+    },
+    async enterValues() {
+      await enterText('Colleague’s name or designation', 'Section Officer');
+      await advanceTime(AUTOSAVE_WAIT_MS);
+      // A failed write of the letter keeps its form open, and a second press retries it.
+      for (let pressCount = 0; pressCount < 2 && isControlShown('Preview letter'); pressCount++) {
+        await press('Preview letter');
+        await advanceTime(AUTOSAVE_WAIT_MS);
+      }
+      await press(/^Sent it\? Record the date/);
+    },
+    commitControl: ['Save'],
+    isConfirmed: isCaseDetailShown,
+  },
+  'keep an outdated letter edit': {
+    ...EDITED_REQUEST,
+    commitControl: ['Keep my edits'],
+    isConfirmed: () => !isControlShown('Keep my edits'),
+  },
+  'discard a letter edit': {
+    ...EDITED_REQUEST,
+    enterValues: () => press('Write it afresh'),
+    commitControl: ['Discard edits'],
+    isConfirmed: () => !isTextShown('My own letter'),
   },
 };

@@ -13,6 +13,14 @@ const BOOK_BYTES = readFileSync(`content/dist/packs/${BOOK.id}.json`);
 const [FIRST_PAGE] = listBookPages(JSON.parse(BOOK_BYTES.toString()), 'en');
 const CORRECT_OPTION = COURSE.questions[9].options[COURSE.questions[9].answerIndex];
 
+const OPEN_BOOK = {
+  path: `book/${BOOK.id}/${FIRST_PAGE.id}`,
+  storedData: { records: { packs: { schemaVersion: 1, packs: [{ ...BOOK, articleIds: [] }] } } },
+  setUp({ services }) {
+    services.fileStore.files.set(`packs/${BOOK.id}.json`, BOOK_BYTES);
+  },
+};
+
 export const RECORD_FLOWS = {
   'grant AI consent': {
     path: 'ai',
@@ -31,11 +39,7 @@ export const RECORD_FLOWS = {
     isConfirmed: () => isTextShown(/^Arzi will ask again/),
   },
   'save the reading position': {
-    path: `book/${BOOK.id}/${FIRST_PAGE.id}`,
-    storedData: { records: { packs: { schemaVersion: 1, packs: [{ ...BOOK, articleIds: [] }] } } },
-    setUp({ services }) {
-      services.fileStore.files.set(`packs/${BOOK.id}.json`, BOOK_BYTES);
-    },
+    ...OPEN_BOOK,
     // The page turns before the write, so a retry starts by turning back.
     async enterValues() {
       if (isControlShown('Previous')) await press('Previous');
@@ -69,5 +73,12 @@ export const RECORD_FLOWS = {
     storedData: { cases: [buildCase()] },
     commitControl: ['Ask me later'],
     isConfirmed: () => !isControlShown('Ask me later'),
+  },
+  'change the text size of a book': {
+    ...OPEN_BOOK,
+    enterValues: () => press('Text size'),
+    commitControl: ['Largest', 'radio'],
+    isOptimistic: true,
+    isConfirmed: () => !isControlShown('Largest', 'radio'),
   },
 };

@@ -78,3 +78,20 @@ test('an interrupted new-case editor creates no case and reopens with its values
   expect(await screen.findByDisplayValue('Ministry of Rail')).toBeOnTheScreen();
   expect(readStoredCases(services)).toEqual([]);
 });
+
+test.each([
+  ['outgoing', 'Title (optional)', 'Footbridge au'],
+  ['incoming', 'Questions (optional)', 'Please provide:\n1. Work order\n2. Bills'],
+])('an interrupted edit of an %s case reopens with its values', async (direction, label, text) => {
+  const questions = ['Work order', 'Bills'].map((text) => ({ id: text, text }));
+  const events = [{ type: 'received', date: '2026-04-01' }];
+  const path = `case-editor?caseId=${RECORD.id}`;
+  const services = await renderApp({
+    path,
+    cases: [buildCase({ direction, events, draft: { questions } })],
+  });
+  await enterText(label, text);
+  await relaunchApp(services, path);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label).props.value).toBe(text);
+});
