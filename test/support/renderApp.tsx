@@ -6,6 +6,8 @@ import { App } from '@/App';
 import { createFakeServices } from '../fakes/fakeServices';
 import { writeStoredData } from '../fixtures/storedData';
 
+const FRAME_MS = 16;
+
 /**
  * Renders the whole app at a link's `path`, with the clock set to the local time `now`. Passing the
  * `services` of an earlier render relaunches the app on the data that it stored.
@@ -24,6 +26,8 @@ export async function renderApp({
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`arzi://${path}`);
   render(<App services={services} />);
   await screen.findAllByRole('button');
+  // `AfterLaunch` mounts its children on the next frame.
+  await advanceTime(FRAME_MS);
   return services;
 }
 
