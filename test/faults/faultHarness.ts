@@ -26,12 +26,12 @@ function listStorageMaps({ keyValueStore, fileStore, secretStore }) {
 }
 
 /** The stored data without generated ids and times, so that two runs can be compared. */
-function summarizeStorage([entries, files, secrets], { ignoredKey, randomValuePattern }) {
+function summarizeStorage([entries, files, secrets], { ignoredKey }) {
   const normalizeAll = (texts) =>
     [...texts].map((text) => text.replace(GENERATED_VALUE_PATTERN, '*')).sort();
   const records = [...entries]
     .filter(([key]) => key !== ignoredKey && !AUXILIARY_KEY_PATTERN.test(key))
-    .map(([key, json]) => `${key} ${json.replace(randomValuePattern ?? '', '')}`);
+    .map(([key, json]) => `${key} ${json}`);
   return {
     records: normalizeAll(records),
     filePaths: normalizeAll(files.keys()),

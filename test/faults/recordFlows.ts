@@ -53,7 +53,6 @@ export const RECORD_FLOWS = {
   },
   'start an assessment': {
     path: `course/${COURSE.id}/assessment`,
-    randomValuePattern: /"questions":\[.*?\}\]/,
     enterValues: () => enterText('Name on the certificate', HOLDER_NAME),
     commitControl: ['Start assessment'],
     isConfirmed: () => isTextShown('Question 1 of 10'),

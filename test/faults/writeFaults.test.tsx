@@ -12,6 +12,11 @@ import { RECORD_FLOWS } from './recordFlows';
 jest.mock('expo-audio', () => jest.requireActual('../fakes/fakeAudio'));
 jest.mock('expo-image-picker', () => jest.requireActual('../fakes/fakeImagePicker'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../fakes/fakeImageManipulator'));
+// Runs of one flow are compared with each other, so each must draw the same questions.
+jest.mock('@arzi/core/learning/assessment', () => {
+  const actual = jest.requireActual('@arzi/core/learning/assessment');
+  return { ...actual, drawAssessment: (course) => actual.drawAssessment(course, () => 0.5) };
+});
 
 // In fake time, so it does not depend on the machine.
 configure({ asyncUtilTimeout: 1_000 });
