@@ -70,7 +70,7 @@ cic-act-hindi:
   url: "https://cic.gov.in/sites/default/files/rti-actinhindi.pdf"
   label:
     en: "The Act in Hindi"
-    hi: "अधिनियम का हिंदी पाठ"
+    hi: "अधिनियम का हिन्दी पाठ"
 rti-rules-2012:
   kind: law
   url: "https://cic.gov.in/sites/default/files/RTIRules2012_Eng.pdf"

@@ -207,7 +207,7 @@ mtnl:
   level: central
   name:
     en: Mahanagar Telephone Nigam Limited
-    hi: महानगर टेलीफोन निगम लिमिटेड
+    hi: महानगर टेलीफ़ोन निगम लिमिटेड
   shortName: MTNL
   replaces: [bsnl]
   aliases: एमटीएनएल

@@ -67,7 +67,7 @@ sub-registrar:
   level: state
   name:
     en: Sub-Registrar's Office (Registration and Stamps Department)
-    hi: उप-पंजीयक कार्यालय (पंजीयन एवं स्टाम्प विभाग)
+    hi: उप-पंजीयक कार्यालय (पंजीयन एवं स्टांप विभाग)
   shortName: SRO
   isGeneric: true
   pioDesignation:
@@ -78,7 +78,7 @@ municipality:
   level: state
   name:
     en: Municipal Corporation or Council
-    hi: नगर निगम या नगर पालिका
+    hi: नगर निगम या नगरपालिका
   isGeneric: true
   pioDesignation:
     en: Executive Officer

@@ -20,7 +20,7 @@
   section: "2(j)"
   text:
     en: "You can ask for a certified sample of the material used to build a road."
-    hi: "सड़क बनाने में लगी सामग्री का प्रमाणित नमूना भी आप मांग सकते हैं।"
+    hi: "सड़क बनाने में लगी सामग्री का प्रमाणित नमूना भी आप माँग सकते हैं।"
 
 - articleId: section-1
   section: "1(2)"
@@ -62,7 +62,7 @@
   section: "7(4)"
   text:
     en: "If you cannot see or hear, the officer must help you to access the record."
-    hi: "आप देख या सुन नहीं सकते, तो रिकॉर्ड तक पहुंचने में अधिकारी को आपकी मदद करनी होगी।"
+    hi: "आप देख या सुन नहीं सकते, तो रिकॉर्ड तक पहुँचने में अधिकारी को आपकी मदद करनी होगी।"
 
 - articleId: section-8
   section: "8(1)"
@@ -80,7 +80,7 @@
   section: "10(1)"
   text:
     en: "One exempt page need not close a whole file. Ask for the rest."
-    hi: "एक पन्ने पर छूट हो तो पूरी फ़ाइल रोकना ज़रूरी नहीं। बाकी हिस्सा मांगें।"
+    hi: "एक पन्ने पर छूट हो तो पूरी फ़ाइल रोकना ज़रूरी नहीं। बाकी हिस्सा माँगें।"
 
 - articleId: section-11
   section: "11(1)"
@@ -92,7 +92,7 @@
   section: "22"
   text:
     en: "Where the RTI Act and the Official Secrets Act conflict, the RTI Act wins."
-    hi: "आरटीआई अधिनियम और शासकीय गुप्त बात अधिनियम टकराएं, तो आरटीआई अधिनियम चलता है।"
+    hi: "आरटीआई अधिनियम और शासकीय गुप्त बात अधिनियम टकराएँ, तो आरटीआई अधिनियम चलता है।"
 
 - articleId: section-21
   section: "21"
@@ -134,7 +134,7 @@
   section: "8(1)(h)"
   text:
     en: "\"Under investigation\" is not enough. The office must show how disclosure would hurt it."
-    hi: "\"जांच चल रही है\" काफ़ी नहीं। दफ़्तर को बताना होगा कि सूचना से जांच में बाधा कैसे पड़ेगी।"
+    hi: "\"जाँच चल रही है\" काफ़ी नहीं। दफ़्तर को बताना होगा कि सूचना से जाँच में बाधा कैसे पड़ेगी।"
 
 - articleId: exemption-cabinet-papers
   section: "8(1)(i)"

@@ -54,7 +54,7 @@
   section: "18(3)"
   text:
     en: "When it inquires into a complaint, the Commission can summon people like a civil court."
-    hi: "शिकायत की जांच में आयोग सिविल न्यायालय की तरह लोगों को तलब कर सकता है।"
+    hi: "शिकायत की जाँच में आयोग सिविल न्यायालय की तरह लोगों को तलब कर सकता है।"
 
 - articleId: late-appeal
   section: "19(1)"
@@ -94,13 +94,13 @@
   section: "19(8)"
   text:
     en: "A penalty is not paid to you. If you suffered a loss, ask for compensation."
-    hi: "जुर्माने की रकम आपको नहीं मिलती। नुकसान हुआ है तो मुआवज़ा मांगें।"
+    hi: "जुर्माने की रकम आपको नहीं मिलती। नुकसान हुआ है तो मुआवज़ा माँगें।"
 
 - articleId: compensation
   section: "19(8)"
   text:
     en: "The Act sets no upper limit on compensation. Keep the bills that prove your loss."
-    hi: "अधिनियम में मुआवज़े की कोई ऊपरी सीमा नहीं है। नुकसान साबित करने वाले बिल संभालकर रखें।"
+    hi: "अधिनियम में मुआवज़े की कोई ऊपरी सीमा नहीं है। नुकसान साबित करने वाले बिल सँभालकर रखें।"
 
 - articleId: order-not-complied-with
   section: "19(7)"
@@ -135,7 +135,7 @@
   section: "7(3)"
   text:
     en: "A demand for more fees must show how the amount was worked out."
-    hi: "अतिरिक्त शुल्क की मांग में यह दिखाना ज़रूरी है कि रकम का हिसाब कैसे लगा।"
+    hi: "अतिरिक्त शुल्क की माँग में यह दिखाना ज़रूरी है कि रकम का हिसाब कैसे लगा।"
 
 - articleId: challenging-a-fee
   text:

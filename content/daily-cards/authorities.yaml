@@ -32,7 +32,7 @@
   section: "2(f)"
   text:
     en: "For a private body's records, ask the government office that regulates it."
-    hi: "निजी संस्था का रिकॉर्ड चाहिए, तो उस पर निगरानी रखने वाले सरकारी दफ़्तर से मांगें।"
+    hi: "निजी संस्था का रिकॉर्ड चाहिए, तो उस पर निगरानी रखने वाले सरकारी दफ़्तर से माँगें।"
 
 - articleId: ngos-and-cooperatives
   section: "2(h)"
@@ -50,7 +50,7 @@
   section: "24(1)"
   text:
     en: "Even intelligence agencies come under the Act on allegations of corruption."
-    hi: "भ्रष्टाचार के आरोपों पर खुफ़िया एजेंसियां भी अधिनियम के दायरे में आती हैं।"
+    hi: "भ्रष्टाचार के आरोपों पर खुफ़िया एजेंसियाँ भी अधिनियम के दायरे में आती हैं।"
 
 - articleId: security-agencies
   section: "24(1)"
@@ -80,7 +80,7 @@
   section: "5(5)"
   text:
     en: "An officer who is asked to help with a request can be held liable for a default too."
-    hi: "आवेदन पर जिस अधिकारी से मदद मांगी गई हो, चूक होने पर वह भी ज़िम्मेदार ठहर सकता है।"
+    hi: "आवेदन पर जिस अधिकारी से मदद माँगी गई हो, चूक होने पर वह भी ज़िम्मेदार ठहर सकता है।"
 
 - articleId: pio-duties
   section: "7(1)"
@@ -104,7 +104,7 @@
   section: "4(1)(b)"
   text:
     en: "Offices must publish 17 kinds of information unasked, and update them every year."
-    hi: "दफ़्तरों को 17 तरह की सूचना बिना मांगे प्रकाशित करनी और हर साल अपडेट करनी होती है।"
+    hi: "दफ़्तरों को 17 तरह की सूचना बिना माँगे प्रकाशित करनी और हर साल अपडेट करनी होती है।"
 
 - articleId: proactive-disclosure-duties
   section: "4(1)(b)"

@@ -26,13 +26,13 @@
   section: "7(1)"
   text:
     en: "Filing a 48-hour request? Get the time written on your receipt, not just the date."
-    hi: "48 घंटे वाला आवेदन दे रहे हैं? रसीद पर तारीख के साथ समय भी लिखवाएं।"
+    hi: "48 घंटे वाला आवेदन दे रहे हैं? रसीद पर तारीख के साथ समय भी लिखवाएँ।"
 
 - articleId: apio-and-transfer-deadlines
   section: "6(3)"
   text:
     en: "Wrong authority? It must pass your request to the right one within five days."
-    hi: "आवेदन गलत प्राधिकरण में पहुंच गया? उसे पांच दिन में सही जगह भेजना होगा।"
+    hi: "आवेदन गलत प्राधिकरण में पहुँच गया? उसे पाँच दिन में सही जगह भेजना होगा।"
 
 - articleId: apio-and-transfer-deadlines
   section: "6(3)"
@@ -44,7 +44,7 @@
   section: "5(2)"
   text:
     en: "Applying through an Assistant Public Information Officer adds five days."
-    hi: "सहायक लोक सूचना अधिकारी के ज़रिए आवेदन देने पर पांच दिन और जुड़ते हैं।"
+    hi: "सहायक लोक सूचना अधिकारी के ज़रिए आवेदन देने पर पाँच दिन और जुड़ते हैं।"
 
 - articleId: third-party-deadline
   section: "11(3)"
@@ -62,13 +62,13 @@
   section: "11(1)"
   text:
     en: "A notice to a third party must go out within five days of the request arriving."
-    hi: "तृतीय पक्ष को नोटिस आवेदन मिलने के पांच दिन के भीतर देना होता है।"
+    hi: "तृतीय पक्ष को नोटिस आवेदन मिलने के पाँच दिन के भीतर देना होता है।"
 
 - articleId: fee-pause
   section: "7(3)"
   text:
     en: "A fee demand sent in time stops the reply clock until you pay."
-    hi: "अतिरिक्त शुल्क की मांग समय पर भेजी जाए, तो भुगतान तक दिनों की गिनती रुकी रहती है।"
+    hi: "अतिरिक्त शुल्क की माँग समय पर भेजी जाए, तो भुगतान तक दिनों की गिनती रुकी रहती है।"
 
 - articleId: first-appeal-deadlines
   section: "19(1)"
@@ -97,7 +97,7 @@
 - articleId: second-appeal-deadline
   text:
     en: "Central first appeal undecided 45 days after filing? You can go to the Commission."
-    hi: "केंद्र के दफ़्तर में प्रथम अपील किए 45 दिन बीत गए, पर आदेश नहीं आया? अब आयोग जाएं।"
+    hi: "केंद्र के दफ़्तर में प्रथम अपील किए 45 दिन बीत गए, पर आदेश नहीं आया? अब आयोग जाएँ।"
 
 - articleId: counting-days
   text:
@@ -107,4 +107,4 @@
 - articleId: counting-days
   text:
     en: "Sundays and holidays inside the 30 days count like any other day."
-    hi: "30 दिन के बीच पड़ने वाले रविवार और छुट्टियां भी गिनती में आती हैं।"
+    hi: "30 दिन के बीच पड़ने वाले रविवार और छुट्टियाँ भी गिनती में आती हैं।"

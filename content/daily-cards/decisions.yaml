@@ -2,13 +2,13 @@
   section: "8(1)(e)"
   text:
     en: "You may see your own checked answer sheet. Ask while it is still kept."
-    hi: "आप अपनी जांची हुई उत्तर पुस्तिका देख सकते हैं। उसके नष्ट होने से पहले मांग लें।"
+    hi: "आप अपनी जाँची हुई उत्तर पुस्तिका देख सकते हैं। उसके नष्ट होने से पहले माँग लें।"
 
 - articleId: icsi-v-paras-jain
   section: "7"
   text:
     en: "Ask for your answer script under the Act, and you pay RTI fees, not the institute's."
-    hi: "उत्तर पुस्तिका आरटीआई से मांगें, तो संस्थान का नहीं, आरटीआई का शुल्क लगता है।"
+    hi: "उत्तर पुस्तिका आरटीआई से माँगें, तो संस्थान का नहीं, आरटीआई का शुल्क लगता है।"
 
 - articleId: common-cause-v-high-court-of-allahabad
   section: "7(5)"
@@ -71,7 +71,7 @@
   section: "8(1)(d)"
   text:
     en: "Once a tender is decided, you can ask for the papers on which bidders qualified."
-    hi: "टेंडर तय होने के बाद आप वे कागज़ मांग सकते हैं जिनसे बोलीदाता पात्र माने गए।"
+    hi: "टेंडर तय होने के बाद आप वे कागज़ माँग सकते हैं जिनसे बोलीदाता पात्र माने गए।"
 
 - articleId: treesa-irish-v-cpio
   section: "6(2)"

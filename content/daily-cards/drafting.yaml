@@ -6,13 +6,13 @@
 - articleId: first-request
   text:
     en: "Keep a copy of your request and its receipt. An appeal will rest on them."
-    hi: "आवेदन की प्रति और रसीद संभालकर रखें। अपील इन्हीं पर टिकेगी।"
+    hi: "आवेदन की प्रति और रसीद सँभालकर रखें। अपील इन्हीं पर टिकेगी।"
 
 - articleId: ask-for-records
   section: "2(f)"
   text:
     en: "Don't ask \"why?\" Ask for the paper on which the reason is written."
-    hi: "\"क्यों?\" न पूछें। वह कागज़ मांगें जिस पर कारण लिखा है।"
+    hi: "\"क्यों?\" न पूछें। वह कागज़ माँगें जिस पर कारण लिखा है।"
 
 - articleId: what-is-information
   section: "2(f)"
@@ -44,7 +44,7 @@
 - articleId: request-not-grievance
   text:
     en: "Complaint ignored? Ask for the record of the action taken on it."
-    hi: "शिकायत पर सुनवाई नहीं हुई? उस पर हुई कार्रवाई का रिकॉर्ड मांगें।"
+    hi: "शिकायत पर सुनवाई नहीं हुई? उस पर हुई कार्रवाई का रिकॉर्ड माँगें।"
 
 - articleId: application-fee
   text:
@@ -54,7 +54,7 @@
 - articleId: application-fee
   text:
     en: "For a Central office, make the postal order payable to its Accounts Officer."
-    hi: "केंद्र के दफ़्तर के लिए पोस्टल ऑर्डर उसके लेखा अधिकारी के नाम बनवाएं।"
+    hi: "केंद्र के दफ़्तर के लिए पोस्टल ऑर्डर उसके लेखा अधिकारी के नाम बनवाएँ।"
 
 - articleId: application-fee
   text:
@@ -75,28 +75,28 @@
   section: "7(5)"
   text:
     en: "Below the poverty line? Attach your proof and pay no application fee."
-    hi: "गरीबी रेखा से नीचे हैं? प्रमाण लगाएं, आवेदन शुल्क नहीं लगेगा।"
+    hi: "गरीबी रेखा से नीचे हैं? प्रमाण लगाएँ, आवेदन शुल्क नहीं लगेगा।"
 
 - articleId: post-or-portal
   text:
     en: "Posting a request? Save the tracking page that shows the day it was delivered."
-    hi: "आवेदन डाक से भेजा है? पहुंचने की तारीख दिखाने वाला ट्रैकिंग पेज सहेज लें।"
+    hi: "आवेदन डाक से भेजा है? पहुँचने की तारीख दिखाने वाला ट्रैकिंग पेज सहेज लें।"
 
 - articleId: using-rti-online
   text:
     en: "RTI Online is for Central authorities only. Don't use it for a State office."
-    hi: "RTI Online केवल केंद्र के प्राधिकरणों के लिए है। राज्य के दफ़्तर का आवेदन वहां न डालें।"
+    hi: "RTI Online केवल केंद्र के प्राधिकरणों के लिए है। राज्य के दफ़्तर का आवेदन वहाँ न डालें।"
 
 - articleId: using-rti-online
   text:
     en: "RTI Online takes 3,000 characters. Attach a longer request as a PDF."
-    hi: "RTI Online पर 3,000 अक्षर तक लिख सकते हैं। लंबा आवेदन PDF बनाकर लगाएं।"
+    hi: "RTI Online पर 3,000 अक्षर तक लिख सकते हैं। लंबा आवेदन PDF बनाकर लगाएँ।"
 
 - articleId: inspection
   section: "2(j)"
   text:
     en: "Not sure which pages you need? Inspect the file first, then ask for copies."
-    hi: "पता नहीं कौन-से पन्ने चाहिए? पहले फ़ाइल का निरीक्षण करें, फिर प्रतियां मांगें।"
+    hi: "पता नहीं कौन-से पन्ने चाहिए? पहले फ़ाइल का निरीक्षण करें, फिर प्रतियाँ माँगें।"
 
 - articleId: inspection
   text:
@@ -113,19 +113,19 @@
   section: "2(f)"
   text:
     en: "Ask for the file notings. They show how a decision was reached."
-    hi: "फ़ाइल नोटिंग मांगें। उससे पता चलता है कि निर्णय कैसे हुआ।"
+    hi: "फ़ाइल नोटिंग माँगें। उससे पता चलता है कि निर्णय कैसे हुआ।"
 
 - articleId: certified-copies
   section: "2(j)"
   text:
     en: "Need a record as proof? Ask for a certified copy. It is your right."
-    hi: "रिकॉर्ड सबूत के लिए चाहिए? प्रमाणित प्रति मांगें। यह आपका अधिकार है।"
+    hi: "रिकॉर्ड सबूत के लिए चाहिए? प्रमाणित प्रति माँगें। यह आपका अधिकार है।"
 
 - articleId: language-and-format
   section: "6(1)"
   text:
     en: "You may apply in Hindi, English or the official language of the area."
-    hi: "आप हिंदी, अंग्रेज़ी या उस क्षेत्र की राजभाषा में आवेदन कर सकते हैं।"
+    hi: "आप हिन्दी, अंग्रेज़ी या उस क्षेत्र की राजभाषा में आवेदन कर सकते हैं।"
 
 - articleId: section-6
   section: "6(1)"
@@ -137,16 +137,16 @@
   section: "2(j)"
   text:
     en: "If a record is kept on a computer, you can ask for an electronic copy."
-    hi: "रिकॉर्ड कंप्यूटर में रखा है, तो आप उसकी इलेक्ट्रॉनिक प्रति मांग सकते हैं।"
+    hi: "रिकॉर्ड कंप्यूटर में रखा है, तो आप उसकी इलेक्ट्रॉनिक प्रति माँग सकते हैं।"
 
 - articleId: protect-your-privacy
   section: "6(2)"
   text:
     en: "The Act asks for no personal details beyond those needed to contact you."
-    hi: "अधिनियम आपसे संपर्क के लिए ज़रूरी ब्योरे के सिवा कोई निजी जानकारी नहीं मांगता।"
+    hi: "अधिनियम आपसे संपर्क के लिए ज़रूरी ब्योरे के सिवा कोई निजी जानकारी नहीं माँगता।"
 
 - articleId: asking-about-another-person
   section: "8(1)(j)"
   text:
     en: "Asking about someone else? Rules and totals are easier to get than personal files."
-    hi: "किसी और के बारे में पूछना है? निजी फ़ाइल के मुकाबले नियम और आंकड़े आसानी से मिलते हैं।"
+    hi: "किसी और के बारे में पूछना है? निजी फ़ाइल के मुकाबले नियम और आँकड़े आसानी से मिलते हैं।"

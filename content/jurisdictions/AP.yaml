@@ -50,7 +50,7 @@ rules:
   rulesTitle:
     value:
       en: Andhra Pradesh Right to Information (Regulation of Fee and Cost) Rules, 2005
-      hi: आंध्र प्रदेश सूचना का अधिकार (फीस और लागत का विनियमन) नियम, 2005
+      hi: आंध्र प्रदेश सूचना का अधिकार (फ़ीस और लागत का विनियमन) नियम, 2005
     confidence: confirmed
 sources:
   https://scribd.com/document/723941386/rti-rules: [applicationFee, requestForm, identityProof, rulesTitle]

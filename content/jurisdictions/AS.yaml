@@ -33,7 +33,7 @@ rules:
   rulesTitle:
     value:
       en: Assam Right to Information (Regulation of Fee and Cost) Rules, 2005
-      hi: असम सूचना का अधिकार (फीस और लागत का विनियमन) नियम, 2005
+      hi: असम सूचना का अधिकार (फ़ीस और लागत का विनियमन) नियम, 2005
     confidence: confirmed
 sources:
   http://www.assam.gov.in/web/guest/notification-2: [applicationFee, copyFeePerPage, feeModes, requestForm, identityProof, commissionName, rulesTitle]

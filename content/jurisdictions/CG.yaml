@@ -27,7 +27,7 @@ rules:
     confidence: confirmed
     note:
       en: E-stamps are accepted too. Pay a challan under head 0070-60-118.
-      hi: ई-स्टाम्प भी मान्य है। चालान लेखा शीर्ष 0070-60-118 में जमा करें।
+      hi: ई-स्टांप भी मान्य है। चालान लेखा शीर्ष 0070-60-118 में जमा करें।
   requestForm:
     value: null
     confidence: singleSource
@@ -57,7 +57,7 @@ rules:
   rulesTitle:
     value:
       en: Chhattisgarh Right to Information (Regulation of Fee and Cost) Rules, 2005
-      hi: छत्तीसगढ़ सूचना का अधिकार (फीस और लागत का विनियमन) नियम, 2005
+      hi: छत्तीसगढ़ सूचना का अधिकार (फ़ीस और लागत का विनियमन) नियम, 2005
     confidence: confirmed
 sources:
   https://github.com/Komu12ee/rti-rag/blob/e4b84bf1a915/tests/rti-rule-book.pdf: [applicationFee, firstAppealFee, secondAppealFee, copyFeePerPage, feeModes, requestForm, wordLimit, singleSubject, portalUrl, commissionName, commissionUrl, rulesTitle]

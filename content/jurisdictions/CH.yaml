@@ -18,7 +18,7 @@ rules:
     confidence: confirmed
     note:
       en: "This territory’s offices use the national portal: choose “UT of Chandigarh” as the ministry. If the office is not listed, file on paper."
-      hi: "इस केंद्र शासित प्रदेश के कार्यालय राष्ट्रीय पोर्टल पर हैं: मंत्रालय में “UT of Chandigarh” चुनें। कार्यालय सूची में न हो तो कागज़ पर आवेदन करें।"
+      hi: "इस केंद्रशासित प्रदेश के कार्यालय राष्ट्रीय पोर्टल पर हैं: मंत्रालय में “UT of Chandigarh” चुनें। कार्यालय सूची में न हो तो कागज़ पर आवेदन करें।"
 sources:
   https://rtionline.gov.in/guidelines.php?request: [identityProof]
   http://rti4citizens.blogspot.com/2013/01/iacrg-citizens-to-attach-id-proof-with.html: [identityProof]

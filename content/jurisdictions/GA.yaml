@@ -49,7 +49,7 @@ rules:
   rulesTitle:
     value:
       en: Goa Right to Information (Regulation of Fee and Cost) Rules, 2006
-      hi: गोवा सूचना का अधिकार (फीस और लागत का विनियमन) नियम, 2006
+      hi: गोवा सूचना का अधिकार (फ़ीस और लागत का विनियमन) नियम, 2006
     confidence: confirmed
 sources:
   https://www.humanrightsinitiative.org/content/state-level-rti-goa: [applicationFee, copyFeePerPage, feeModes, payee, rulesTitle]

@@ -27,7 +27,7 @@ rules:
     confidence: confirmed
     note:
       en: Revenue stamps, franking and e-stamps are accepted too. Stamps cannot pay for copies.
-      hi: रसीदी टिकट, फ्रैंकिंग और ई-स्टाम्प भी मान्य हैं। प्रतियों का शुल्क स्टाम्प से नहीं दिया जा सकता।
+      hi: रसीदी टिकट, फ़्रैंकिंग और ई-स्टांप भी मान्य हैं। प्रतियों का शुल्क स्टांप से नहीं दिया जा सकता।
   requestForm:
     value:
       en: Form A

@@ -25,7 +25,7 @@ rules:
     confidence: confirmed
     note:
       en: Court-fee stamps and stamp paper are not accepted.
-      hi: कोर्ट फीस स्टाम्प और स्टाम्प पेपर मान्य नहीं हैं।
+      hi: कोर्ट फ़ीस स्टांप और स्टांप पेपर मान्य नहीं हैं।
   payee:
     value:
       en: the Accounts Officer, {authority}

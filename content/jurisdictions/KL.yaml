@@ -27,7 +27,7 @@ rules:
     confidence: confirmed
     note:
       en: The rules do not list postal orders. Only government departments take court-fee stamps and challans.
-      hi: नियमों में पोस्टल ऑर्डर नहीं है। कोर्ट फीस स्टाम्प और चालान केवल सरकारी विभाग लेते हैं।
+      hi: नियमों में पोस्टल ऑर्डर नहीं है। कोर्ट फ़ीस स्टांप और चालान केवल सरकारी विभाग लेते हैं।
   requestForm:
     value: null
     confidence: conflicting
@@ -52,7 +52,7 @@ rules:
   rulesTitle:
     value:
       en: Kerala Right to Information (Regulation of Fee and Cost) Rules, 2006
-      hi: केरल सूचना का अधिकार (फीस और लागत का विनियमन) नियम, 2006
+      hi: केरल सूचना का अधिकार (फ़ीस और लागत का विनियमन) नियम, 2006
     confidence: confirmed
 sources:
   https://irrigation.kerala.gov.in/rti-general: [applicationFee]

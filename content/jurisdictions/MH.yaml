@@ -63,7 +63,7 @@ rules:
     alternatives: [true]
     note:
       en: The 2005 rules ask for none. The 2026 rules, reported stayed, ask for a self-attested photo identity card.
-      hi: 2005 के नियमों में ज़रूरी नहीं। 2026 के नियमों में स्वप्रमाणित फोटो पहचान पत्र माँगा गया है, पर खबरों के अनुसार उन पर रोक है।
+      hi: 2005 के नियमों में ज़रूरी नहीं। 2026 के नियमों में स्वप्रमाणित फ़ोटो पहचान पत्र माँगा गया है, पर खबरों के अनुसार उन पर रोक है।
   portalUrl:
     value: https://rtionline.maharashtra.gov.in/
     confidence: confirmed

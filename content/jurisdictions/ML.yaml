@@ -24,7 +24,7 @@ rules:
   rulesTitle:
     value:
       en: Meghalaya Right to Information Fee Rules, 2005
-      hi: मेघालय सूचना का अधिकार फीस नियम, 2005
+      hi: मेघालय सूचना का अधिकार फ़ीस नियम, 2005
     confidence: singleSource
 sources:
   https://www.humanrightsinitiative.org/programs/ai/rti/india/states/meghalaya.htm: [applicationFee, copyFeePerPage, feeModes, commissionName, rulesTitle]

@@ -42,7 +42,7 @@ rules:
   rulesTitle:
     value:
       en: Madhya Pradesh Right to Information (Fees and Appeal) Rules, 2005
-      hi: मध्य प्रदेश सूचना का अधिकार (फीस और अपील) नियम, 2005
+      hi: मध्य प्रदेश सूचना का अधिकार (फ़ीस और अपील) नियम, 2005
     confidence: confirmed
 sources:
   https://patrika.com/bhopal-news/non-judicial-stamp-is-valid-for-fees-in-rti-state-information-commissi-7705096: [applicationFee, feeModes]

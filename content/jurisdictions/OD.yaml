@@ -12,13 +12,13 @@ rules:
     confidence: confirmed
     note:
       en: Pay by court-fee stamp.
-      hi: कोर्ट फीस स्टाम्प से भुगतान करें।
+      hi: कोर्ट फ़ीस स्टांप से भुगतान करें।
   secondAppealFee:
     value: 25
     confidence: confirmed
     note:
       en: Pay by court-fee stamp.
-      hi: कोर्ट फीस स्टाम्प से भुगतान करें।
+      hi: कोर्ट फ़ीस स्टांप से भुगतान करें।
   copyFeePerPage:
     value: 2
     confidence: confirmed

@@ -55,7 +55,7 @@ rules:
   rulesTitle:
     value:
       en: Sikkim State Right to Information (Regulation of Fee, Cost and Miscellaneous) Rules, 2005
-      hi: सिक्किम राज्य सूचना का अधिकार (फीस, लागत और विविध विषयों का विनियमन) नियम, 2005
+      hi: सिक्किम राज्य सूचना का अधिकार (फ़ीस, लागत और विविध विषयों का विनियमन) नियम, 2005
     confidence: confirmed
 sources:
   https://www.humanrightsinitiative.org/content/state-level-rti-sikkim: [applicationFee, firstAppealFee, secondAppealFee, copyFeePerPage, feeModes, commissionName, rulesTitle]

@@ -57,7 +57,7 @@ rules:
   rulesTitle:
     value:
       en: Tamil Nadu Right to Information (Fees) Rules, 2005
-      hi: तमिलनाडु सूचना का अधिकार (फीस) नियम, 2005
+      hi: तमिलनाडु सूचना का अधिकार (फ़ीस) नियम, 2005
     confidence: confirmed
 sources:
   http://www.tnsic.gov.in/rti_procedure.html: [applicationFee, copyFeePerPage, feeModes, requestForm, wordLimit, singleSubject, identityProof]

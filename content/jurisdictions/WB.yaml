@@ -21,7 +21,7 @@ rules:
     confidence: confirmed
     note:
       en: A court-fee stamp is simplest. A postal order, draft or cheque must name the link bank, followed by “a/c Government of West Bengal, RTI ACT”; ask the office which bank.
-      hi: कोर्ट फीस स्टाम्प सबसे आसान है। पोस्टल ऑर्डर, ड्राफ्ट या चेक पर लिंक बैंक का नाम और उसके बाद “a/c Government of West Bengal, RTI ACT” लिखना होता है; बैंक का नाम कार्यालय से पूछें।
+      hi: कोर्ट फ़ीस स्टांप सबसे आसान है। पोस्टल ऑर्डर, ड्राफ़्ट या चेक पर लिंक बैंक का नाम और उसके बाद “a/c Government of West Bengal, RTI ACT” लिखना होता है; बैंक का नाम कार्यालय से पूछें।
   requestForm:
     value: null
     confidence: confirmed
