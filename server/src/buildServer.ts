@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { registerDeletionPageRoutes } from './account/deletionPageRoutes';
 import { registerAccountRoutes } from './account/routes';
+import { registerAccountStatusRoutes } from './account/statusRoutes';
 import { registerReportRoutes } from './ai/reportRoutes';
 import { registerAiRoutes } from './ai/routes';
 import { requireSession } from './auth/requireSession';
@@ -34,6 +35,7 @@ const REQUEST_TIMEOUT_MS = 180_000;
 const PUBLIC_ROUTES: RouteRegistrar[] = [
   registerStatusRoutes,
   registerSignInRoutes,
+  registerAccountStatusRoutes,
   registerDeletionPageRoutes,
   registerVerificationRoutes,
   registerSearchRoutes,

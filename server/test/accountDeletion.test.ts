@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { DAY_MS } from '../src/time';
 import { EMAIL, setUpBackend } from './support/backend';
 import { createAttempt } from './support/content';
 import { expectError, sendConcurrently } from './support/responses';
@@ -29,6 +30,18 @@ it('deletes everything of one account and nothing of another', async () => {
   expectError(await api.get(`/certificates/${certificate.json().verifyCode}`), 404, 'notFound');
   expect(await backend.dumpDatabase()).not.toMatch(new RegExp(`${user.userId}|${EMAIL}|Asha Devi`));
   expect((await otherUser.get('/progress')).json()).toHaveLength(1);
+});
+
+it('distinguishes a deleted account from an expired token', async () => {
+  const api = await backend.createApi();
+  const [deletedUser, expiredUser] = [await api.signIn(), await api.signIn('ravi@example.org')];
+  await deletedUser.delete('/account');
+  backend.advanceClock(91 * DAY_MS);
+  expectError(await expiredUser.delete('/account'), 401, 'unauthenticated');
+
+  expect((await api.get(`/accounts/${deletedUser.userId}`)).json()).toEqual({ exists: false });
+  expect((await api.get(`/accounts/${expiredUser.userId}`)).json()).toEqual({ exists: true });
+  expectError(await api.get(`/accounts/${EMAIL}`), 400, 'invalidRequest');
 });
 
 it('answers writes that race the deletion with 200 or 401 and keeps none', async () => {

@@ -21,6 +21,7 @@ const progressUpdate = { completedLessonIds: ['lesson-0'], attempt: createAttemp
 const VALID_PARAMETERS = {
   courseId: 'basics',
   verifyCode: '0000-0000-0000',
+  userId: '00000000-0000-4000-8000-000000000000',
   packId: 'decisions',
   articleId: 'decision-1',
   q: 'first appeal',
@@ -44,7 +45,7 @@ const ROUTES = [
   ...['POST /auth/signout', 'DELETE /account', 'GET /account/delete', 'GET /progress'],
   ...['POST /ai/voice', 'POST /ai/photo', 'GET /certificates', 'GET /certificates/{verifyCode}'],
   ...['GET /packs', 'GET /packs/{packId}', 'GET /packs/{packId}/articles/{articleId}'],
-  ...['GET /search', 'GET /health', 'GET /info', 'GET /openapi.json'],
+  ...['GET /accounts/{userId}', 'GET /search', 'GET /health', 'GET /info', 'GET /openapi.json'],
 ];
 
 const encodeBytes = (text) => Buffer.from(text).toString('hex').replace(/../g, '%$&');

@@ -25,6 +25,7 @@ it('requires a token on every route except the public ones', async () => {
     '/info',
     '/auth/request-code',
     '/auth/verify',
+    '/accounts/{userId}',
     '/certificates/{verifyCode}',
     '/search',
     '/packs',

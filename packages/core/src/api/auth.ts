@@ -22,6 +22,9 @@ export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCo
 export const unparsedVerifyRequestSchema = verifyRequestSchema.extend({ code: z.string() });
 export const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 
+/** `GET /accounts/{userId}` */
+export const accountStatusSchema = z.object({ exists: z.boolean() });
+
 export type RequestCodeRequest = z.infer<typeof requestCodeRequestSchema>;
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export type Session = z.infer<typeof sessionSchema>;
