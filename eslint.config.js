@@ -14,7 +14,7 @@ const ONLINE_FILES = [
   'src/*/{account,ai,api,learning,packs}/**',
   'src/config/queryClient.ts',
   'src/hooks/{useApi,guide/useLiveSearch}.ts',
-  'src/stores/{learningSync,learningSyncStore,packStore,sessionApiClient}.ts',
+  'src/stores/{accountDeletion,learningSync,learningSyncStore,packStore,sessionApiClient}.ts',
 ];
 
 const DEVELOPMENT_CODE = {
@@ -31,7 +31,7 @@ const PARENT_DIRECTORIES = {
 };
 const NETWORK_MODULES = {
   regex:
-    '^(@/services|\\.)/api/|^(axios|expo/fetch|@tanstack/react-query)$|/(useApi|sessionApiClient|learningSync(Store)?|packStore)$',
+    '^(@/services|\\.)/api/|^(axios|expo/fetch|@tanstack/react-query)$|/(useApi|sessionApiClient|accountDeletion|learningSync(Store)?|packStore)$',
   message: 'Case data stays on the device: only ONLINE_FILES may reach the network.',
 };
 const CLOCK_READS = {

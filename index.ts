@@ -1,5 +1,9 @@
+// Hermes has no Intl.PluralRules, and i18next needs it to choose Hindi plural forms.
+import 'intl-pluralrules';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 import { openSettings } from 'expo-linking';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
@@ -28,6 +32,7 @@ const services: Services = {
   notifier: createExpoNotifier(),
   deviceSecurity: expoDeviceSecurity,
   DatePicker: NativeDatePicker,
+  loadFonts,
   openSystemSettings: openSettings,
 };
 

@@ -14,8 +14,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test', '<rootDir>/src'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    // Fault injection is slow, and exercises code that both platforms share.
-    testPathIgnorePatterns: platform === 'ios' ? ['<rootDir>/test/faults/'] : [],
+    // Fault injection is slow. writeFaults.test.tsx selects the few flows that differ on iOS.
+    testPathIgnorePatterns: platform === 'ios' ? ['<rootDir>/test/faults/(?!writeFaults)'] : [],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

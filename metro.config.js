@@ -1,3 +1,5 @@
+const { readFileSync } = require('node:fs');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -7,7 +9,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// A release bundle inlines the address, so a cached transform must not outlive a change of it.
+// Metro's cache key covers neither the inlined address nor the Babel settings.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+config.cacheVersion += readFileSync(require.resolve('./babel.config'), 'utf8');
 
 module.exports = config;

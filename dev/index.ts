@@ -10,6 +10,7 @@ import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserDeviceSecurity } from './browser/browserDeviceSecurity';
 import { browserDocumentExporter } from './browser/browserDocumentExporter';
 import { browserFileExchange } from './browser/browserFileExchange';
+import { loadBrowserFonts } from './browser/browserFonts';
 import { browserMediaCache } from './browser/browserMediaCache';
 import { createBrowserNotifier } from './browser/browserNotifier';
 import {
@@ -33,6 +34,7 @@ const services: Services = {
   notifier: createBrowserNotifier(),
   deviceSecurity: browserDeviceSecurity,
   DatePicker: BrowserDatePicker,
+  loadFonts: loadBrowserFonts,
   openSystemSettings: () =>
     Promise.resolve(
       alert(

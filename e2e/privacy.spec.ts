@@ -28,8 +28,7 @@ test('no request holds case data while a signed-in user creates, edits and expor
     await press(page, 'Next');
   }
   await press(page, 'Copy');
-  await press(page, 'PDF');
-  await press(page, /^Share PDF/);
+  await press(page, 'Share PDF');
   expect(await getExportedHtml(page)).toContain(`Postal address ${MARKER}`);
   await press(page, 'Save to Case Desk');
 

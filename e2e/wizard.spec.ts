@@ -101,8 +101,7 @@ for (const { languageName, labels, dates, expectedPhrases, ...input } of S4_VARI
     await enterText(page, letters.applicant.name, input.applicantName);
     await enterText(page, letters.applicant.address, '14 Station Road, Indore 452001');
     await press(page, common.action.next);
-    await press(page, letters.export.pdf);
-    await press(page, new RegExp(letters.export.sharePdfCaption));
+    await press(page, letters.export.sharePdf);
     expect(await getExportedHtml(page)).toContain(input.question);
     await press(page, wizard.finish);
 

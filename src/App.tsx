@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AfterLaunch } from '@/components/app/AfterLaunch';
+import { LaunchCleanup } from '@/components/app/LaunchCleanup';
 import { PreferencesProvider } from '@/components/app/PreferencesProvider';
-import { QueuedToast } from '@/components/app/QueuedToast';
 import { RenderFailure } from '@/components/app/RenderFailure';
+import { RootToastHost } from '@/components/app/RootToastHost';
 import { RuntimeProvider } from '@/components/app/RuntimeProvider';
 import { AppLockGate } from '@/components/appLock/AppLockGate';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/platform/services';
 
@@ -20,10 +21,14 @@ export function App({ services }: { services: Services }): ReactElement {
             <ErrorBoundary FallbackComponent={RenderFailure}>
               <RootNavigator />
             </ErrorBoundary>
-            <ToastHost />
-            <QueuedToast />
+            <AfterLaunch>
+              <RootToastHost />
+            </AfterLaunch>
           </AppLockGate>
         </SafeAreaProvider>
+        <AfterLaunch>
+          <LaunchCleanup />
+        </AfterLaunch>
       </PreferencesProvider>
     </RuntimeProvider>
   );

@@ -1,4 +1,4 @@
-import { RESOURCES } from '@/i18n/i18n';
+import { TRANSLATION_LOADERS } from '@/i18n/i18n';
 
 /** Replaces each string with the sorted names of its placeholders. */
 function getPlaceholders(resource) {
@@ -11,9 +11,11 @@ function getPlaceholders(resource) {
   );
 }
 
-test.each(Object.keys(RESOURCES).filter((language) => language !== 'en'))(
+test.each(Object.keys(TRANSLATION_LOADERS).filter((language) => language !== 'en'))(
   '%s has the same keys and placeholders as English',
-  (language) => {
-    expect(getPlaceholders(RESOURCES[language])).toEqual(getPlaceholders(RESOURCES.en));
+  async (language) => {
+    expect(getPlaceholders(await TRANSLATION_LOADERS[language]())).toEqual(
+      getPlaceholders(await TRANSLATION_LOADERS.en()),
+    );
   },
 );

@@ -24,18 +24,22 @@ startDate:
   example: 2026-04-01
 endDate:
   type: date
+  startBlankId: startDate
+  maxFutureDayCount: 366
   label:
     en: Last date covered
     hi: अवधि की अंतिम तारीख
   example: 2026-09-30
 retirementDate:
   type: date
+  maxFutureDayCount: 731
   label:
     en: Date of retirement
     hi: सेवानिवृत्ति की तारीख
   example: 2026-03-31
 journeyDate:
   type: date
+  maxFutureDayCount: 366
   label:
     en: Date of journey
     hi: यात्रा की तारीख
@@ -52,6 +56,12 @@ transactionDate:
     en: Date of transaction
     hi: लेन-देन की तारीख
   example: 2026-11-12
+birthOrDeathDate:
+  type: date
+  label:
+    en: Date of birth or death
+    hi: जन्म या मृत्यु की तारीख
+  example: 2026-08-03
 eventDate:
   type: date
   label:
@@ -80,7 +90,7 @@ fileNumber:
   type: identifier
   label:
     en: File number
-    hi: फाइल संख्या
+    hi: फ़ाइल संख्या
   example: LK1068432190526
 registrationNumber:
   type: identifier
@@ -226,7 +236,7 @@ firNumber:
   type: identifier
   label:
     en: FIR number and year
-    hi: एफआईआर संख्या और वर्ष
+    hi: एफ़आईआर संख्या और वर्ष
   example: 214/2026
 challanNumber:
   type: identifier
@@ -256,7 +266,7 @@ voterNumber:
   type: identifier
   label:
     en: Voter card (EPIC) or form reference number
-    hi: मतदाता पहचान पत्र (EPIC) या फॉर्म की संदर्भ संख्या
+    hi: मतदाता पहचान पत्र (EPIC) या फ़ॉर्म की संदर्भ संख्या
   example: ABC1234567
 flightNumber:
   type: identifier
@@ -426,15 +436,15 @@ certificateName:
   type: text
   label:
     en: Certificate
-    hi: प्रमाण पत्र
+    hi: प्रमाणपत्र
   example:
     en: income certificate
-    hi: आय प्रमाण पत्र
+    hi: आय प्रमाणपत्र
 personName:
   type: text
   label:
     en: Name on the certificate
-    hi: प्रमाण पत्र पर दर्ज नाम
+    hi: प्रमाणपत्र पर दर्ज नाम
   example:
     en: Asha Devi
     hi: आशा देवी
@@ -445,7 +455,7 @@ cropSeason:
     hi: फसल और मौसम
   example:
     en: paddy, kharif 2026
-    hi: धान, खरीफ 2026
+    hi: धान, खरीफ़ 2026
 schemeName:
   type: text
   label:

@@ -1,6 +1,6 @@
 documents:
   en: Identity and certificates
-  hi: पहचान और प्रमाण पत्र
+  hi: पहचान और प्रमाणपत्र
 work:
   en: Work and pensions
   hi: नौकरी और पेंशन

@@ -1,4 +1,4 @@
-import { clear, createStore, del, delMany, entries, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, entries, get, keys, set, setMany } from 'idb-keyval';
 
 import type { FileStore, KeyValueStore, SecretStore } from '@/services/platform/services';
 
@@ -16,6 +16,11 @@ export const browserKeyValueStore: KeyValueStore = {
   },
   getAllKeys: () => keys<string>(records),
   setItem: (key, value) => set(key, value, records),
+  multiSet: (newEntries) =>
+    setMany(
+      newEntries.map((entry) => [...entry]),
+      records,
+    ),
   removeItem: (key) => del(key, records),
   multiRemove: (removedKeys) => delMany([...removedKeys], records),
 };

@@ -1,9 +1,12 @@
 /// <reference types="expo/types/metro-require" />
 
+import { TRANSLATION_LOADERS } from '@/i18n/i18n';
+
 async function prefetchChunks(): Promise<void> {
   const content = require.context('../../content/dist', true, /^\.\/(?!packs\/).*\.json$/, 'lazy');
   await Promise.all([
     import('@/screens'),
+    ...Object.values(TRANSLATION_LOADERS).map((loadTranslations) => loadTranslations()),
     ...content.keys().map((key) => content<Promise<unknown>>(key)),
     import('@arzi/core/wording/checkWording'),
   ]);

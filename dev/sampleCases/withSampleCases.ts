@@ -1,7 +1,8 @@
 import { toCalendarDate } from '@arzi/core/dates/calendarDate';
 
 import type { KeyValueStore } from '@/services/platform/services';
-import { getCaseKey, writeCase } from '@/services/storage/caseRepository';
+import { getCaseKey, writeCases } from '@/services/storage/caseRepository';
+import { throwFirstError } from '@/stores/caseStore';
 
 import { createShowcaseCases, generateCases } from './generateCases';
 
@@ -14,11 +15,11 @@ async function storeSampleCases(keyValueStore: KeyValueStore, caseCount: number)
       ? generateCases(Math.min(caseCount, MAX_CASE_COUNT), today)
       : createShowcaseCases(today);
   const storedKeys = new Set(await keyValueStore.getAllKeys());
-  await Promise.all(
-    records
-      .filter(({ id }) => !storedKeys.has(getCaseKey(id)))
-      .map((record) => writeCase(keyValueStore, record)),
+  const errors = await writeCases(
+    keyValueStore,
+    records.filter(({ id }) => !storedKeys.has(getCaseKey(id))).map((record) => ({ record })),
   );
+  throwFirstError(errors);
 }
 
 /** With `?samples` or `?samples=COUNT` in the address, adds sample cases before the app lists its keys. */

@@ -1,18 +1,18 @@
 import { MAX_BAR_FONT_SCALE } from '../../src/constants/theme';
 
 const MAX_LENGTH_IN_PIXELS = 60;
-/** A title bar, or the tab bar with its More button. */
-const BAR_SELECTOR =
-  ':is([role=banner], :has(> [role=tablist]:first-child + [role=button]:last-child))';
+const TAB_BAR_SELECTOR = ':has(> [role=tablist]:first-child + [role=button]) > [role]';
+const COLLAPSED_TITLE_SELECTOR = '[role=banner] [aria-hidden]';
+const BODY_FONT_SIZE = 14;
+/** The sizes that `getMaxFontScale` limits. */
+const HEADING_FONT_SIZES = [20, 28];
 
-function buildScalingRules(scope, scale) {
-  return Array.from({ length: MAX_LENGTH_IN_PIXELS }, (_, length) =>
-    ['font-size', 'line-height'].map(
-      (property) =>
-        `${scope} [style*="${property}: ${length}px"]:not([style*=ionicons]) { ${property}: ${length * scale}px !important }`,
-    ),
-  ).flat();
-}
+const SCALING_RULES = Array.from({ length: MAX_LENGTH_IN_PIXELS }, (_, length) =>
+  ['font-size', 'line-height'].map(
+    (property) =>
+      `[style*="${property}: ${length}px"]:not([style*=Ionicons]) { ${property}: calc(${length}px * var(--scale)) !important }`,
+  ),
+).flat();
 
 /**
  * Imitates a phone's text size setting, from the next page load. react-native-web reports a constant
@@ -20,8 +20,14 @@ function buildScalingRules(scope, scale) {
  */
 export async function emulateFontScale(page, scale) {
   const rules = [
-    ...buildScalingRules('', scale),
-    ...buildScalingRules(BAR_SELECTOR, Math.min(scale, MAX_BAR_FONT_SCALE)),
+    ...SCALING_RULES,
+    `:root { --scale: ${scale} }`,
+    `${TAB_BAR_SELECTOR} { --scale: ${Math.min(scale, MAX_BAR_FONT_SCALE)} }`,
+    `${COLLAPSED_TITLE_SELECTOR} { --scale: 1 }`,
+    ...HEADING_FONT_SIZES.map(
+      (size) =>
+        `[style*="font-size: ${size}px"] { --scale: ${1 + ((scale - 1) * BODY_FONT_SIZE) / size} }`,
+    ),
   ];
   await page.addInitScript((css) => {
     const sheet = new CSSStyleSheet();

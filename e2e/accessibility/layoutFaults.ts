@@ -4,7 +4,7 @@ export function listLayoutFaults(minTargetSize) {
     'input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]';
   const TOLERANCE = 1;
   const MIN_SCROLLER_HEIGHT = 180;
-  /** A longer word, such as an address on the web, may break anywhere. */
+  /** A longer word, such as a URL or an email address, may break anywhere. */
   const MAX_UNBROKEN_WORD_LENGTH = 14;
 
   const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
@@ -42,7 +42,7 @@ export function listLayoutFaults(minTargetSize) {
 
   function hasBrokenWord(textNode) {
     const range = document.createRange();
-    return [...textNode.data.matchAll(/[\p{L}\p{M}\p{N}.]+/gu)].some(({ 0: word, index }) => {
+    return [...textNode.data.matchAll(/[\p{L}\p{M}\p{N}.@]+/gu)].some(({ 0: word, index }) => {
       if (word.length > MAX_UNBROKEN_WORD_LENGTH) return false;
       range.setStart(textNode, index);
       range.setEnd(textNode, index + word.length);

@@ -10,6 +10,7 @@ import {
   OTHER_COURSE,
 } from '../../test/fixtures/learning';
 import { buildIncomingCase, OFFICE_RECORD } from '../../test/fixtures/officerData';
+import { buildCase } from '../../test/fixtures/storedData';
 
 const TODAY = '2026-07-10';
 const TIMESTAMP = '2026-07-01T06:00:00.000Z';
@@ -92,4 +93,27 @@ export const STORED_DATA = {
       })),
     },
   },
+};
+
+/** The `openApp` options for `TASK_VIEWS`. The first case conflicts with the backup fixture's. */
+export const TASK_DATA = {
+  now: `${TODAY}T10:00`,
+  cases: [
+    buildCase({ events: [{ type: 'received', date: '2026-07-01' }] }),
+    buildCase({
+      id: 'returned',
+      events: [
+        { type: 'received', date: '2026-06-01' },
+        { type: 'replied', date: '2026-06-20', outcome: 'returned' },
+      ],
+    }),
+    buildCase({
+      id: 'blanks',
+      draft: {
+        step: 2,
+        questions: [{ id: 'question', text: 'Provide the work order for [[name of the road]].' }],
+      },
+    }),
+  ],
+  records: buildLearningRecords(buildAttemptedRecord(8)),
 };

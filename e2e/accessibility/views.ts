@@ -1,8 +1,9 @@
 import { COURSE, OTHER_COURSE } from '../../test/fixtures/learning';
 import { pickFile } from '../support/files';
+import { buildFile, pressControl, pressLastButton, waitForAlert } from './steps';
 
 async function attachPdf(page, t) {
-  const file = { name: 'reply.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
+  const file = buildFile('reply.pdf', '%PDF-1.7', 'application/pdf');
   await pickFile(page, t('attachments:source.pdf'), file);
   await page.getByText(file.name).click();
 }
@@ -17,14 +18,9 @@ function enterDate(page) {
   return page.locator('input[type=date]').first().fill('2026-06-20');
 }
 
-/** The last button is the main action of a screen with a footer, or the last row of a sheet. */
-function pressLastButton(page) {
-  return page.getByRole('button').last().click();
-}
-
 /**
- * Each row is a route's name, a link to it, and steps that lead to further views. A step is the
- * translation key of a button, or a function. The view after the link and after each step is audited.
+ * Each row is a route's name, a link to it, and steps that lead to further views.
+ * The view after the link and after each step is audited.
  */
 export const VIEWS = [
   ['Home', ''],
@@ -43,31 +39,34 @@ export const VIEWS = [
   ['Restore', 'restore'],
 
   ['ArticleList', 'topic/appeals'],
+  ['ArticleList', 'topic/decisions'],
   ['Article', 'article/first-appeal'],
   ['Article', 'article/reply-deadline'],
   ['JurisdictionList', 'rules'],
   ['Jurisdiction', 'rules/MH'],
   ['Search', 'search', searchGuide],
-  ['Bookmarks', 'bookmarks'],
   ['DeadlineCalculator', 'calculator', enterDate],
   ['CalculatedCase', 'calculator/case?stage=request&received=2026-06-20'],
 
   ['DraftWizard', 'draft/step1', 'drafting:reuse.open'],
   ['DraftWizard', 'draft/step2', 'drafting:template.browse', pressLastButton, pressLastButton],
+  ['DraftWizard', 'draft/step2', pressControl('wizard:questions.remove', { number: 1 })],
   ['DraftWizard', 'draft/step3'],
-  ['DraftWizard', 'draft/step4'],
+  ['DraftWizard', 'draft/step4', 'drafting:portal.fits'],
   ['CaseFilter', 'case-filter'],
   ['Agenda', 'agenda'],
   ['CaseEditor', 'case-editor', pressLastButton],
   ['CaseDetail', 'case/overdue', 'cases:detail.menu', 'cases:delete.action'],
   ['CaseDetail', 'case/waiting', 'deadlines:editor.open'],
   ['CaseDetail', 'case/commission?tab=letters'],
-  ['CaseDetail', 'case/replied?tab=notes'],
+  ['CaseDetail', 'case/replied?tab=notes', 'cases:notes.delete'],
   ['CaseDetail', 'case/appealed?tab=reminders'],
+  ['CaseDetail', 'case/closed', 'cases:reopen.action'],
   ['CaseDetail', 'case/incoming'],
   ['CaseDetail', 'case/deleted'],
   ['EventEditor', 'case/overdue/event'],
   ['EventEditor', 'case/overdue/event?type=replied'],
+  ['EventEditor', 'case/replied/event?eventId=event-1', 'events:remove.open'],
   ['NoteEditor', 'case/overdue/note/note-0'],
   ['SplitRequest', 'case/overdue/split'],
   ['RequestParts', 'parts/transferred'],
@@ -80,18 +79,26 @@ export const VIEWS = [
     'case/closed',
     'attachments:add',
     attachPdf,
-    'attachments:editor.header',
+    'attachments:delete.action',
+    ['common:action.cancel', 'attachments:editor.header'],
   ],
 
   ['AppealStart', 'appeals'],
-  ['FirstAppeal', 'first-appeal/replied', 'appeals:outcomes.unmarked'],
+  [
+    'FirstAppeal',
+    'first-appeal/replied',
+    'appeals:outcomes.unmarked',
+    pressControl('appeals:outcomes.refused.label', { role: 'radio' }),
+  ],
   ['SecondAppeal', 'second-appeal/appealed'],
   ['Complaint', 'complaint/overdue'],
   ['NonCompliance', 'non-compliance/ordered'],
   ['FeeCheck', 'fee-check/feeDue'],
   ['Letter', 'letters/overdue/firstAppeal'],
+  ['Letter', 'letters/appealed/secondAppeal', 'letters:export.sharePdf'],
   ['LetterEditor', 'letters/overdue/firstAppeal/edit'],
   ['OfficerLetter', 'officer-letter/incoming/reply'],
+  ['OfficerLetter', 'officer-letter/incoming/refusal', 'officer:decision.exemption'],
   ['OfficerLetter', 'officer-letter/incoming/feeNotice'],
   ['LetterDispatch', 'officer-letter/incoming/transfer/dispatch'],
   ['Register', 'register'],
@@ -112,6 +119,8 @@ export const VIEWS = [
   ['AiTool', 'ai/translate', 'ai:consent.allow', pressLastButton],
   ['AiTool', 'ai/voice', 'ai:consent.allow'],
   ['AiTool', 'ai/photo', 'ai:consent.allow'],
+  // Last, because its toast would cover the controls of the next view.
+  ['Bookmarks', 'bookmarks', [pressLastButton, waitForAlert('common:action.undo')]],
 ];
 
 /** The views of a fresh install, after onboarding. */

@@ -23,8 +23,18 @@ export async function openApp(page, { path = '', now = '2026-04-19T10:00', ...st
   await page.getByRole('button').first().waitFor();
 }
 
+/**
+ * Runs in the page. NetInfo listens only to `navigator.connection`, on which emulated offline mode
+ * fires no event if the browser's estimate of the round-trip time is already 0.
+ */
+function forwardConnectionEvents() {
+  for (const eventName of ['online', 'offline'])
+    addEventListener(eventName, () => navigator['connection'].dispatchEvent(new Event('change')));
+}
+
 export async function goOffline(page) {
   await page.locator('html[data-prefetched]').waitFor();
+  await page.evaluate(forwardConnectionEvents);
   await page.context().setOffline(true);
 }
 

@@ -111,5 +111,5 @@ export const TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 62;
 export const TAB_BAR_INSET = 14;
 export const FLOATING_SHADOW = '0 6px 16px rgba(0, 0, 0, 0.22)';
-/** Text in a title bar and in the tab bar grows no further, as in the system's own bars. */
+/** Above this font scale, titles and tab labels appear at full size outside their bars. */
 export const MAX_BAR_FONT_SCALE = 1.3;

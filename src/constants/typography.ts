@@ -1,12 +1,13 @@
 import type { Localized } from '@arzi/core/language';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
 import type { TextStyle } from 'react-native';
+
+import Inter_400Regular from '../../assets/fonts/Inter_400Regular.ttf';
+import Inter_500Medium from '../../assets/fonts/Inter_500Medium.ttf';
+import Inter_700Bold from '../../assets/fonts/Inter_700Bold.ttf';
+import Inter_800ExtraBold from '../../assets/fonts/Inter_800ExtraBold.ttf';
+import Ionicons from '../../assets/fonts/Ionicons.ttf';
 
 export const FONT_ASSETS = {
   Inter_400Regular,
@@ -15,7 +16,7 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
   NotoSansDevanagari_400Regular,
   NotoSansDevanagari_700Bold,
-  ...Ionicons.font,
+  Ionicons,
 };
 
 type FontWeight = 400 | 500 | 700 | 800;
@@ -81,4 +82,13 @@ export function getTextStyle(variant: TextVariant, script: Script): TextStyle {
     lineHeight: Math.round(metrics.fontSize * (metrics.fontSize >= 20 ? 1.5 : 1.6)),
     letterSpacing: 0,
   };
+}
+
+/**
+ * The limit of the font scale for a large heading. It grows by as many points as body text does,
+ * so that a long word still fits a line.
+ */
+export function getMaxFontScale(variant: TextVariant, fontScale: number): number | undefined {
+  if (fontScale <= 1 || (variant !== 'display' && variant !== 'headline')) return undefined;
+  return 1 + ((fontScale - 1) * TYPE_SCALE.body.fontSize) / TYPE_SCALE[variant].fontSize;
 }

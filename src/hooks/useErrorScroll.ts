@@ -1,5 +1,5 @@
 import { createContext, type RefObject, useEffect, useRef, useState } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 /** An error sits under its field, so this much of the content above it is shown too. */
 const FIELD_CLEARANCE = 200;
@@ -10,6 +10,7 @@ export const ErrorViewsContext = createContext<Set<View> | null>(null);
 export interface ErrorScopeProps {
   contentRef: RefObject<View | null>;
   errorViews: Set<View>;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
 export interface ErrorScroll {
@@ -28,6 +29,8 @@ function measureTop(view: View, content: View): Promise<number> {
 export function useErrorScroll(): ErrorScroll {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  // The scope's offset in the scrolling content, where a large title may precede it.
+  const scopeTopRef = useRef(0);
   const [errorViews] = useState(() => new Set<View>());
   const [requestCount, setRequestCount] = useState(0);
 
@@ -35,13 +38,19 @@ export function useErrorScroll(): ErrorScroll {
     const content = contentRef.current;
     if (requestCount === 0 || errorViews.size === 0 || !content) return;
     void Promise.all([...errorViews].map((view) => measureTop(view, content))).then((tops) =>
-      scrollRef.current?.scrollTo({ y: Math.max(Math.min(...tops) - FIELD_CLEARANCE, 0) }),
+      scrollRef.current?.scrollTo({
+        y: Math.max(scopeTopRef.current + Math.min(...tops) - FIELD_CLEARANCE, 0),
+      }),
     );
   }, [requestCount, errorViews]);
 
   return {
     scrollRef,
-    scopeProps: { contentRef, errorViews },
+    scopeProps: {
+      contentRef,
+      errorViews,
+      onLayout: (event) => (scopeTopRef.current = event.nativeEvent.layout.y),
+    },
     scrollToFirstError: () => setRequestCount((count) => count + 1),
   };
 }

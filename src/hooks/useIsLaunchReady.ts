@@ -1,27 +1,47 @@
-import { useFonts } from 'expo-font';
-import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FONT_ASSETS } from '@/constants/typography';
+import { TRANSLATION_LOADERS } from '@/i18n/i18n';
 import { DAILY_CARD_LOADERS } from '@/services/content/dailyCards';
+import { createAppLockSettingsStore } from '@/stores/appLockSettingsStore';
 import { createCaseStore } from '@/stores/caseStore';
 import { createProfileStore } from '@/stores/profileStore';
+import type { LoadStatus } from '@/stores/recordStore';
+import type { StoreRegistry } from '@/stores/storeRegistry';
+import { waitForUpdate } from '@/stores/waitForUpdate';
 
-import { useLazyValue } from './useLazyValue';
+import { preloadValue } from './useLazyValue';
 import { useAppStore } from './useStores';
 
-/** True from the moment that all of Home's data has loaded or failed, so that Home renders once. */
+/** Resolves after a failed load too. */
+async function waitUntilLoaded(store: StoreApi<{ status: LoadStatus }>): Promise<void> {
+  if (store.getState().status !== 'loading') return;
+  await waitForUpdate(store, ({ status }) => status !== 'loading');
+}
+
+async function loadLocalizedText(registry: StoreRegistry): Promise<void> {
+  const profileStore = registry.resolve(createProfileStore);
+  await waitUntilLoaded(profileStore);
+  const { language } = profileStore.getState().value;
+  await Promise.all([
+    preloadValue(TRANSLATION_LOADERS[language]),
+    preloadValue(DAILY_CARD_LOADERS[language]),
+  ]);
+}
+
+/** Text falls back to the system font if a font fails. The screens report a failed read. */
+function createLaunchStore(registry: StoreRegistry): StoreApi<{ isReady: boolean }> {
+  const store = createStore(() => ({ isReady: false }));
+  void Promise.allSettled([
+    registry.services.loadFonts(FONT_ASSETS),
+    loadLocalizedText(registry),
+    waitUntilLoaded(registry.resolve(createAppLockSettingsStore)),
+    waitUntilLoaded(registry.resolve(createCaseStore)),
+  ]).then(() => store.setState({ isReady: true }));
+  return store;
+}
+
+/** True once all of Home's data has loaded or failed, so that Home renders once. */
 export function useIsLaunchReady(): boolean {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const areCasesLoading = useAppStore(createCaseStore, ({ status }) => status === 'loading');
-  const language = useAppStore(createProfileStore, ({ status, value }) =>
-    status === 'loading' ? undefined : value.language,
-  );
-  const dailyCards = useLazyValue(language && DAILY_CARD_LOADERS[language]);
-  const isLoading =
-    areCasesLoading ||
-    !(areFontsLoaded || fontError) ||
-    !(dailyCards.value ?? dailyCards.hasFailed);
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && !isLoading) setIsReady(true);
-  return isReady;
+  return useAppStore(createLaunchStore, ({ isReady }) => isReady);
 }

@@ -1,37 +1,27 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro defers only named imports. */
-import { type Language, type Localized } from '@arzi/core/language';
+import type { Language, Localized } from '@arzi/core/language';
 import { createInstance, type i18n } from 'i18next';
 
 import type * as en from './locales/en';
-import type * as hi from './locales/hi';
 
-// Hermes has no Intl.PluralRules, and i18next needs it to choose Hindi plural forms.
-if (!('PluralRules' in Intl)) require('intl-pluralrules');
-
-/**
- * English defines the keys, so a key that another language lacks is a type error. A language is
- * evaluated on first use.
- */
-export const RESOURCES: Localized<typeof en> = {
-  get en() {
-    return require('./locales/en') as typeof en;
-  },
-  get hi() {
-    return require('./locales/hi') as typeof hi;
-  },
-};
+/** English defines the keys, so a key that another language lacks is a type error. */
+type Translations = typeof en;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: Translations;
   }
 }
 
-export function createI18n(language: Language): i18n {
+export const TRANSLATION_LOADERS: Localized<() => Promise<Translations>> = {
+  en: () => import('./locales/en'),
+  hi: () => import('./locales/hi'),
+};
+
+export function createI18n(language: Language, translations: Translations): i18n {
   const instance = createInstance();
   void instance.init({
-    resources: { [language]: RESOURCES[language] },
+    resources: { [language]: translations },
     lng: language,
     fallbackLng: false,
     defaultNS: 'common',

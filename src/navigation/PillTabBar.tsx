@@ -1,36 +1,55 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { FLOATING_SHADOW, RADII, SPACING, TAB_BAR_HEIGHT, TAB_BAR_INSET } from '@/constants/theme';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import {
+  FLOATING_SHADOW,
+  MAX_BAR_FONT_SCALE,
+  RADII,
+  SPACING,
+  TAB_BAR_HEIGHT,
+  TAB_BAR_INSET,
+} from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { createStylesHook } from '@/hooks/useTheme';
 
 import type { TabParamList } from './routes/tabs';
 
-const TAB_ICONS = { Home: 'home', Topics: 'grid', Cases: 'folder-open', Learn: 'school' } as const;
+const TAB_ICONS = {
+  Home: { active: 'home', inactive: 'home-outline' },
+  Topics: { active: 'grid', inactive: 'grid-outline' },
+  Cases: { active: 'folder-open', inactive: 'folder-open-outline' },
+  Learn: { active: 'school', inactive: 'school-outline' },
+} as const;
 
-function TabLabel({
-  label,
-  icon,
-  isBright,
-}: {
+interface TabButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon: IconName;
-  isBright: boolean;
-}): ReactElement {
-  const color = isBright ? 'onTabBar' : 'onTabBarMuted';
+  /** Called with `label` while the button is held, and with undefined on release. */
+  onHoldChange: (label: string | undefined) => void;
+}
+
+function TabButton({ label, icon, onHoldChange, ...buttonProps }: TabButtonProps): ReactElement {
+  const color = buttonProps['aria-selected'] === false ? 'onTabBarMuted' : 'onTabBar';
   return (
-    <>
+    <Touchable
+      {...buttonProps}
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPressIn={() => onHoldChange(label)}
+      onPressOut={() => onHoldChange(undefined)}
+    >
       <Icon name={icon} size={22} color={color} />
-      <AppText variant="tab" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="tab" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </AppText>
-    </>
+    </Touchable>
   );
 }
 
@@ -38,6 +57,14 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const { offset } = useTabBarLayout();
+  // iOS shows the held label in its large content viewer, which Android lacks.
+  const hasTooltip = useHasLargeText() && Platform.OS !== 'ios';
+  const [tooltipLabel, setTooltipLabel] = useState<string>();
+
+  function showTooltip(label: string | undefined): void {
+    setTooltipLabel(hasTooltip ? label : undefined);
+  }
+
   return (
     <View style={[styles.bar, { bottom: offset }]}>
       <View role="tablist" style={[styles.pill, styles.tabs]}>
@@ -45,33 +72,36 @@ export function PillTabBar({ state, navigation }: BottomTabBarProps): ReactEleme
           const name = route.name as keyof TabParamList;
           const isActive = index === state.index;
           return (
-            <Touchable
+            <TabButton
               key={route.key}
               role="tab"
-              aria-label={t(`tab.${name}`)}
+              icon={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
+              label={t(`tab.${name}`)}
               aria-selected={isActive}
               style={styles.tab}
               onPress={() => {
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
-            >
-              <TabLabel
-                label={t(`tab.${name}`)}
-                icon={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                isBright={isActive}
-              />
-            </Touchable>
+              onHoldChange={showTooltip}
+            />
           );
         })}
       </View>
-      <Touchable
-        aria-label={t('tab.More')}
+      <TabButton
+        icon="menu"
+        label={t('tab.More')}
         onPress={() => navigation.navigate('More')}
         style={[styles.pill, styles.more]}
-      >
-        <TabLabel label={t('tab.More')} icon="menu" isBright />
-      </Touchable>
+        onHoldChange={showTooltip}
+      />
+      {tooltipLabel ? (
+        <View aria-hidden style={styles.tooltip}>
+          <AppText variant="title" color="onTabBar" align="center">
+            {tooltipLabel}
+          </AppText>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -92,5 +122,16 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: SPACING.sm },
   tab: { flex: 1, alignItems: 'center' },
+  tooltip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: TAB_BAR_HEIGHT + SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.tabBar,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+  },
   more: { width: TAB_BAR_HEIGHT, alignItems: 'center' },
 }));

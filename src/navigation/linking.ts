@@ -1,4 +1,8 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 
 import { type RootParamList, STACK_ROUTES } from './routes';
 import { TAB_ROUTES } from './routes/tabs';
@@ -10,6 +14,9 @@ function getPaths(routes: RouteTable<ParamListBase>): Record<string, string> {
 
 export const LINKING: LinkingOptions<RootParamList> = {
   prefixes: ['arzi://'],
+  // Matching a path first compiles the pattern of every route, which a launch to Home can skip.
+  getStateFromPath: (path, config) =>
+    path === '/' ? { routes: [{ name: 'Tabs' }] } : getStateFromPath(path, config),
   config: {
     // Puts the tabs under a linked screen, so that going back stays in the app.
     initialRouteName: 'Tabs',

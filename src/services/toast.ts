@@ -11,10 +11,15 @@ export interface ToastProps {
 let deferral: { lastToast?: Parameters<typeof showToast> } | undefined;
 let queuedToast: Parameters<typeof showToast> | undefined;
 let visibleToast: ToastShowParams | undefined;
+let hasRootHost = false;
 
 export function showToast(type: ToastType, message: string, action?: ToastProps['action']): void {
   if (deferral) {
     deferral.lastToast = [type, message, action];
+    return;
+  }
+  if (!hasRootHost) {
+    queueToast(type, message, action);
     return;
   }
   const visibilityTime = action || type === 'error' ? 7000 : 4000;
@@ -53,12 +58,17 @@ export function deferToasts(): () => void {
   };
 }
 
-/** For use while the interface restarts, which would unmount a toast shown at once. */
+/** Keeps a toast for the next root host, as when a restart of the interface will unmount this one. */
 export function queueToast(...toast: Parameters<typeof showToast>): void {
   queuedToast = toast;
 }
 
-export function showQueuedToast(): void {
+/** An effect for the root `ToastHost`. It shows the queued toast. */
+export function registerRootToastHost(): () => void {
+  hasRootHost = true;
   if (queuedToast) showToast(...queuedToast);
   queuedToast = undefined;
+  return () => {
+    hasRootHost = false;
+  };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createRecordStore, type RecordState } from './recordStore';

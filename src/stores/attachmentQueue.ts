@@ -27,5 +27,6 @@ export function createAttachmentQueue(registry: StoreRegistry): AttachmentQueue 
   caseStore.subscribe(({ status, cases }, previous) => {
     if (status !== previous.status || cases.size < previous.cases.size) void enqueueSweep();
   });
+  void enqueueSweep();
   return { runExclusive: (operation) => queue.runExclusive(operation).finally(enqueueSweep) };
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StoreRegistry } from './storeRegistry';
+import { waitForUpdate } from './waitForUpdate';
 
 type ConnectionStore = StoreApi<{ isOnline: boolean }>;
 
@@ -13,11 +14,5 @@ export function createConnectionStore({ services }: StoreRegistry): ConnectionSt
 
 /** Resolves on the next change to online. */
 export function waitForReconnection(store: ConnectionStore): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(({ isOnline }) => {
-      if (!isOnline) return;
-      unsubscribe();
-      resolve();
-    });
-  });
+  return waitForUpdate(store, ({ isOnline }) => isOnline);
 }

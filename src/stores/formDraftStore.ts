@@ -1,4 +1,3 @@
-import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -9,7 +8,7 @@ const formDraftSchema = z.object({
   formName: z.string(),
   /** Absent in a form that creates a case. */
   caseId: z.string().optional(),
-  /** The id of the case or event that Save creates. */
+  /** The id of the case, event or reminder that Save creates. */
   createdId: z.string().optional(),
   values: z.record(z.string(), z.unknown()),
 });
@@ -19,15 +18,6 @@ export type FormDraftKey = Omit<FormDraft, 'values'>;
 
 interface FormDrafts {
   drafts: FormDraft[];
-}
-
-/** A draft outlives its Save if the process is killed, or a write fails, before its removal. */
-export function isDraftSaved(
-  { caseId = '', createdId }: FormDraft,
-  cases: ReadonlyMap<string, CaseRecord>,
-): boolean {
-  if (createdId === undefined) return false;
-  return cases.has(createdId) || !!cases.get(caseId)?.events.some(({ id }) => id === createdId);
 }
 
 /** Returns `stored` itself when nothing matches, so that the store skips the write. */

@@ -63,10 +63,16 @@ export function createNotificationStore(registry: StoreRegistry): StoreApi<Notif
     startReconciling(currentWording) {
       wording = currentWording;
       const unsubscribeFromCases = caseStore.subscribe((state, previous) => {
+        if (state.bulkWriteCount > 0) return;
+        const hasBulkWriteEnded = previous.bulkWriteCount > 0;
         const hasReloaded =
           state.status !== previous.status || state.unreadableCases !== previous.unreadableCases;
         const now = toLocalDateTime(new Date());
-        if (hasReloaded || affectsNotifications(previous.cases, state.cases, now)) {
+        if (
+          hasReloaded ||
+          hasBulkWriteEnded ||
+          affectsNotifications(previous.cases, state.cases, now)
+        ) {
           void enqueueReconcile();
         }
       });

@@ -1,14 +1,15 @@
 import { type CaseRecord, caseSchema } from '@arzi/core/cases/caseSchema';
 import { EMPTY_OFFICE, officeSchema } from '@arzi/core/letters/officer/officerSchema';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createRecordStore, type RecordState } from './recordStore';
 import type { StoreRegistry } from './storeRegistry';
 
-const rememberedOfficeSchema = caseSchema
-  .pick({ authorityName: true, level: true, stateCode: true })
-  .extend({ officeAddress: z.string(), details: officeSchema });
+const rememberedOfficeSchema = z.extend(
+  z.pick(caseSchema, { authorityName: true, level: true, stateCode: true }),
+  { officeAddress: z.string(), details: officeSchema },
+);
 
 export type RememberedOffice = z.infer<typeof rememberedOfficeSchema>;
 

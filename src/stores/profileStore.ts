@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, isLanguage, type Language, LANGUAGES } from '@arzi/core/language';
 import { getLocales } from 'expo-localization';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { RecordFormat } from '@/services/storage/recordRepository';
@@ -16,7 +16,7 @@ const profileSchema = z.object({
   language: z.enum(LANGUAGES),
   theme: z.enum(THEME_PREFERENCES),
   /** Absent until onboarding is complete. */
-  disclaimerAcceptedAt: z.iso.datetime().optional(),
+  disclaimerAcceptedAt: z.optional(z.iso.datetime()),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -21,6 +21,8 @@ export interface SessionState {
   endSession: () => Promise<void>;
   /** Ends the session of `invalidToken` even if storage fails. Has no effect on a later session. */
   invalidateToken: (invalidToken: string | undefined) => Promise<void>;
+  /** Ends any session of `userId` even if storage fails, and then rejects with that failure. */
+  invalidateAccount: (userId: string) => Promise<void>;
 }
 
 export function createSessionStore({ services }: StoreRegistry): StoreApi<SessionState> {
@@ -52,6 +54,13 @@ export function createSessionStore({ services }: StoreRegistry): StoreApi<Sessio
         setSession(undefined);
         // After a failure the token is loaded again at the next launch, and the next 401 deletes it.
         await deleteSession(services).catch(() => undefined);
+      }),
+    invalidateAccount: (userId) =>
+      queue.runExclusive(async () => {
+        const { account } = store.getState();
+        if (account && account.userId !== userId) return;
+        setSession(undefined);
+        await deleteSession(services);
       }),
   }));
   void queue.runExclusive(() =>

@@ -6,7 +6,10 @@ export type StoreFactory<Store> = (registry: StoreRegistry) => Store;
 export interface StoreRegistry {
   services: Services;
   resolve: <Store>(factory: StoreFactory<Store>) => Store;
-  /** Drops every later write, so that a pending save cannot bring deleted data back. */
+  /**
+   * Drops every later write and connection event, so that a pending save cannot bring deleted data
+   * back and a request that waits for a connection is never sent.
+   */
   close: () => void;
 }
 
@@ -22,9 +25,14 @@ export function createStoreRegistry(services: Services): StoreRegistry {
   const registry: StoreRegistry = {
     services: {
       ...services,
+      watchConnection: (listener) =>
+        services.watchConnection((isOnline) => {
+          if (!isClosed) listener(isOnline);
+        }),
       keyValueStore: {
         ...keyValueStore,
         setItem: (key, value) => runIfOpen(() => keyValueStore.setItem(key, value)),
+        multiSet: (entries) => runIfOpen(() => keyValueStore.multiSet(entries)),
       },
       fileStore: {
         ...fileStore,

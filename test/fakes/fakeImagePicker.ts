@@ -2,7 +2,7 @@ import { cachedMediaSizes } from './fakeMediaCache';
 
 // Replaces expo-image-picker.
 
-export const ORIGINAL_PHOTO_URI = 'file:///cache/ImagePicker/original.heic';
+const ORIGINAL_PHOTO_URI = 'file:///cache/ImagePicker/original.heic';
 
 export function createPickerResult({ width = 3000, height = 4000 } = {}) {
   cachedMediaSizes.set(ORIGINAL_PHOTO_URI, 20_000_000);

@@ -36,6 +36,7 @@ export function createFakeServices() {
       setHiddenInAppSwitcher: jest.fn(async () => {}),
     },
     DatePicker: FakeDatePicker,
+    loadFonts: jest.fn(async () => {}),
     openSystemSettings: jest.fn(async () => {}),
   };
 }

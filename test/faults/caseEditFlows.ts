@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildReplyReminder } from '../fixtures/reminderCases';
 import { enterText, press } from '../support/renderApp';
 import {
-  CASE_WITH_ATTACHMENT,
   chooseSheetAction,
   FILED,
   isCaseDetailShown,
@@ -33,6 +32,22 @@ export const CASE_EDIT_FLOWS = {
     commitControl: ['Save'],
     isConfirmed: isCaseDetailShown,
   },
+  'confirm an event that moves a case back': {
+    ...openCase({
+      events: [
+        FILED,
+        REPLIED,
+        { type: 'firstAppealFiled', date: '2026-04-11' },
+        { type: 'firstAppealDecided', date: '2026-04-13' },
+        { type: 'secondAppealFiled', date: '2026-04-15' },
+      ],
+    }),
+    path: 'case/road-repair/event?type=secondAppealReturned',
+    enterValues: () => press('Save'),
+    commitControl: ['Move back'],
+    isDelayedOnIos: true,
+    isConfirmed: () => isControlShown('Home', 'tab'),
+  },
   'delete an event': {
     ...openCase({ events: [FILED, REPLIED] }),
     async enterValues() {
@@ -44,8 +59,9 @@ export const CASE_EDIT_FLOWS = {
   },
   'edit a reminder': {
     ...CASE_WITH_REMINDER,
+    openForm: () => press(/\d days before 1 May/),
     async enterValues() {
-      await press(/3 days before 1 May/);
+      await enterText('Note (optional)', 'Ring the office ');
       await press('7 days', 'radio');
     },
     commitControl: ['Save reminder'],
@@ -71,16 +87,6 @@ export const CASE_EDIT_FLOWS = {
       enterText('Questions (optional)', 'Please provide:\n1) Work order\n\n2) Bills'),
     commitControl: [/^Save/],
     isConfirmed: isCaseDetailShown,
-  },
-  'edit attachment details': {
-    ...CASE_WITH_ATTACHMENT,
-    async openForm() {
-      await press(/Photo · 1\sKB/);
-      await press('Edit attachment');
-    },
-    enterValues: () => enterText('Name', 'Postal receipt'),
-    commitControl: ['Save'],
-    isConfirmed: () => isControlShown('Delete attachment'),
   },
   'close a case': {
     ...openCase(),
@@ -113,7 +119,7 @@ export const CASE_EDIT_FLOWS = {
     ...openCase({ events: [FILED, { type: 'feeDemanded', date: '2026-04-10', amountInr: 900 }] }),
     path: 'fee-check/road-repair',
     openForm: () => screen.findByLabelText('Number of pages'),
-    enterValues: () => enterText('Number of pages', '120'),
+    enterValues: () => enterText('Number of pages', '120 '),
     commitControl: ['Save'],
     isConfirmed: () => isControlShown('Home', 'tab'),
   },

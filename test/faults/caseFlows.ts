@@ -15,6 +15,11 @@ import {
 } from './caseFlowSetup';
 import { isControlShown, isTextShown } from './faultHarness';
 
+const FORM_DRAFTS = {
+  schemaVersion: 1,
+  drafts: [{ formName: 'caseDetails', caseId: 'road-repair', values: { title: 'Footbridge' } }],
+};
+
 export const CASE_FLOWS = {
   'draft a request': {
     path: 'draft',
@@ -92,8 +97,9 @@ export const CASE_FLOWS = {
   },
   'add a reminder': {
     ...openCase({}, 'reminders'),
+    openForm: () => press('Add reminder'),
     async enterValues() {
-      await press('Add reminder');
+      await enterText('Note (optional)', 'Ring the office ');
       await press('7 days', 'radio');
     },
     commitControl: ['Save reminder'],
@@ -135,6 +141,7 @@ export const CASE_FLOWS = {
     ...openCase({ events: [FILED, { ...REPLIED, outcome: 'returned' }] }),
     enterValues: () => press('Copy to a new draft'),
     commitControl: [/^To a state or local office/],
+    isDelayedOnIos: true,
     isConfirmed: () => isTextShown('Step 1 of 4'),
   },
   'split a request by number': {
@@ -160,21 +167,6 @@ export const CASE_FLOWS = {
     commitControl: ['Create the parts'],
     isConfirmed: () => isTextShown('2 parts'),
   },
-  'attach a photo': {
-    ...openCase(),
-    enterValues: () => press('Attach a photo or PDF'),
-    commitControl: [/Take a photo/],
-    isConfirmed: () => isControlShown(/Photo · 1\sKB/),
-  },
-  'delete an attachment': {
-    ...CASE_WITH_ATTACHMENT,
-    async enterValues() {
-      if (!isControlShown('Delete attachment')) await press(/Photo · 1\sKB/);
-      await press('Delete attachment');
-    },
-    commitControl: ['Delete'],
-    isConfirmed: isCaseDetailShown,
-  },
   'close several cases': {
     path: 'cases',
     storedData: { cases: buildDailyCases(3) },
@@ -190,6 +182,8 @@ export const CASE_FLOWS = {
   },
   'delete a case': {
     ...CASE_WITH_ATTACHMENT,
+    storedData: { ...CASE_WITH_ATTACHMENT.storedData, records: { formDrafts: FORM_DRAFTS } },
+    comparedKey: 'formDrafts',
     enterValues: () => chooseSheetAction('Case options', 'Delete case'),
     commitControl: ['Delete'],
     isConfirmed: () => isControlShown('Home', 'tab'),

@@ -1,35 +1,15 @@
 import { createCourseRecord } from '@arzi/core/learning/courseRecord';
 import { readFileSync } from 'node:fs';
 
-import { TEST_ACCOUNT, TEST_TOKEN } from '../fakes/fakeApi';
 import { buildAssessment, buildLearningRecords, COURSE } from '../fixtures/learning';
 import { PACK_TITLE, servePack } from '../fixtures/packs';
 import { buildCase } from '../fixtures/storedData';
-import { AI_RESPONSE } from '../support/aiTools';
 import { launchDevice } from '../support/backupDevice';
-import { enterText, press } from '../support/renderApp';
+import { press } from '../support/renderApp';
 import { isControlShown, isTextShown } from './faultHarness';
 
 const BACKUP = readFileSync('test/fixtures/backups/format-1-unencrypted.arzi');
-const CONSENT_TIME = '2026-01-01T06:00:00.000Z';
 const REGISTER = 'Subject,Authority,Date of filing\nDrain,PWD,01/04/2026\nRoad,PWD,13/04/2026';
-
-/** While signed in, the background sync writes this record at times of its own. */
-const WITH_SYNC = { ignoredKey: 'learning' };
-
-function openAiTool(tool) {
-  const aiConsent = { schemaVersion: 1, acceptedAt: { text: CONSENT_TIME, photo: CONSENT_TIME } };
-  return {
-    ...WITH_SYNC,
-    path: `ai/${tool}`,
-    storedData: { isSignedIn: true, cases: [buildCase()], records: { aiConsent } },
-    setUp({ api }) {
-      api.onGet('/info').reply(200, { aiProviderName: 'Example AI', aiTools: [tool] });
-      api.onPost('/ai/photo').reply(200, AI_RESPONSE);
-      api.onPost('/ai/draft').reply(200, { ...AI_RESPONSE, questions: ['Provide the bills.'] });
-    },
-  };
-}
 
 function installPack({ api, services: { keyValueStore, fileStore } }) {
   const { json, entry } = servePack(api);
@@ -47,6 +27,11 @@ export const DEVICE_FLOWS = {
     },
     commitControl: ['Continue'],
     isConfirmed: () => isControlShown('Home', 'tab'),
+  },
+  'change the language during onboarding': {
+    storedData: { profile: null },
+    commitControl: ['हिन्दी', 'radio'],
+    isConfirmed: () => isControlShown('हिन्दी', 'radio', { checked: true }),
   },
   'change a preference': {
     path: 'settings',
@@ -69,6 +54,12 @@ export const DEVICE_FLOWS = {
     commitControl: ['Bookmark'],
     isConfirmed: () => isControlShown('Remove bookmark'),
   },
+  'replace a damaged record': {
+    path: 'article/first-appeal',
+    storedData: { records: { bookmarks: '{"schemaVersion":1,"bookm' } },
+    commitControl: ['Bookmark'],
+    isConfirmed: () => isControlShown('Remove bookmark'),
+  },
   'complete a lesson': {
     path: `course/${COURSE.id}/lesson/${COURSE.lessons[0].id}`,
     commitControl: ['Done, next lesson'],
@@ -84,49 +75,6 @@ export const DEVICE_FLOWS = {
     },
     commitControl: ['Submit answers'],
     isConfirmed: () => isTextShown('You passed with 80%'),
-  },
-  'sign in': {
-    ...WITH_SYNC,
-    path: 'settings',
-    setUp({ api }) {
-      api.onPost('/auth/request-code').reply(204);
-      api.onPost('/auth/verify').reply(200, { token: TEST_TOKEN, userId: TEST_ACCOUNT.userId });
-    },
-    async enterValues() {
-      await press(/^Sign in/);
-      await enterText('Email address', TEST_ACCOUNT.email);
-      await press('Send code');
-    },
-    enterLastValue: () => enterText('6-digit code', '123456'),
-    commitControl: ['Verify and sign in'],
-    isConfirmed: () => isTextShown('Signed in'),
-  },
-  'sign out': {
-    ...WITH_SYNC,
-    path: 'settings',
-    storedData: { isSignedIn: true },
-    commitControl: [/^Sign out/],
-    isConfirmed: () => isTextShown('Signed out'),
-  },
-  'save AI output as a note': {
-    ...openAiTool('photo'),
-    async enterValues() {
-      await press(/^Take (a )?photo/);
-      await press('Send photo');
-      await press('Save as a note');
-    },
-    commitControl: [/Ward 12 road repair/],
-    isConfirmed: () => isTextShown('Saved in the case’s notes.'),
-  },
-  'start a request from AI questions': {
-    ...openAiTool('draft'),
-    async enterValues() {
-      await enterText('Your notes', 'The road is broken.');
-      await press('Draft questions');
-      await press('Use in a request');
-    },
-    commitControl: [/Start a new request/],
-    isConfirmed: () => isTextShown('Step 1 of 4'),
   },
   'download a pack': {
     path: 'packs',
@@ -178,6 +126,26 @@ export const DEVICE_FLOWS = {
       await press('Choose backup file');
     },
     commitControl: ['Restore'],
+    isConfirmed: () => isTextShown('Restore complete'),
+  },
+  'replace a case from a backup': {
+    path: 'restore',
+    storedData: { cases: [buildCase({ title: 'Edited after the backup' })] },
+    setUp: async () => ({
+      backup: await (await launchDevice({ cases: [buildCase()] })).createBackup(),
+    }),
+    async enterValues({ services, backup }) {
+      if (isControlShown('Choose backup file')) {
+        services.fileExchange.queuePickedFile('backup.arzi', backup.bytes);
+        await press('Choose backup file');
+        await press(/Keep both$/);
+        await press('Use the backup’s', 'radio');
+      }
+      await press('Restore');
+    },
+    commitControl: ['Replace'],
+    // The time of the last backup is only a hint for the backup prompt.
+    ignoredKey: 'backupStatus',
     isConfirmed: () => isTextShown('Restore complete'),
   },
   'delete local data': {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../fakes/fakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceFrame, advanceTime, renderApp } from '../support/renderApp';
 
 const WRITE_METHODS = {
   keyValueStore: ['setItem', 'removeItem', 'multiRemove'],
@@ -19,21 +19,27 @@ const WRITE_DURATION_MS = STEP_MS + 1;
 const AUXILIARY_KEY_PATTERN =
   /^(formDrafts|applicant|office|attachmentPhotoTarget|photoPickerOpen)$/;
 
-const GENERATED_VALUE_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|T[\d:.]{12}Z/g;
+const GENERATED_VALUE_PATTERN =
+  /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|T[\d:.]{12}Z|(?<=^damaged:\w+:)\d+/g;
 
 function listStorageMaps({ keyValueStore, fileStore, secretStore }) {
   return [keyValueStore.entries, fileStore.files, secretStore.secrets];
 }
 
 /** The stored data without generated ids and times, so that two runs can be compared. */
-function summarizeStorage([entries, files, secrets], { ignoredKey }) {
+function summarizeStorage([entries, files, secrets], { ignoredKey, comparedKey }) {
   const normalizeAll = (texts) =>
     [...texts].map((text) => text.replace(GENERATED_VALUE_PATTERN, '*')).sort();
   const records = [...entries]
-    .filter(([key]) => key !== ignoredKey && !AUXILIARY_KEY_PATTERN.test(key))
+    .filter(
+      ([key]) => key === comparedKey || (key !== ignoredKey && !AUXILIARY_KEY_PATTERN.test(key)),
+    )
     .map(([key, json]) => `${key} ${json}`);
   return {
-    records: normalizeAll(records),
+    // Each attempt to replace a damaged record makes its own copy.
+    records: normalizeAll(records).filter(
+      (record, index, sorted) => !record.startsWith('damaged:') || record !== sorted[index - 1],
+    ),
     filePaths: normalizeAll(files.keys()),
     secretNames: normalizeAll(secrets.keys()),
   };
@@ -61,25 +67,31 @@ export async function launchFlow(flow, { storageMaps, failingWriteIndex, onWrite
     map.clear();
     storageMaps[index].forEach((value, key) => map.set(key, value));
   }
-  await renderApp({ services, path: flow.path });
-  await advanceTime(0);
 
   const copyStorage = () => listStorageMaps(services).map((map) => new Map(map));
   let startedCount = 0;
   let finishedCount = 0;
-  for (const [storeName, methodNames] of Object.entries(WRITE_METHODS)) {
-    for (const method of methodNames.map((name) => services[storeName][name])) {
-      const applyWrite = method.getMockImplementation();
-      method.mockImplementation(async (...parameters) => {
-        const writeIndex = startedCount++;
-        await new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
-        finishedCount += 1;
-        onWrite?.(copyStorage(), context);
-        if (writeIndex === failingWriteIndex) throw new Error('database or disk is full');
-        return applyWrite(...parameters);
-      });
+  function injectFaults() {
+    for (const [storeName, methodNames] of Object.entries(WRITE_METHODS)) {
+      for (const method of methodNames.map((name) => services[storeName][name])) {
+        const applyWrite = method.getMockImplementation();
+        method.mockImplementation(async (...parameters) => {
+          const writeIndex = startedCount++;
+          await new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
+          finishedCount += 1;
+          onWrite?.(copyStorage(), context);
+          if (writeIndex === failingWriteIndex) throw new Error('database or disk is full');
+          return applyWrite(...parameters);
+        });
+      }
     }
   }
+
+  if (flow.writesAtLaunch) injectFaults();
+  await renderApp({ services, path: flow.path });
+  await advanceTime(0);
+  if (!storageMaps) await flow.prepare?.();
+  if (!flow.writesAtLaunch) injectFaults();
 
   async function waitForWrites() {
     do await advanceTime(STEP_MS);
@@ -99,18 +111,21 @@ export async function launchFlow(flow, { storageMaps, failingWriteIndex, onWrite
     waitForWrites,
     copyStorage,
     summarizeStorage: () => summarizeStorage(copyStorage(), flow),
-    async enterValues() {
-      await flow.openForm?.();
-      await flow.enterValues?.(context);
+    async enterValues(steps = flow) {
+      await steps.openForm?.();
+      await steps.enterValues?.(context);
       await waitForWrites();
     },
-    async commitValues({ isRepeated = false } = {}) {
-      await flow.enterLastValue?.();
-      const [name, role = 'button'] = flow.commitControl;
-      // The control of a dialog follows that of the screen behind it.
-      const control = (await screen.findAllByRole(role, { name })).at(-1);
-      await (isRepeated ? pressRepeatedly(control) : act(async () => fireEvent.press(control)));
+    async commitValues({ isRepeated = false, steps = flow } = {}) {
+      await steps.enterLastValue?.();
+      if (steps.commitControl) {
+        const [name, role = 'button'] = steps.commitControl;
+        // The control of a dialog follows that of the screen behind it.
+        const control = (await screen.findAllByRole(role, { name })).at(-1);
+        await (isRepeated ? pressRepeatedly(control) : act(async () => fireEvent.press(control)));
+      }
       await waitForWrites();
+      await advanceFrame();
     },
   };
 }

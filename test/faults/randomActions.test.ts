@@ -19,6 +19,7 @@ import { setReminderDone } from '@arzi/core/reminders/reminderState';
 import fc from 'fast-check';
 
 import { createI18n } from '@/i18n/i18n';
+import * as en from '@/i18n/locales/en';
 import { decodeCase, getCaseKey } from '@/services/storage/caseRepository';
 import { createCaseStore } from '@/stores/caseStore';
 import { createNotificationStore } from '@/stores/notificationStore';
@@ -30,7 +31,7 @@ import { buildCase } from '../fixtures/storedData';
 const ACTION_COUNT = 10_000;
 const MAX_CASE_COUNT = 12;
 const DISK_FULL_ERROR = new Error('database or disk is full');
-const WORDING = { t: createI18n('en').getFixedT('en', 'reminders'), language: 'en' };
+const WORDING = { t: createI18n('en', en).getFixedT('en', 'reminders'), language: 'en' };
 
 function pickItem(items, choice) {
   return items[choice % items.length];

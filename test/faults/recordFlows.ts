@@ -1,6 +1,7 @@
 import manifest from '@arzi/content/packs/manifest.json';
 import { listBookPages } from '@arzi/core/learning/bookPages';
 import { createCourseRecord } from '@arzi/core/learning/courseRecord';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 
 import { buildAssessment, buildLearningRecords, COURSE, HOLDER_NAME } from '../fixtures/learning';
@@ -13,6 +14,13 @@ const BOOK_BYTES = readFileSync(`content/dist/packs/${BOOK.id}.json`);
 const [FIRST_PAGE] = listBookPages(JSON.parse(BOOK_BYTES.toString()), 'en');
 const CORRECT_OPTION = COURSE.questions[9].options[COURSE.questions[9].answerIndex];
 
+const READING_RECORD = {
+  schemaVersion: 1,
+  textSize: 'normal',
+  lastPageIds: { [BOOK.id]: FIRST_PAGE.id },
+  scrollFractions: {},
+};
+
 const OPEN_BOOK = {
   path: `book/${BOOK.id}/${FIRST_PAGE.id}`,
   storedData: { records: { packs: { schemaVersion: 1, packs: [{ ...BOOK, articleIds: [] }] } } },
@@ -20,6 +28,12 @@ const OPEN_BOOK = {
     services.fileStore.files.set(`packs/${BOOK.id}.json`, BOOK_BYTES);
   },
 };
+
+async function scrollPage() {
+  const nativeEvent = { contentOffset: { y: 500 }, contentSize: { height: 2000 } };
+  const heading = await screen.findByRole('heading', { name: FIRST_PAGE.title });
+  await act(async () => fireEvent.scroll(heading, { nativeEvent }));
+}
 
 export const RECORD_FLOWS = {
   'grant AI consent': {
@@ -50,6 +64,14 @@ export const RECORD_FLOWS = {
     // A tap on the page that has already turned is a new action.
     isRepeatable: true,
     isConfirmed: () => isControlShown('Previous'),
+  },
+  'save the scroll offset of a book': {
+    ...OPEN_BOOK,
+    storedData: { records: { ...OPEN_BOOK.storedData.records, reading: READING_RECORD } },
+    enterLastValue: scrollPage,
+    restartsAfterFailure: true,
+    isOptimistic: true,
+    isConfirmed: () => isControlShown(FIRST_PAGE.title, 'heading'),
   },
   'start an assessment': {
     path: `course/${COURSE.id}/assessment`,

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 import { createI18n } from '@/i18n/i18n';
+import * as en from '@/i18n/locales/en';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -21,7 +22,7 @@ function pressButton(name) {
 async function openPicker(mode, value) {
   const onChange = jest.fn();
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <I18nextProvider i18n={createI18n('en', en)}>
       <NativeDatePicker mode={mode} label="Filed on" value={value} onChange={onChange} />
     </I18nextProvider>,
   );

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCaseWithReminders } from '../fixtures/reminderCases';
 import { buildCase } from '../fixtures/storedData';
+import { launchDevice } from '../support/backupDevice';
 import {
+  advanceTime,
   changeAppState,
   enterText,
   press,
@@ -80,6 +83,22 @@ test('an interrupted new-case editor creates no case and reopens with its values
 });
 
 test.each([
+  ['citizen', 'Public authority'],
+  ['authority', 'Questions (optional)'],
+])('a prefilled case of role %s restores only the draft of the same dates', async (role, label) => {
+  const path = 'calculator/case?received=2026-04-01&options=viaApio';
+  const services = await renderApp({ path, profile: { role } });
+  await enterText(label, 'Ministry of Rail');
+  for (const otherPath of [path.replace('04-01', '04-02'), path.replace('viaApio', '')]) {
+    await relaunchApp(services, otherPath);
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue('');
+  }
+  await relaunchApp(services, path);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('Ministry of Rail');
+});
+
+test.each([
   ['outgoing', 'Title (optional)', 'Footbridge au'],
   ['incoming', 'Questions (optional)', 'Please provide:\n1. Work order\n2. Bills'],
 ])('an interrupted edit of an %s case reopens with its values', async (direction, label, text) => {
@@ -94,4 +113,44 @@ test.each([
   await relaunchApp(services, path);
   expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText(label).props.value).toBe(text);
+});
+
+test.each([
+  ['new reminder', `${CASE_PATH}?tab=reminders`, ['Add reminder'], 'Note (optional)'],
+  ['reminder edit', `${CASE_PATH}?tab=reminders`, [/3 days before/], 'Note (optional)'],
+  ['fee check', `fee-check/${RECORD.id}`, [], 'Number of pages'],
+  ['attachment edit', CASE_PATH, [/Photo · 1\sKB/, 'Edit attachment'], 'Name'],
+])('an interrupted %s reopens with its values', async (_, path, buttonNames, label) => {
+  const events = [
+    { type: 'received', date: '2026-04-01' },
+    { type: 'feeDemanded', date: '2026-04-10', amountInr: 900 },
+    { type: 'feePaid', date: '2026-04-11' },
+  ];
+  const cases = [buildCaseWithReminders({ events })];
+  const { services, attachFile } = await launchDevice({ profile: {}, cases });
+  await attachFile(RECORD.id, 'photo');
+  const storedCases = readStoredCases(services);
+  await renderApp({ services, path });
+  for (const name of buttonNames) await press(name);
+  await enterText(label, '120');
+  await advanceTime(500);
+  expect(readStoredRecord(services, 'formDrafts').drafts).toHaveLength(1);
+
+  await relaunchApp(services, path);
+  for (const name of buttonNames) await press(name);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('120');
+  expect(readStoredCases(services)).toEqual(storedCases);
+  await press(/^Save/);
+  expect(readStoredCases(services)).not.toEqual(storedCases);
+  expect(readStoredRecord(services, 'formDrafts').drafts).toEqual([]);
+});
+
+test('opening a form removes a draft that outlived its Save', async () => {
+  const draft = { formName: 'filedCase', createdId: RECORD.id, values: { title: 'Ward 12' } };
+  const records = { formDrafts: { schemaVersion: 1, drafts: [draft] } };
+  const services = await renderApp({ path: 'case-editor', cases: [RECORD], records });
+  expect(await screen.findByLabelText('Title (optional)')).toHaveDisplayValue('');
+  await advanceTime(500);
+  expect(readStoredRecord(services, 'formDrafts').drafts).toEqual([]);
 });

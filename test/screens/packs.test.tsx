@@ -37,6 +37,19 @@ describe('Offline packs', () => {
     expect(api.history.get).toEqual([]);
   });
 
+  test('does not start a waiting download after local data is deleted', async () => {
+    await setOnline(false);
+    const { api } = await openWithServer('more');
+    await press(/^Offline packs/);
+    await press(`Download: ${PACK_TITLE}`);
+    expect(await screen.findByText(/^Waiting for a connection/)).toBeOnTheScreen();
+    for (const name of ['Go back', /^Settings/, /^Delete local data/, 'Delete all'])
+      await press(name);
+    await screen.findByRole('button', { name: 'Continue' });
+    await setOnline(true);
+    expect(api.history.get).toEqual([]);
+  });
+
   test('shows progress, and stores nothing after Cancel', async () => {
     const { api, files, json, entry } = await openWithServer('packs');
     const reply = createDeferredReply();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../fakes/fakeServices';
 import { buildCase } from '../fixtures/storedData';
 import { press, readStoredRecord, renderApp } from '../support/renderApp';
 
@@ -17,6 +18,13 @@ test('onboarding needs the disclaimer, then stores the role', async () => {
     role: 'practitioner',
     disclaimerAcceptedAt: expect.any(String),
   });
+});
+
+test('the app opens when its fonts fail to load', async () => {
+  const services = createFakeServices();
+  services.loadFonts.mockRejectedValue(new Error('corrupt font'));
+  await renderApp({ services });
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
 test('the language switch translates onboarding and keeps the chosen role', async () => {

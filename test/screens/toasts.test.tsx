@@ -4,7 +4,7 @@ import { Modal } from 'react-native';
 import { showToast } from '@/services/toast';
 
 import { renderCaseDetail } from '../support/caseDetail';
-import { advanceTime, enterText, press } from '../support/renderApp';
+import { advanceTime, enterText, press, renderApp } from '../support/renderApp';
 
 async function openDeadlineSheet() {
   const { services } = await renderCaseDetail({
@@ -33,4 +33,10 @@ test('a toast stays visible when the sheet that shows it closes', async () => {
   await press('Close');
   expect(screen.queryByLabelText('Deadline')).toBeNull();
   expect(screen.getByText('Copied')).toBeOnTheScreen();
+});
+
+test('a toast shown before the first frame appears after it', async () => {
+  showToast('error', 'Early failure');
+  await renderApp();
+  expect(screen.getByText('Early failure')).toBeOnTheScreen();
 });

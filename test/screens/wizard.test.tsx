@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import * as labeledField from '@/components/ui/LabeledField';
 
 import { buildCase } from '../fixtures/storedData';
+import { expectTexts } from '../support/queries';
 import {
   advanceTime,
   changeAppState,
@@ -12,7 +13,7 @@ import {
   readStoredCases,
   renderApp,
 } from '../support/renderApp';
-import { buildQuestions, chooseState, renderDraft } from '../support/wizard';
+import { buildQuestions, chooseState, readDraft, renderDraft } from '../support/wizard';
 
 const DISK_FULL_ERROR = new Error('database or disk is full');
 
@@ -218,6 +219,22 @@ test('a state with an unresolved fee gets its own portal, a blank amount and no 
   expect(screen.getByText(/fee of ₹_+ is enclosed.*payable to _+\./)).toBeOnTheScreen();
   expect(screen.getByText('rtionline.sikkim.gov.in')).toBeOnTheScreen();
   expect(screen.queryByText('rtionline.gov.in')).toBeNull();
+});
+
+test('a state without a default fee mode offers only its accepted modes as chips', async () => {
+  const services = await renderDraft({ step: 1 });
+  await chooseState('Odisha');
+  await press('Applicant', 'tab');
+  expect(screen.queryByText('Indian Postal Order')).toBeNull();
+  await press('Treasury challan');
+  expect(screen.queryByText('Cash at the office')).toBeNull();
+  expect((await readDraft(services)).draft.feeMode).toBe('treasuryChallan');
+});
+
+test('a state with unknown fee modes warns about the chosen chip', async () => {
+  await renderDraft({ step: 3, feeMode: undefined }, { level: 'state', stateCode: 'MN' });
+  await press('Cash at the office');
+  expectTexts(/could not confirm that this office accepts/);
 });
 
 test('a state request without a state has no fee amount and no portal', async () => {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { caseArbitrary } from '../../packages/core/test/cases/caseFixtures';
 import { OFFICE_RECORD } from '../fixtures/officerData';
+import { buildDailyCases } from '../fixtures/reminderCases';
 import { buildCase } from '../fixtures/storedData';
 import { computeDigest, launchDevice, readCasesWithDigests } from '../support/backupDevice';
 
@@ -157,6 +158,46 @@ describe('restoring on a device that has data', () => {
       }
     });
   });
+});
+
+test('a reading position is restored whole, for books that the device has not opened', async () => {
+  const buildReading = (lastPageIds, scrollFractions) => ({
+    schemaVersion: 1,
+    textSize: 'normal',
+    lastPageIds,
+    scrollFractions,
+  });
+  const source = await launchDevice({
+    records: {
+      reading: buildReading({ act: 'section-8', handbook: 'fees' }, { act: 0.5, handbook: 0.25 }),
+    },
+  });
+  const target = await launchDevice({
+    records: { reading: buildReading({ act: 'section-2' }, {}) },
+  });
+  await target.restoreFile(await source.createBackup());
+  expect(readRecord(target, 'reading')).toEqual(
+    buildReading({ act: 'section-2', handbook: 'fees' }, { handbook: 0.25 }),
+  );
+});
+
+test('a large restore writes in batches and reports its progress', async () => {
+  const cases = buildDailyCases(400);
+  const backup = await (await launchDevice({ cases })).createBackup();
+  const editedCases = cases.slice(200).map((record) => ({ ...record, title: 'Edited' }));
+  const { services, restoreFile } = await launchDevice({ cases: editedCases });
+  const onProgress = jest.fn();
+  await restoreFile(
+    backup,
+    Object.fromEntries(cases.map(({ id }) => [id, 'useBackup'])),
+    onProgress,
+  );
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(services.keyValueStore.multiSet).toHaveBeenCalledTimes(4);
+  const restoredCases = await readCasesWithDigests(services);
+  expect(cases.map(({ id, updatedAt }) => ({ ...restoredCases[id], updatedAt }))).toMatchObject(
+    cases,
+  );
 });
 
 test('unreadable records are carried along, and never replace or get replaced by a case', async () => {

@@ -4,6 +4,8 @@ import { createCaseStore } from '@/stores/caseStore';
 import { createStoreRegistry } from '@/stores/storeRegistry';
 
 import { createFakeServices } from '../fakes/fakeServices';
+import { failWrites } from '../fakes/fakeStorage';
+import { buildDailyCases } from '../fixtures/reminderCases';
 import { buildCase } from '../fixtures/storedData';
 
 async function openStore(services) {
@@ -120,4 +122,95 @@ test('a pending save brings back neither a deleted case nor deleted local data',
   registry.close();
   await addCases([buildCase({ id: 'b' })]);
   expect(services.keyValueStore.entries.size).toBe(0);
+});
+
+describe('a bulk write', () => {
+  const records = buildDailyCases(250);
+  const caseIds = records.map(({ id }) => id);
+
+  /** Also asserts that a relaunch loads the same cases. */
+  async function listCases({ services, store }) {
+    expect((await openStore(services)).getState().cases).toEqual(store.getState().cases);
+    return [...store.getState().cases.values()];
+  }
+
+  async function listUnchangedIds(context) {
+    return (await listCases(context)).filter(({ notes }) => !notes.length).map(({ id }) => id);
+  }
+
+  test('makes one storage call, state change and progress report for each batch', async () => {
+    const context = await createStoreWithCases();
+    const caseCounts = [];
+    const completedCounts = [];
+    context.store.subscribe(
+      ({ cases }, previous) => cases !== previous.cases && caseCounts.push(cases.size),
+    );
+    await context.addCases(records, ({ completedCount }) => completedCounts.push(completedCount));
+    expect(context.services.keyValueStore.multiSet).toHaveBeenCalledTimes(3);
+    expect(caseCounts).toEqual([100, 200, 250]);
+    expect(completedCounts).toEqual(caseCounts);
+    expect(await listCases(context)).toEqual(records);
+  });
+
+  test('lets another write run between its batches, and keeps that change', async () => {
+    const { store, updateCase, updateCases } = await createStoreWithCases(...records);
+    await Promise.all([
+      updateCases(caseIds, appendNote('bulk')),
+      updateCase('case-249', appendNote('single')),
+    ]);
+    expect(store.getState().cases.get('case-249').notes).toMatchObject([
+      { text: 'single' },
+      { text: 'bulk' },
+    ]);
+  });
+
+  test.each([
+    ['is reverted', undefined, 100],
+    ['cannot be read back', 'multiGet', 100],
+    ['cannot be reverted', 'multiRemove', 199],
+  ])(
+    'of new cases can be completed after a failed batch that %s',
+    async (_, failingMethod, expectedCount) => {
+      const context = await createStoreWithCases();
+      const { keyValueStore } = context.services;
+      failWrites(keyValueStore, (key) => key === 'case:case-150');
+      keyValueStore[failingMethod]?.mockRejectedValueOnce(new Error('I/O error'));
+      await expect(context.addCases(records)).rejects.toThrow('disk is full');
+      expect(await listCases(context)).toHaveLength(expectedCount);
+
+      failWrites(keyValueStore, () => false);
+      await context.addCases(records.filter(({ id }) => !context.store.getState().cases.has(id)));
+      expect(await listCases(context)).toHaveLength(250);
+    },
+  );
+
+  test('reverts nothing after a transaction that stored nothing', async () => {
+    const context = await createStoreWithCases(...records);
+    const { multiSet } = context.services.keyValueStore;
+    multiSet.mockClear().mockRejectedValueOnce([new Error('database or disk is full')]);
+    const errors = await context.updateCases(caseIds, appendNote('bulk'));
+    expect([...errors.keys()]).toEqual(caseIds.slice(0, 100));
+    expect(await listUnchangedIds(context)).toEqual([...errors.keys()]);
+    expect(multiSet).toHaveBeenCalledTimes(3);
+  });
+
+  test('reports exactly the unchanged cases, whichever entries fail', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.boolean()), async (failures) => {
+        const context = await createStoreWithCases(...records.slice(0, 5));
+        let writeIndex = 0;
+        failWrites(context.services.keyValueStore, () => failures[writeIndex++]);
+        const errors = await context.updateCases(caseIds.slice(0, 5), appendNote('bulk'));
+        expect(await listUnchangedIds(context)).toEqual([...errors.keys()]);
+      }),
+    );
+  });
+
+  test('stores the rest of a batch in which one case is too large', async () => {
+    const largeCase = appendNote('क'.repeat(301_000))(buildCase({ id: 'large' }));
+    const context = await createStoreWithCases(largeCase, records[0]);
+    const errors = await context.updateCases(['large', 'case-0'], appendNote('bulk'));
+    expect([...errors]).toMatchObject([['large', { reason: 'caseTooLarge' }]]);
+    expect((await listCases(context)).map(({ notes }) => notes.length)).toEqual([1, 1]);
+  });
 });

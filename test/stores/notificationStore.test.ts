@@ -1,12 +1,14 @@
 import { addNote, saveEvent } from '@arzi/core/cases/updateCase';
 
 import { createI18n } from '@/i18n/i18n';
+import * as en from '@/i18n/locales/en';
 import { deleteLocalData } from '@/services/storage/deleteLocalData';
 import { createCaseStore } from '@/stores/caseStore';
 import { createNotificationStore } from '@/stores/notificationStore';
 import { createStoreRegistry } from '@/stores/storeRegistry';
 
 import { createFakeServices } from '../fakes/fakeServices';
+import { failWrites } from '../fakes/fakeStorage';
 import {
   buildCaseWithReminders,
   buildDailyCases,
@@ -37,7 +39,7 @@ async function launchStores({
   const store = registry.resolve(createNotificationStore);
   store
     .getState()
-    .startReconciling({ t: createI18n('en').getFixedT('en', 'reminders'), language: 'en' });
+    .startReconciling({ t: createI18n('en', en).getFixedT('en', 'reminders'), language: 'en' });
   await flushPromises();
   return {
     services,
@@ -72,6 +74,20 @@ test('simultaneous reminders merge into a notification without case text', async
       body: 'Reply deadline: 3 days left (1 May)\nTap to open the case.',
     },
   ]);
+});
+
+test.each([
+  ['succeeds', undefined],
+  ['fails in its last batch', 'case:case-249'],
+])('a bulk write that %s is reconciled once', async (_, failingKey) => {
+  const { services, notifier, caseActions } = await launchStores({ cases: [] });
+  failWrites(services.keyValueStore, (key) => key === failingKey);
+  notifier.listScheduledIds.mockClear();
+  const outcome = Promise.allSettled([caseActions.addCases(buildDailyCases(250))]);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(await outcome).toMatchObject([{ status: failingKey ? 'rejected' : 'fulfilled' }]);
+  expect(notifier.listScheduledIds).toHaveBeenCalledTimes(1);
+  expect(notifier.scheduled.size).toBe(60);
 });
 
 test('notifications follow a moved deadline and end when it is met', async () => {

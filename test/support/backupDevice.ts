@@ -42,13 +42,18 @@ export async function launchDevice({ services = createFakeServices(), ...storedD
       const report = await shareBackup(registry, key);
       return { ...report, ...services.fileExchange.sharedFiles.at(-1), passphrase };
     },
-    async restoreFile({ bytes, passphrase }, resolutions = {}) {
+    async restoreFile({ bytes, passphrase }, resolutions = {}, onProgress) {
       const file = createFakeFile(bytes);
       const key = await unlockBackup(expoCryptography, await readHeader(file), { passphrase });
-      return restoreBackup(registry, await validateBackup(registry, file, key), {
-        resolutions: new Map(Object.entries(resolutions)),
-        formatCopyTitle: ({ title }) => `${title} (copy)`,
-      });
+      return restoreBackup(
+        registry,
+        await validateBackup(registry, file, key),
+        {
+          resolutions: new Map(Object.entries(resolutions)),
+          formatCopyTitle: ({ title }) => `${title} (copy)`,
+        },
+        onProgress,
+      );
     },
   };
 }

@@ -26,9 +26,13 @@ export async function renderApp({
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`arzi://${path}`);
   render(<App services={services} />);
   await screen.findAllByRole('button');
-  // `AfterLaunch` mounts its children on the next frame.
-  await advanceTime(FRAME_MS);
+  await advanceFrame();
   return services;
+}
+
+/** `AfterLaunch` mounts its children on the frame after the interface starts or restarts. */
+export function advanceFrame() {
+  return advanceTime(FRAME_MS);
 }
 
 export async function press(name, role = 'button') {

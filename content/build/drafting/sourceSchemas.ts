@@ -51,6 +51,8 @@ export const blanksSchema = z.record(
   z.string(),
   z.strictObject({
     type: z.enum(BLANK_TYPES),
+    maxFutureDayCount: z.int().positive().optional(),
+    startBlankId: z.string().optional(),
     label: localizedTextSchema,
     example: localizedTextSchema.or(z.string().transform((text) => mapLanguages(() => text))),
   }),

@@ -17,7 +17,7 @@ export function AccountSection(): ReactElement {
     <>
       <GroupHeading title={t('title')} />
       {account ? (
-        <SignedInRows email={account.email} />
+        <SignedInRows account={account} />
       ) : (
         <RowGroup>
           {status === 'loading' ? (

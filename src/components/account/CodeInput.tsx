@@ -20,7 +20,8 @@ export function CodeInput({ value, onChangeText, ...frameProps }: CodeInputProps
   const styles = useStyles();
   const { label, error, hint } = frameProps;
   return (
-    <FieldFrame {...frameProps}>
+    // It is its screen's only field, so it stays in view at all times.
+    <FieldFrame {...frameProps} isFocused>
       <CodeField
         autoFocus
         aria-label={label}

@@ -13,13 +13,14 @@ export function SignInFailure({ error }: { error: Error | null }): ReactElement 
   const isOnline = useIsOnline();
   if (!error) return null;
   if (!(error instanceof ApiError))
-    return <InlineNotice tone="red" message={t('failure.storage')} />;
+    return <InlineNotice scrollsIntoView tone="red" message={t('failure.storage')} />;
 
   const { code, retryAfterSeconds = DEFAULT_RETRY_AFTER_SECONDS } = error;
   if (code === 'rateLimited' || code === 'tooManyWrongCodes') {
     const message = t('failure.retryAfter', { count: Math.ceil(retryAfterSeconds / 60) });
     return (
       <InlineNotice
+        scrollsIntoView
         tone="amber"
         icon="time-outline"
         title={t(`failure.${code}`)}
@@ -30,6 +31,11 @@ export function SignInFailure({ error }: { error: Error | null }): ReactElement 
   const connectionCause = isOnline ? 'server' : 'offline';
   const cause = code === 'notConfigured' ? code : connectionCause;
   return (
-    <InlineNotice tone="red" title={t('failure.unavailable')} message={t(`failure.${cause}`)} />
+    <InlineNotice
+      scrollsIntoView
+      tone="red"
+      title={t('failure.unavailable')}
+      message={t(`failure.${cause}`)}
+    />
   );
 }

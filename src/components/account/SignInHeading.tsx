@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
+import { LeadingTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 
@@ -16,7 +16,7 @@ export function SignInHeading({ icon, headline, description }: SignInHeadingProp
   return (
     <Column gap="md" style={{ paddingVertical: SPACING.sm }}>
       <Row gap="md">
-        <IconTile solid icon={icon} size={44} />
+        <LeadingTile solid icon={icon} size={44} />
         <AppText grow role="heading" variant="headline">
           {headline}
         </AppText>

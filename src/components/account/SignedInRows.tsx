@@ -5,10 +5,11 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useDeleteAccount, useSignOut } from '@/hooks/account/useAccountActions';
-import { hasErrorCode } from '@/services/api/apiError';
+import { ApiError } from '@/services/api/apiError';
+import type { Account } from '@/services/storage/sessionRepository';
 import { showToast } from '@/services/toast';
 
-export function SignedInRows({ email }: { email: string }): ReactElement {
+export function SignedInRows({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
@@ -22,24 +23,25 @@ export function SignedInRows({ email }: { email: string }): ReactElement {
     );
   }
 
+  function describeDeletionError(error: unknown): string {
+    if (!(error instanceof ApiError)) return t('deletion.storageFailure');
+    return t(error.code === 'unauthenticated' ? 'deletion.expired' : 'deletion.failure');
+  }
+
   function handleDeletion(): void {
-    deletion.mutateAsync().then(
-      (isProgressDeleted) =>
-        isProgressDeleted
+    deletion.mutateAsync(account.userId).then(
+      (isLocalDataRemoved) =>
+        isLocalDataRemoved
           ? showToast('success', t('deletion.success'))
-          : showToast('error', t('deletion.progressKept')),
-      (error) =>
-        showToast(
-          'error',
-          t(hasErrorCode(error, 'unauthenticated') ? 'deletion.expired' : 'deletion.failure'),
-        ),
+          : showToast('error', t('deletion.localDataKept')),
+      (error) => showToast('error', describeDeletionError(error)),
     );
   }
 
   return (
     <>
       <RowGroup>
-        <ListRow icon="person-outline" title={email} caption={t('signedIn')} />
+        <ListRow icon="person-outline" title={account.email} caption={t('signedIn')} />
         <ListRow
           icon="log-out-outline"
           title={t('signOut.title')}

@@ -5,14 +5,13 @@ import {
   type LocalDateTime,
 } from '@arzi/core/dates/calendarDate';
 import { formatDate } from '@arzi/core/dates/formatDate';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { Column } from '@/components/ui/Layout';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useListContentStyle } from '@/hooks/useListContentStyle';
 
 import { AgendaRow } from './AgendaRow';
 
@@ -23,7 +22,13 @@ interface AgendaListProps {
   placeholder: ReactElement;
 }
 
-function DayHeading({ date, today }: { date: CalendarDate; today: CalendarDate }): ReactElement {
+const DayHeading = memo(function DayHeading({
+  date,
+  today,
+}: {
+  date: CalendarDate;
+  today: CalendarDate;
+}): ReactElement {
   const { t } = useTranslation('agenda');
   const dateText = formatDate(date, useLanguage());
   const dayCount = countDaysBetween(today, date);
@@ -31,12 +36,11 @@ function DayHeading({ date, today }: { date: CalendarDate; today: CalendarDate }
   if (dayCount === 1) return <GroupHeading title={t('tomorrow')} caption={dateText} />;
   const caption = t(dayCount > 0 ? 'daysAhead' : 'daysAgo', { count: Math.abs(dayCount) });
   return <GroupHeading title={dateText} caption={caption} />;
-}
+});
 
 export function AgendaList({ entries, now, header, placeholder }: AgendaListProps): ReactElement {
-  const contentStyle = useListContentStyle();
   return (
-    <FlatList
+    <ScreenList
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -48,8 +52,7 @@ export function AgendaList({ entries, now, header, placeholder }: AgendaListProp
         </Column>
       )}
       windowSize={5}
-      contentContainerStyle={contentStyle}
-      ListHeaderComponent={header}
+      header={header}
       ListEmptyComponent={placeholder}
     />
   );

@@ -2,7 +2,7 @@ import { type AgendaEntry, isEntryOverdue } from '@arzi/core/agenda/agenda';
 import type { LocalDateTime } from '@arzi/core/dates/calendarDate';
 import { formatTime } from '@arzi/core/dates/formatDate';
 import { getUrgency } from '@arzi/core/deadlines/timeLeft';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { URGENCY_STYLES } from '@/components/deadlines/DeadlineChip';
 import { AppText } from '@/components/ui/AppText';
@@ -24,7 +24,7 @@ function getEntryStyle(entry: AgendaEntry, now: LocalDateTime): { icon: IconName
   return URGENCY_STYLES[getUrgency(entry.deadline, now)];
 }
 
-export function AgendaRow({
+export const AgendaRow = memo(function AgendaRow({
   entry,
   now,
 }: {
@@ -61,4 +61,4 @@ export function AgendaRow({
       </Row>
     </SurfaceCard>
   );
-}
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
+import { LeadingTile } from '@/components/ui/IconTile';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -62,7 +62,7 @@ export function ConsentSheet({ tool, onClose }: ConsentSheetProps): ReactElement
   const inputKind = getInputKind(tool);
   return (
     <BottomSheet
-      leading={<IconTile {...TOOL_STYLES[tool]} size={48} />}
+      leading={<LeadingTile {...TOOL_STYLES[tool]} size={48} />}
       title={t(`consent.${inputKind}.title`)}
       caption={t('consent.caption')}
       onClose={() => onClose(false)}

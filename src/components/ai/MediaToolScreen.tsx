@@ -42,6 +42,7 @@ export function MediaToolScreen({
     <ToolScreen request={request} footer={file ? sendButtons : captureButtons}>
       {isTooLarge && (
         <InlineNotice
+          scrollsIntoView
           tone="amber"
           title={t('failure.payloadTooLarge.title')}
           message={t('failure.payloadTooLarge.message')}

@@ -74,6 +74,7 @@ export function ReportButton({ tool, output }: Omit<AiReport, 'reason'>): ReactE
           />
           {hasErrorCode(error, 'unauthenticated') ? (
             <InlineNotice
+              scrollsIntoView
               tone="amber"
               message={t('report.signedOut')}
               actions={[{ label: t('signIn.confirm'), onPress: openSignIn }]}
@@ -81,6 +82,7 @@ export function ReportButton({ tool, output }: Omit<AiReport, 'reason'>): ReactE
           ) : (
             error && (
               <InlineNotice
+                scrollsIntoView
                 tone="red"
                 message={t(
                   hasErrorCode(error, 'rateLimited') ? 'report.rateLimited' : 'report.failure',

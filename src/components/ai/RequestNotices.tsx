@@ -40,6 +40,7 @@ export function FailureNotice({ error }: Pick<AiRequest, 'error'>): ReactElement
       : t('failure.retryInMinutes', { count: minutes });
   return (
     <InlineNotice
+      scrollsIntoView
       tone="amber"
       title={t(`failure.${code}.title`)}
       message={minutes > 0 ? retryMessage : t(`failure.${code}.message`)}

@@ -17,6 +17,7 @@ export function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactEleme
 
   return (
     <EmptyPlaceholder
+      kind="failure"
       icon="construct-outline"
       title={t('renderFailure.title')}
       message={t('renderFailure.message')}

@@ -58,7 +58,7 @@ export function AppLockSection(): ReactElement {
           </Column>
         )}
       </RowGroup>
-      {failure && <InlineNotice tone="red" message={t(failure)} />}
+      {failure && <InlineNotice scrollsIntoView tone="red" message={t(failure)} />}
     </>
   );
 }

@@ -2,13 +2,12 @@ import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import { listAppealableCases } from '@arzi/core/letters/appealableCases';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
 
 import { CaseCard } from '@/components/cases/CaseCard';
 import { PendingCases } from '@/components/cases/PendingCases';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { GroupHeading } from '@/components/ui/GroupHeading';
-import { SPACING } from '@/constants/theme';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useCaseList } from '@/hooks/cases/useCaseList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -33,21 +32,14 @@ export function AppealableCases(): ReactElement {
       <PendingCases status={status} />
     );
   return (
-    <FlatList
+    <ScreenList
       windowSize={5}
       data={appealableRecords}
       extraData={now}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => (
-        <View style={{ paddingTop: SPACING.sm }}>
-          <CaseCard record={item} now={now} onPress={openBuilder} />
-        </View>
-      )}
-      ListHeaderComponent={
-        appealableRecords.length > 0 ? <GroupHeading title={t('start.title')} /> : null
-      }
+      renderItem={({ item }) => <CaseCard record={item} now={now} onPress={openBuilder} />}
+      header={appealableRecords.length > 0 ? <GroupHeading title={t('start.title')} /> : undefined}
       ListEmptyComponent={placeholder}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}
     />
   );
 }

@@ -10,6 +10,7 @@ import { EditorScreen } from '@/components/forms/EditorScreen';
 import { FormField } from '@/components/ui/FormField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useAttachmentText } from '@/hooks/attachments/useAttachmentText';
+import { areValuesEqual } from '@/hooks/forms/areValuesEqual';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
@@ -21,13 +22,23 @@ export function AttachmentEditor({ record, attachment }: AttachmentProps): React
   const navigation = useAppNavigation();
   const { updateCase } = useCaseActions();
   const { describeEvent } = useAttachmentText(record);
-  const form = useEditorForm<{ name: string; eventId: string }>(
-    { name: attachment.name, eventId: findAttachmentEvent(record, attachment)?.id ?? '' },
-    ({ name }) =>
+  const defaultValues = {
+    name: attachment.name,
+    eventId: findAttachmentEvent(record, attachment)?.id ?? '',
+  };
+  const form = useEditorForm<typeof defaultValues>({
+    defaultValues,
+    validate: ({ name }) =>
       name.trim() && countCharacters(name) <= MAX_ATTACHMENT_NAME_LENGTH
         ? []
         : [['name', t('editor.invalidName', { limit: MAX_ATTACHMENT_NAME_LENGTH })]],
-  );
+    draft: {
+      formName: `attachment:${attachment.id}`,
+      caseId: record.id,
+      isSaved: ({ values }) =>
+        areValuesEqual({ ...values, name: values.name.trim() }, defaultValues),
+    },
+  });
   const { field: eventField } = useController({ control: form.control, name: 'eventId' });
   return (
     <EditorScreen

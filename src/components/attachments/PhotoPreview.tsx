@@ -32,6 +32,7 @@ export function PhotoPreview({ record, attachment }: AttachmentProps): ReactElem
   if (hasFailed) {
     return (
       <EmptyPlaceholder
+        kind="failure"
         icon="image-outline"
         title={t('common:loadFailure.title')}
         message={t('fault.unreadable')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, StackingRow } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
@@ -52,10 +52,10 @@ export function ConflictCard({
   return (
     <SurfaceCard>
       <AppText variant="title">{title}</AppText>
-      <Row align="flex-start">
+      <StackingRow align="flex-start">
         <CaseVersion label={t('conflict.local')} record={conflict.local} />
         <CaseVersion label={t('conflict.restored')} record={conflict.restored} />
-      </Row>
+      </StackingRow>
       <ResolutionField {...resolutionProps} label={t('conflict.question')} />
       {resolutionProps.value === 'useBackup' && (
         <InlineNotice tone="amber" message={t('conflict.useBackup.description')} />

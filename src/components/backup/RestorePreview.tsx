@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useDateText } from '@/hooks/useDateText';
-import { useAppStore } from '@/hooks/useStores';
+import { useAppRuntime } from '@/hooks/useStores';
 import type { ValidatedBackup } from '@/stores/backup/validateBackup';
 import { createCaseStore } from '@/stores/caseStore';
 
@@ -35,8 +35,8 @@ export function RestorePreview({
 }: RestorePreviewProps): ReactElement {
   const { t } = useTranslation('backup');
   const { formatTimestamp } = useDateText();
-  const localCases = useAppStore(createCaseStore, (state) => state);
-  const [comparisons] = useState(() => compareCases(backup.cases, localCases));
+  const caseStore = useAppRuntime().registry.resolve(createCaseStore);
+  const [comparisons] = useState(() => compareCases(backup.cases, caseStore.getState()));
   const [resolutions, setResolutions] = useState<ReadonlyMap<string, Resolution>>(new Map());
   const [isConfirming, setIsConfirming] = useState(false);
   const conflicts = comparisons.filter((comparison) => comparison.outcome === 'conflict');

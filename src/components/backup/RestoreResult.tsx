@@ -31,6 +31,7 @@ export function RestoreResult({
     >
       <RowGroup>
         <EmptyPlaceholder
+          kind="result"
           icon="checkmark"
           title={t('result.title')}
           message={t(restoredCases.length > 0 ? 'result.message' : 'result.unchanged')}

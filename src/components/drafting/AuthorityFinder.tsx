@@ -6,10 +6,10 @@ import {
 } from '@arzi/core/drafting/authorityFinder';
 import type { Subject } from '@arzi/core/drafting/subject';
 import type { Language } from '@arzi/core/language';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
@@ -31,12 +31,14 @@ import { SubjectSheet } from './SubjectSheet';
 
 interface AuthorityFinderProps {
   letterLanguage: Language;
+  scrollRef: RefObject<ScrollView | null>;
   onTemplateUsed: () => void;
 }
 
 /** Fills step 1 from a described problem, a subject or an earlier case. */
 export function AuthorityFinder({
   letterLanguage,
+  scrollRef,
   onTemplateUsed,
 }: AuthorityFinderProps): ReactElement {
   const { t } = useTranslation('drafting');
@@ -53,8 +55,15 @@ export function AuthorityFinder({
     values: AuthorityValues;
     fields: AuthorityTextField[];
   }>();
+  const queryOffset = useRef(0);
   const closeSheet = (): void => setOpenSheet(undefined);
   const isSearching = problem.trim() !== '';
+
+  function changeProblem(text: string): void {
+    // On a small screen the keyboard would cover the results.
+    if (problem === '') scrollRef.current?.scrollTo({ y: queryOffset.current });
+    setProblem(text);
+  }
 
   function requestAutofill(values: AuthorityValues): void {
     const fields = fillAuthority(values);
@@ -98,9 +107,11 @@ export function AuthorityFinder({
 
   return (
     <>
-      <QueryField label={t('finder.label')} value={problem} onChangeText={setProblem} />
-      <SourceLinks subjectsLabel={t('finder.browse')} onOpen={setOpenSheet} />
+      <View onLayout={({ nativeEvent }) => (queryOffset.current = nativeEvent.layout.y)}>
+        <QueryField label={t('finder.label')} value={problem} onChangeText={changeProblem} />
+      </View>
       {isSearching && <ProblemResults problem={problem} onSelect={selectSuggestion} />}
+      <SourceLinks subjectsLabel={t('finder.browse')} onOpen={setOpenSheet} />
       {!isSearching && subjectSuggestions && (
         <SuggestionList suggestions={subjectSuggestions} onSelect={selectSuggestion} />
       )}

@@ -18,6 +18,8 @@ import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { loadAuthorities } from '@/services/content/drafting';
 
+import { OfficeLocationField } from './OfficeLocationField';
+
 /** As many as fit between the field and the keyboard. */
 const MAX_COMPLETION_COUNT = 3;
 
@@ -26,12 +28,12 @@ interface AuthorityNameFieldProps {
   error: string | undefined;
 }
 
-/** Free text with completions. A generic authority gets a second field, which extends the name. */
+/** Free text with completions. */
 export function AuthorityNameField({
   letterLanguage,
   error,
 }: AuthorityNameFieldProps): ReactElement {
-  const { t } = useTranslation(['wizard', 'drafting']);
+  const { t } = useTranslation('wizard');
   const language = useLanguage();
   const { control } = useFormContext<DraftValues>();
   const { value: name, onChange: setName } = useController({
@@ -42,8 +44,7 @@ export function AuthorityNameField({
   const finderTrap = useStore(useDraftSession(), (state) => state.suggestion?.trap);
   const fillAuthority = useAuthorityAutofill();
   const [typedName, setTypedName] = useState<string>();
-  const listed = parseAuthorityName(authorities, name);
-  const trap = listed?.authority.trap;
+  const trap = parseAuthorityName(authorities, name)?.authority.trap;
   const completions =
     name === typedName ? suggestAuthorities(authorities, name, MAX_COMPLETION_COUNT) : [];
 
@@ -83,17 +84,7 @@ export function AuthorityNameField({
           ))}
         </RowGroup>
       )}
-      {listed?.authority.isGeneric && (
-        <LabeledField
-          label={t('drafting:location.label')}
-          hint={t('drafting:location.hint')}
-          autoCapitalize="words"
-          value={listed.location}
-          onChangeText={(location) =>
-            setName(location ? `${listed.baseName}, ${location}` : listed.baseName)
-          }
-        />
-      )}
+      <OfficeLocationField />
       {trap && trap !== finderTrap && <InlineNotice tone="amber" message={trap[language]} />}
     </>
   );

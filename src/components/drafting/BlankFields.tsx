@@ -1,46 +1,74 @@
+import type { DateFault } from '@arzi/core/drafting/dateFaults';
 import { type Blank, formatBlankValue } from '@arzi/core/drafting/template';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { DateField } from '@/components/ui/DateField';
 import { LabeledField } from '@/components/ui/LabeledField';
-import { Column } from '@/components/ui/Layout';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
+import { useFieldChain } from '@/hooks/useFieldChain';
 import { useLanguage } from '@/hooks/useLanguage';
 
-/** Edits the draft session's `blankValues`. */
-export function BlankFields({ blanks }: { blanks: Blank[] }): ReactElement {
+import { DateBlankField } from './DateBlankField';
+import { type OfficeFieldName, OfficeFields } from './OfficeFields';
+
+interface BlankFieldsProps {
+  blanks: Blank[];
+  officeFieldNames?: OfficeFieldName[];
+  dateFaults: ReadonlyMap<string, DateFault>;
+  isSubmitted: boolean;
+}
+
+/** Edits the draft session's `blankValues`, starting at the first unfilled required blank. */
+export function BlankFields({
+  blanks,
+  officeFieldNames = [],
+  dateFaults,
+  isSubmitted,
+}: BlankFieldsProps): ReactElement {
   const { t } = useTranslation('drafting');
   const language = useLanguage();
   const session = useDraftSession();
   const values = useStore(session, (state) => state.blankValues);
+  const firstUnfilledBlank = blanks.find(
+    (blank) => !blank.isOptional && !formatBlankValue(blank, values[blank.id] ?? '', language),
+  );
+  const getChainProps = useFieldChain(
+    [...blanks.map(({ id }) => id), ...officeFieldNames],
+    firstUnfilledBlank?.id,
+  );
   return (
-    <Column gap="md">
+    <>
       {blanks.map((blank) => {
         const { id, type, label, example, isOptional } = blank;
         const fieldProps = {
+          ...getChainProps(id),
           label: isOptional ? t('blanks.optional', { label: label[language] }) : label[language],
           value: values[id] ?? '',
+          onChangeText: (value: string) =>
+            session.setState({ blankValues: { ...values, [id]: value } }),
         };
-        const setValue = (value: string): void =>
-          session.setState({ blankValues: { ...values, [id]: value } });
         return type === 'date' ? (
-          <DateField key={id} {...fieldProps} clearable onChange={setValue} />
+          <DateBlankField
+            key={id}
+            {...fieldProps}
+            blank={blank}
+            fault={dateFaults.get(id)}
+            isSubmitted={isSubmitted}
+          />
         ) : (
           <LabeledField
             key={id}
             {...fieldProps}
-            placeholder={
-              example[language] &&
-              t('blanks.example', { example: formatBlankValue(blank, example[language], language) })
-            }
+            placeholder={example[language] && t('blanks.example', { example: example[language] })}
             autoCorrect={type === 'text'}
             autoCapitalize={type === 'text' ? 'none' : 'characters'}
-            onChangeText={setValue}
           />
         );
       })}
-    </Column>
+      {officeFieldNames.length > 0 && (
+        <OfficeFields names={officeFieldNames} getChainProps={getChainProps} />
+      )}
+    </>
   );
 }

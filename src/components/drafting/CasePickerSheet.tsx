@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryField } from '@/components/ui/QueryField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
@@ -38,26 +37,16 @@ export function CasePickerSheet({ onSelect, onClose }: CasePickerSheetProps): Re
   const { caseId } = useDraftSession().getState();
   const [query, setQuery] = useState('');
   const records = listReusableCases(cases.values(), query).filter(({ id }) => id !== caseId);
-  const hasCases = query !== '' || records.length > 0;
   return (
     <BottomSheet
       title={t('reuse.open')}
       caption={t('reuse.caption')}
       header={
-        hasCases && (
-          <QueryField label={t('common:picker.search')} value={query} onChangeText={setQuery} />
-        )
+        <QueryField label={t('common:picker.search')} value={query} onChangeText={setQuery} />
       }
       onClose={onClose}
     >
-      {!hasCases && (
-        <EmptyPlaceholder
-          icon="folder-open-outline"
-          title={t('reuse.empty.title')}
-          message={t('reuse.empty.message')}
-        />
-      )}
-      {hasCases && records.length === 0 && (
+      {records.length === 0 && (
         <AppText color="onSurfaceMuted">{t('common:picker.noMatch')}</AppText>
       )}
       {records.length > 0 && (

@@ -12,6 +12,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { showToast } from '@/services/toast';
 
+import { OFFICE_FIELD_NAMES, type OfficeFieldName } from './OfficeFields';
 import { TemplateSheet } from './TemplateSheet';
 
 interface SubjectCardProps {
@@ -33,15 +34,24 @@ export function SubjectCard({
   const { t } = useTranslation('drafting');
   const language = useLanguage();
   const { getValues } = useFormContext<DraftValues>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Set while the sheet is open, and not updated, so that a field stays once it has a value.
+  const [sheetFields, setSheetFields] = useState<OfficeFieldName[]>();
   const [usedSuggestion, setUsedSuggestion] = useState<AuthoritySuggestion>();
   const { subject, authority, trap } = suggestion;
 
+  function listEmptyFields(): OfficeFieldName[] {
+    const { authorityName, officeAddress, level, stateCode } = getValues();
+    const isEmpty = {
+      officeLocation: authority.isGeneric && authorityName === authority.name[letterLanguage],
+      officeAddress: officeAddress.trim() === '',
+      stateCode: level === 'state' && !stateCode,
+    };
+    return OFFICE_FIELD_NAMES.filter((name) => isEmpty[name]);
+  }
+
   function continueDraft(): void {
     setUsedSuggestion(suggestion);
-    const { authorityName, level, stateCode } = getValues();
-    const lacksLocation = authority.isGeneric && authorityName === authority.name[letterLanguage];
-    if (lacksLocation || (level === 'state' && !stateCode))
+    if (listEmptyFields().some((name) => name !== 'officeAddress'))
       showToast('success', t('template.added'));
     else onTemplateUsed();
   }
@@ -56,14 +66,15 @@ export function SubjectCard({
         variant="tinted"
         icon="document-text-outline"
         label={t('template.offer')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setSheetFields(listEmptyFields())}
       />
-      {isSheetOpen && (
+      {sheetFields && (
         <TemplateSheet
           subject={subject}
           letterLanguage={letterLanguage}
+          officeFieldNames={sheetFields}
           onUsed={continueDraft}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setSheetFields(undefined)}
         />
       )}
     </SurfaceCard>

@@ -7,11 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { HighlightedText } from '@/components/guide/HighlightedText';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { GroupHeading } from '@/components/ui/GroupHeading';
-import { PendingContent } from '@/components/ui/PendingContent';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useAddQuestions } from '@/hooks/drafting/useAddQuestions';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -19,11 +16,13 @@ import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { loadTemplates } from '@/services/content/drafting';
 
-import { BlankFields } from './BlankFields';
+import { BlankSheet } from './BlankSheet';
+import type { OfficeFieldName } from './OfficeFields';
 
 interface TemplateSheetProps {
   subject: Subject;
   letterLanguage: Language;
+  officeFieldNames?: OfficeFieldName[];
   onUsed?: () => void;
   onClose: () => void;
 }
@@ -32,6 +31,7 @@ interface TemplateSheetProps {
 export function TemplateSheet({
   subject,
   letterLanguage,
+  officeFieldNames,
   onUsed,
   onClose,
 }: TemplateSheetProps): ReactElement {
@@ -52,36 +52,32 @@ export function TemplateSheet({
   }
 
   return (
-    <BottomSheet
+    <BlankSheet
       title={subject.title[language]}
       caption={t('template.caption')}
-      footer={template && <Button grow label={t('template.apply')} onPress={applyTemplate} />}
+      blanks={template?.blanks}
+      loadState={loadState}
+      officeFieldNames={officeFieldNames}
+      submitAction={{ label: t('template.apply'), onPress: applyTemplate }}
       onClose={onClose}
     >
-      {template ? (
-        <>
-          <BlankFields blanks={template.blanks} />
-          {getValues('questions').some(({ text }) => text.trim()) && (
-            <CheckboxRow
-              label={t('template.replace')}
-              description={t('template.replaceHint')}
-              checked={replacesExisting}
-              onChange={setReplacesExisting}
-            />
-          )}
-          <GroupHeading title={t('template.preview')} />
-          {questions.map((text, index) => (
-            <HighlightedText
-              key={index}
-              color="onSurfaceVariant"
-              text={`${index + 1}. ${text}`}
-              findHighlights={findUnfilledBlanks}
-            />
-          ))}
-        </>
-      ) : (
-        <PendingContent {...loadState} />
+      {getValues('questions').some(({ text }) => text.trim()) && (
+        <CheckboxRow
+          label={t('template.replace')}
+          description={t('template.replaceHint')}
+          checked={replacesExisting}
+          onChange={setReplacesExisting}
+        />
       )}
-    </BottomSheet>
+      <GroupHeading title={t('template.preview')} />
+      {questions.map((text, index) => (
+        <HighlightedText
+          key={index}
+          color="onSurfaceVariant"
+          text={`${index + 1}. ${text}`}
+          findHighlights={findUnfilledBlanks}
+        />
+      ))}
+    </BlankSheet>
   );
 }

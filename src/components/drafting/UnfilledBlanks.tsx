@@ -1,24 +1,21 @@
 import {
   findBlankByLabel,
   formatBlankValue,
-  listUnfilledLabels,
   replaceUnfilledBlank,
 } from '@arzi/core/drafting/template';
+import { listUnfilledLabels } from '@arzi/core/drafting/unfilledLabels';
 import type { Language } from '@arzi/core/language';
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { PendingContent } from '@/components/ui/PendingContent';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { loadTemplates } from '@/services/content/drafting';
 
-import { BlankFields } from './BlankFields';
+import { BlankSheet } from './BlankSheet';
 
 function listBlankLabels({ questions }: DraftValues): string[] {
   return listUnfilledLabels(questions.map(({ text }) => text).join('\n'));
@@ -61,18 +58,14 @@ export function UnfilledBlanks({
         actions={[{ label: t('blanks.fill'), onPress: () => setIsSheetOpen(true) }]}
       />
       {isSheetOpen && (
-        <BottomSheet
+        <BlankSheet
           title={t('blanks.fill')}
           caption={t('blanks.caption')}
-          footer={<Button grow label={t('common:action.done')} onPress={applyValues} />}
+          blanks={templates && labels.map((label) => findBlankByLabel(templates, label))}
+          loadState={loadState}
+          submitAction={{ label: t('common:action.done'), onPress: applyValues }}
           onClose={() => setIsSheetOpen(false)}
-        >
-          {templates ? (
-            <BlankFields blanks={labels.map((label) => findBlankByLabel(templates, label))} />
-          ) : (
-            <PendingContent {...loadState} />
-          )}
-        </BottomSheet>
+        />
       )}
     </>
   );

@@ -16,6 +16,7 @@ import { useErrorScroll } from '@/hooks/useErrorScroll';
 interface EditorScreenProps<Values extends FieldValues> {
   title: string;
   caption?: string;
+  trailing?: ReactNode;
   form: EditorForm<Values>;
   saveLabel?: string;
   /** When given, saving asks this first. */

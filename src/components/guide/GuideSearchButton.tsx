@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryButton } from '@/components/ui/QueryField';
+import { QueryButton } from '@/components/ui/QueryButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function GuideSearchButton(): ReactElement {

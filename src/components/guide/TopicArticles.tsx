@@ -1,15 +1,15 @@
-import type { Topic } from '@arzi/core/guide/article';
+import type { CatalogueEntry, Topic } from '@arzi/core/guide/article';
 import { type DecisionFilter, filterEntries, findEntries } from '@arzi/core/guide/catalogue';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
 import { JurisdictionListRow } from '@/components/jurisdictions/JurisdictionRow';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { PendingContent } from '@/components/ui/PendingContent';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
-import { useListContentStyle } from '@/hooks/useListContentStyle';
 import { useProfile } from '@/hooks/useProfile';
 
 import { ArticleCard } from './ArticleCard';
@@ -32,46 +32,52 @@ const OFFICER_ARTICLE_IDS = [
 
 export function TopicArticles({ topic }: { topic: Topic }): ReactElement {
   const { t } = useTranslation('guide');
-  const contentStyle = useListContentStyle();
   const catalogue = useCatalogue();
   const [filter, setFilter] = useState<DecisionFilter>({});
+  const listRef = useRef<FlatList<CatalogueEntry>>(null);
   const ToolRow = TOOL_ROWS[topic];
   const leadingIds = useProfile().profile.role === 'authority' ? OFFICER_ARTICLE_IDS : [];
   const topicEntries = catalogue.value?.filter((entry) => entry.topic === topic);
   const entries = topicEntries && [
     ...new Set([...findEntries(topicEntries, leadingIds), ...topicEntries]),
   ];
+
+  function changeFilter(newFilter: DecisionFilter): void {
+    setFilter(newFilter);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
-    <>
-      {entries && topic === 'decisions' && (
-        <DecisionFilters entries={entries} filter={filter} onChange={setFilter} />
-      )}
-      <FlatList
-        // Remounting returns a newly filtered list to its first row.
-        key={`${filter.forum}:${filter.section}`}
-        data={entries && filterEntries(entries, filter)}
-        renderItem={({ item }) => <ArticleCard hidesTopic entry={item} />}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={
-          ToolRow ? (
-            <RowGroup>
-              <ToolRow />
-            </RowGroup>
-          ) : undefined
-        }
-        ListEmptyComponent={
-          entries ? (
-            <EmptyPlaceholder
-              icon="funnel-outline"
-              title={t('filter.emptyTitle')}
-              message={t('filter.emptyMessage')}
-              action={{ label: t('filter.clear'), onPress: () => setFilter({}) }}
-            />
-          ) : (
-            <PendingContent {...catalogue} />
-          )
-        }
-      />
-    </>
+    <ScreenList
+      ref={listRef}
+      toolbar={
+        entries &&
+        topic === 'decisions' && (
+          <DecisionFilters entries={entries} filter={filter} onChange={changeFilter} />
+        )
+      }
+      data={entries && filterEntries(entries, filter)}
+      renderItem={({ item }) => <ArticleCard hidesTopic entry={item} />}
+      header={
+        ToolRow ? (
+          <RowGroup>
+            <ToolRow />
+          </RowGroup>
+        ) : undefined
+      }
+      ListEmptyComponent={
+        entries ? (
+          <EmptyPlaceholder
+            kind="result"
+            icon="funnel-outline"
+            title={t('filter.emptyTitle')}
+            message={t('filter.emptyMessage')}
+            action={{ label: t('filter.clear'), onPress: () => setFilter({}) }}
+          />
+        ) : (
+          <PendingContent {...catalogue} />
+        )
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
+import { LeadingTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusTag } from '@/components/ui/StatusTag';
@@ -29,7 +29,7 @@ export function CourseCard({
   return (
     <SurfaceCard onPress={() => onPress()}>
       <Row gap="md">
-        <IconTile size={44} {...getCoverStyle(summary.id)} />
+        <LeadingTile size={44} {...getCoverStyle(summary.id)} />
         <Column grow gap="xs">
           <Row gap="xs" justify="space-between" wrap>
             <Column style={{ flexShrink: 1 }}>

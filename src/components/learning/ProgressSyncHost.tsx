@@ -1,6 +1,7 @@
 import { hasPendingWrites } from '@arzi/core/learning/courseRecord';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { useDeletionRecovery } from '@/hooks/account/useDeletionRecovery';
 import { useSession } from '@/hooks/account/useSession';
 import { useLearner } from '@/hooks/learning/useLearner';
 import { useSyncProgress } from '@/hooks/learning/useLearningSync';
@@ -28,6 +29,7 @@ function SyncTriggers(): null {
 /** Syncs progress after launch, on sign-in, on reconnection, and on foreground if writes are pending. */
 export function ProgressSyncHost(): ReactElement | null {
   const { account, status } = useSession();
+  useDeletionRecovery();
   const [isLaunching, setIsLaunching] = useState(true);
   if (isLaunching && status === 'signedOut') setIsLaunching(false);
   useEffect(() => {

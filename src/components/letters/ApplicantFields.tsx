@@ -7,19 +7,29 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { FaultMessages } from '@/hooks/letters/useFaultMessages';
+import { getNextKeyProps } from '@/hooks/useFieldChain';
 
-/** For a form whose values include an `Applicant`. */
+/** For a form whose values include an `Applicant`. The multiline address has no Next key. */
 export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactElement {
   const { t } = useTranslation('letters');
-  const { control } = useFormContext<Applicant>();
+  const { control, setFocus } = useFormContext<Applicant>();
   return (
     <>
       <FormField
+        {...getNextKeyProps(() => setFocus('place'))}
         control={control}
         name="applicantName"
         label={t('applicant.name')}
         error={errors.applicantNameRequired}
         autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        {...getNextKeyProps(() => setFocus('address'))}
+        control={control}
+        name="place"
+        label={t('applicant.place')}
+        hint={t('applicant.placeHint')}
         autoCapitalize="words"
       />
       <FormField
@@ -33,13 +43,7 @@ export function ApplicantFields({ errors }: { errors: FaultMessages }): ReactEle
         autoCapitalize="words"
       />
       <FormField
-        control={control}
-        name="place"
-        label={t('applicant.place')}
-        hint={t('applicant.placeHint')}
-        autoCapitalize="words"
-      />
-      <FormField
+        {...getNextKeyProps(() => setFocus('email'))}
         control={control}
         name="phone"
         label={t('applicant.phone')}

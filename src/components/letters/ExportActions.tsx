@@ -1,12 +1,11 @@
 import type { CurrentLetter } from '@arzi/core/letters/currentLetter';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/ui/ActionSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { Action } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/theme';
@@ -48,26 +47,42 @@ export function ActionTile({ label, icon, onPress, disabled }: ActionTileProps):
   );
 }
 
-/** `children` are further `ActionTile`s for the same row. */
+interface ExportTilesProps extends ExportProps {
+  /** For a screen without `PdfButtons`. */
+  includesPdf?: boolean;
+  /** Further `ActionTile`s, after those for the text. */
+  children?: ReactNode;
+}
+
 export function ExportTiles({
   current,
   onFixFaults,
+  includesPdf,
   children,
-}: PropsWithChildren<ExportProps>): ReactElement {
+}: ExportTilesProps): ReactElement {
   const { t } = useTranslation('letters');
   const { exportLetter, pendingMethod } = useLetterExport(current);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <>
-      <ExportGuard current={current} onFixFaults={onFixFaults}>
-        {(guardExport) => (
+    <ExportGuard current={current} onFixFaults={onFixFaults}>
+      {(guardExport) => (
+        <Column gap="sm">
+          {includesPdf && (
+            <Row align="stretch">
+              <ActionTile
+                icon="document-text-outline"
+                label={t('export.sharePdf')}
+                disabled={pendingMethod === 'sharePdf'}
+                onPress={guardExport(() => exportLetter('sharePdf'))}
+              />
+              <ActionTile
+                icon="print-outline"
+                label={t('export.printPdf')}
+                disabled={pendingMethod === 'printPdf'}
+                onPress={guardExport(() => exportLetter('printPdf'))}
+              />
+            </Row>
+          )}
           <Row align="stretch" wrap>
-            <ActionTile
-              icon="document-text-outline"
-              label={t('export.pdf')}
-              disabled={pendingMethod === 'sharePdf' || pendingMethod === 'printPdf'}
-              onPress={guardExport(() => setIsSheetOpen(true))}
-            />
             <ActionTile
               icon="share-social-outline"
               label={t('export.shareText')}
@@ -80,29 +95,9 @@ export function ExportTiles({
             />
             {children}
           </Row>
-        )}
-      </ExportGuard>
-      {isSheetOpen && (
-        <ActionSheet
-          title={t('export.pdfTitle')}
-          onClose={() => setIsSheetOpen(false)}
-          actions={[
-            {
-              icon: 'share-outline',
-              label: t('export.sharePdf'),
-              caption: t('export.sharePdfCaption'),
-              onPress: () => exportLetter('sharePdf'),
-            },
-            {
-              icon: 'print-outline',
-              label: t('export.printPdf'),
-              caption: t('export.printPdfCaption'),
-              onPress: () => exportLetter('printPdf'),
-            },
-          ]}
-        />
+        </Column>
       )}
-    </>
+    </ExportGuard>
   );
 }
 

@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CountChip } from '@/components/ui/CountChip';
 import { FormField } from '@/components/ui/FormField';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLanguage } from '@/hooks/useLanguage';
 
@@ -51,6 +53,13 @@ export function FeeFields({ jurisdiction, isApplicationFee }: FeeFieldsProps): R
         value={feeMode}
         onChange={onChange}
       />
+      {!feeMode && isApplicationFee && jurisdiction && (
+        <Row wrap style={{ rowGap: 0 }}>
+          {(jurisdiction.feeModes.value ?? PAYMENT_MODES).map((mode) => (
+            <CountChip key={mode} label={t(`fee.mode.${mode}`)} onPress={() => onChange(mode)} />
+          ))}
+        </Row>
+      )}
       {feeMode && !isEstablished(feeMode) && (
         <InlineNotice tone="amber" message={t('fee.unverifiedMode')} />
       )}

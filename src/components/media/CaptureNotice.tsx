@@ -15,10 +15,12 @@ interface CaptureNoticeProps {
 export function CaptureNotice({ device, status }: CaptureNoticeProps): ReactElement | null {
   const { t } = useTranslation(['ai', 'common']);
   const { openSystemSettings } = useServices();
-  if (status === 'failed') return <InlineNotice tone="red" message={t(`${device}.failed`)} />;
+  if (status === 'failed')
+    return <InlineNotice scrollsIntoView tone="red" message={t(`${device}.failed`)} />;
   if (status !== 'denied') return null;
   return (
     <InlineNotice
+      scrollsIntoView
       tone="amber"
       title={t(`${device}.deniedTitle`)}
       message={t(`${device}.deniedMessage`)}

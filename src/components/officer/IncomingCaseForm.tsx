@@ -16,6 +16,8 @@ import { EditorScreen } from '@/components/forms/EditorScreen';
 import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { createNewCase } from '@/hooks/cases/createNewCase';
 import { useEventText } from '@/hooks/cases/useEventText';
+import { useNewCaseDraft } from '@/hooks/cases/useNewCaseDraft';
+import { areValuesEqual } from '@/hooks/forms/areValuesEqual';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useRememberOffice } from '@/hooks/officer/useRememberOffice';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
@@ -58,20 +60,14 @@ export function IncomingCaseForm({
     }),
   );
   const record = storedRecord ?? blankRecord;
+  const newCaseDraft = useNewCaseDraft('incomingCase', blankRecord);
 
   const findReceiptFaults = (values: IncomingValues): EventFault[] =>
     validateEvent(record, createReceipt(record, values), getNow());
-  // A restored draft would replace the dates in `initialFields`.
-  const draftKey = initialFields
-    ? undefined
-    : {
-        formName: 'incomingCase',
-        caseId: storedRecord?.id,
-        createdId: storedRecord ? undefined : blankRecord.id,
-      };
-  const form = useEditorForm<IncomingValues>(
-    toIncomingValues(record, getNow().date),
-    (values) => {
+  const defaultValues = toIncomingValues(record, getNow().date);
+  const form = useEditorForm<IncomingValues>({
+    defaultValues,
+    validate(values) {
       const errors = findReceiptFaults(values).map((fault): [string, string] => [
         fault.field === 'time' ? 'receivedAt' : 'receivedOn',
         describeFault(fault),
@@ -82,9 +78,16 @@ export function IncomingCaseForm({
         errors.push(['authorityName', t('letters:fault.authorityRequired')]);
       return errors;
     },
-    draftKey,
-    (values) => normalizeIncomingValues(record, values),
-  );
+    draft: storedRecord
+      ? {
+          formName: 'incomingCase',
+          caseId: storedRecord.id,
+          isSaved: ({ values }) =>
+            findReceiptFaults(values).length === 0 &&
+            areValuesEqual(normalizeIncomingValues(record, values), defaultValues),
+        }
+      : newCaseDraft,
+  });
   const offer = useReminderOffer(
     storedRecord,
     findReceiptFaults(form.values).length === 0

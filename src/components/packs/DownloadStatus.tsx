@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, StackingRow } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { usePackActions, usePackDownload } from '@/hooks/packs/usePacks';
 
@@ -32,7 +32,7 @@ export function DownloadStatus({ packId, children }: DownloadStatusProps): React
       ? t('waiting')
       : t('downloading', { percentage: Math.round(download.fraction * 100) });
   return (
-    <Row gap="lg">
+    <StackingRow gap="lg">
       <Column grow gap="xs">
         <AppText variant="label" color="primary">
           {label}
@@ -45,6 +45,6 @@ export function DownloadStatus({ packId, children }: DownloadStatusProps): React
         label={t('common:action.cancel')}
         onPress={() => cancelDownload(packId)}
       />
-    </Row>
+    </StackingRow>
   );
 }

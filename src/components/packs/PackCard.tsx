@@ -1,3 +1,4 @@
+import { formatByteCount } from '@arzi/core/attachments/byteCount';
 import type { PackManifestEntry } from '@arzi/core/guide/pack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { IconTile } from '@/components/ui/IconTile';
+import { LeadingTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -18,11 +19,11 @@ import { showToast } from '@/services/toast';
 import { DownloadStatus } from './DownloadStatus';
 
 function getDisplayValues({ sizeBytes, version }: PackManifestEntry): {
-  kilobytes: number;
+  size: string;
   version: string;
 } {
   return {
-    kilobytes: Math.ceil(sizeBytes / 1000),
+    size: formatByteCount(sizeBytes),
     version: String(version).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1.$2.$3'),
   };
 }
@@ -38,9 +39,9 @@ export function PackCard({ pack, isInstalled, update }: PackListItem): ReactElem
     <SurfaceCard testID={`pack-${pack.id}`}>
       <Row gap="md">
         {pack.kind === 'book' ? (
-          <IconTile icon="book-outline" />
+          <LeadingTile icon="book-outline" />
         ) : (
-          <IconTile icon="reader-outline" tone="pink" />
+          <LeadingTile icon="reader-outline" tone="pink" />
         )}
         <Column grow>
           <AppText role="heading" variant="title">

@@ -26,6 +26,7 @@ export function PackContentFallback({
   return (
     <SurfaceCard>
       <EmptyPlaceholder
+        kind="failure"
         icon="cloud-offline-outline"
         title={t(`content.${failure}.title`)}
         message={t(`content.${failure}.message`)}

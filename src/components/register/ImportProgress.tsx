@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import type { Progress } from '@/hooks/register/runInBatches';
+import type { Progress } from '@/stores/runInBatches';
 
 export function ImportProgress({
   label,

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { InlineNotice } from '@/components/ui/InlineNotice';
 import { Screen } from '@/components/ui/Screen';
+import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { ImportRun } from '@/hooks/register/useImportRun';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -33,11 +34,14 @@ export function ImportResult({
       {status === 'saving' && <ImportProgress label={t('import.saving')} progress={progress} />}
       {status === 'failed' && <InlineNotice tone="red" message={t('import.interrupted')} />}
       {status === 'done' && (
-        <EmptyPlaceholder
-          icon="checkmark-circle-outline"
-          title={t('import.done', { count: plan.newRows.length })}
-          message={t('import.doneMessage')}
-        />
+        <RowGroup>
+          <EmptyPlaceholder
+            kind="result"
+            icon="checkmark"
+            title={t('import.done', { count: plan.newRows.length })}
+            message={t('import.doneMessage')}
+          />
+        </RowGroup>
       )}
       {status === 'done' && plan.faults.length > 0 && <RowFaultList faults={plan.faults} />}
     </Screen>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseHeading } from '@/components/cases/CaseHeading';
 import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column, StackingRow } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useEventDetails } from '@/hooks/cases/useEventDetails';
 import { useEventText } from '@/hooks/cases/useEventText';
@@ -26,7 +26,7 @@ function RowCaseSummary({ rowNumber, record }: RowCase): ReactElement {
       </AppText>
       <CaseHeading record={record} variant="card" />
       {getTimeline(record).map((event) => (
-        <Row key={event.id}>
+        <StackingRow key={event.id}>
           <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={3} grow>
             {[
               getEventText(event.type, 'title'),
@@ -34,7 +34,7 @@ function RowCaseSummary({ rowNumber, record }: RowCase): ReactElement {
             ].join(' · ')}
           </AppText>
           <AppText variant="label">{formatDate(event.date, language, 'medium')}</AppText>
-        </Row>
+        </StackingRow>
       ))}
     </Column>
   );

@@ -1,14 +1,12 @@
 import { listReminders, type ReminderEntry } from '@arzi/core/reminders/listReminders';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChipScroller, CountChip } from '@/components/ui/CountChip';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { Column } from '@/components/ui/Layout';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { RowGroup } from '@/components/ui/SurfaceCard';
-import { SPACING } from '@/constants/theme';
 import type { CaseList } from '@/hooks/cases/useCaseList';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -23,28 +21,25 @@ const FILTERS = [
   { name: 'done', tone: 'neutral', statuses: ['done'] },
 ] as const;
 
-function ReminderCard({ entry }: { entry: ReminderEntry }): ReactElement {
+const ReminderCard = memo(function ReminderCard({ entry }: { entry: ReminderEntry }): ReactElement {
   const navigation = useAppNavigation();
   const { title } = useCaseText(entry.record);
   return (
-    <Column style={{ paddingTop: SPACING.sm }}>
-      <RowGroup>
-        <ReminderRow
-          entry={entry}
-          caseTitle={title}
-          onPress={() =>
-            navigation.navigate('CaseDetail', { caseId: entry.record.id, tab: 'reminders' })
-          }
-        />
-      </RowGroup>
-    </Column>
+    <RowGroup>
+      <ReminderRow
+        entry={entry}
+        caseTitle={title}
+        onPress={() =>
+          navigation.navigate('CaseDetail', { caseId: entry.record.id, tab: 'reminders' })
+        }
+      />
+    </RowGroup>
   );
-}
+});
 
 export function ReminderList({ records, now }: Pick<CaseList, 'records' | 'now'>): ReactElement {
   const { t } = useTranslation('reminders');
   const navigation = useAppNavigation();
-  const insets = useSafeAreaInsets();
   const groups = useMemo(() => {
     const entries = listReminders(records, now);
     return FILTERS.map((filter) => ({
@@ -59,29 +54,30 @@ export function ReminderList({ records, now }: Pick<CaseList, 'records' | 'now'>
 
   if (!firstFilledGroup) {
     return (
-      <EmptyPlaceholder
-        icon="notifications-outline"
-        title={t('empty.title')}
-        message={t('empty.all')}
-        action={{
-          label: t('empty.openCases'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Cases' }),
-        }}
+      <ScreenList
+        data={[]}
+        renderItem={null}
+        ListEmptyComponent={
+          <EmptyPlaceholder
+            icon="notifications-outline"
+            title={t('empty.title')}
+            message={t('empty.all')}
+            action={{
+              label: t('empty.openCases'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Cases' }),
+            }}
+          />
+        }
       />
     );
   }
   return (
-    <FlatList
+    <ScreenList
       data={groups.find(({ name }) => name === filterName)?.entries}
       keyExtractor={({ record, reminder }) => `${record.id}/${reminder.id}`}
       renderItem={({ item }) => <ReminderCard entry={item} />}
       windowSize={5}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.lg,
-        paddingTop: SPACING.md,
-        paddingBottom: insets.bottom + SPACING.lg,
-      }}
-      ListHeaderComponent={
+      header={
         <Column gap="sm">
           <DeliveryNotice />
           <ChipScroller label={t('filter')}>

@@ -40,14 +40,10 @@ export function SplitRequestForm({ record }: { record: CaseRecord }): ReactEleme
   const { title } = useCaseText(record);
   const writeSplit = useSplitWriter(record);
   const [defaultValues] = useState(() => createSplitValues(record, randomUUID()));
-  // A split changes the question count, so the draft of a stored split is not restored.
-  const [draftKey] = useState(() => ({
-    formName: `splitRequest:${getQuestions(record).length}`,
-    caseId: record.id,
-  }));
-  const form = useEditorForm<SplitValues>(
+  const [questionCount] = useState(() => getQuestions(record).length);
+  const form = useEditorForm<SplitValues>({
     defaultValues,
-    (values) =>
+    validate: (values) =>
       validateSplit(record, values, getNow().date).map(({ path, code, earliestDate }) => [
         path,
         t(`fault.${code}`, {
@@ -55,8 +51,9 @@ export function SplitRequestForm({ record }: { record: CaseRecord }): ReactEleme
           date: earliestDate && formatDate(earliestDate, language),
         }),
       ]),
-    draftKey,
-  );
+    // A split changes `questionCount`, so the draft of a stored split is never found.
+    draft: { formName: `splitRequest:${questionCount}`, caseId: record.id, isSaved: () => false },
+  });
   const { control, values } = form;
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
   const { value: method, onChange: setMethod } = useController({ control, name: 'method' }).field;

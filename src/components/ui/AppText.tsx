@@ -1,13 +1,10 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import type { ReactElement } from 'react';
 import { PixelRatio, Text, type TextProps } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/theme';
-import type { TextVariant } from '@/constants/typography';
+import { getMaxFontScale, type TextVariant } from '@/constants/typography';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
-
-/** Limits the system's font scale for the text inside its provider. */
-export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,22 +23,22 @@ export function AppText({
   align,
   grow,
   numberOfLines,
+  maxFontSizeMultiplier = getMaxFontScale(variant, PixelRatio.getFontScale()),
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, tones } = useTheme();
   const textStyle = useTextStyle(variant, textProps.children);
-  const maxFontScale = useContext(MaxFontScaleContext);
-  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale ?? Infinity);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // A truncated preview shows as many words at every text size.
       numberOfLines={numberOfLines && Math.round(numberOfLines * fontScale)}
       {...textProps}
       style={[
         textStyle,
-        { color: tone ? tones[tone].accent : colors[color], textAlign: align },
+        { color: tone ? tones[tone].accent : colors[color], textAlign: align, minWidth: 0 },
         grow ? { flex: 1 } : { flexShrink: 1 },
         style,
       ]}

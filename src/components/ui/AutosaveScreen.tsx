@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Autosave } from '@/hooks/useAutosave';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { SaveFailureNotice, SaveIndicator } from './SaveIndicator';
 import { Screen } from './Screen';
@@ -14,7 +15,10 @@ interface AutosaveScreenProps extends ComponentProps<typeof Screen> {
   autosave: Autosave<never>;
 }
 
-/** A `Screen` for a form that saves as the user types. A failure stays in view above the footer. */
+/**
+ * A `Screen` for a form that saves as the user types. A failure stays in view above the footer,
+ * except with large text, where it would leave no room for the field and so precedes the form.
+ */
 export function AutosaveScreen({
   autosave,
   trailing,
@@ -25,6 +29,7 @@ export function AutosaveScreen({
   const { status, flush } = autosave;
   const { width, fontScale } = useWindowDimensions();
   const isHeaderNarrow = Boolean(trailing) && width / fontScale < FULL_HEADER_WIDTH;
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <Screen
@@ -39,7 +44,7 @@ export function AutosaveScreen({
         }
         footer={
           <>
-            {status === 'failed' && (
+            {status === 'failed' && !hasLargeText && (
               <View style={{ width: '100%' }}>
                 <SaveFailureNotice autosave={autosave} />
               </View>
@@ -48,6 +53,7 @@ export function AutosaveScreen({
           </>
         }
       >
+        {hasLargeText && <SaveFailureNotice autosave={autosave} />}
         {children}
       </Screen>
       <UnsavedChangesGuard

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { createStylesHook } from '@/hooks/useTheme';
-import { useWidthClass } from '@/hooks/useWidthClass';
 
-import { AppText, MaxFontScaleContext } from './AppText';
+import { AppText } from './AppText';
 import { ButtonRow } from './Button';
 import { FieldScrollView } from './FieldScrollView';
 import { IconButton } from './IconButton';
@@ -23,10 +23,11 @@ interface BottomSheetProps {
   /** Shown before the title. */
   leading?: ReactNode;
   onClose: () => void;
-  /** Stays above the scrolling content. */
+  /** Stays above the scrolling content. With large text it scrolls, as the title does. */
   header?: ReactNode;
   /** Buttons that stay below the scrolling content. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -38,39 +39,49 @@ export function BottomSheet({
   onClose,
   header,
   footer,
+  scrollRef,
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isVeryNarrow } = useWidthClass();
+  const hasLargeText = useHasLargeText();
   const bounds = {
     maxHeight: useWindowDimensions().height * MAX_HEIGHT_FRACTION,
     marginTop: insets.top + SPACING.sm,
     paddingBottom: insets.bottom + SPACING.lg,
   };
+  const titles = (
+    <>
+      <AppText role="heading" variant="headline">
+        {title}
+      </AppText>
+      {caption ? (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {caption}
+        </AppText>
+      ) : null}
+    </>
+  );
   return (
     <Overlay label={title} placement="flex-end" onClose={onClose}>
       <View style={[styles.sheet, bounds]}>
         <View style={styles.handle} />
-        <Row gap="md" style={styles.titleRow}>
-          {!isVeryNarrow && leading}
-          <Column grow role="banner">
-            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <AppText role="heading" variant="headline">
-                {title}
-              </AppText>
-              {caption ? (
-                <AppText variant="secondary" color="onSurfaceVariant">
-                  {caption}
-                </AppText>
-              ) : null}
-            </MaxFontScaleContext>
-          </Column>
+        <Row gap="md" style={[styles.titleRow, hasLargeText && styles.buttonsOnly]}>
+          {leading}
+          <Column grow>{!hasLargeText && titles}</Column>
           <IconButton icon="close" label={t('action.close')} onPress={onClose} />
         </Row>
-        {header}
-        <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
+        {!hasLargeText && header}
+        <FieldScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+          {hasLargeText && (
+            <>
+              <View>{titles}</View>
+              {header}
+            </>
+          )}
+          {children}
+        </FieldScrollView>
         {footer ? <ButtonRow>{footer}</ButtonRow> : null}
       </View>
     </Overlay>
@@ -96,5 +107,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     opacity: 0.5,
   },
   titleRow: { marginTop: -SPACING.xs, marginRight: -SPACING.xs },
+  buttonsOnly: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
   content: { gap: SPACING.sm },
 }));

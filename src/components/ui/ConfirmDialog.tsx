@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
@@ -37,11 +38,12 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isVeryNarrow } = useWidthClass();
   return (
     <Overlay label={title} placement="center" onClose={onClose}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, isVeryNarrow && styles.expandedDialog]}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          <IconTile round icon={icon} tone={tone} size={56} />
+          {!isVeryNarrow && <IconTile round icon={icon} tone={tone} size={56} />}
           <AppText role="heading" variant="headline" align="center">
             {title}
           </AppText>
@@ -82,5 +84,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.dialog,
     backgroundColor: colors.surface,
   },
+  expandedDialog: { width: '94%', maxWidth: 420, gap: SPACING.md, padding: SPACING.lg },
   content: { alignItems: 'center', gap: SPACING.md },
 }));

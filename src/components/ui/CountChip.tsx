@@ -76,7 +76,7 @@ export function ChipScroller({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  target: { flexShrink: 1 },
+  target: { flexShrink: 1, paddingVertical: SPACING.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -37,10 +37,11 @@ export function ErrorText({ message }: { message: string | undefined }): ReactEl
 export function ErrorScope({
   contentRef,
   errorViews,
+  onLayout,
   children,
 }: ErrorScopeProps & { children: ReactNode }): ReactElement {
   return (
-    <View ref={contentRef} style={{ gap: SPACING.md }}>
+    <View ref={contentRef} onLayout={onLayout} style={{ gap: SPACING.md }}>
       <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
     </View>
   );

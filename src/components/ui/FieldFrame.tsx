@@ -29,16 +29,17 @@ export function FieldFrame({
 }: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
   const frameRef = useRef<View>(null);
+  const controlRef = useRef<View>(null);
   const revealField = useContext(FocusedFieldContext);
   useEffect(() => {
     if (!isFocused) return;
-    revealField?.(frameRef.current);
-    return () => revealField?.(null);
+    revealField?.([frameRef.current, controlRef.current]);
+    return () => revealField?.([]);
   }, [isFocused, revealField]);
   return (
     <View
       ref={frameRef}
-      onLayout={() => isFocused && revealField?.(frameRef.current)}
+      onLayout={() => isFocused && revealField?.([frameRef.current, controlRef.current])}
       style={styles.frame}
     >
       <Row gap="xs" justify="flex-end" wrap>
@@ -47,7 +48,9 @@ export function FieldFrame({
         </AppText>
         {accessory}
       </Row>
-      {children}
+      <View ref={controlRef} style={styles.frame}>
+        {children}
+      </View>
       <ErrorText message={error} />
       {hint && !error ? (
         <AppText variant="caption" color="onSurfaceMuted">

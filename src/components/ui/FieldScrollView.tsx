@@ -12,8 +12,14 @@ import { SPACING } from '@/constants/theme';
 
 const FIELD_MARGIN = SPACING.md;
 
-/** A focused field calls this with its frame after each layout, and with null on blur. */
-export const FocusedFieldContext = createContext<((frame: View | null) => void) | null>(null);
+/** Nested views of a field, from the outermost. The first that fits the viewport is kept in it. */
+type FieldViews = (View | null)[];
+
+/** A focused field calls this after each layout, and with an empty array on blur. */
+export const FocusedFieldContext = createContext<((views: FieldViews) => void) | null>(null);
+
+/** Scrolls a view of the content into the viewport. Of a taller view it shows the top. */
+export const RevealViewContext = createContext<((view: View | null) => void) | null>(null);
 
 /**
  * Keeps the focused field in view, with its label and error. `KeyboardAvoidingView` only shrinks a
@@ -29,19 +35,35 @@ export function FieldScrollView({
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFrameRef = useRef<View>(null);
+  const focusedViewsRef = useRef<FieldViews>([]);
   const viewportRef = useRef({ offset: 0, height: 0 });
   useImperativeHandle(ref, () => scrollRef.current!, []);
 
-  const revealField = useCallback((frame: View | null): void => {
-    focusedFrameRef.current = frame;
-    if (!frame || !contentRef.current) return;
-    frame.measureLayout(contentRef.current, (_left, top, _width, height) => {
+  const revealField = useCallback((views: FieldViews): void => {
+    function revealFirstFitting([view, ...innerViews]: FieldViews): void {
+      if (!view || !contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const viewport = viewportRef.current;
+        const minOffset = top + height + FIELD_MARGIN - viewport.height;
+        const isTooTall = minOffset > top;
+        if (isTooTall && innerViews.length > 0) return revealFirstFitting(innerViews);
+        // In a control that is too tall and partly visible, scrolling could hide the caret.
+        if (isTooTall ? top < viewport.offset + viewport.height : minOffset <= viewport.offset)
+          return;
+        scrollRef.current?.scrollTo({ y: Math.min(minOffset, top), animated: false });
+      });
+    }
+    focusedViewsRef.current = views;
+    revealFirstFitting(views);
+  }, []);
+
+  const revealView = useCallback((view: View | null): void => {
+    if (!view || !contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + FIELD_MARGIN - viewport.height;
-      // In a field taller than the viewport, scrolling to either end could hide the caret.
-      if (minOffset > top || minOffset <= viewport.offset) return;
-      scrollRef.current?.scrollTo({ y: minOffset, animated: false });
+      const offset = Math.min(Math.max(viewport.offset, minOffset), top - FIELD_MARGIN);
+      scrollRef.current?.scrollTo({ y: Math.max(offset, 0), animated: false });
     });
   }, []);
 
@@ -54,7 +76,7 @@ export function FieldScrollView({
       ref={scrollRef}
       onLayout={(event) => {
         viewportRef.current.height = event.nativeEvent.layout.height;
-        revealField(focusedFrameRef.current);
+        revealField(focusedViewsRef.current);
         onLayout?.(event);
       }}
       onScroll={(event) => {
@@ -63,7 +85,9 @@ export function FieldScrollView({
       }}
     >
       <View ref={contentRef} style={contentContainerStyle}>
-        <FocusedFieldContext value={revealField}>{children}</FocusedFieldContext>
+        <FocusedFieldContext value={revealField}>
+          <RevealViewContext value={revealView}>{children}</RevealViewContext>
+        </FocusedFieldContext>
       </View>
     </ScrollView>
   );

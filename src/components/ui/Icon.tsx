@@ -1,10 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import glyphMap from '../../../assets/fonts/Ionicons.json';
+
+/** An Ionicons name. After writing a new one as a string literal, run `npm run content`. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -18,11 +21,17 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'onSurface', tone }: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={tone ? tones[tone].accent : colors[color]}
-    />
+      allowFontScaling={false}
+      style={{
+        fontFamily: 'Ionicons',
+        fontSize: size,
+        color: tone ? tones[tone].accent : colors[color],
+        userSelect: 'none',
+      }}
+    >
+      {String.fromCodePoint(glyphMap[name])}
+    </Text>
   );
 }

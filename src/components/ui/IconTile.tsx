@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RADII, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -41,4 +42,9 @@ export function IconTile({
       />
     </Column>
   );
+}
+
+/** A decorative tile beside text. It gives its width to the text when the layout is very narrow. */
+export function LeadingTile(tileProps: IconTileProps): ReactElement | null {
+  return useWidthClass().isVeryNarrow ? null : <IconTile {...tileProps} />;
 }

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { RevealViewContext } from './FieldScrollView';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { useAnnouncement } from './LiveText';
@@ -16,6 +17,8 @@ interface InlineNoticeProps {
   title?: string;
   message?: string;
   actions?: Action[];
+  /** For the answer to a press, which could otherwise appear outside the viewport. */
+  scrollsIntoView?: boolean;
   children?: ReactNode;
 }
 
@@ -25,15 +28,19 @@ export function InlineNotice({
   title,
   message,
   actions,
+  scrollsIntoView,
   children,
 }: InlineNoticeProps): ReactElement {
   const { tint } = useTheme().tones[tone];
   const isWarning = tone === 'red' || tone === 'amber';
   const isOutcome = isWarning || tone === 'green';
   useAnnouncement(isOutcome ? [title, message].filter(Boolean).join('\n') : undefined);
+  const noticeRef = useRef<View>(null);
+  const revealView = useContext(RevealViewContext);
   return (
-    <Column
-      gap="sm"
+    <View
+      ref={noticeRef}
+      onLayout={scrollsIntoView ? () => revealView?.(noticeRef.current) : undefined}
       role={isWarning ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint }]}
     >
@@ -64,12 +71,12 @@ export function InlineNotice({
         </Column>
       </Row>
       {children}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACING.md, borderRadius: RADII.button },
+  notice: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.button },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

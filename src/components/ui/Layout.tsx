@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { type FlexStyle, View, type ViewProps } from 'react-native';
 
 import { SPACING, type Spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
 
 interface LayoutProps extends ViewProps {
   gap?: Spacing;
@@ -38,6 +39,17 @@ export function Row({
       align={align}
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
     />
+  );
+}
+
+/** A row whose children stack, each at full width, when the layout is very narrow. */
+export function StackingRow(layoutProps: LayoutProps): ReactElement {
+  if (!useWidthClass().isVeryNarrow) return <Row {...layoutProps} />;
+  return (
+    <Column gap="xs" {...layoutProps} align="stretch">
+      {/* Each child gets a row, because a growing child of a column would have no height. */}
+      {Children.map(layoutProps.children, (child) => child && <Row>{child}</Row>)}
+    </Column>
   );
 }
 

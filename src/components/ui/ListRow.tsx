@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
-import { useWidthClass } from '@/hooks/useWidthClass';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { LeadingTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -39,10 +38,9 @@ export function ListRow({
   onPress,
   role,
 }: ListRowProps): ReactElement {
-  const { isVeryNarrow } = useWidthClass();
   const content = (
     <>
-      {leading ?? (icon && !isVeryNarrow && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && <LeadingTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={maxTitleLines}>
           {title}

@@ -7,6 +7,7 @@ export function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement 
   const { t } = useTranslation();
   return (
     <EmptyPlaceholder
+      kind="failure"
       icon="refresh-outline"
       title={t('loadFailure.title')}
       message={t('loadFailure.message')}

@@ -4,7 +4,7 @@ import { SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { LeadingTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { SelectionMark } from './SelectionMark';
 import { SurfaceCard } from './SurfaceCard';
@@ -42,7 +42,7 @@ export function OptionCard({
     >
       <Row gap="md" align={role === 'radio' ? 'center' : 'flex-start'}>
         {role === 'checkbox' && mark}
-        {icon && <IconTile icon={icon} size={48} solid={checked} />}
+        {icon && <LeadingTile icon={icon} size={48} solid={checked} />}
         <Column grow style={{ gap: 2 }}>
           <AppText variant={icon ? 'title' : 'bodyStrong'}>{label}</AppText>
           {description ? (

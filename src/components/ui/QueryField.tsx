@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { createStylesHook, useTheme } from '@/hooks/useTheme';
 import { useWidthClass } from '@/hooks/useWidthClass';
@@ -10,8 +10,7 @@ import { useWidthClass } from '@/hooks/useWidthClass';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import type { Action } from './TextButton';
-import { Touchable } from './Touchable';
+import { useQueryStyles } from './QueryButton';
 
 interface QueryFieldProps {
   label: string;
@@ -24,15 +23,16 @@ export function QueryField({ label, ...inputProps }: QueryFieldProps): ReactElem
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const queryStyles = useQueryStyles();
   const { lineHeight, ...textStyle } = useTextStyle('body', inputProps.value);
   // An input cuts its placeholder at one line, so large text gets a wrapping one behind it.
   const hasWrappingPlaceholder = useWidthClass().isVeryNarrow && inputProps.value === '';
   return (
-    <View style={styles.field}>
+    <View style={queryStyles.field}>
       <Icon name="search-outline" size={18} color="onSurfaceMuted" />
       <View style={styles.inputFrame}>
         {hasWrappingPlaceholder && (
-          <AppText aria-hidden color="onSurfaceMuted">
+          <AppText aria-hidden color="onSurfaceMuted" style={queryStyles.placeholder}>
             {label}
           </AppText>
         )}
@@ -62,31 +62,7 @@ export function QueryField({ label, ...inputProps }: QueryFieldProps): ReactElem
   );
 }
 
-/** Looks like a `QueryField`, and opens the screen that has one. */
-export function QueryButton({ label, onPress }: Action): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.field}>
-      <Icon name="search-outline" size={18} color="onSurfaceMuted" />
-      <AppText grow color="onSurfaceMuted">
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
-  field: {
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-  },
   inputFrame: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   input: { width: '100%', minHeight: TOUCH_TARGET, padding: 0, color: colors.onSurface },
 }));

@@ -9,13 +9,16 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { ButtonRow } from './Button';
 import { FieldScrollView } from './FieldScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { LargeTitleContext, useLargeTitle } from './ScreenTitle';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** A tab's root: no back button, and room for the floating tab bar. */
   isTabRoot?: boolean;
   /** Omits the header; the content starts under the status bar's inset. */
   headerless?: boolean;
-  /** False when the child is a virtualised list, which then sets its own padding. */
+  /** Keeps a short title in the header at every text size. */
+  pinsTitle?: boolean;
+  /** False when the content is a `ScreenList`. Any other content then needs `pinsTitle`. */
   scrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   scrollProps?: ScrollViewProps;
@@ -28,6 +31,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   isTabRoot,
   headerless,
+  pinsTitle,
   scrollable = true,
   scrollRef,
   scrollProps,
@@ -38,6 +42,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { offset, clearance } = useTabBarLayout();
+  const largeTitle = useLargeTitle(pinsTitle ? undefined : headerProps.title, headerProps.caption);
   const paddingBottom = isTabRoot ? clearance : SPACING.lg + (footer ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView
@@ -46,17 +51,30 @@ export function Screen({
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, headerless && { paddingTop: insets.top }]}
     >
-      {!headerless && <ScreenHeader leading={isTabRoot ? 'none' : 'back'} {...headerProps} />}
+      {!headerless && (
+        <ScreenHeader
+          leading={isTabRoot ? 'none' : 'back'}
+          {...headerProps}
+          largeTitle={largeTitle}
+        />
+      )}
       {scrollable ? (
         <FieldScrollView
           {...scrollProps}
           ref={scrollRef}
           contentContainerStyle={[styles.content, { paddingBottom }]}
+          onScroll={(event) => {
+            largeTitle?.onScroll(event);
+            scrollProps?.onScroll?.(event);
+          }}
         >
+          {largeTitle?.element}
           {children}
         </FieldScrollView>
       ) : (
-        <View style={styles.screen}>{children}</View>
+        <View style={styles.screen}>
+          <LargeTitleContext value={largeTitle}>{children}</LargeTitleContext>
+        </View>
       )}
       {isTabRoot && (
         <View style={[styles.tabBarBackdrop, { height: offset + TAB_BAR_HEIGHT / 2 }]} />

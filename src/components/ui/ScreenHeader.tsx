@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useTheme';
 
-import { AppText, MaxFontScaleContext } from './AppText';
+import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { type LargeTitle, TitleText } from './ScreenTitle';
 import { Wordmark } from './Wordmark';
 
 export interface ScreenHeaderProps {
@@ -21,55 +22,67 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
+type HeaderTitleProps = Pick<ScreenHeaderProps, 'title' | 'caption'> & { largeTitle?: LargeTitle };
+
+function HeaderTitle({ title, caption, largeTitle }: HeaderTitleProps): ReactElement | null {
+  if (!title) return <Wordmark />;
+  if (largeTitle) {
+    return largeTitle.isScrolledAway ? (
+      <TitleText aria-hidden allowFontScaling={false}>
+        {title}
+      </TitleText>
+    ) : null;
+  }
+  return (
+    <>
+      <TitleText role="heading">{title}</TitleText>
+      {caption ? (
+        <AppText variant="caption" color="onSurfaceMuted" align="center" numberOfLines={2}>
+          {caption}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
 export function ScreenHeader({
-  title,
-  caption,
   leading = 'back',
   onBack,
   trailing,
-}: ScreenHeaderProps): ReactElement {
+  ...titleProps
+}: ScreenHeaderProps & HeaderTitleProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [trailingWidth, setTrailingWidth] = useState(TOUCH_TARGET);
-  const [firstWord = ''] = title?.split(' ') ?? [];
+  const { largeTitle } = titleProps;
+  const isJoinedToTitle = largeTitle?.isScrolledAway === false;
   return (
-    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      <View role="banner" style={[styles.header, { paddingTop: insets.top }]}>
-        {/* Mirrors the trailing width to centre the title, and gives it up when the title needs it. */}
-        <View style={[styles.leading, { width: trailingWidth }]}>
-          {leading !== 'none' && (
-            <IconButton
-              icon={leading === 'back' ? 'arrow-back' : 'close'}
-              label={t(leading === 'back' ? 'action.goBack' : 'action.close')}
-              onPress={onBack ?? (() => navigation.goBack())}
-            />
-          )}
-        </View>
-        <View style={styles.titles}>
-          {title ? (
-            <AppText role="heading" variant="header" align="center">
-              <Text style={styles.firstWord}>{firstWord}</Text>
-              {title.slice(firstWord.length)}
-            </AppText>
-          ) : (
-            <Wordmark />
-          )}
-          {caption ? (
-            <AppText variant="caption" color="onSurfaceMuted" align="center" numberOfLines={2}>
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
-        <View
-          style={styles.trailing}
-          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
-        >
-          {trailing}
-        </View>
+    <View
+      role="banner"
+      style={[styles.header, isJoinedToTitle && styles.joined, { paddingTop: insets.top }]}
+    >
+      {/* Mirrors the trailing width to centre the title, and gives it up when the title needs it. */}
+      <View style={[styles.leading, { width: trailingWidth }]}>
+        {leading !== 'none' && (
+          <IconButton
+            icon={leading === 'back' ? 'arrow-back' : 'close'}
+            label={t(leading === 'back' ? 'action.goBack' : 'action.close')}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
       </View>
-    </MaxFontScaleContext>
+      <View style={styles.titles}>
+        <HeaderTitle {...titleProps} />
+      </View>
+      <View
+        style={[styles.trailing, largeTitle && styles.wideTrailing]}
+        onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+      >
+        {trailing}
+      </View>
+    </View>
   );
 }
 
@@ -83,6 +96,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  joined: { borderBottomColor: colors.surface },
   leading: { minWidth: TOUCH_TARGET, flexShrink: 1000, alignItems: 'flex-start' },
   titles: {
     flexGrow: 1,
@@ -92,7 +106,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },
-  firstWord: { color: colors.primary },
   trailing: {
     minWidth: TOUCH_TARGET,
     maxWidth: '40%',
@@ -100,4 +113,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
+  wideTrailing: { maxWidth: '80%' },
 }));

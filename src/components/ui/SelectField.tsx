@@ -1,5 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { FocusTarget } from '@/hooks/useFieldChain';
 
 import { FieldFrame, type FieldProps, PickerBox } from './FieldFrame';
 import { type SelectProps, SelectSheet } from './SelectSheet';
@@ -9,10 +12,18 @@ export function SelectField<Value extends string | number>({
   options,
   value,
   onChange,
+  ref,
   ...frameProps
-}: FieldProps & SelectProps<Value>): ReactElement {
+}: FieldProps & SelectProps<Value> & { ref?: Ref<FocusTarget> }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      Keyboard.dismiss();
+      setIsOpen(true);
+    },
+    isFocused: () => isOpen,
+  }));
   const { label, hint, error } = frameProps;
   const text = options.find((option) => option.value === value)?.label;
   return (

@@ -8,7 +8,7 @@ import type { ToastProps, ToastType } from '@/services/toast';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Row, StackingRow } from './Layout';
 import { TextButton } from './TextButton';
 
 const TOAST_ICONS = {
@@ -30,18 +30,20 @@ function ToastBanner({
   return (
     <Row role="alert" gap="md" style={styles.banner}>
       <Icon size={22} {...TOAST_ICONS[type as ToastType]} />
-      <AppText grow style={styles.message}>
-        {text1}
-      </AppText>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
+      <StackingRow grow>
+        <AppText grow style={styles.message}>
+          {text1}
+        </AppText>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </StackingRow>
     </Row>
   );
 }
@@ -63,7 +65,7 @@ export function ToastHost(): ReactElement {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   banner: {
     alignSelf: 'stretch',
     minHeight: 56,
@@ -71,7 +73,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
+    // The shadow does not show on a dark ground.
+    borderColor: scheme === 'dark' ? colors.outline : colors.outlineVariant,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },

@@ -1,5 +1,5 @@
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,8 @@ import { useDraftJurisdiction } from '@/hooks/wizard/useDraftJurisdiction';
 
 import { StepHeading } from './StepHeading';
 
+const REQUIRED_FIELDS = ['applicantName', 'address'] as const;
+
 interface ApplicantStepProps {
   jurisdictions: readonly Jurisdiction[];
   showsErrors: boolean;
@@ -22,10 +24,16 @@ interface ApplicantStepProps {
 
 export function ApplicantStep({ jurisdictions, showsErrors }: ApplicantStepProps): ReactElement {
   const { t } = useTranslation(['wizard', 'letters']);
-  const { control } = useFormContext<DraftValues>();
+  const { control, getValues, setFocus } = useFormContext<DraftValues>();
   const isBpl = useWatch({ control, name: 'bpl' });
   const errors = useDraftErrors(showsErrors);
   const jurisdiction = useDraftJurisdiction(jurisdictions);
+
+  useEffect(() => {
+    const emptyField = REQUIRED_FIELDS.find((name) => getValues(name).trim() === '');
+    if (emptyField) setFocus(emptyField);
+  }, [getValues, setFocus]);
+
   return (
     <>
       <StepHeading title={t('applicant.title')} caption={t('applicant.caption')} />

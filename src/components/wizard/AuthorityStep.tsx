@@ -1,6 +1,5 @@
 import type { Jurisdiction } from '@arzi/core/jurisdictions/jurisdiction';
-import type { Language } from '@arzi/core/language';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,18 +14,16 @@ import { useFeeModeReset } from '@/hooks/wizard/useFeeModeReset';
 import { type JurisdictionChoice, JurisdictionFields } from './JurisdictionFields';
 import { StepHeading } from './StepHeading';
 
-interface AuthorityStepProps {
+interface AuthorityStepProps extends ComponentProps<typeof AuthorityFinder> {
   jurisdictions: readonly Jurisdiction[];
-  letterLanguage: Language;
   showsErrors: boolean;
-  onTemplateUsed: () => void;
 }
 
 export function AuthorityStep({
   jurisdictions,
   letterLanguage,
   showsErrors,
-  onTemplateUsed,
+  ...finderProps
 }: AuthorityStepProps): ReactElement {
   const { t } = useTranslation('wizard');
   const { control, setValue } = useFormContext<DraftValues>();
@@ -42,7 +39,7 @@ export function AuthorityStep({
   return (
     <>
       <StepHeading title={t('authority.title')} caption={t('authority.caption')} />
-      <AuthorityFinder letterLanguage={letterLanguage} onTemplateUsed={onTemplateUsed} />
+      <AuthorityFinder {...finderProps} letterLanguage={letterLanguage} />
       <AuthorityNameField letterLanguage={letterLanguage} error={errors.authorityRequired} />
       <JurisdictionFields
         value={{ level, stateCode: stateCode ?? undefined }}

@@ -107,7 +107,11 @@ export function DraftWizard({
         <FormProvider {...form}>
           <DraftSessionContext value={session}>
             {step === 1 && (
-              <AuthorityStep {...stepProps} onTemplateUsed={() => actions.goToStep(2)} />
+              <AuthorityStep
+                {...stepProps}
+                scrollRef={scrollRef}
+                onTemplateUsed={() => actions.goToStep(2)}
+              />
             )}
             {step === 2 && <QuestionsStep {...stepProps} />}
           </DraftSessionContext>

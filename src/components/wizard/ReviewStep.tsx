@@ -34,7 +34,7 @@ export function ReviewStep({
     <>
       <WordLimitNotice jurisdictions={jurisdictions} />
       <LetterCard caseId={record.id} current={current} flushForm={flushForm} />
-      <ExportTiles current={current} onFixFaults={onFixFaults}>
+      <ExportTiles includesPdf current={current} onFixFaults={onFixFaults}>
         <AiCheckButton caseId={record.id} flushForm={flushForm} />
       </ExportTiles>
       <HowToFile {...source} current={current} onFixFaults={onFixFaults} flushForm={flushForm} />

@@ -1,14 +1,11 @@
 import type { VerifyRequest } from '@arzi/core/api/auth';
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import { useProgressOwnership } from '@/hooks/learning/useProgressOwnership';
+import { useHideAccountProgress } from '@/hooks/learning/useHideAccountProgress';
 import { useApiMutation } from '@/hooks/useApi';
-import {
-  deleteAccount,
-  requestSignInCode,
-  revokeToken,
-  verifySignInCode,
-} from '@/services/api/account';
+import { useAppRuntime } from '@/hooks/useStores';
+import { requestSignInCode, revokeToken, verifySignInCode } from '@/services/api/account';
+import { createAccountDeletion } from '@/stores/accountDeletion';
 
 import { useSession } from './useSession';
 
@@ -27,24 +24,19 @@ export function useVerifyCode(): UseMutationResult<void, Error, VerifyRequest> {
 /** Does not wait for the server. A token that could not be revoked expires there. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const { endSession } = useSession();
-  const { hideAccountProgress } = useProgressOwnership();
+  const hideAccountProgress = useHideAccountProgress();
   return useApiMutation(async (client) => {
+    // This goes first, so that no interruption leaves the progress in view without a session.
+    await hideAccountProgress();
     revokeToken(client).catch(() => undefined);
     await endSession();
+    // This writes only if a concurrent sync has activated the account again.
     await hideAccountProgress();
   });
 }
 
-/** Resolves to whether the account's progress was also removed from the device. */
-export function useDeleteAccount(): UseMutationResult<boolean, Error, void> {
-  const { account, getToken, invalidateToken } = useSession();
-  const { deleteAccountProgress } = useProgressOwnership();
-  return useApiMutation(async (client) => {
-    const token = await getToken();
-    await deleteAccount(client);
-    // The progress goes first: after an interruption, the next 401 deletes only the token.
-    const isProgressDeleted = !account || (await deleteAccountProgress(account.userId));
-    await invalidateToken(token);
-    return isProgressDeleted;
-  });
+/** Takes the user id, and resolves to whether the account's data was also removed from the device. */
+export function useDeleteAccount(): UseMutationResult<boolean, Error, string> {
+  const { requestDeletion } = useAppRuntime().registry.resolve(createAccountDeletion);
+  return useApiMutation((_client, userId: string) => requestDeletion(userId));
 }

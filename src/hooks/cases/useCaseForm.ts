@@ -1,23 +1,23 @@
-import { applyCaseDetails, type CaseFormValues, toCaseFormValues } from '@arzi/core/cases/caseForm';
+import { type CaseFormValues, toCaseFormValues } from '@arzi/core/cases/caseForm';
 import type { CaseRecord } from '@arzi/core/cases/caseSchema';
 import type { EventFault } from '@arzi/core/cases/validateEvent';
 import { useTranslation } from 'react-i18next';
 
 import { type EditorForm, useEditorForm } from '@/hooks/forms/useEditorForm';
-import type { FormDraftKey } from '@/stores/formDraftStore';
+import type { DraftOptions } from '@/hooks/forms/useFormDraft';
 
 import { useEventText } from './useEventText';
 
 export function useCaseForm(
   record: CaseRecord,
-  draftKey: FormDraftKey | undefined,
+  draft: DraftOptions<CaseFormValues>,
   findEventFaults: (values: CaseFormValues) => EventFault[] = () => [],
 ): EditorForm<CaseFormValues> {
   const { t } = useTranslation('cases');
   const { describeFault } = useEventText(record.direction);
-  return useEditorForm<CaseFormValues>(
-    toCaseFormValues(record),
-    (values) => [
+  return useEditorForm<CaseFormValues>({
+    defaultValues: toCaseFormValues(record),
+    validate: (values) => [
       ...(values.authorityName.trim()
         ? []
         : [['authorityName', t('editor.authorityRequired')] as const]),
@@ -27,7 +27,6 @@ export function useCaseForm(
         return [`dates.${type}`, describeFault(fault)] as const;
       }),
     ],
-    draftKey,
-    (values) => toCaseFormValues(applyCaseDetails(record, values)),
-  );
+    draft,
+  });
 }

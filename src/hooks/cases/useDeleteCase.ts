@@ -8,11 +8,14 @@ export function useDeleteCase(): (caseId: string) => Promise<boolean> {
   const { deleteCase } = useCaseActions();
   const updateFormDrafts = useAppStore(createFormDraftStore, (state) => state.update);
   const reportSave = useReportedSave();
-  return async (caseId) => {
-    if (!(await reportSave(deleteCase(caseId)))) return false;
-    void reportSave(
-      updateFormDrafts((stored) => removeFormDrafts(stored, (draft) => draft.caseId === caseId)),
+
+  async function deleteWithDrafts(caseId: string): Promise<void> {
+    // The drafts go first: without their case, no form could remove them.
+    await updateFormDrafts((stored) =>
+      removeFormDrafts(stored, (draft) => draft.caseId === caseId),
     );
-    return true;
-  };
+    await deleteCase(caseId);
+  }
+
+  return (caseId) => reportSave(deleteWithDrafts(caseId));
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getNow } from '@/hooks/useNow';
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
 import { useAppStore } from '@/hooks/useStores';
-import { showToast } from '@/services/toast';
+import { useUndoOffer } from '@/hooks/useUndoOffer';
 import { createCaseStore } from '@/stores/caseStore';
 
 import type { CaseSelection } from './useCaseSelection';
@@ -23,11 +23,20 @@ export function useBulkClose({ startSelection, endSelection }: CaseSelection): B
   const { t } = useTranslation('desk');
   const updateCases = useAppStore(createCaseStore, (state) => state.updateCases);
   const getErrorMessage = useSaveErrorMessage();
+  const offerUndo = useUndoOffer();
   const [state, setState] = useState<Omit<BulkClose, 'closeCases'>>({ isClosing: false });
 
-  async function undoClosure(caseIds: string[], eventId: string): Promise<void> {
-    const errors = await updateCases(caseIds, (record) => removeEvent(record, eventId));
-    if (errors.size > 0) showToast('error', t('close.undoFailure', { count: errors.size }));
+  function offerReopening(caseIds: string[], eventId: string): void {
+    let closedIds = caseIds;
+    async function reopenCases(): Promise<void> {
+      const errors = await updateCases(closedIds, (record) => removeEvent(record, eventId));
+      closedIds = [...errors.keys()];
+      if (errors.size > 0)
+        throw new Error(`Removing event ${eventId} failed in ${errors.size} cases`);
+    }
+    offerUndo(t('close.success', { count: caseIds.length }), reopenCases, () =>
+      t('close.undoFailure', { count: closedIds.length }),
+    );
   }
 
   async function closeCases(caseIds: string[]): Promise<void> {
@@ -45,10 +54,7 @@ export function useBulkClose({ startSelection, endSelection }: CaseSelection): B
       return;
     }
     endSelection();
-    showToast('success', t('close.success', { count: caseIds.length }), {
-      label: t('close.undo'),
-      onPress: () => void undoClosure(caseIds, eventId),
-    });
+    offerReopening(caseIds, eventId);
   }
 
   return { ...state, closeCases };

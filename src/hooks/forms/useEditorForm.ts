@@ -8,10 +8,9 @@ import {
 } from 'react-hook-form';
 
 import { useSaveErrorMessage } from '@/hooks/useReportedSave';
-import type { FormDraftKey } from '@/stores/formDraftStore';
 
 import { createResolver, type FieldMessage } from './createResolver';
-import { useFormDraft } from './useFormDraft';
+import { type DraftOptions, useFormDraft } from './useFormDraft';
 
 export interface EditorForm<Values extends FieldValues> {
   control: Control<Values>;
@@ -31,27 +30,24 @@ export interface EditorForm<Values extends FieldValues> {
   submit: (write: (values: Values) => Promise<void>) => Promise<boolean>;
 }
 
-/**
- * A form with a Save button. With a `draftKey`, unsaved values outlive the process. For an edit,
- * `normalizeValues` returns the values that the form would open with after saving `values`.
- */
-export function useEditorForm<Values extends FieldValues>(
-  defaultValues: DefaultValues<Values>,
-  validate: (values: Values) => FieldMessage[],
-  draftKey?: FormDraftKey,
-  normalizeValues?: (values: Values) => Values,
-): EditorForm<Values> {
+interface EditorFormOptions<Values extends FieldValues> {
+  defaultValues: DefaultValues<Values>;
+  validate: (values: Values) => FieldMessage[];
+  draft: DraftOptions<Values>;
+}
+
+/** A form with a Save button. */
+export function useEditorForm<Values extends FieldValues>({
+  defaultValues,
+  validate,
+  draft,
+}: EditorFormOptions<Values>): EditorForm<Values> {
   const getErrorMessage = useSaveErrorMessage();
   const [saveError, setSaveError] = useState<string>();
   const isSaved = useRef(false);
   const form = useForm<Values>({ defaultValues, resolver: createResolver(validate) });
   const { control, handleSubmit, formState } = form;
-  const areValuesSaved = (values: Values): boolean =>
-    normalizeValues !== undefined &&
-    draftKey?.createdId === undefined &&
-    validate(values).length === 0 &&
-    JSON.stringify(normalizeValues(values)) === JSON.stringify(defaultValues);
-  const { isRestored, removeDraft } = useFormDraft(form, draftKey, areValuesSaved);
+  const { isRestored, removeDraft } = useFormDraft(form, draft);
   return {
     control,
     values: useWatch({ control }) as Values,

@@ -5,14 +5,17 @@ import { useAutosave } from '@/hooks/useAutosave';
 import { useCaseLoadStatus } from '@/hooks/useCase';
 import { useFormChange } from '@/hooks/useFormChange';
 import { useRecord } from '@/hooks/useRecord';
-import { useAppRuntime } from '@/hooks/useStores';
-import { createCaseStore } from '@/stores/caseStore';
-import {
-  createFormDraftStore,
-  type FormDraftKey,
-  isDraftSaved,
-  removeFormDrafts,
-} from '@/stores/formDraftStore';
+import { createFormDraftStore, type FormDraftKey, removeFormDrafts } from '@/stores/formDraftStore';
+
+import { areValuesEqual } from './areValuesEqual';
+
+export interface DraftOptions<Values> extends FormDraftKey {
+  /**
+   * Whether the cases already hold `draft`. A draft outlives its Save if the process is killed, or
+   * a write fails, before its removal.
+   */
+  isSaved: (draft: FormDraftKey & { values: Values }) => boolean;
+}
 
 interface FormDraftState {
   /** The form opened with the values of an earlier process. */
@@ -20,47 +23,38 @@ interface FormDraftState {
   removeDraft: () => Promise<unknown>;
 }
 
-/**
- * Stores the form's values as they change, and restores them after the process was killed, unless
- * `areValuesSaved` finds that the edited record already holds them.
- */
+/** Stores the form's values as they change, and restores them after the process was killed. */
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  key: FormDraftKey | undefined,
-  areValuesSaved: (values: Values) => boolean,
+  { isSaved, ...key }: DraftOptions<Values>,
 ): FormDraftState {
   const { status, value, update } = useRecord(createFormDraftStore);
-  const matchesKey = (draft: FormDraftKey): boolean =>
-    draft.formName === key?.formName && draft.caseId === key.caseId;
+  const matchesForm = (draft: FormDraftKey): boolean =>
+    draft.formName === key.formName && draft.caseId === key.caseId;
   // A failed write is not reported here: the values stay on screen, and Save reports its own.
   const { schedule, flush } = useAutosave((values: Values | undefined) =>
     update((stored) => {
-      const others = removeFormDrafts(stored, matchesKey);
-      return key && values ? { drafts: [...others.drafts, { ...key, values }] } : others;
+      const others = removeFormDrafts(stored, matchesForm);
+      return values ? { drafts: [...others.drafts, { ...key, values }] } : others;
     }),
   );
-  useFormChange(form, (values) => {
-    const isDirty = JSON.stringify(values) !== JSON.stringify(form.formState.defaultValues);
-    schedule(isDirty ? values : undefined);
-  });
+  useFormChange(form, (values) =>
+    schedule(areValuesEqual(values, form.formState.defaultValues) ? undefined : values),
+  );
 
-  const [initialDraft, setInitialDraft] = useState<{ values?: FieldValues }>();
-  const caseStore = useAppRuntime().registry.resolve(createCaseStore);
+  const [initialDraft, setInitialDraft] = useState<{ values?: Values; isSaved?: boolean }>();
   const isLoaded = ![status, useCaseLoadStatus()].includes('loading');
   if (!initialDraft && isLoaded) {
-    const draft = value.drafts.find(matchesKey);
-    const isUnsaved =
-      draft &&
-      !isDraftSaved(draft, caseStore.getState().cases) &&
-      !areValuesSaved({ ...form.getValues(), ...draft.values });
-    setInitialDraft(isUnsaved ? draft : {});
+    const stored = value.drafts.find(matchesForm);
+    const draft = stored && { ...stored, values: { ...form.getValues(), ...stored.values } };
+    setInitialDraft(draft && isSaved(draft) ? { isSaved: true } : { values: draft?.values });
   }
-  const restoreValues = useEffectEvent((values: FieldValues) =>
-    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true }),
-  );
-  useEffect(() => {
-    if (initialDraft?.values) restoreValues(initialDraft.values);
-  }, [initialDraft]);
+  const applyInitialDraft = useEffectEvent(() => {
+    if (initialDraft?.values) form.reset(initialDraft.values, { keepDefaultValues: true });
+    // Left in place, a saved draft would count as unsaved once its record changes.
+    else if (initialDraft?.isSaved) schedule(undefined);
+  });
+  useEffect(() => applyInitialDraft(), [initialDraft]);
 
   return {
     isRestored: initialDraft?.values !== undefined,

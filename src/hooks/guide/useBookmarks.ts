@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecord } from '@/hooks/useRecord';
 import { useReportedSave } from '@/hooks/useReportedSave';
+import { useUndoOffer } from '@/hooks/useUndoOffer';
 import { showToast } from '@/services/toast';
 import { type Bookmark, createBookmarkStore } from '@/stores/bookmarkStore';
 import type { LoadStatus } from '@/stores/recordStore';
@@ -18,19 +19,18 @@ interface BookmarkAccess {
 }
 
 export function useBookmarks(): BookmarkAccess {
-  const { t } = useTranslation(['guide', 'common']);
+  const { t } = useTranslation('guide');
   const { value, status, reload, update } = useRecord(createBookmarkStore);
   const reportSave = useReportedSave();
+  const offerUndo = useUndoOffer();
 
-  function replaceBookmark(articleId: string, replacements: Bookmark[]): Promise<boolean> {
-    return reportSave(
-      update(({ bookmarks }) => ({
-        bookmarks: [
-          ...replacements,
-          ...bookmarks.filter((bookmark) => bookmark.articleId !== articleId),
-        ].sort((left, right) => compareDates(right.savedAt, left.savedAt)),
-      })),
-    );
+  function replaceBookmark(articleId: string, replacements: Bookmark[]): Promise<void> {
+    return update(({ bookmarks }) => ({
+      bookmarks: [
+        ...replacements,
+        ...bookmarks.filter((bookmark) => bookmark.articleId !== articleId),
+      ].sort((left, right) => compareDates(right.savedAt, left.savedAt)),
+    }));
   }
 
   return {
@@ -38,21 +38,17 @@ export function useBookmarks(): BookmarkAccess {
     reload,
     articleIds: value.bookmarks.map(({ articleId }) => articleId),
     async addBookmark(articleId) {
-      const isSaved = await replaceBookmark(articleId, [
-        { articleId, savedAt: new Date().toISOString() },
-      ]);
+      const bookmark = { articleId, savedAt: new Date().toISOString() };
+      const isSaved = await reportSave(replaceBookmark(articleId, [bookmark]));
       if (isSaved) showToast('success', t('bookmarks.added'));
     },
     async removeBookmark(articleId) {
       const removedBookmarks = value.bookmarks.filter(
         (bookmark) => bookmark.articleId === articleId,
       );
-      const isSaved = await replaceBookmark(articleId, []);
+      const isSaved = await reportSave(replaceBookmark(articleId, []));
       if (isSaved) {
-        showToast('success', t('bookmarks.removed'), {
-          label: t('common:action.undo'),
-          onPress: () => void replaceBookmark(articleId, removedBookmarks),
-        });
+        offerUndo(t('bookmarks.removed'), () => replaceBookmark(articleId, removedBookmarks));
       }
       return isSaved;
     },

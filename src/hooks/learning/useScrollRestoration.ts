@@ -2,6 +2,8 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+
 const SAVE_DELAY_MS = 400;
 
 export interface ScrollPosition {
@@ -24,6 +26,7 @@ export function useScrollRestoration(
   const latestPosition = useRef<ScrollPosition>(undefined);
   const saveLater = useDebouncedCallback(savePosition, SAVE_DELAY_MS);
   useEffect(() => () => saveLater.flush(), [saveLater]);
+  useAppStateChange(() => saveLater.flush());
   const { pageId } = stored;
   return {
     scrollRef,

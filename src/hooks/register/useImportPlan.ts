@@ -8,8 +8,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getNow } from '@/hooks/useNow';
 import { useAppRuntime } from '@/hooks/useStores';
 import { type CaseState, createCaseStore } from '@/stores/caseStore';
-
-import { type Progress, runInBatches } from './runInBatches';
+import { type Progress, runInBatches } from '@/stores/runInBatches';
 
 export interface ImportSettings extends Pick<
   ImportOptions,

@@ -1,13 +1,11 @@
 import type { ImportPlan } from '@arzi/core/register/planImport';
-import type { RowCase } from '@arzi/core/register/readRow';
 import { useState } from 'react';
 
 import { useDeliveryRequest } from '@/hooks/reminders/useDeliveryRequest';
 import { useReportedSave } from '@/hooks/useReportedSave';
 import { useAppRuntime } from '@/hooks/useStores';
 import { createCaseStore } from '@/stores/caseStore';
-
-import { type Progress, runInBatches } from './runInBatches';
+import type { Progress } from '@/stores/runInBatches';
 
 export interface ImportRun {
   plan: ImportPlan;
@@ -22,15 +20,12 @@ export function useImportRun(): { run?: ImportRun; startImport: (plan: ImportPla
   const requestDelivery = useDeliveryRequest();
   const [run, setRun] = useState<ImportRun>();
 
-  function addMissingCases(rows: RowCase[]): Promise<void> {
-    const { cases, addCases } = caseStore.getState();
-    return addCases(rows.map(({ record }) => record).filter(({ id }) => !cases.has(id)));
-  }
-
   async function saveCases(plan: ImportPlan): Promise<void> {
+    const { cases, addCases } = caseStore.getState();
+    const records = plan.newRows.map(({ record }) => record).filter(({ id }) => !cases.has(id));
     const setProgress = (progress: Progress): void => setRun({ plan, status: 'saving', progress });
-    setProgress({ completedCount: 0, totalCount: plan.newRows.length });
-    const isSaved = await reportSave(runInBatches(plan.newRows, addMissingCases, setProgress));
+    setProgress({ completedCount: 0, totalCount: records.length });
+    const isSaved = await reportSave(addCases(records, setProgress));
     setRun((previous) => previous && { ...previous, status: isSaved ? 'done' : 'failed' });
     if (isSaved && plan.newRows.some(({ record }) => record.reminders.length > 0)) {
       await requestDelivery();

@@ -3,53 +3,44 @@ import type { Reminder } from '@arzi/core/reminders/reminderSchema';
 import { setReminderDone } from '@arzi/core/reminders/reminderState';
 import { useTranslation } from 'react-i18next';
 
-import { useCaseUpdate } from '@/hooks/cases/useCaseUpdate';
+import { useCaseActions } from '@/hooks/useCase';
 import { getNow } from '@/hooks/useNow';
-import { showToast } from '@/services/toast';
-
-import { useDeliveryRequest } from './useDeliveryRequest';
+import { useReportedSave } from '@/hooks/useReportedSave';
+import { useUndoOffer } from '@/hooks/useUndoOffer';
 
 /** Each action reports a failed write to the user, and resolves to whether it was stored. */
 interface ReminderActions {
-  storeReminder: (reminder: Reminder) => Promise<boolean>;
   deleteReminder: (reminder: Reminder) => Promise<boolean>;
   setDone: (reminders: Reminder[], isDone: boolean) => Promise<boolean>;
 }
 
 export function useReminderActions(caseId: string): ReminderActions {
-  const { t } = useTranslation(['reminders', 'common']);
-  const applyUpdate = useCaseUpdate(caseId);
-  const requestDelivery = useDeliveryRequest();
+  const { t } = useTranslation('reminders');
+  const { updateCase } = useCaseActions();
+  const reportSave = useReportedSave();
+  const offerUndo = useUndoOffer();
 
-  function offerUndo(message: string, revertChange: () => Promise<boolean>): void {
-    showToast('success', message, {
-      label: t('common:action.undo'),
-      onPress: () => void revertChange(),
-    });
-  }
-
-  async function setDone(reminders: Reminder[], isDone: boolean): Promise<boolean> {
-    const isStored = await applyUpdate((record) =>
+  function writeDoneState(reminders: Reminder[], isDone: boolean): Promise<void> {
+    return updateCase(caseId, (record) =>
       reminders.reduce((updated, { id }) => setReminderDone(updated, id, isDone, getNow()), record),
     );
-    if (isStored && isDone) offerUndo(t('markedDone'), () => setDone(reminders, false));
-    return isStored;
   }
 
   return {
-    setDone,
-    async storeReminder(reminder) {
-      const isStored = await applyUpdate((record) => saveReminder(record, reminder));
-      if (isStored) {
-        showToast('success', t('saved'));
-        void requestDelivery();
-      }
+    async setDone(reminders, isDone) {
+      const isStored = await reportSave(writeDoneState(reminders, isDone));
+      if (isStored && isDone) offerUndo(t('markedDone'), () => writeDoneState(reminders, false));
       return isStored;
     },
     async deleteReminder(reminder) {
-      const isStored = await applyUpdate((record) => removeReminder(record, reminder.id));
-      if (isStored)
-        offerUndo(t('deleted'), () => applyUpdate((record) => saveReminder(record, reminder)));
+      const isStored = await reportSave(
+        updateCase(caseId, (record) => removeReminder(record, reminder.id)),
+      );
+      if (isStored) {
+        offerUndo(t('deleted'), () =>
+          updateCase(caseId, (record) => saveReminder(record, reminder)),
+        );
+      }
       return isStored;
     },
   };

@@ -10,17 +10,18 @@ import { MAX_REMINDER_LABEL_LENGTH, type Reminder } from '@arzi/core/reminders/r
 import { validateReminder } from '@arzi/core/reminders/reminderState';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createResolver, type FieldMessage } from '@/hooks/forms/createResolver';
+import { areValuesEqual } from '@/hooks/forms/areValuesEqual';
+import type { FieldMessage } from '@/hooks/forms/createResolver';
+import { type EditorForm, useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useDateText } from '@/hooks/useDateText';
 import { getNow } from '@/hooks/useNow';
 
-const TIMING_FIELDS = ['target', 'date', 'time', 'leadDays'] as const;
+export const TIMING_FIELDS = ['target', 'date', 'time', 'leadDays'] as const;
 
 interface ReminderFormState {
-  form: UseFormReturn<ReminderValues>;
+  form: EditorForm<ReminderValues>;
   buildReminder: (values: ReminderValues) => Reminder;
 }
 
@@ -65,6 +66,18 @@ export function useReminderForm(
     return errors;
   }
 
-  const form = useForm<ReminderValues>({ defaultValues, resolver: createResolver(validateValues) });
+  const form = useEditorForm<ReminderValues>({
+    defaultValues,
+    validate: validateValues,
+    draft: {
+      formName: existing ? `reminder:${id}` : 'reminder',
+      caseId: record.id,
+      createdId: existing ? undefined : id,
+      isSaved: ({ createdId, values }) =>
+        existing
+          ? areValuesEqual(toReminderValues(record, buildReminder(values), getNow()), defaultValues)
+          : record.reminders.some((reminder) => reminder.id === createdId),
+    },
+  });
   return { form, buildReminder };
 }

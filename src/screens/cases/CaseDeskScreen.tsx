@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseDeskList } from '@/components/cases/desk/CaseDeskList';
 import { DeskActions } from '@/components/cases/desk/DeskActions';
-import { DeskSearchBar } from '@/components/cases/desk/DeskSearchBar';
 import { NewCaseButton } from '@/components/cases/desk/NewCaseButton';
 import { SelectionBar } from '@/components/cases/desk/SelectionBar';
 import { Screen } from '@/components/ui/Screen';
@@ -31,7 +30,6 @@ export default function CaseDeskScreen(): ReactElement {
       };
   return (
     <Screen isTabRoot scrollable={false} {...headerProps}>
-      {desk.hasSearchControls && <DeskSearchBar desk={desk} />}
       <CaseDeskList desk={desk} selection={selection} />
       {selection.selectedIds ? (
         <SelectionBar desk={desk} selection={selection} />

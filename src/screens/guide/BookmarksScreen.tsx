@@ -1,22 +1,20 @@
 import { findEntries } from '@arzi/core/guide/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BookmarkRow } from '@/components/guide/BookmarkRow';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { PendingContent } from '@/components/ui/PendingContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useBookmarks } from '@/hooks/guide/useBookmarks';
 import { useCatalogue } from '@/hooks/guide/useCatalogue';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useListContentStyle } from '@/hooks/useListContentStyle';
 
 export default function BookmarksScreen(): ReactElement {
   const { t } = useTranslation('guide');
   const navigation = useAppNavigation();
-  const contentStyle = useListContentStyle();
   const catalogue = useCatalogue();
   const { status, reload, articleIds, removeBookmark } = useBookmarks();
   const entries = findEntries(catalogue.value ?? [], articleIds);
@@ -47,12 +45,11 @@ export default function BookmarksScreen(): ReactElement {
     >
       {/* Here rather than around the app, so that the gesture library is not loaded at launch. */}
       <GestureHandlerRootView>
-        <FlatList
+        <ScreenList
           data={entries}
           renderItem={({ item }) => (
             <BookmarkRow entry={item} onRemove={() => removeBookmark(item.id)} />
           )}
-          contentContainerStyle={contentStyle}
           ListEmptyComponent={renderPlaceholder()}
         />
       </GestureHandlerRootView>

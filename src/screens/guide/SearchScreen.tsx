@@ -28,7 +28,7 @@ export default function SearchScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('search.title')} scrollable={false}>
+    <Screen pinsTitle title={t('search.title')} scrollable={false}>
       <View style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md }}>
         <QueryField autoFocus label={t('search.label')} value={text} onChangeText={setText} />
       </View>

@@ -54,6 +54,7 @@ export default function CertificateCheckScreen(): ReactElement {
       {data && <VerificationResult certificate={data} />}
       {error && (
         <InlineNotice
+          scrollsIntoView
           tone={failure === 'notFound' ? 'red' : 'amber'}
           title={t(`check.${failure}.title`)}
           message={t(`check.${failure}.message`)}

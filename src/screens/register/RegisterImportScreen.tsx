@@ -47,7 +47,12 @@ export default function RegisterImportScreen(): ReactElement {
       }
     >
       {errorMessage ? (
-        <InlineNotice tone="red" title={t('import.refused')} message={errorMessage} />
+        <InlineNotice
+          scrollsIntoView
+          tone="red"
+          title={t('import.refused')}
+          message={errorMessage}
+        />
       ) : null}
       <ImportInstructions />
     </Screen>

@@ -1,4 +1,9 @@
-import { type Session, sessionSchema, type VerifyRequest } from '@arzi/core/api/auth';
+import {
+  accountStatusSchema,
+  type Session,
+  sessionSchema,
+  type VerifyRequest,
+} from '@arzi/core/api/auth';
 
 import { type ApiClient, noContentSchema } from './client';
 
@@ -36,4 +41,11 @@ export function deleteAccount(client: ApiClient): Promise<void> {
     authenticated: true,
     responseSchema: noContentSchema,
   });
+}
+
+export function fetchAccountStatus(
+  client: ApiClient,
+  userId: string,
+): Promise<{ exists: boolean }> {
+  return client.sendRequest({ url: `/accounts/${userId}`, responseSchema: accountStatusSchema });
 }

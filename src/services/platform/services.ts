@@ -10,6 +10,8 @@ export interface KeyValueStore {
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   getAllKeys(): Promise<readonly string[]>;
   setItem(key: string, value: string): Promise<void>;
+  /** `entries` must not be empty. A failure may leave any of them stored; see `writeEntries`. */
+  multiSet(entries: readonly (readonly [string, string])[]): Promise<void>;
   removeItem(key: string): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
@@ -81,6 +83,7 @@ export interface Services {
   notifier: Notifier;
   deviceSecurity: DeviceSecurity;
   DatePicker: ComponentType<DatePickerProps>;
+  loadFonts: (assetsByFamily: Record<string, number>) => Promise<void>;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => Promise<void>;
 }

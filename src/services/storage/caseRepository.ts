@@ -8,6 +8,7 @@ import {
   type UnreadableReason,
   WriteRefusedError,
 } from './storedRecord';
+import { type EntryWrite, writeEntries } from './writeEntries';
 
 const KEY_PREFIX = 'case:';
 
@@ -21,6 +22,12 @@ export interface LoadedCases {
   cases: ReadonlyMap<string, CaseRecord>;
   /** By case id. These records stay in storage untouched. */
   unreadableCases: ReadonlyMap<string, UnreadableReason>;
+}
+
+export interface CaseChange {
+  record: CaseRecord;
+  /** Absent for a new case. */
+  previous?: CaseRecord;
 }
 
 export function getCaseKey(caseId: string): string {
@@ -76,11 +83,7 @@ function getTextLength(record: CaseRecord): number {
 }
 
 /** Validates before writing, so that no record is stored which could not be read back. */
-export async function writeCase(
-  keyValueStore: KeyValueStore,
-  record: CaseRecord,
-  previous: CaseRecord = record,
-): Promise<void> {
+function encodeCase({ record, previous = record }: CaseChange): string {
   const json = JSON.stringify(caseSchema.parse(record));
   const byteCount = new TextEncoder().encode(json).length;
   if (
@@ -89,7 +92,31 @@ export async function writeCase(
   ) {
     throw new WriteRefusedError('caseTooLarge', `Case ${record.id} would take ${byteCount} bytes`);
   }
-  await keyValueStore.setItem(getCaseKey(record.id), json);
+  return json;
+}
+
+/** Writes `changes` as one batch. Resolves to the error of each case that is not stored, by id. */
+export async function writeCases(
+  keyValueStore: KeyValueStore,
+  changes: readonly CaseChange[],
+): Promise<Map<string, unknown>> {
+  const errors = new Map<string, unknown>();
+  const writes: EntryWrite[] = [];
+  for (const { record, previous } of changes) {
+    try {
+      writes.push({
+        key: getCaseKey(record.id),
+        value: encodeCase({ record, previous }),
+        getPreviousValue: previous && (() => encodeCase({ record: previous })),
+      });
+    } catch (error) {
+      errors.set(record.id, error);
+    }
+  }
+  for (const [key, error] of await writeEntries(keyValueStore, writes)) {
+    errors.set(key.slice(KEY_PREFIX.length), error);
+  }
+  return errors;
 }
 
 export function removeCase(keyValueStore: KeyValueStore, caseId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod/mini';
 
 import type { KeyValueStore } from '@/services/platform/services';
 
@@ -10,7 +10,7 @@ export const DAMAGED_KEY_PREFIX = 'damaged:';
 export interface RecordFormat<Value> {
   key: string;
   schemaVersion: number;
-  schema: z.ZodType<Value>;
+  schema: z.core.$ZodType<Value>;
   createDefault: () => Value;
 }
 
@@ -50,5 +50,5 @@ export async function writeRecord<Value>(
       (await keyValueStore.getItem(key)) ?? '',
     );
   }
-  await keyValueStore.setItem(key, JSON.stringify({ schemaVersion, ...schema.parse(value) }));
+  await keyValueStore.setItem(key, JSON.stringify({ schemaVersion, ...z.parse(schema, value) }));
 }

@@ -1,7 +1,5 @@
-import { z } from 'zod';
-
-/** `parse` collects every issue, and those of a longer invalid record could exhaust the heap. */
-const MAX_UNCHECKED_LENGTH = 20_000;
+import { parseUntrusted } from '@arzi/core/parseUntrusted';
+import type { z } from 'zod/mini';
 
 /** `newer`: written by a later release. `damaged`: not valid in the version that it declares. */
 export type UnreadableReason = 'newer' | 'damaged';
@@ -20,14 +18,13 @@ export class WriteRefusedError extends Error {
 
 export function decodeRecord<Value>(
   json: string,
-  schema: z.ZodType<Value>,
+  schema: z.core.$ZodType<Value>,
   schemaVersion: number,
 ): DecodedRecord<Value> {
   try {
     const record = JSON.parse(json) as { schemaVersion: number };
     if (record.schemaVersion > schemaVersion) return { reason: 'newer' };
-    const isDamaged = json.length > MAX_UNCHECKED_LENGTH && !z.validate(schema, record);
-    return isDamaged ? { reason: 'damaged' } : { value: schema.parse(record) };
+    return { value: parseUntrusted(schema, record, json.length) };
   } catch {
     return { reason: 'damaged' };
   }

@@ -17,12 +17,15 @@ import {
 } from '@/services/storage/attachmentRepository';
 import { type LoadedCases, parseCaseKey } from '@/services/storage/caseRepository';
 import { createAttachmentQueue } from '@/stores/attachmentQueue';
-import { createCaseStore } from '@/stores/caseStore';
+import { type CaseState, createCaseStore, throwFirstError } from '@/stores/caseStore';
 import type { StoreRegistry } from '@/stores/storeRegistry';
 
 import { createBackupStatusStore } from './backupStatusStore';
 import { getDamagedKey, loadCases } from './localRecords';
 import type { ValidatedBackup } from './validateBackup';
+
+/** The fraction of a restore's progress that its attachments take, if it has any. */
+const ATTACHMENT_PROGRESS_SHARE = 0.7;
 
 /** Leaves a readable attachment alone, and repairs an unreadable one even in an equal case. */
 async function restoreAttachments(
@@ -56,6 +59,22 @@ function planUnreadableRecords(
   });
 }
 
+async function restoreCases(
+  { addCases, updateCases }: CaseState,
+  { additions, replacements }: MergePlan,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const totalCount = additions.length + replacements.length;
+  await addCases(additions, ({ completedCount }) => onProgress(completedCount / totalCount));
+  const replacementsById = new Map(replacements.map((record) => [record.id, record]));
+  const errors = await updateCases(
+    [...replacementsById.keys()],
+    (local) => replacementsById.get(local.id) ?? local,
+    ({ completedCount }) => onProgress((additions.length + completedCount) / totalCount),
+  );
+  throwFirstError(errors);
+}
+
 async function applyBackup(
   registry: StoreRegistry,
   backup: ValidatedBackup,
@@ -63,7 +82,7 @@ async function applyBackup(
   onProgress?: ProgressListener,
 ): Promise<MergePlan> {
   const { services } = registry;
-  const { addCases, updateCase, reload } = registry.resolve(createCaseStore).getState();
+  const caseState = registry.resolve(createCaseStore).getState();
   const localCases = await loadCases(registry);
   const plan = planMerge(compareCases(backup.cases, localCases), choices);
   const unreadableRecords = planUnreadableRecords(backup, localCases, plan);
@@ -71,9 +90,15 @@ async function applyBackup(
   for (const { caseId } of unreadableRecords)
     if (caseId !== undefined) targetIds.set(caseId, caseId);
 
-  if (backup.attachmentCount > 0) await restoreAttachments(services, backup, targetIds, onProgress);
-  await addCases(plan.additions);
-  for (const record of plan.replacements) await updateCase(record.id, () => record);
+  const attachmentShare = backup.attachmentCount > 0 ? ATTACHMENT_PROGRESS_SHARE : 0;
+  if (attachmentShare > 0) {
+    await restoreAttachments(services, backup, targetIds, (fraction) =>
+      onProgress?.(fraction * attachmentShare),
+    );
+  }
+  await restoreCases(caseState, plan, (fraction) =>
+    onProgress?.(attachmentShare + fraction * (1 - attachmentShare)),
+  );
   for (const { key, text, caseId } of unreadableRecords) {
     if ((await services.keyValueStore.getItem(key).catch(() => null)) === text) continue;
     await services.keyValueStore.setItem(
@@ -81,7 +106,7 @@ async function applyBackup(
       text,
     );
     // Until the store knows of the case, its attachments look like orphans.
-    if (caseId !== undefined) await reload();
+    if (caseId !== undefined) await caseState.reload();
   }
   for (const mergeSection of backup.sectionMerges) await mergeSection();
 

@@ -7,7 +7,7 @@ import { createApplicantStore } from '@/stores/applicantStore';
 import { createBookmarkStore } from '@/stores/bookmarkStore';
 import { createLearningStore } from '@/stores/learningStore';
 import { createOfficeStore } from '@/stores/officeStore';
-import { createReadingStore } from '@/stores/readingStore';
+import { createReadingStore, type Reading } from '@/stores/readingStore';
 import type { RecordState } from '@/stores/recordStore';
 import type { StoreRegistry } from '@/stores/storeRegistry';
 
@@ -44,6 +44,18 @@ function createSection<Value>(
   };
 }
 
+/** A book's page and scroll offset come from the same side. */
+function mergeReading(local: Reading, restored: Reading): Reading {
+  const restoredFractions = Object.entries(restored.scrollFractions).filter(
+    ([bookId]) => !(bookId in local.lastPageIds),
+  );
+  return {
+    ...local,
+    lastPageIds: { ...restored.lastPageIds, ...local.lastPageIds },
+    scrollFractions: { ...local.scrollFractions, ...Object.fromEntries(restoredFractions) },
+  };
+}
+
 /** An allowlist: the session, consents and settings of a device are neither written nor restored. */
 export function createBackupSections({ resolve }: StoreRegistry): BackupSection[] {
   return [
@@ -60,9 +72,6 @@ export function createBackupSections({ resolve }: StoreRegistry): BackupSection[
       return { bookmarks: [...bookmarks, ...additions] };
     }),
     createSection(resolve(createLearningStore), mergeLearners, selectOwnLearners),
-    createSection(resolve(createReadingStore), (local, restored) => ({
-      ...local,
-      lastPageIds: { ...restored.lastPageIds, ...local.lastPageIds },
-    })),
+    createSection(resolve(createReadingStore), mergeReading),
   ];
 }

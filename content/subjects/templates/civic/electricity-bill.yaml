@@ -17,7 +17,7 @@ questions:
   - en: A copy of the latest test report on this meter.
     hi: इस मीटर की नवीनतम जाँच रिपोर्ट की प्रति।
   - en: A copy of the tariff schedule applied to these bills.
-    hi: इन बिलों पर लागू की गई टैरिफ अनुसूची की प्रति।
+    hi: इन बिलों पर लागू की गई टैरिफ़ अनुसूची की प्रति।
 terms:
   defining: $power $bill, power $bill, current $bill, $light $bill, $power $meter, smart $meter,
     स्मार्ट मीटर, $bill units, $bill यूनिट, prepaid $meter, $power चोरी, $power chori, $power theft,

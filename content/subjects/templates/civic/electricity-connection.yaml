@@ -13,7 +13,7 @@ questions:
     hi: "{address} पर कनेक्शन के लिए {applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) की
       व्यवहार्यता रिपोर्ट की प्रति।"
   - en: A copy of the estimate and demand note prepared on this application.
-    hi: इस आवेदन पर तैयार प्राक्कलन और माँग पत्र की प्रति।
+    hi: इस आवेदन पर तैयार प्राक्कलन और माँग-पत्र की प्रति।
   - en: The position of this application in the priority register, and the serial number of the last
       connection released.
     hi: वरीयता रजिस्टर में इस आवेदन का स्थान और अंतिम जारी कनेक्शन का क्रमांक।

@@ -1,6 +1,6 @@
 title:
   en: Power cuts and transformers
-  hi: बिजली कटौती और ट्रांसफार्मर
+  hi: बिजली कटौती और ट्रांसफ़ार्मर
 authorityIds: [electricity-company, electricity-regulator]
 trap:
   en: For a private distributor, ask the state electricity regulator. Report a live or fallen wire to
@@ -10,10 +10,10 @@ trap:
 questions:
   - en: A copy of the interruption log of the feeder that serves {locality} from {startDate} to
       {endDate}.
-    hi: "{locality} को बिजली देने वाले फीडर के {startDate} से {endDate} तक के कटौती लॉग की प्रति।"
+    hi: "{locality} को बिजली देने वाले फ़ीडर के {startDate} से {endDate} तक के कटौती लॉग की प्रति।"
   - en: A copy of the fault and repair record of the transformer and lines in this locality for that
       period.
-    hi: उक्त अवधि में इस क्षेत्र के ट्रांसफार्मर और लाइनों की खराबी और मरम्मत के रिकॉर्ड की प्रति।
+    hi: उक्त अवधि में इस क्षेत्र के ट्रांसफ़ार्मर और लाइनों की खराबी और मरम्मत के रिकॉर्ड की प्रति।
   - en: A copy of the standards of performance that set repair times and compensation in that period.
     hi: उक्त अवधि में लागू उन कार्य-निष्पादन मानकों की प्रति जिनमें मरम्मत का समय और मुआवज़ा तय है।
 terms:

@@ -5,7 +5,7 @@ authorityIds: [pollution-board]
 trap:
   en: A private factory has no PIO, so ask the state board. The central board rarely holds a unit’s
     file.
-  hi: निजी कारखाने का लोक सूचना अधिकारी नहीं होता, इसलिए राज्य बोर्ड से पूछें। किसी इकाई की फाइल
+  hi: निजी कारखाने का लोक सूचना अधिकारी नहीं होता, इसलिए राज्य बोर्ड से पूछें। किसी इकाई की फ़ाइल
     केंद्रीय बोर्ड के पास कम ही होती है।
 questions:
   - en: A copy of the current consent to operate issued to {unitName}, with its conditions.

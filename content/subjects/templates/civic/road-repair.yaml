@@ -17,7 +17,7 @@ questions:
   - en: Copies of the measurement book entries and paid bills for this work.
     hi: इस काम की माप पुस्तिका की प्रविष्टियों और भुगतान किए गए बिलों की प्रतियाँ।
   - en: Copies of the quality test reports and completion certificate for this work.
-    hi: इस काम की गुणवत्ता जाँच रिपोर्टों और पूर्णता प्रमाण पत्र की प्रतियाँ।
+    hi: इस काम की गुणवत्ता जाँच रिपोर्टों और पूर्णता प्रमाणपत्र की प्रतियाँ।
   - en: A copy of the contract clause that sets the defect liability period for this work.
     hi: अनुबंध की उस शर्त की प्रति जिसमें इस काम की दोष दायित्व अवधि तय है।
 terms:

@@ -12,11 +12,11 @@ trap:
 questions:
   - en: Copies of the sweeping and garbage collection roster and attendance record for {locality} from
       {startDate} to {endDate}.
-    hi: "{locality} में {startDate} से {endDate} तक सफाई और कूड़ा उठाने के ड्यूटी रोस्टर और उपस्थिति
+    hi: "{locality} में {startDate} से {endDate} तक सफ़ाई और कूड़ा उठाने के ड्यूटी रोस्टर और उपस्थिति
       रिकॉर्ड की प्रतियाँ।"
   - en: A copy of the contract or work order for cleaning the drains and collecting waste there in that
       period.
-    hi: उक्त अवधि में वहाँ नालियों की सफाई और कूड़ा उठाने के अनुबंध या कार्यादेश की प्रति।
+    hi: उक्त अवधि में वहाँ नालियों की सफ़ाई और कूड़ा उठाने के अनुबंध या कार्यादेश की प्रति।
   - en: A copy of the complaint register entries for this locality in that period, with the action
       recorded.
     hi: उक्त अवधि में इस क्षेत्र की शिकायत रजिस्टर की प्रविष्टियों की प्रति, दर्ज कार्रवाई सहित।

@@ -16,7 +16,7 @@ questions:
     hi: उक्त अवधि में इस क्षेत्र में आपूर्ति की व्यवस्था या मरम्मत के कार्यादेशों की प्रतियाँ।
   - en: A copy of the file and any meter readings for my connection (consumer number {consumerNumber})
       in that period.
-    hi: उक्त अवधि की मेरे कनेक्शन (उपभोक्ता संख्या {consumerNumber}) की फाइल और मीटर रीडिंग की प्रति।
+    hi: उक्त अवधि की मेरे कनेक्शन (उपभोक्ता संख्या {consumerNumber}) की फ़ाइल और मीटर रीडिंग की प्रति।
 terms:
   defining: $water $supply, $water $connection, $water $bill, $water $meter, $water $dirty, $water
     tank, $water tanki, $water टंकी, $water pressure, $water line, $water लाइन, drinking $water,

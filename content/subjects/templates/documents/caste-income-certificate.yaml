@@ -1,6 +1,6 @@
 title:
   en: Caste, income or residence certificate
-  hi: जाति, आय या निवास प्रमाण पत्र
+  hi: जाति, आय या निवास प्रमाणपत्र
 authorityIds: [tehsil, collector]
 trap:
   en: The service centre only forwards applications. An appeal under your state’s service guarantee

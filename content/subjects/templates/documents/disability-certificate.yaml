@@ -1,6 +1,6 @@
 title:
   en: Disability certificate or UDID card
-  hi: दिव्यांगता प्रमाण पत्र या यूडीआईडी कार्ड
+  hi: दिव्यांगता प्रमाणपत्र या यूडीआईडी कार्ड
 authorityIds: [health-office, social-welfare]
 trap:
   en: The UDID website is national, but the district’s medical authority holds the assessment.
@@ -8,7 +8,7 @@ trap:
 questions:
   - en: The dated movement record of my application of {applicationDate} (number {applicationNumber})
       for a disability certificate.
-    hi: दिव्यांगता प्रमाण पत्र के लिए {applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) पर
+    hi: दिव्यांगता प्रमाणपत्र के लिए {applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) पर
       हुई कार्यवाही का तारीखवार रिकॉर्ड।
   - en: A certified copy of the medical board's assessment sheet on this application.
     hi: इस आवेदन पर मेडिकल बोर्ड के आकलन पत्रक की प्रमाणित प्रति।

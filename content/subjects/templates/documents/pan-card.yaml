@@ -4,7 +4,7 @@ title:
 authorityIds: [income-tax]
 trap:
   en: Address the Income Tax Department, not the agency that took your application.
-  hi: आवेदन आयकर विभाग को भेजें, फॉर्म लेने वाली एजेंसी को नहीं।
+  hi: आवेदन आयकर विभाग को भेजें, फ़ॉर्म लेने वाली एजेंसी को नहीं।
 questions:
   - en: The dated processing history of my PAN application or correction request of {applicationDate}
       (acknowledgement number {acknowledgementNumber}).

@@ -4,11 +4,11 @@ title:
 authorityIds: [passport-office, police]
 trap:
   en: The police hold the verification file. If it is stuck there, send them a separate request.
-  hi: सत्यापन की फाइल पुलिस के पास होती है। मामला वहाँ अटका हो तो पुलिस को अलग आवेदन भेजें।
+  hi: सत्यापन की फ़ाइल पुलिस के पास होती है। मामला वहाँ अटका हो तो पुलिस को अलग आवेदन भेजें।
 questions:
   - en: The dated processing history of my passport application of {applicationDate} (file number
       {fileNumber}).
-    hi: "{applicationDate} के मेरे पासपोर्ट आवेदन (फाइल संख्या {fileNumber}) पर हुई कार्यवाही का
+    hi: "{applicationDate} के मेरे पासपोर्ट आवेदन (फ़ाइल संख्या {fileNumber}) पर हुई कार्यवाही का
       तारीखवार रिकॉर्ड।"
   - en: The recorded dates on which the police report on this application was requested and received.
     hi: इस आवेदन पर पुलिस रिपोर्ट माँगे जाने और प्राप्त होने की दर्ज तारीखें।

@@ -8,10 +8,10 @@ trap:
 questions:
   - en: A copy of the register entry showing when {policeStation} police station received the
       verification request for my passport file {fileNumber}.
-    hi: मेरी पासपोर्ट फाइल {fileNumber} का सत्यापन अनुरोध थाना {policeStation} में प्राप्त होने की
+    hi: मेरी पासपोर्ट फ़ाइल {fileNumber} का सत्यापन अनुरोध थाना {policeStation} में प्राप्त होने की
       रजिस्टर प्रविष्टि की प्रति।
   - en: A certified copy of the verification report prepared on this file.
-    hi: इस फाइल पर तैयार सत्यापन रिपोर्ट की प्रमाणित प्रति।
+    hi: इस फ़ाइल पर तैयार सत्यापन रिपोर्ट की प्रमाणित प्रति।
   - en: The date and dispatch number under which this report was sent to the passport office.
     hi: यह रिपोर्ट पासपोर्ट कार्यालय को भेजे जाने की तारीख और प्रेषण संख्या।
 sharedQuestionIds: [officer, timeLimit]

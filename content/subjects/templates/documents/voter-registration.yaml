@@ -5,18 +5,18 @@ authorityIds: [election-office, election-commission]
 trap:
   en: The local office holds your form. The Election Commission of India has its own portal. Ask the
     office which information commission hears a second appeal.
-  hi: आपका फॉर्म स्थानीय कार्यालय में होता है। भारत निर्वाचन आयोग का अपना पोर्टल है। द्वितीय अपील किस
+  hi: आपका फ़ॉर्म स्थानीय कार्यालय में होता है। भारत निर्वाचन आयोग का अपना पोर्टल है। द्वितीय अपील किस
     सूचना आयोग में होगी, यह कार्यालय से पूछ लें।
 questions:
   - en: The dated processing history of the latest form concerning my entry {voterNumber} in the
       electoral roll of {constituency}.
-    hi: "{constituency} की मतदाता सूची में मेरी प्रविष्टि {voterNumber} से जुड़े नवीनतम फॉर्म पर हुई
+    hi: "{constituency} की मतदाता सूची में मेरी प्रविष्टि {voterNumber} से जुड़े नवीनतम फ़ॉर्म पर हुई
       कार्यवाही का तारीखवार रिकॉर्ड।"
   - en: A copy of the booth level officer's verification report on this form.
-    hi: इस फॉर्म पर बूथ लेवल अधिकारी की सत्यापन रिपोर्ट की प्रति।
+    hi: इस फ़ॉर्म पर बूथ लेवल अधिकारी की सत्यापन रिपोर्ट की प्रति।
   - en: A copy of any order rejecting this form or deleting my name, with the notice and its proof of
       service.
-    hi: इस फॉर्म को अस्वीकार करने या मेरा नाम हटाने के आदेश की प्रति, नोटिस और उसकी तामील के प्रमाण
+    hi: इस फ़ॉर्म को अस्वीकार करने या मेरा नाम हटाने के आदेश की प्रति, नोटिस और उसकी तामील के प्रमाण
       सहित।
 sharedQuestionIds: [timeLimit]
 terms:

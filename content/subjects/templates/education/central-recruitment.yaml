@@ -11,7 +11,7 @@ questions:
   - en: The marks recorded for me at each stage of {examName}, roll number {rollNumber}.
     hi: "{examName} के हर चरण में अनुक्रमांक {rollNumber} पर दर्ज मेरे अंक।"
   - en: A copy of the approved cut-off marks for each category and stage of this examination.
-    hi: इस परीक्षा के हर चरण और श्रेणी के लिए स्वीकृत कट-ऑफ अंकों की प्रति।
+    hi: इस परीक्षा के हर चरण और श्रेणी के लिए स्वीकृत कट-ऑफ़ अंकों की प्रति।
   - en: A copy of the final answer key used for my paper in this examination.
     hi: इस परीक्षा में मेरे प्रश्नपत्र के लिए उपयोग की गई अंतिम उत्तर कुंजी की प्रति।
   - en: My recorded position in the merit or reserve list of this examination.

@@ -12,7 +12,7 @@ questions:
   - en: A copy of the recognition order of {schoolName} in force in {academicYear}, with its conditions.
     hi: सत्र {academicYear} में लागू {schoolName} के मान्यता आदेश की प्रति, शर्तों सहित।
   - en: A copy of the fee statement that this school filed for that year, and of any order on it.
-    hi: उक्त सत्र के लिए इस स्कूल द्वारा दाखिल फीस विवरण और उस पर हुए आदेश की प्रति।
+    hi: उक्त सत्र के लिए इस स्कूल द्वारा दाखिल फ़ीस विवरण और उस पर हुए आदेश की प्रति।
   - en: Copies of the inspection reports on this school for that year.
     hi: उक्त सत्र में इस स्कूल की निरीक्षण रिपोर्टों की प्रतियाँ।
   - en: A copy of this school's return of seats reserved and filled under the Right to Education Act for

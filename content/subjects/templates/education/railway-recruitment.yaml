@@ -9,7 +9,7 @@ questions:
   - en: My raw and normalised marks as recorded for {examName}, roll number {rollNumber}.
     hi: "{examName} में अनुक्रमांक {rollNumber} पर दर्ज मेरे मूल और सामान्यीकृत अंक।"
   - en: A copy of the approved cut-off marks for my post and category in this examination.
-    hi: इस परीक्षा में मेरे पद और श्रेणी के लिए स्वीकृत कट-ऑफ अंकों की प्रति।
+    hi: इस परीक्षा में मेरे पद और श्रेणी के लिए स्वीकृत कट-ऑफ़ अंकों की प्रति।
   - en: A copy of the document that sets the normalisation method for this examination.
     hi: इस परीक्षा में अंकों के सामान्यीकरण की विधि तय करने वाले दस्तावेज़ की प्रति।
   - en: My recorded position in the panel or waiting list of this recruitment.

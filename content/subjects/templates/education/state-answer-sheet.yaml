@@ -16,7 +16,7 @@ questions:
     hi: इस परीक्षा के अंक सारणी रजिस्टर में मेरी प्रविष्टि की प्रति।
   - en: A copy of the issue or dispatch entry for my marksheet and certificate or degree for this
       examination.
-    hi: इस परीक्षा की मेरी अंकतालिका और प्रमाण पत्र या डिग्री जारी करने या भेजने की प्रविष्टि की प्रति।
+    hi: इस परीक्षा की मेरी अंकतालिका और प्रमाणपत्र या डिग्री जारी करने या भेजने की प्रविष्टि की प्रति।
 terms:
   defining: $board $exam, $board $marksheet, $board $marks, high school $marksheet, हाई स्कूल
     $marksheet, हाई स्कूल सनद, high school $certificate, हाई स्कूल $exam, madhyamik $exam, 10 th

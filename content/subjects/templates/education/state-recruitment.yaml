@@ -12,7 +12,7 @@ questions:
   - en: The marks recorded for me at each stage of {examName}, roll number {rollNumber}.
     hi: "{examName} के हर चरण में अनुक्रमांक {rollNumber} पर दर्ज मेरे अंक।"
   - en: A copy of the approved cut-off marks for each category in this examination.
-    hi: इस परीक्षा में हर श्रेणी के लिए स्वीकृत कट-ऑफ अंकों की प्रति।
+    hi: इस परीक्षा में हर श्रेणी के लिए स्वीकृत कट-ऑफ़ अंकों की प्रति।
   - en: Copies of my answer sheet and the final answer key for this examination.
     hi: इस परीक्षा की मेरी उत्तर पुस्तिका और अंतिम उत्तर कुंजी की प्रतियाँ।
   - en: Copies of the reservation roster and waiting list for this recruitment.

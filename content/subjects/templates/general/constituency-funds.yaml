@@ -16,7 +16,7 @@ questions:
   - en: Copies of the sanction orders for these works, showing the cost and implementing agency.
     hi: इन कार्यों के स्वीकृति आदेशों की प्रतियाँ, जिनमें लागत और कार्यदायी संस्था दर्ज हो।
   - en: Copies of the utilisation and completion certificates received for these works.
-    hi: इन कार्यों के लिए प्राप्त उपयोगिता और पूर्णता प्रमाण पत्रों की प्रतियाँ।
+    hi: इन कार्यों के लिए प्राप्त उपयोगिता और पूर्णता प्रमाणपत्रों की प्रतियाँ।
 inheritsTermsFrom: [road-repair, street-light, water-supply, panchayat-funds]
 terms:
   defining: mplad, mplads, mlalad, mla $spend, mp fund, mp funds, mp spent, mp lad, sansad $spend,

@@ -11,7 +11,7 @@ questions:
     hi: लाभार्थी संख्या {beneficiaryNumber} पर {claimDate} के मेरे दावे (संख्या {claimNumber}) में
       स्वीकृत और काटी गई मदों के पत्रक की प्रति।
   - en: A copy of the rate list entries applied to this claim.
-    hi: इस दावे पर लागू की गई दर सूची की प्रविष्टियों की प्रति।
+    hi: इस दावे पर लागू की गई दर-सूची की प्रविष्टियों की प्रति।
   - en: A copy of the sanction order on this claim, with the date and reference of payment.
     hi: इस दावे के स्वीकृति आदेश की प्रति, भुगतान की तारीख और संदर्भ संख्या सहित।
 sharedQuestionIds: [movement, timeLimit]

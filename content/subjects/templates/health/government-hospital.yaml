@@ -10,7 +10,7 @@ trap:
 questions:
   - en: A certified copy of my case file and test reports at {hospitalName} (registration number
       {registrationNumber}) from {startDate} to {endDate}.
-    hi: "{hospitalName} में {startDate} से {endDate} तक की मेरी उपचार फाइल (पंजीकरण संख्या
+    hi: "{hospitalName} में {startDate} से {endDate} तक की मेरी उपचार फ़ाइल (पंजीकरण संख्या
       {registrationNumber}) और जाँच रिपोर्टों की प्रमाणित प्रति।"
   - en: A copy of the doctors' duty roster and attendance record for that period in the unit that I
       visited.

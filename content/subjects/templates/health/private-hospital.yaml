@@ -9,7 +9,7 @@ trap:
 questions:
   - en: A copy of the current registration certificate of {hospitalName}, and of the last inspection
       report on it.
-    hi: "{hospitalName} के वर्तमान पंजीकरण प्रमाण पत्र और उसकी अंतिम निरीक्षण रिपोर्ट की प्रति।"
+    hi: "{hospitalName} के वर्तमान पंजीकरण प्रमाणपत्र और उसकी अंतिम निरीक्षण रिपोर्ट की प्रति।"
   - en: A copy of the inquiry report and the hospital's reply on my complaint of {complaintDate} (number
       {complaintNumber}).
     hi: "{complaintDate} की मेरी शिकायत (संख्या {complaintNumber}) की जाँच रिपोर्ट और अस्पताल के उत्तर

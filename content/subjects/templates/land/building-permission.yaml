@@ -17,7 +17,7 @@ questions:
     hi: "{address} की भवन अनुमति (अनुमति या आवेदन संख्या {applicationNumber}) और स्वीकृत नक्शे की
       प्रति।"
   - en: A copy of the completion or occupancy certificate for this building.
-    hi: इस भवन के पूर्णता या अधिभोग प्रमाण पत्र की प्रति।
+    hi: इस भवन के पूर्णता या अधिभोग प्रमाणपत्र की प्रति।
   - en: Copies of the inspection reports and violation notices for this building from {startDate} to
       {endDate}.
     hi: "{startDate} से {endDate} तक इस भवन की निरीक्षण रिपोर्टों और उल्लंघन के नोटिसों की प्रतियाँ।"

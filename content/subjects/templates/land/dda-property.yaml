@@ -1,6 +1,6 @@
 title:
   en: DDA flat or plot
-  hi: डीडीए का फ्लैट या प्लॉट
+  hi: डीडीए का फ़्लैट या प्लॉट
 authorityIds: [dda]
 trap:
   en: DDA is on the national portal. The Municipal Corporation and the Jal Board are on Delhi’s portal.
@@ -8,7 +8,7 @@ trap:
 questions:
   - en: A copy of the notings on my application of {applicationDate} (file number {fileNumber}) for
       allotment, conversion or mutation of {address}.
-    hi: "{address} के आवंटन, फ्रीहोल्ड या नामांतरण के लिए {applicationDate} के मेरे आवेदन (फाइल संख्या
+    hi: "{address} के आवंटन, फ़्रीहोल्ड या नामांतरण के लिए {applicationDate} के मेरे आवेदन (फ़ाइल संख्या
       {fileNumber}) पर टिप्पणियों की प्रति।"
   - en: A copy of the calculation sheet for the latest demand raised on this property.
     hi: इस संपत्ति पर निकाली गई नवीनतम माँग के गणना पत्रक की प्रति।

@@ -1,6 +1,6 @@
 title:
   en: Plot or flat from a housing authority
-  hi: आवास बोर्ड या प्राधिकरण का प्लॉट या फ्लैट
+  hi: आवास बोर्ड या प्राधिकरण का प्लॉट या फ़्लैट
 authorityIds: [development-authority, housing-board]
 trap:
   en: The Delhi Development Authority is central. Other development authorities and housing boards
@@ -9,7 +9,7 @@ trap:
 questions:
   - en: A copy of the allotment file of {address} in {projectName} (application number
       {applicationNumber}), with the notings.
-    hi: "{projectName} में {address} (आवेदन संख्या {applicationNumber}) की आवंटन फाइल की प्रति,
+    hi: "{projectName} में {address} (आवेदन संख्या {applicationNumber}) की आवंटन फ़ाइल की प्रति,
       टिप्पणियों सहित।"
   - en: A copy of the cost calculation and payment ledger for this allotment.
     hi: इस आवंटन की लागत गणना और भुगतान बही की प्रति।

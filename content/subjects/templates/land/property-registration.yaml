@@ -12,7 +12,7 @@ questions:
   - en: A copy of any order refusing to register this document or keeping it pending.
     hi: इस दस्तावेज़ का पंजीकरण अस्वीकार करने या लंबित रखने के आदेश की प्रति।
   - en: A copy of the sheet on which the value, stamp duty and fee for this document were assessed.
-    hi: इस दस्तावेज़ के मूल्यांकन, स्टाम्प शुल्क और फीस के निर्धारण पत्रक की प्रति।
+    hi: इस दस्तावेज़ के मूल्यांकन, स्टांप शुल्क और फ़ीस के निर्धारण पत्रक की प्रति।
 terms:
   defining: sale deed, gift deed, deed, bainama, बैनामा, बैनामे, विक्रय पत्र, stamp duty, स्टाम्प,
     स्टांप, encumbrance, $land registry, $house registry, $land रजिस्ट्री, $house रजिस्ट्री,

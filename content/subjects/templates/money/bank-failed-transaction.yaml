@@ -5,7 +5,7 @@ authorityIds: [public-bank, rbi]
 trap:
   en: CCTV footage is overwritten quickly, so ask the branch in writing to preserve it. The
     recipient’s details are third-party information.
-  hi: सीसीटीवी फुटेज जल्दी मिट जाती है, इसलिए शाखा से उसे सुरक्षित रखने को लिखकर कहें। पैसा पाने वाले
+  hi: सीसीटीवी फ़ुटेज जल्दी मिट जाती है, इसलिए शाखा से उसे सुरक्षित रखने को लिखकर कहें। पैसा पाने वाले
     का विवरण तृतीय पक्ष की सूचना है।
 questions:
   - en: A copy of the log of the transaction of {transactionDate} (reference {transactionNumber}) on my

@@ -5,7 +5,7 @@ authorityIds: [public-bank, rbi]
 trap:
   en: Regional rural banks are central authorities too. For a private bank or finance company, ask the
     Reserve Bank.
-  hi: क्षेत्रीय ग्रामीण बैंक भी केंद्रीय प्राधिकरण हैं। निजी बैंक या फाइनेंस कंपनी के लिए रिज़र्व बैंक
+  hi: क्षेत्रीय ग्रामीण बैंक भी केंद्रीय प्राधिकरण हैं। निजी बैंक या फ़ाइनेंस कंपनी के लिए रिज़र्व बैंक
     से पूछें।
 questions:
   - en: A copy of the appraisal note on my loan application of {applicationDate} (number

@@ -1,12 +1,12 @@
 title:
   en: GST refund or registration
-  hi: जीएसटी रिफंड या पंजीकरण
+  hi: जीएसटी रिफ़ंड या पंजीकरण
 authorityIds: [central-gst, state-tax]
 trap:
   en: If the taxpayer is assigned to the state, ask the state tax office. File in your own name, not
     the firm’s.
   hi: करदाता राज्य के अधिकार क्षेत्र में हो तो राज्य कर कार्यालय से पूछें। आवेदन अपने नाम से करें,
-    फर्म के नाम से नहीं।
+    फ़र्म के नाम से नहीं।
 questions:
   - en: A copy of the notings on the application of {applicationDate} (ARN {applicationNumber}) filed
       under GSTIN {gstin}.

@@ -1,6 +1,6 @@
 title:
   en: Income tax refund
-  hi: आयकर रिफंड
+  hi: आयकर रिफ़ंड
 authorityIds: [income-tax]
 trap:
   en: Choose the income-tax office of your region. Another person’s return is personal information.
@@ -11,11 +11,11 @@ questions:
     hi: पैन {pan} पर निर्धारण वर्ष {assessmentYear} के मेरे रिटर्न (पावती संख्या
       {acknowledgementNumber}) के प्रोसेसिंग रिकॉर्ड की प्रति।
   - en: A copy of the refund order on this return, with the date and reference of payment.
-    hi: इस रिटर्न के रिफंड आदेश की प्रति, भुगतान की तारीख और संदर्भ संख्या सहित।
+    hi: इस रिटर्न के रिफ़ंड आदेश की प्रति, भुगतान की तारीख और संदर्भ संख्या सहित।
   - en: A copy of any notice and order adjusting this refund against an earlier demand.
-    hi: इस रिफंड को पुरानी माँग में समायोजित करने के नोटिस और आदेश की प्रति।
+    hi: इस रिफ़ंड को पुरानी माँग में समायोजित करने के नोटिस और आदेश की प्रति।
   - en: A copy of the sheet on which the interest on this refund was calculated.
-    hi: इस रिफंड पर ब्याज के गणना पत्रक की प्रति।
+    hi: इस रिफ़ंड पर ब्याज के गणना पत्रक की प्रति।
 sharedQuestionIds: [officer]
 terms:
   defining: itr, आईटीआर, $income $tax, आयकर, tds, टीडीएस, 26 as, form 16, assessment year, assessing

@@ -1,6 +1,6 @@
 title:
   en: Shares, brokers and mutual funds
-  hi: शेयर, ब्रोकर और म्यूचुअल फंड
+  hi: शेयर, ब्रोकर और म्यूचुअल फ़ंड
 authorityIds: [sebi]
 trap:
   en: Brokers and private listed companies have no PIO. SEBI may withhold records of an investigation

@@ -1,12 +1,12 @@
 title:
   en: Private bank or finance company
-  hi: निजी बैंक या फाइनेंस कंपनी
+  hi: निजी बैंक या फ़ाइनेंस कंपनी
 authorityIds: [rbi]
 trap:
   en: A private bank has no PIO. Complain to the RBI Ombudsman first, so that the Reserve Bank has a
     file to give you.
   hi: निजी बैंक का लोक सूचना अधिकारी नहीं होता। पहले आरबीआई लोकपाल से शिकायत करें, ताकि रिज़र्व बैंक
-    के पास देने के लिए फाइल हो।
+    के पास देने के लिए फ़ाइल हो।
 questions:
   - en: A copy of the notings on my complaint of {complaintDate} (number {complaintNumber}) against
       {companyName}.

@@ -16,7 +16,7 @@ questions:
     hi: इस आवेदन पर दर्ज आपत्ति या प्रशासनिक आदेश की प्रति।
   - en: The recorded dates on which the file for this application was called from and sent by the record
       room.
-    hi: इस आवेदन के लिए अभिलेखागार से फाइल मँगाए जाने और भेजे जाने की दर्ज तारीखें।
+    hi: इस आवेदन के लिए अभिलेखागार से फ़ाइल मँगाए जाने और भेजे जाने की दर्ज तारीखें।
 sharedQuestionIds: [timeLimit]
 terms:
   defining: district $court, sessions $court, civil $court, family $court, jila $court, जिला $court,

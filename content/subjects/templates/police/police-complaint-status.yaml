@@ -5,7 +5,7 @@ authorityIds: [police]
 trap:
   en: An RTI request cannot order an FIR. Records of an open investigation may be refused under
     section 8(1)(h).
-  hi: आरटीआई से एफआईआर दर्ज करने का आदेश नहीं मिलता। चल रही जाँच का रिकॉर्ड धारा 8(1)(h) में रोका जा
+  hi: आरटीआई से एफ़आईआर दर्ज करने का आदेश नहीं मिलता। चल रही जाँच का रिकॉर्ड धारा 8(1)(h) में रोका जा
     सकता है।
 questions:
   - en: A copy of the diary entry of my complaint of {complaintDate} (receipt number {complaintNumber})
@@ -18,7 +18,7 @@ questions:
   - en: A certified copy of the inquiry report on this complaint.
     hi: इस शिकायत की जाँच रिपोर्ट की प्रमाणित प्रति।
   - en: A copy of the order closing this complaint or registering an FIR on it.
-    hi: इस शिकायत को बंद करने या उस पर एफआईआर दर्ज करने के आदेश की प्रति।
+    hi: इस शिकायत को बंद करने या उस पर एफ़आईआर दर्ज करने के आदेश की प्रति।
 terms:
   defining: $police $complaint, cyber, साइबर, theft, stolen, snatched, snatching, robbery, burglary,
     chori, चोरी, murder, hatya, हत्या, kidnapped, अपहरण, marpit, maarpeet, मारपीट, gumshudgi,

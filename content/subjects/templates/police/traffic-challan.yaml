@@ -1,6 +1,6 @@
 title:
   en: Traffic challan
-  hi: ट्रैफिक चालान
+  hi: ट्रैफ़िक चालान
 authorityIds: [traffic-police, transport-office]
 trap:
   en: An RTI request does not pause the fine, so contest it separately. Delhi’s traffic police is a
@@ -10,9 +10,9 @@ trap:
 questions:
   - en: A copy of the photograph or video on which challan {challanNumber} was issued to my vehicle
       {vehicleNumber}.
-    hi: उस फोटो या वीडियो की प्रति जिसके आधार पर मेरे वाहन {vehicleNumber} का चालान {challanNumber} हुआ।
+    hi: उस फ़ोटो या वीडियो की प्रति जिसके आधार पर मेरे वाहन {vehicleNumber} का चालान {challanNumber} हुआ।
   - en: A copy of the calibration certificate, valid on that date, of the device used for this challan.
-    hi: इस चालान में उपयोग हुए उपकरण के उस तारीख को वैध कैलिब्रेशन प्रमाण पत्र की प्रति।
+    hi: इस चालान में उपयोग हुए उपकरण के उस तारीख को वैध कैलिब्रेशन प्रमाणपत्र की प्रति।
   - en: A copy of the notification that sets the speed limit or restriction at the location of this
       challan.
     hi: इस चालान के स्थान पर गति सीमा या प्रतिबंध तय करने वाली अधिसूचना की प्रति।

@@ -10,7 +10,7 @@ questions:
     hi: "{locality} की वर्ष {financialYear} की स्वच्छ भारत मिशन शौचालय लाभार्थी सूची की प्रति।"
   - en: A copy of the verification report and geo-tagged photograph on my application (number
       {applicationNumber}) in that year.
-    hi: उक्त वर्ष के मेरे आवेदन (संख्या {applicationNumber}) की सत्यापन रिपोर्ट और जियो-टैग फोटो की
+    hi: उक्त वर्ष के मेरे आवेदन (संख्या {applicationNumber}) की सत्यापन रिपोर्ट और जियो-टैग फ़ोटो की
       प्रति।
   - en: A copy of the sanction and payment record for this application.
     hi: इस आवेदन की स्वीकृति और भुगतान के रिकॉर्ड की प्रति।

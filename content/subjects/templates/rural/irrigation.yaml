@@ -11,7 +11,7 @@ questions:
     hi: "{canalName} के {startDate} से {endDate} तक के पानी छोड़ने के रोस्टर और गेज रजिस्टर की
       प्रतियाँ।"
   - en: Copies of the estimates and work orders for desilting or repairing it in that period.
-    hi: उक्त अवधि में उसकी सिल्ट सफाई या मरम्मत के प्राक्कलन और कार्यादेश की प्रतियाँ।
+    hi: उक्त अवधि में उसकी सिल्ट सफ़ाई या मरम्मत के प्राक्कलन और कार्यादेश की प्रतियाँ।
   - en: Copies of the measurement book entries and paid bills for this work.
     hi: इस काम की माप पुस्तिका की प्रविष्टियों और भुगतान किए गए बिलों की प्रतियाँ।
 terms:

@@ -15,7 +15,7 @@ questions:
     hi: उक्त वर्ष में इस पंचायत के कार्यों को मंज़ूरी देने वाले ग्राम सभा के प्रस्तावों की प्रतियाँ।
   - en: Inspection of the vouchers and completion certificates for this panchayat's works in that year
       (in particular {projectName}).
-    hi: उक्त वर्ष में इस पंचायत के कार्यों (विशेषकर {projectName}) के वाउचरों और पूर्णता प्रमाण पत्रों
+    hi: उक्त वर्ष में इस पंचायत के कार्यों (विशेषकर {projectName}) के वाउचरों और पूर्णता प्रमाणपत्रों
       का निरीक्षण।
   - en: A copy of the audit report of this panchayat for that year.
     hi: उक्त वर्ष की इस पंचायत की ऑडिट रिपोर्ट की प्रति।

@@ -4,7 +4,7 @@ title:
 authorityIds: [agriculture-office, tehsil, agriculture-ministry]
 trap:
   en: The state verifies farmers and holds your file. The Union department only releases the funds.
-  hi: किसानों का सत्यापन राज्य करता है और फाइल उसी के पास होती है। केंद्रीय विभाग केवल राशि जारी करता
+  hi: किसानों का सत्यापन राज्य करता है और फ़ाइल उसी के पास होती है। केंद्रीय विभाग केवल राशि जारी करता
     है।
 questions:
   - en: A copy of the eligibility and land verification record for my PM-KISAN registration (number

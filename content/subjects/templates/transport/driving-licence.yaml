@@ -4,7 +4,7 @@ title:
 authorityIds: [transport-office]
 trap:
   en: The Parivahan website is national, but your file is with the state’s transport office.
-  hi: परिवहन वेबसाइट राष्ट्रीय है, पर आपकी फाइल राज्य के परिवहन कार्यालय में होती है।
+  hi: परिवहन वेबसाइट राष्ट्रीय है, पर आपकी फ़ाइल राज्य के परिवहन कार्यालय में होती है।
 questions:
   - en: The dated processing history of my driving licence application of {applicationDate} (number
       {applicationNumber}).

@@ -1,18 +1,18 @@
 title:
   en: Railway ticket refund
-  hi: रेल टिकट का रिफंड
+  hi: रेल टिकट का रिफ़ंड
 authorityIds: [zonal-railway, irctc]
 pioDesignation:
   en: Deputy Chief Commercial Manager (Refunds)
   hi: उप मुख्य वाणिज्य प्रबंधक (धन वापसी)
 trap:
   en: The zonal railway decides a refund and IRCTC only forwards it. Do not address the Railway Board.
-  hi: रिफंड का निर्णय ज़ोनल रेलवे करता है; आईआरसीटीसी केवल उसे आगे भेजता है। रेलवे बोर्ड को आवेदन न
+  hi: रिफ़ंड का निर्णय ज़ोनल रेलवे करता है; आईआरसीटीसी केवल उसे आगे भेजता है। रेलवे बोर्ड को आवेदन न
     भेजें।
 questions:
   - en: A copy of the decision on my refund claim (TDR {claimNumber}) for PNR {pnr}, for the journey of
       {journeyDate}.
-    hi: "{journeyDate} की यात्रा के पीएनआर {pnr} पर मेरे रिफंड दावे (TDR {claimNumber}) के निर्णय की
+    hi: "{journeyDate} की यात्रा के पीएनआर {pnr} पर मेरे रिफ़ंड दावे (TDR {claimNumber}) के निर्णय की
       प्रति।"
   - en: A copy of the chart entry or exception report for this PNR.
     hi: इस पीएनआर की चार्ट प्रविष्टि या अपवाद रिपोर्ट की प्रति।

@@ -4,7 +4,7 @@ title:
 authorityIds: [road-transport, transport-office]
 trap:
   en: For a private bus, ask the transport office for its permit and the complaint file.
-  hi: निजी बस के लिए परिवहन कार्यालय से उसका परमिट और शिकायत की फाइल माँगें।
+  hi: निजी बस के लिए परिवहन कार्यालय से उसका परमिट और शिकायत की फ़ाइल माँगें।
 questions:
   - en: A copy of the sanctioned timetable for the route {routeName} from {startDate} to {endDate}.
     hi: "{startDate} से {endDate} तक {routeName} मार्ग की स्वीकृत समय-सारणी की प्रति।"

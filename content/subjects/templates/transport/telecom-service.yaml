@@ -1,6 +1,6 @@
 title:
   en: Phone, broadband or mobile tower
-  hi: फोन, ब्रॉडबैंड या मोबाइल टावर
+  hi: फ़ोन, ब्रॉडबैंड या मोबाइल टावर
 authorityIds: [bsnl, telecom-department, trai]
 trap:
   en: "A private operator has no PIO: ask the Department of Telecommunications or TRAI. A tower’s

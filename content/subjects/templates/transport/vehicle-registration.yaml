@@ -1,6 +1,6 @@
 title:
   en: Vehicle registration or transfer
-  hi: वाहन पंजीकरण या ट्रांसफर
+  hi: वाहन पंजीकरण या ट्रांसफ़र
 authorityIds: [transport-office]
 trap:
   en: Another owner’s details are personal information and are usually refused.
@@ -11,9 +11,9 @@ questions:
     hi: वाहन {vehicleNumber} के लिए {applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) पर हुई
       कार्यवाही का तारीखवार रिकॉर्ड।
   - en: Copies of the forms on this file and of any objection recorded on them.
-    hi: इस फाइल में लगे प्रपत्रों और उन पर दर्ज आपत्ति की प्रतियाँ।
+    hi: इस फ़ाइल में लगे प्रपत्रों और उन पर दर्ज आपत्ति की प्रतियाँ।
   - en: Copies of the approval and dispatch entries for the certificate applied for.
-    hi: माँगे गए प्रमाण पत्र की स्वीकृति और प्रेषण की प्रविष्टियों की प्रतियाँ।
+    hi: माँगे गए प्रमाणपत्र की स्वीकृति और प्रेषण की प्रविष्टियों की प्रतियाँ।
 sharedQuestionIds: [timeLimit]
 terms:
   defining: rc, आरसी, $vehicle $registration, $vehicle $transfer, $vehicle ownership, $vehicle noc,

@@ -1,6 +1,6 @@
 title:
   en: Anganwadi and maternity benefit
-  hi: आंगनवाड़ी और मातृत्व लाभ
+  hi: आँगनवाड़ी और मातृत्व लाभ
 authorityIds: [child-development]
 trap:
   en: This is a central scheme run by the state, so do not use the national portal.
@@ -8,7 +8,7 @@ trap:
 questions:
   - en: Copies of the stock and distribution registers of anganwadi centre {centreName} from {startDate}
       to {endDate}.
-    hi: आंगनवाड़ी केंद्र {centreName} के {startDate} से {endDate} तक के स्टॉक और वितरण रजिस्टरों की
+    hi: आँगनवाड़ी केंद्र {centreName} के {startDate} से {endDate} तक के स्टॉक और वितरण रजिस्टरों की
       प्रतियाँ।
   - en: Copies of the supervisor's inspection reports on this centre for that period.
     hi: उक्त अवधि में इस केंद्र पर पर्यवेक्षक की निरीक्षण रिपोर्टों की प्रतियाँ।

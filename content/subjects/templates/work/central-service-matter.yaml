@@ -6,7 +6,7 @@ acceptsAnyAuthority: true
 trap:
   en: Your own office holds your file. The Department of Personnel and Training holds only the general
     rules.
-  hi: आपकी फाइल आपके अपने कार्यालय में होती है। कार्मिक और प्रशिक्षण विभाग के पास केवल सामान्य नियम
+  hi: आपकी फ़ाइल आपके अपने कार्यालय में होती है। कार्मिक और प्रशिक्षण विभाग के पास केवल सामान्य नियम
     होते हैं।
 questions:
   - en: A copy of the notings and orders on my representation of {applicationDate} about {matter}

@@ -5,8 +5,8 @@ authorityIds: [cgda, defence-ministry]
 trap:
   en: Service records are with your record office. Central armed police forces such as the CRPF are
     largely exempt under section 24.
-  hi: सेवा का रिकॉर्ड आपके अभिलेख कार्यालय में होता है। सीआरपीएफ जैसे केंद्रीय सशस्त्र पुलिस बलों को
-    धारा 24 में काफी हद तक छूट है।
+  hi: सेवा का रिकॉर्ड आपके अभिलेख कार्यालय में होता है। सीआरपीएफ़ जैसे केंद्रीय सशस्त्र पुलिस बलों को
+    धारा 24 में काफ़ी हद तक छूट है।
 questions:
   - en: Copies of the pension payment order and its corrigenda for service number {serviceNumber} (PPO
       {ppoNumber}).

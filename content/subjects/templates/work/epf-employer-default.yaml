@@ -1,6 +1,6 @@
 title:
   en: Employer has not deposited PF
-  hi: नियोक्ता ने पीएफ जमा नहीं किया
+  hi: नियोक्ता ने पीएफ़ जमा नहीं किया
 authorityIds: [epfo]
 pioDesignation:
   en: Assistant Provident Fund Commissioner (Compliance)
@@ -8,7 +8,7 @@ pioDesignation:
 trap:
   en: A private employer has no PIO, so ask EPFO for what it holds. Leave out your colleagues’
     accounts.
-  hi: निजी नियोक्ता का लोक सूचना अधिकारी नहीं होता, इसलिए ईपीएफओ से उसका रिकॉर्ड माँगें। सहकर्मियों के
+  hi: निजी नियोक्ता का लोक सूचना अधिकारी नहीं होता, इसलिए ईपीएफ़ओ से उसका रिकॉर्ड माँगें। सहकर्मियों के
     खातों की जानकारी न माँगें।
 questions:
   - en: A copy of my member ledger under UAN {uan}, showing deposits by {employerName} from {startDate}

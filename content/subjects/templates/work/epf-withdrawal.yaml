@@ -1,11 +1,11 @@
 title:
   en: PF withdrawal or transfer
-  hi: पीएफ निकासी या ट्रांसफर
+  hi: पीएफ़ निकासी या ट्रांसफ़र
 authorityIds: [epfo]
 trap:
   en: Name the regional office that holds your account. If your employer runs its own PF trust, the
     trust holds the ledger.
-  hi: उस क्षेत्रीय कार्यालय का नाम लिखें जहाँ आपका खाता है। नियोक्ता का अपना पीएफ ट्रस्ट हो तो
+  hi: उस क्षेत्रीय कार्यालय का नाम लिखें जहाँ आपका खाता है। नियोक्ता का अपना पीएफ़ ट्रस्ट हो तो
     खाता-बही ट्रस्ट के पास होती है।
 questions:
   - en: A copy of the processing sheet and notings on my provident fund claim of {claimDate} (claim ID

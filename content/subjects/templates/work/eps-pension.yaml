@@ -1,6 +1,6 @@
 title:
   en: EPS pension from EPFO
-  hi: ईपीएफओ की ईपीएस पेंशन
+  hi: ईपीएफ़ओ की ईपीएस पेंशन
 authorityIds: [epfo]
 pioDesignation:
   en: Assistant Provident Fund Commissioner (Pension)
@@ -8,7 +8,7 @@ pioDesignation:
 trap:
   en: This is the pension that comes with a PF account. Government service and old-age pensions are
     with other offices.
-  hi: यह पीएफ खाते से जुड़ी पेंशन है। सरकारी नौकरी की पेंशन और वृद्धावस्था पेंशन दूसरे कार्यालय देखते
+  hi: यह पीएफ़ खाते से जुड़ी पेंशन है। सरकारी नौकरी की पेंशन और वृद्धावस्था पेंशन दूसरे कार्यालय देखते
     हैं।
 questions:
   - en: A copy of the calculation sheet for my pension under the Employees' Pension Scheme, for service

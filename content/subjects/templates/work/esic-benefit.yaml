@@ -14,7 +14,7 @@ questions:
   - en: A copy of the notings and the sanction or rejection order on my claim of {claimDate}.
     hi: "{claimDate} के मेरे दावे पर टिप्पणियों और स्वीकृति या अस्वीकृति आदेश की प्रति।"
   - en: A copy of any decision of the medical board or medical referee on this claim.
-    hi: इस दावे पर मेडिकल बोर्ड या मेडिकल रेफरी के निर्णय की प्रति।
+    hi: इस दावे पर मेडिकल बोर्ड या मेडिकल रेफ़री के निर्णय की प्रति।
 sharedQuestionIds: [timeLimit]
 inheritsTermsFrom: [government-hospital]
 terms:

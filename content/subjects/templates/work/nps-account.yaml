@@ -9,7 +9,7 @@ questions:
   - en: A copy of the file on my grievance or withdrawal request of {applicationDate} (number
       {complaintNumber}) for PRAN {pran}.
     hi: PRAN {pran} के संबंध में {applicationDate} की मेरी शिकायत या निकासी अनुरोध (संख्या
-      {complaintNumber}) की फाइल की प्रति।
+      {complaintNumber}) की फ़ाइल की प्रति।
   - en: A copy of the reply of the record-keeping agency or nodal office on this matter.
     hi: इस मामले में रिकॉर्ड रखने वाली एजेंसी या नोडल कार्यालय के उत्तर की प्रति।
   - en: A copy of the note or order by which this matter was closed or escalated.

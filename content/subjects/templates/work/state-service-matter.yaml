@@ -7,7 +7,7 @@ trap:
   en: Write to the office that keeps your service book. A colleague’s appraisal or disciplinary file
     is usually refused.
   hi: उस कार्यालय को लिखें जहाँ आपकी सेवा पुस्तिका रहती है। सहकर्मी की गोपनीय रिपोर्ट या अनुशासनिक
-    फाइल आम तौर पर नहीं मिलती।
+    फ़ाइल आम तौर पर नहीं मिलती।
 questions:
   - en: A copy of the notings and orders on my representation of {applicationDate} about {matter}
       (employee number {employeeNumber}).

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments/attachmentSchema';
 import type { Bytes, ByteSource } from '../attachments/byteSource';
 import { CASE_SCHEMA_VERSION, caseSchema } from '../cases/caseSchema';
+import { parseUntrusted } from '../parseUntrusted';
 import { BackupError } from './backupError';
 import type { BackupKey, ProgressListener } from './backupKey';
 import { type Frame, FRAME_TYPES, readFrames, writeFrames } from './frames';
@@ -73,9 +74,7 @@ function decodeEntry(payload: Bytes): z.infer<typeof entrySchema> {
   let value: unknown;
   try {
     value = JSON.parse(json);
-    // Unlike `parse`, this stops at the first issue; a million of them would exhaust the heap.
-    if (!z.validate(entrySchema, value)) throw new TypeError('The entry is invalid');
-    return entrySchema.parse(value);
+    return parseUntrusted(entrySchema, value, json.length);
   } catch {
     throw newerCaseEntrySchema.safeParse(value).success
       ? new BackupError('newerFormat', `A case has a schemaVersion above ${CASE_SCHEMA_VERSION}`)

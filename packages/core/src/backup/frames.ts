@@ -1,6 +1,6 @@
 import { concatBytes, createView } from '@noble/hashes/utils.js';
 
-import type { Bytes, ByteSource } from '../attachments/byteSource';
+import { type Bytes, type ByteSource, createBufferedSource } from '../attachments/byteSource';
 import { BackupError } from './backupError';
 import type { BackupKey, ProgressListener } from './backupKey';
 import { encodeHeader, HEADER_LENGTH } from './header';
@@ -10,6 +10,8 @@ export const FRAME_TYPES = { end: 0, entry: 1, chunk: 2 };
 /** The length and its complement: a damaged length must not look like a truncated file. */
 const PREFIX_LENGTH = 8;
 const MAX_FRAME_LENGTH = 16 * 1024 * 1024;
+/** A case's frame takes about 1 KB, and every read opens the file. */
+const READ_BUFFER_LENGTH = 128 * 1024;
 
 export interface Frame {
   type: number;
@@ -51,11 +53,12 @@ export async function* readFrames(
   onProgress?: ProgressListener,
 ): AsyncGenerator<Frame> {
   const headerBytes = encodeHeader(header);
+  const bufferedSource = createBufferedSource(source, READ_BUFFER_LENGTH);
   let offset = HEADER_LENGTH;
 
   function readNext(length: number): Promise<Bytes> {
     offset += length;
-    if (offset <= source.byteCount) return source.read(offset - length, length);
+    if (offset <= source.byteCount) return bufferedSource.read(offset - length, length);
     throw new BackupError('truncated', `Expected ${offset} bytes, found ${source.byteCount}`);
   }
 

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { caseSchema } from './caseSchema';
 
-export const applicantSchema = caseSchema.shape.draft.pick({
+export const applicantSchema = z.pick(caseSchema.shape.draft, {
   applicantName: true,
   address: true,
   phone: true,

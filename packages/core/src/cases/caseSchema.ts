@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { attachmentSchema } from '../attachments/attachmentSchema';
 import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
@@ -28,9 +28,9 @@ const questionSchema = z.object({
   id: z.string(),
   text: z.string(),
   /** The applicant's own number in an incoming request. When absent, the position gives it. */
-  number: z.number().optional(),
+  number: z.optional(z.number()),
   /** Every part of a split request stores all the questions, and marks those of other parts. */
-  isInOtherPart: z.boolean().optional(),
+  isInOtherPart: z.optional(z.boolean()),
 });
 
 /** The unit that holds a part within one public authority. It does not affect the reply clock. */
@@ -39,7 +39,7 @@ const assignmentSchema = z.object({
   address: z.string(),
   referenceNumber: z.string(),
   /** The transfer that brought the request to that authority. A later one ends the assignment. */
-  transferId: z.string().optional(),
+  transferId: z.optional(z.string()),
 });
 
 const questionOutcomeSchema = z.discriminatedUnion('status', [
@@ -51,7 +51,7 @@ const questionOutcomeSchema = z.discriminatedUnion('status', [
 const draftSchema = z.object({
   step: z.literal(DRAFT_STEPS),
   /** Set on saving from the review step. The wizard resumes only an unfinished draft. */
-  isFinished: z.boolean().optional(),
+  isFinished: z.optional(z.boolean()),
   pioDesignation: z.string(),
   officeAddress: z.string(),
   questions: z.array(questionSchema),
@@ -63,7 +63,7 @@ const draftSchema = z.object({
   /** The town printed beside the signature. */
   place: z.string(),
   bpl: z.boolean(),
-  feeMode: z.enum(FEE_MODES).optional(),
+  feeMode: z.optional(z.enum(FEE_MODES)),
   feeInstrumentNumber: z.string(),
   language: languageSchema,
 });
@@ -89,14 +89,14 @@ export const caseSchema = z.object({
   schemaVersion: z.literal(CASE_SCHEMA_VERSION),
   id: z.string(),
   /** The case from which this part was split, which may have been deleted. */
-  parentCaseId: z.string().optional(),
-  assignment: assignmentSchema.optional(),
+  parentCaseId: z.optional(z.string()),
+  assignment: z.optional(assignmentSchema),
   direction: z.enum(CASE_DIRECTIONS),
   title: z.string(),
   authorityName: z.string(),
   level: z.enum(AUTHORITY_LEVELS),
   /** ISO 3166-2:IN code without the prefix, such as `MH`. Read it with `getJurisdictionCode`. */
-  stateCode: z.string().optional(),
+  stateCode: z.optional(z.string()),
   viaApio: z.boolean(),
   lifeOrLiberty: z.boolean(),
   thirdParty: z.boolean(),
@@ -105,12 +105,12 @@ export const caseSchema = z.object({
   events: z.array(caseEventSchema),
   deadlineOverrides: z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema),
   /** The calculated date that each override replaced; null for a paused reply clock. */
-  overrideBaseDates: z
-    .partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), calendarDateSchema.nullable())
-    .optional(),
+  overrideBaseDates: z.optional(
+    z.partialRecord(z.enum(COMPUTED_DEADLINE_KINDS), z.nullable(calendarDateSchema)),
+  ),
   /** What the reply did with each question, by question id. */
-  questionOutcomes: z.record(z.string(), questionOutcomeSchema).optional(),
-  officerForms: z.partialRecord(z.enum(OFFICER_LETTER_KINDS), officerFormSchema).optional(),
+  questionOutcomes: z.optional(z.record(z.string(), questionOutcomeSchema)),
+  officerForms: z.optional(z.partialRecord(z.enum(OFFICER_LETTER_KINDS), officerFormSchema)),
   ...applicantFormFields,
   letterEdits: z.partialRecord(letterKindSchema, letterEditSchema),
   filedLetters: z.array(filedLetterSchema),
@@ -118,7 +118,7 @@ export const caseSchema = z.object({
   /** The text in the note field that has not been added as a note yet. */
   pendingNoteText: z.string(),
   reminders: z.array(reminderSchema),
-  attachments: z.array(attachmentSchema).optional(),
+  attachments: z.optional(z.array(attachmentSchema)),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { REFUSAL_GROUNDS } from './refusalGrounds';
 
 /** Years 1 to 2999, so that every date calculated from a stored one has a four-digit year. */
-export const calendarDateSchema = z.iso.date().regex(/^(?!0000)[0-2]/);
+export const calendarDateSchema = z.iso.date().check(z.regex(/^(?!0000)[0-2]/));
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const refusalGroundsSchema = z.array(z.enum(REFUSAL_GROUNDS));
 
@@ -19,70 +19,70 @@ const commonFields = {
   id: z.string(),
   /** For a letter that the user received, the date of receipt. */
   date: calendarDateSchema,
-  referenceNumber: z.string().optional(),
-  remarks: z.string().optional(),
+  referenceNumber: z.optional(z.string()),
+  remarks: z.optional(z.string()),
 };
 
 /** Events that can start the reply clock. `time` matters only to the 48-hour period. */
-const clockStartFields = { ...commonFields, time: timeOfDaySchema.optional() };
+const clockStartFields = { ...commonFields, time: z.optional(timeOfDaySchema) };
 
 /** `letterDate` is the date printed on the letter; when absent, `date` serves as both. */
-const letterFields = { ...commonFields, letterDate: calendarDateSchema.optional() };
+const letterFields = { ...commonFields, letterDate: z.optional(calendarDateSchema) };
 
-const amountInr = z.number().optional();
+const amountInr = z.optional(z.number());
 
 export const caseEventSchema = z.discriminatedUnion('type', [
   z.object({
     ...clockStartFields,
     type: z.literal('filed'),
-    method: z.enum(FILING_METHODS).optional(),
+    method: z.optional(z.enum(FILING_METHODS)),
   }),
   z.object({ ...clockStartFields, type: z.literal('received') }),
   z.object({
     ...clockStartFields,
     type: z.literal('transferred'),
-    officeName: z.string().optional(),
-    officeAddress: z.string().optional(),
+    officeName: z.optional(z.string()),
+    officeAddress: z.optional(z.string()),
     /** Only some questions moved, so the clock of this case keeps running. */
-    isPartial: z.boolean().optional(),
+    isPartial: z.optional(z.boolean()),
     /** The questions that an officer's partial transfer passed on. */
-    questionIds: z.array(z.string()).optional(),
+    questionIds: z.optional(z.array(z.string())),
   }),
   z.object({
     ...letterFields,
     type: z.literal('feeDemanded'),
     amountInr,
-    pageCount: z.number().optional(),
+    pageCount: z.optional(z.number()),
     /** Charges that the rules list besides ordinary pages, such as maps, discs or inspection. */
     otherChargesInr: amountInr,
     /** The notice bills for something that the rules do not list, such as staff time. */
-    hasUnlistedCharges: z.boolean().optional(),
+    hasUnlistedCharges: z.optional(z.boolean()),
   }),
   z.object({ ...commonFields, type: z.literal('feePaid'), amountInr }),
   z.object({ ...letterFields, type: z.literal('interimReplied') }),
   z.object({
     ...letterFields,
     type: z.literal('replied'),
-    outcome: z.enum(REPLY_OUTCOMES).optional(),
+    outcome: z.optional(z.enum(REPLY_OUTCOMES)),
     /** Grounds that are not tied to a question. Read them with `listCitedGrounds`. */
-    refusalGrounds: refusalGroundsSchema.optional(),
+    refusalGrounds: z.optional(refusalGroundsSchema),
   }),
   z.object({
     ...letterFields,
     type: z.literal(['firstAppealDecided', 'secondAppealDecided']),
-    outcome: z.enum(ORDER_OUTCOMES).optional(),
-    complianceDate: calendarDateSchema.optional(),
+    outcome: z.optional(z.enum(ORDER_OUTCOMES)),
+    complianceDate: z.optional(calendarDateSchema),
   }),
   z.object({
     ...commonFields,
     type: z.literal(['thirdPartyNoticeSent', 'thirdPartyDecisionSent', 'assistanceRequested']),
-    recipientName: z.string().optional(),
+    recipientName: z.optional(z.string()),
   }),
   z.object({
     ...commonFields,
     type: z.literal('hearingScheduled'),
     /** `date` and `time` are those of the hearing, not of its notice. */
-    time: timeOfDaySchema.optional(),
+    time: z.optional(timeOfDaySchema),
   }),
   z.object({
     ...commonFields,

@@ -115,8 +115,10 @@ function findNewFaults(record: CaseRecord, changed: CaseRecord, now: LocalDateTi
         details ? createFault(event, details) : [],
       ),
     );
+  const faults = findFaults(changed);
+  if (faults.length === 0) return faults;
   const existingKeys = new Set(findFaults(record).map((fault) => JSON.stringify(fault)));
-  return findFaults(changed).filter((fault) => !existingKeys.has(JSON.stringify(fault)));
+  return faults.filter((fault) => !existingKeys.has(JSON.stringify(fault)));
 }
 
 /** Checks adding `event`, or replacing the event that has its id. Its own faults hide others. */

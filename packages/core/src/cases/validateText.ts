@@ -1,4 +1,4 @@
-import { listUnfilledLabels } from '../drafting/template';
+import { listUnfilledLabels } from '../drafting/unfilledLabels';
 import { getQuestions } from './caseFacts';
 import type { CaseRecord, Draft, DraftStep, Question } from './caseSchema';
 import {

@@ -1,8 +1,10 @@
 import { formatDate } from '../dates/formatDate';
 import { type Language, type Localized, mapLanguages } from '../language';
+import { parseDate } from '../register/parseDate';
 import type { TextRange } from '../search/text';
+import { UNFILLED_BLANK_PATTERN } from './unfilledLabels';
 
-/** `date` takes a `CalendarDate`. `identifier` is a reference number: no autocorrection. */
+/** `date` is read by `parseDate`. `identifier` is a reference number: no autocorrection. */
 export const BLANK_TYPES = ['text', 'identifier', 'date'] as const;
 
 export interface Blank {
@@ -13,6 +15,10 @@ export interface Blank {
   example: Localized;
   /** The questions are complete without it. */
   isOptional: boolean;
+  /** How far after today a date may be. The default is 0. */
+  maxFutureDayCount?: number;
+  /** For the last date of a period: the blank that holds its first date. */
+  startBlankId?: string;
 }
 
 export interface Template {
@@ -32,13 +38,11 @@ export interface UnfilledBlank extends TextRange {
 /** A blank inside its parenthesis (groups 1 to 3), or a bare blank (group 4). */
 export const BLANK_PATTERN = /( \([^(){}]*)\{(\w+)\}([^(){}]*\))|\{(\w+)\}/g;
 
-/** Double brackets, which ordinary text such as "[sic]" or "8(1)[j]" does not use. */
-const UNFILLED_BLANK_PATTERN = /\[\[([^[\]\n]*)\]\]/g;
-
+/** The text for a question. It is empty for a date that cannot be read, so the blank stays unfilled. */
 export function formatBlankValue(blank: Blank, value: string, language: Language): string {
-  const text = value.trim().replace(/\s+/g, ' ');
-  const isCalendarDate = blank.type === 'date' && /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text);
-  return isCalendarDate ? formatDate(text, language) : text;
+  if (blank.type !== 'date') return value.trim().replace(/\s+/g, ' ');
+  const parsed = parseDate(value);
+  return parsed.kind === 'date' ? formatDate(parsed.date, language) : '';
 }
 
 /** The template's questions in `language`. An empty required blank becomes `[[its label]]`. */
@@ -92,8 +96,4 @@ export function findBlankByLabel(templates: readonly Template[], label: string):
     ...blank,
     isOptional: false,
   };
-}
-
-export function listUnfilledLabels(text: string): string[] {
-  return [...new Set(findUnfilledBlanks(text).map(({ label }) => label))];
 }

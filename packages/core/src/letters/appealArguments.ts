@@ -69,11 +69,15 @@ export function listFeeArguments(
 /** The numbered grounds against the Public Information Officer's handling of the request. */
 export function listArguments(appeal: Appeal): Optional<string>[] {
   const { record, grounds, form } = appeal;
+  // Under Thalappalam, the applicant must prove that government owns, controls or finances a body.
+  const isBurdenOnOfficer = grounds.some(
+    ({ ground }) => isRefusal(ground) && ground !== 'notPublicAuthority',
+  );
   return [
     ...grounds
       .filter(({ ground }) => ground !== 'fee')
       .map((option) => argueGround(option, form.language)),
-    grounds.some(({ ground }) => isRefusal(ground)) && WORDING[form.language].burdenOfProof,
+    isBurdenOnOfficer && WORDING[form.language].burdenOfProof,
     ...listFeeArguments(
       appeal,
       form.language,

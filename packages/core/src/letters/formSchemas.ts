@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { PAYMENT_MODES } from '../cases/feeModes';
 import { LANGUAGES } from '../language';
@@ -15,12 +15,12 @@ const letterFormSchema = z.object({
   additionalEnclosures: z.string(),
 });
 
-const appealFormSchema = letterFormSchema.extend({
+const appealFormSchema = z.extend(letterFormSchema, {
   /** The grounds that the user ticked or unticked. Any other follows the case. */
   groundChoices: z.partialRecord(z.enum(APPEAL_GROUNDS), z.boolean()),
   requestsHearing: z.boolean(),
   delayReason: z.string(),
-  feeMode: z.enum(PAYMENT_MODES).nullable(),
+  feeMode: z.nullable(z.enum(PAYMENT_MODES)),
   feeInstrumentNumber: z.string(),
 });
 
@@ -30,19 +30,19 @@ const commissionFields = {
   hasTranslations: z.boolean(),
 };
 
-const firstAppealFormSchema = appealFormSchema.extend({
+const firstAppealFormSchema = z.extend(appealFormSchema, {
   officerDesignation: z.string(),
   /** When empty, the letter uses the address of the office that holds the request. */
   officeAddress: z.string(),
 });
 
-const secondAppealFormSchema = appealFormSchema.extend({
+const secondAppealFormSchema = z.extend(appealFormSchema, {
   ...commissionFields,
   /** The loss for which compensation is claimed. When empty, none is claimed. */
   lossDescription: z.string(),
 });
 
-const complaintFormSchema = letterFormSchema.extend({
+const complaintFormSchema = z.extend(letterFormSchema, {
   ...commissionFields,
   groundChoices: z.partialRecord(z.enum(COMPLAINT_GROUNDS), z.boolean()),
   /** The date on which an unfiled request was not accepted. An empty string when unknown. */
@@ -60,14 +60,14 @@ const particularsSchema = z.object({
 });
 
 export const applicantFormFields = {
-  firstAppealForm: firstAppealFormSchema.optional(),
-  secondAppealForm: secondAppealFormSchema.optional(),
-  complaintForm: complaintFormSchema.optional(),
-  nonComplianceForm: letterFormSchema.optional(),
+  firstAppealForm: z.optional(firstAppealFormSchema),
+  secondAppealForm: z.optional(secondAppealFormSchema),
+  complaintForm: z.optional(complaintFormSchema),
+  nonComplianceForm: z.optional(letterFormSchema),
   /** Only the values that differ from what the case implies. Read them with `getParticulars`. */
-  particulars: particularsSchema.partial().optional(),
+  particulars: z.optional(z.partial(particularsSchema)),
   /** The ticked items of each letter's checklist. Filing the letter clears them. */
-  checkedItems: z.partialRecord(z.enum(LETTER_KINDS), z.array(z.string())).optional(),
+  checkedItems: z.optional(z.partialRecord(z.enum(LETTER_KINDS), z.array(z.string()))),
 };
 
 export type LetterForm = z.infer<typeof letterFormSchema>;

@@ -22,7 +22,8 @@ export const GROUND_RULES: Record<AppealGround, GroundRule> = {
   '8(1)(j)': { section: '8(1)(j)' },
   '9': { section: '9', precedentId: 'ferani-hotels-v-state-information-commissioner' },
   '11': { section: '11' },
-  '24': { section: '24', precedentId: 'cpio-intelligence-bureau-v-sanjiv-chaturvedi' },
+  // Both decisions on this section were appealed, and neither outcome is known.
+  '24': { section: '24' },
   '7(9)': { section: '7(9)' },
   notInformation: { section: '2(f)' },
   notTraceable: { section: '2(j)', precedentId: 'union-of-india-v-vishwas-bhamburkar' },

@@ -16,7 +16,8 @@ function createPrecedent(
 
 /**
  * The decisions that letters cite, by the id of their guide article. Each is confirmed, did not
- * favour the authority, has not been doubted since, and does not rest on the former s.8(1)(j).
+ * favour the authority, has not been doubted since, has no known appeal with an unknown outcome, and
+ * does not rest on the former s.8(1)(j).
  */
 export const PRECEDENTS = {
   'bhagat-singh-v-cic': createPrecedent(
@@ -36,12 +37,6 @@ export const PRECEDENTS = {
     2018,
     'Common Cause v. High Court of Allahabad',
     'Writ Petition (Civil) No. 194 of 2012',
-  ),
-  'cpio-intelligence-bureau-v-sanjiv-chaturvedi': createPrecedent(
-    'delhiHighCourt',
-    2017,
-    'CPIO, Intelligence Bureau v. Sanjiv Chaturvedi',
-    'W.P.(C) No. 5521 of 2016',
   ),
   'dav-college-trust-v-director-of-public-instructions': createPrecedent(
     'supremeCourt',

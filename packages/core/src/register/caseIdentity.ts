@@ -7,7 +7,7 @@ const IMPORTED_ID_PATTERN = /^row-(\w{16})-(\w{16})$/;
 // Stored ids depend on this function, so it shares no normalisation with search, which may change.
 function buildKey(parts: (string | undefined)[]): string {
   return parts
-    .map((part = '') => part.normalize('NFC').toLowerCase().replace(/\s+/g, ''))
+    .map((part = '') => part && part.normalize('NFC').toLowerCase().replace(/\s+/g, ''))
     .join('\t');
 }
 

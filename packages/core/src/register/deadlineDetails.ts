@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { getWholeTransfers } from '../cases/caseFacts';
 import { type CaseRecord, caseSchema } from '../cases/caseSchema';
@@ -20,10 +20,11 @@ const EVENT_DETAIL_KEYS = [
 ];
 
 /** An event whose id is its type completes the event of a date column. The others have no column. */
-const deadlineDetailsSchema = caseSchema
-  .pick({ stateCode: true, deadlineOverrides: true })
-  .extend({ events: z.array(caseEventSchema).max(MAX_EVENT_COUNT) })
-  .partial();
+const deadlineDetailsSchema = z.partial(
+  z.extend(z.pick(caseSchema, { stateCode: true, deadlineOverrides: true }), {
+    events: z.array(caseEventSchema).check(z.maxLength(MAX_EVENT_COUNT)),
+  }),
+);
 
 type DeadlineDetails = z.infer<typeof deadlineDetailsSchema>;
 

@@ -1,4 +1,5 @@
 import { normalizeText, tokenizeText } from '../search/text';
+import { memoizeByCell } from './memoizeByCell';
 import { type Choices, REGISTER_WORDING } from './wording';
 
 /** Spellings besides those of an export, separated by `|`. */
@@ -14,9 +15,7 @@ const SYNONYMS: { [Field in keyof Choices]: Partial<Record<Choices[Field], strin
 };
 
 /** The words of `text`, without letter case, punctuation or spelling variants of Devanagari. */
-export function toComparisonKey(text: string): string {
-  return tokenizeText(text).join(' ');
-}
+export const toComparisonKey = memoizeByCell((text): string => tokenizeText(text).join(' '));
 
 /** Matches a comparison key that has one of `words`, which are separated by `|`. */
 export function createWordPattern(words: string): RegExp {

@@ -2,6 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import type { CalendarDate } from '../dates/calendarDate';
 import { normalizeText } from '../search/text';
+import { memoizeByCell } from './memoizeByCell';
 
 export type ParsedDate =
   | { kind: 'date'; date: CalendarDate }
@@ -73,7 +74,7 @@ function parseDateParts(text: string): ParsedDate {
 }
 
 /** Reads a date as it is written in India: day first, unless it starts with a year or a month name. */
-export function parseDate(cell: string): ParsedDate {
+export const parseDate = memoizeByCell((cell): Readonly<ParsedDate> => {
   if (cell.length > MAX_DATE_LENGTH) return { kind: 'invalid' };
   const text = normalizeText(cell).trim();
   if (BLANK_PATTERN.test(text)) return { kind: 'blank' };
@@ -84,4 +85,4 @@ export function parseDate(cell: string): ParsedDate {
   return Number.isNaN(indianTime) || parseDateParts(text.slice(0, 10)).kind !== 'date'
     ? { kind: 'invalid' }
     : parseDateParts(new Date(indianTime).toISOString().slice(0, 10));
-}
+});

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { calendarDateSchema, timeOfDaySchema } from '../cases/eventSchema';
 import { DEADLINE_KINDS } from '../deadlines/deadlineKinds';
@@ -19,9 +19,9 @@ export const reminderSchema = z.object({
   time: timeOfDaySchema,
   leadDays: z.literal(LEAD_DAY_OPTIONS),
   /** Shown in the app only; a notification carries no case text. */
-  label: z.string().optional(),
+  label: z.optional(z.string()),
   /** The due date when it was marked done. The reminder is active again if that date moves. */
-  doneForDate: calendarDateSchema.optional(),
+  doneForDate: z.optional(calendarDateSchema),
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;

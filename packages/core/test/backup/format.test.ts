@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
-import { createByteSource } from '../../src/attachments/byteSource';
+import { createBufferedSource, createByteSource } from '../../src/attachments/byteSource';
 import { BackupError } from '../../src/backup/backupError';
 import { createBackupKey, unlockBackup } from '../../src/backup/backupKey';
 import { collectContents } from '../../src/backup/contents';
@@ -204,4 +204,31 @@ test('writing and reading never run ahead by more than one attachment', async ()
   };
   await readBackup({ ...source, read }, key).next();
   expect(Math.round(readByteCount / chunkLength)).toBe(1);
+});
+
+test('a file of many small frames is read in a few blocks', async () => {
+  const records = Array.from({ length: 300 }, (_, index) => ({
+    type: 'record',
+    key: `${index}`,
+    text: 'x'.repeat(1000),
+  }));
+  const key = await createKey();
+  const parts = await collectItems(writeBackup(key, records));
+  const source = createByteSource(new Uint8Array(Buffer.concat(parts)));
+  const read = vi.spyOn(source, 'read');
+  expect(await collectItems(readBackup(source, key))).toEqual(records);
+  expect(read).toHaveBeenCalledTimes(3);
+});
+
+test('a buffered source returns the bytes of its source for any sequence of reads', async () => {
+  const source = createByteSource(Uint8Array.from({ length: 50 }, (_, index) => index));
+  const ranges = fc.array(fc.tuple(fc.nat(source.byteCount), fc.nat(30)));
+  await fc.assert(
+    fc.asyncProperty(fc.nat(60), ranges, async (bufferLength, readRanges) => {
+      const bufferedSource = createBufferedSource(source, bufferLength);
+      for (const range of readRanges) {
+        expect(await bufferedSource.read(...range)).toEqual(await source.read(...range));
+      }
+    }),
+  );
 });

@@ -22,7 +22,11 @@ describe('fillTemplate', () => {
   it.each([
     ['en', { date: '2026-07-21', number: ' A\n1 ' }, 'My claim of 21 July 2026 (number A 1).'],
     ['hi', { date: '2026-07-21', number: '  ' }, '21 जुलाई 2026 का मेरा दावा।'],
-    ['en', { date: 'July 2026' }, 'My claim of July 2026.'],
+    ['en', { date: '5/7/26' }, 'My claim of 5 July 2026.'],
+    ['en', { date: '०५-०७-२०२६' }, 'My claim of 5 July 2026.'],
+    ['hi', { date: '05072026' }, '5 जुलाई 2026 का मेरा दावा।'],
+    ['en', { date: '31-02-2026' }, 'My claim of [[Date of claim]].'],
+    ['en', { date: '07-21-2026' }, 'My claim of [[Date of claim]].'],
     ['en', {}, 'My claim of [[Date of claim]].'],
     ['hi', { number: '7' }, '[[दावे की तारीख]] का मेरा दावा (संख्या 7)।'],
   ])('fills %s with %j', (language, values, expected) => {
@@ -36,8 +40,8 @@ describe('fillTemplate', () => {
     });
     fc.assert(
       fc.property(value, (number) => {
-        expect(fillTemplate(TEMPLATE, 'en', { date: 'May', number })).toEqual([
-          `My claim of May (number ${number}).`,
+        expect(fillTemplate(TEMPLATE, 'en', { date: '1-5-2026', number })).toEqual([
+          `My claim of 1 May 2026 (number ${number}).`,
         ]);
         expect(replaceUnfilledBlank('[[A (B)]], [[A (B)]]', 'A (B)', number)).toBe(
           `${number}, ${number}`,

@@ -74,6 +74,25 @@ test('section 8(1)(j) is answered from section 8(2), without the words removed i
   expect(text).not.toMatch(/Parliament|public activity|unwarranted|larger public interest| v\. /);
 });
 
+test.each([
+  ['8(1)(i)', 'en', /Secretaries and other officers.*another exemption/],
+  ['8(1)(i)', 'hi', /सचिवों और अन्य अधिकारियों.*अन्य छूट/],
+  ['24', 'en', /furnish to the Central Government.*Commission’s approval/],
+  ['24', 'hi', /केंद्र सरकार को दी गई सूचना.*आयोग के अनुमोदन/],
+  ['7(9)', 'en', /divert resources or harm the record/],
+  ['7(9)', 'hi', /संसाधन.*या अभिलेख को नुकसान/],
+])('section %s is stated with its limits in %s', (ground, language, expected) => {
+  const record = buildReviewedCase([createRefusal(ground)], language);
+  expect(renderFollowUp('firstAppeal', record, '05-25')).toMatch(expected);
+});
+
+test('the officer is not asked to prove that the body is outside section 2(h)', () => {
+  const record = buildReviewedCase([createRefusal('notPublicAuthority')]);
+  const text = renderFollowUp('firstAppeal', record, '05-25');
+  expect(text).toContain('this body meets at least one of these tests');
+  expect(text).not.toMatch(/19\(5\)|does not show/);
+});
+
 test('a fully answered request has no ground of appeal', () => {
   expect(
     validateFirstAppealExport(buildReviewedCase([{ status: 'answered' }]), createNow('05-25')),

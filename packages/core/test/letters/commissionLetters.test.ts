@@ -216,7 +216,7 @@ test('a request that was not accepted goes straight to a complaint under s.18(1)
   expect(isApplicable(buildCase([], { draft: { questions: [] } }), createNow('02-03'))).toBe(false);
   const text = renderFollowUp('complaint', record, '02-03');
   expect(text).toContain('On 2 February 2026, I tried to submit a request');
-  expect(text.match(/18\(1\)\(.\)/g)).toEqual(['18(1)(a)']);
+  expect(text.match(/18\(1\)\(.\)/g)).toEqual(['18(1)(a)', '18(1)(f)']);
   expect(text).not.toMatch(/Reference:|proof of filing/);
 
   const complained = saveEventWithLetter(

@@ -15,6 +15,7 @@ import { FormCheckbox } from '@/components/ui/FormCheckbox';
 import { FormField } from '@/components/ui/FormField';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useCaseText } from '@/hooks/cases/useCaseText';
+import { areValuesEqual } from '@/hooks/forms/areValuesEqual';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCaseActions } from '@/hooks/useCase';
@@ -31,12 +32,21 @@ export function FeeCheckForm({ record, demand }: FeeCheckFormProps): ReactElemen
   const navigation = useAppNavigation();
   const { updateCase } = useCaseActions();
   const { title } = useCaseText(record);
-  const form = useEditorForm<FeeDetails>(toFeeDetails(demand), (values) =>
-    findInvalidFeeDetails(values).map((field) => [
-      field,
-      t(field === 'pageCount' ? 'feeCheck.invalidPageCount' : 'feeCheck.invalidAmount'),
-    ]),
-  );
+  const defaultValues = toFeeDetails(demand);
+  const form = useEditorForm<FeeDetails>({
+    defaultValues,
+    validate: (values) =>
+      findInvalidFeeDetails(values).map((field) => [
+        field,
+        t(field === 'pageCount' ? 'feeCheck.invalidPageCount' : 'feeCheck.invalidAmount'),
+      ]),
+    draft: {
+      formName: `feeCheck:${demand.id}`,
+      caseId: record.id,
+      isSaved: ({ values }) =>
+        areValuesEqual(toFeeDetails(applyFeeDetails(demand, values)), defaultValues),
+    },
+  });
   const { control, values } = form;
 
   async function writeDetails(details: FeeDetails): Promise<void> {

@@ -1,10 +1,11 @@
 import { listOpenCases } from '@arzi/core/caseSearch/filterCases';
 import { type CaseGroup, groupParts } from '@arzi/core/splitRequests/groupParts';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { CaseGroupCard } from '@/components/splitRequests/CaseGroupCard';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SPACING } from '@/constants/theme';
 import type { CaseDesk } from '@/hooks/desk/useCaseDesk';
 import type { CaseSelection } from '@/hooks/desk/useCaseSelection';
@@ -12,6 +13,7 @@ import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
 import { CaseDeskPlaceholder } from './CaseDeskPlaceholder';
 import { DeskListHeader } from './DeskListHeader';
+import { DeskSearchBar } from './DeskSearchBar';
 import { SelectableCaseRow } from './SelectableCaseRow';
 
 export function CaseDeskList({
@@ -49,7 +51,7 @@ export function CaseDeskList({
   }, [query, view]);
 
   return (
-    <FlatList
+    <ScreenList
       ref={listRef}
       data={groups}
       keyExtractor={({ id }) => id}
@@ -58,10 +60,12 @@ export function CaseDeskList({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
-        paddingHorizontal: SPACING.lg,
+        gap: 0,
+        paddingTop: 0,
         paddingBottom: isSelecting ? 0 : clearance + FLOATING_BUTTON_CLEARANCE,
       }}
-      ListHeaderComponent={<DeskListHeader desk={desk} isSelecting={isSelecting} />}
+      toolbar={desk.hasSearchControls && <DeskSearchBar desk={desk} />}
+      header={<DeskListHeader desk={desk} isSelecting={isSelecting} />}
       ListEmptyComponent={
         <CaseDeskPlaceholder
           status={status}

@@ -27,6 +27,7 @@ export function CaseDeskPlaceholder({
   if (isFiltered) {
     return (
       <EmptyPlaceholder
+        kind="result"
         icon="search-outline"
         title={t('desk.noMatch.title')}
         message={t('desk.noMatch.message')}

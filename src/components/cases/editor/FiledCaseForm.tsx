@@ -14,6 +14,7 @@ import { FormField } from '@/components/ui/FormField';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { createNewCase } from '@/hooks/cases/createNewCase';
 import { useCaseForm } from '@/hooks/cases/useCaseForm';
+import { useNewCaseDraft } from '@/hooks/cases/useNewCaseDraft';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
 import { useCaseActions } from '@/hooks/useCase';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -36,8 +37,7 @@ export function FiledCaseForm({ initialFields, onSaved }: FiledCaseFormProps): R
   const [blankRecord] = useState(() => createNewCase({ language, ...initialFields }));
   const form = useCaseForm(
     blankRecord,
-    // A restored draft would replace the dates in `initialFields`.
-    initialFields ? undefined : { formName: 'filedCase', createdId: blankRecord.id },
+    useNewCaseDraft('filedCase', blankRecord),
     (values) => buildFiledCase(blankRecord, values, getNow()).faults,
   );
   const { control } = form;

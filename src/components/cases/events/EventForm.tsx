@@ -21,6 +21,7 @@ import { Column } from '@/components/ui/Layout';
 import { useBackwardMoveText } from '@/hooks/cases/useBackwardMoveText';
 import { useCaseText } from '@/hooks/cases/useCaseText';
 import { useEventText } from '@/hooks/cases/useEventText';
+import { areValuesEqual } from '@/hooks/forms/areValuesEqual';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { loadEventSaver } from '@/hooks/letters/loadEventSaver';
 import { useReminderOffer } from '@/hooks/reminders/useReminderOffer';
@@ -60,21 +61,25 @@ export function EventForm({
 
   const findFaults = (values: EventFormValues): EventFault[] =>
     validateEvent(record, applyEventForm(record, event, values), getNow());
-  const form = useEditorForm<EventFormValues>(
-    toEventFormValues(event),
-    (values) =>
+  const defaultValues = toEventFormValues(event);
+  const form = useEditorForm<EventFormValues>({
+    defaultValues,
+    validate: (values) =>
       findFaults(values).map((fault) => {
         // A fault that the edit causes in another event is shown under this event's date.
         const hasField = fault.eventId === event.id && fields.includes(fault.field);
         return [hasField ? fault.field : 'date', describeFault(fault)];
       }),
-    {
+    draft: {
       formName: `event:${isNew ? type : event.id}`,
       caseId: record.id,
       createdId: isNew ? event.id : undefined,
+      isSaved: ({ createdId, values }) =>
+        isNew
+          ? record.events.some(({ id }) => id === createdId)
+          : areValuesEqual(toEventFormValues(applyEventForm(record, event, values)), defaultValues),
     },
-    (values) => toEventFormValues(applyEventForm(record, event, values)),
-  );
+  });
   const isValid = findFaults(form.values).length === 0;
   const changedRecord = isValid
     ? (applyEvent ?? saveEvent)(record, applyEventForm(record, event, form.values))

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CopyableCard } from '@/components/guide/CopyableCard';
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Layout';
+import { StackingRow } from '@/components/ui/Layout';
 import { useLanguage } from '@/hooks/useLanguage';
 
 export function DecisionFacts({ decision }: { decision: Decision }): ReactElement {
@@ -28,14 +28,14 @@ export function DecisionFacts({ decision }: { decision: Decision }): ReactElemen
         {decision.caseName}
       </AppText>
       {facts.map(({ label, value }) => (
-        <Row key={label} accessible align="flex-start">
+        <StackingRow key={label} accessible align="flex-start">
           <AppText grow variant="secondary" color="onSurfaceMuted">
             {label}
           </AppText>
           <AppText variant="label" style={{ flex: 3 }}>
             {value}
           </AppText>
-        </Row>
+        </StackingRow>
       ))}
     </CopyableCard>
   );

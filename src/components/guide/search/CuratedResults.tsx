@@ -32,6 +32,7 @@ export function CuratedResults({ query, onSelectSuggestion }: CuratedResultsProp
     return (
       <>
         <EmptyPlaceholder
+          kind="result"
           icon="search-outline"
           title={t('search.emptyTitle')}
           message={t('search.emptyMessage')}

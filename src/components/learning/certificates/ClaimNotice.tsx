@@ -49,6 +49,7 @@ export function ClaimNotice({ pass }: { pass: AssessmentResult }): ReactElement 
   return (
     <SurfaceCard style={{ padding: 0 }}>
       <EmptyPlaceholder
+        kind={state === 'signedOut' || state === 'running' ? 'empty' : 'failure'}
         icon={CLAIM_ICONS[state]}
         title={t(`claim.${state}.title`)}
         message={t(`claim.${state}.message`)}

@@ -18,6 +18,7 @@ export function VerificationResult({
   return (
     <>
       <InlineNotice
+        scrollsIntoView
         tone="green"
         icon="shield-checkmark"
         title={t('check.valid.title')}

@@ -1,3 +1,5 @@
+import { z } from 'zod/mini';
+
 import type { CaseRecord, Draft } from '../../cases/caseSchema';
 import { updateDraft } from '../../cases/updateCase';
 import type { CalendarDate } from '../../dates/calendarDate';
@@ -12,7 +14,7 @@ import { type OfficeDetails, type OfficerForm, officerFormSchema } from './offic
 import { suggestResponseDate, suggestThirdParty } from './referralLetters';
 
 /** The preview sets the language, and the dispatch sets `sentEventId`. */
-const editableFieldsSchema = officerFormSchema.omit({ language: true, sentEventId: true });
+const editableFieldsSchema = z.omit(officerFormSchema, { language: true, sentEventId: true });
 
 export type OfficerLetterValues = Omit<OfficerForm, 'language' | 'sentEventId'> &
   Pick<CaseRecord, 'authorityName'> &

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { REFUSAL_CLAUSES } from '../../cases/refusalGrounds';
 import { LANGUAGES } from '../../language';
@@ -44,7 +44,7 @@ export const officerFormSchema = z.object({
   /** One enclosure a line. */
   enclosures: z.string(),
   /** While this event exists, the form belongs to a sent letter and the next letter starts afresh. */
-  sentEventId: z.string().optional(),
+  sentEventId: z.optional(z.string()),
 });
 
 export type OfficeDetails = z.infer<typeof officeSchema>;

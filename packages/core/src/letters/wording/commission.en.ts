@@ -24,7 +24,7 @@ const events: Record<ProceedingEventType, (values: EventValues) => string> = {
 
 const complaintGrounds: Record<ComplaintGround, string> = {
   '18(1)(a)':
-    'Section 18(1)(a): I was unable to submit my request or appeal, because no Public Information Officer has been appointed or the officer whose duty it was to accept it refused to do so.',
+    'Section 18(1)(a): I was unable to submit my request or appeal, because no Public Information Officer has been appointed or the officer whose duty it was to accept it refused to do so. If that officer was not an Assistant Public Information Officer, I rely on section 18(1)(f).',
   '18(1)(b)':
     'Section 18(1)(b): I have been refused access to information requested under the Act, without reasonable cause.',
   '18(1)(c)':
@@ -71,7 +71,7 @@ export const commissionEn = {
     unmetOrder: 'The order described above has not been complied with.',
     inquire: 'Inquire into this complaint under section 18(2).',
     discipline:
-      'If the default is found to be persistent, recommend disciplinary action under section 20(2).',
+      'If the default is found to be persistent and without reasonable cause, recommend disciplinary action under section 20(2).',
     reservedRights:
       'This complaint concerns the conduct of the officer. It is without prejudice to my right to seek the information by appeal under section 19.',
   },

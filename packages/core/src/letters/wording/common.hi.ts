@@ -15,7 +15,7 @@ export const commonHi: CommonWording = {
   to: 'सेवा में,',
   subjectLabel: 'विषय:',
   salutation: 'महोदय/महोदया,',
-  centralPio: 'केन्द्रीय लोक सूचना अधिकारी',
+  centralPio: 'केंद्रीय लोक सूचना अधिकारी',
   statePio: 'लोक सूचना अधिकारी',
   enclosuresHeading: 'संलग्नक:',
   bplProof: 'गरीबी रेखा से नीचे (बीपीएल) के कार्ड या प्रमाणपत्र की प्रति',
@@ -37,12 +37,11 @@ export const commonHi: CommonWording = {
     },
     courtFeeStamp: {
       sentence: ({ feeName, amount }) =>
-        `${feeName} के रूप में ${amount} का कोर्ट फ़ीस स्टाम्प इस पत्र पर लगाया गया है।`,
+        `${feeName} के रूप में ${amount} का कोर्ट फ़ीस स्टांप इस पत्र पर लगाया गया है।`,
     },
     nonJudicialStamp: {
-      sentence: ({ feeName, amount }) =>
-        `${amount} का ${feeName} गैर-न्यायिक स्टाम्प द्वारा दिया गया है।`,
-      enclosure: ({ amount, number }) => `${amount} का गैर-न्यायिक स्टाम्प संख्या ${number}`,
+      sentence: ({ feeName, amount }) => `${amount} का ${feeName} गैर-न्यायिक स्टांप द्वारा दिया गया है।`,
+      enclosure: ({ amount, number }) => `${amount} का गैर-न्यायिक स्टांप संख्या ${number}`,
     },
     treasuryChallan: {
       sentence: ({ feeName, amount, number }) =>

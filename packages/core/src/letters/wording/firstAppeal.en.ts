@@ -15,7 +15,7 @@ export const firstAppealEn = {
   answeredQuestions: (numbers: string): string => `Answered, and not in dispute: No. ${numbers}.`,
   groundsHeading: 'Grounds of appeal:',
   bplFee:
-    'I am below the poverty line. Under the proviso to section 7(5), no fee can be charged to me.',
+    'I am below the poverty line. Under the proviso to section 7(5), no fee can be charged to me for the request or the information.',
   lateFee: 'The further fee was demanded only after the time limit had expired.',
   freeInformation:
     'As the time limit was not met, section 7(6) requires the information to be provided free of charge.',

@@ -1,4 +1,4 @@
-import { findUnfilledBlanks } from '../../drafting/template';
+import { UNFILLED_BLANK_PATTERN } from '../../drafting/unfilledLabels';
 import type { Language, Localized } from '../../language';
 import { isDevanagari, normalizeText, type TextRange } from '../../search/text';
 import { getDevanagariKey, getEnglishKey, getRomanKey } from './wordKeys';
@@ -53,11 +53,7 @@ function isSentenceBreak(previousWord: string, separator: string, word: string):
 
 /** An unfilled blank stands for a date or reference; its label ("Start of the period") is not the user's wording. */
 function replaceBlanksWithDigits(text: string): string {
-  return findUnfilledBlanks(text).reduce(
-    (result, { start, end }) =>
-      result.slice(0, start) + '0'.repeat(end - start) + result.slice(end),
-    text,
-  );
+  return text.replace(UNFILLED_BLANK_PATTERN, (blank) => '0'.repeat(blank.length));
 }
 
 /** Splits `text` into tokens that keep their offsets, sentence and clause. */

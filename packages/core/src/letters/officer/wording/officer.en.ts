@@ -18,9 +18,10 @@ export const officerEn = {
   section: (clause: string): string => `section ${clause}`,
   clauses: {
     '8(1)(a)': 'sovereignty, security or other protected interests of the State',
-    '8(1)(b)': 'publication forbidden by a court, or contempt of court',
+    '8(1)(b)': 'publication forbidden by a court or tribunal, or contempt of court',
     '8(1)(c)': 'privilege of Parliament or a State Legislature',
-    '8(1)(d)': 'commercial confidence, trade secrets or intellectual property',
+    '8(1)(d)':
+      'commercial confidence, trade secrets or intellectual property whose disclosure would harm a third party’s competitive position',
     '8(1)(e)': 'information held in a fiduciary relationship',
     '8(1)(f)': 'information received in confidence from a foreign Government',
     '8(1)(g)': 'danger to life or safety, or a confidential source',
@@ -28,7 +29,7 @@ export const officerEn = {
     '8(1)(i)': 'Cabinet papers',
     '8(1)(j)': 'personal information',
     '9': 'copyright of a person other than the State',
-    '24': 'excluded intelligence or security organisation',
+    '24': 'excluded intelligence or security organisation, or information that it furnished to the Central Government',
   },
   questionsHeading: 'Information sought:',
   informationHeading: 'Information:',
@@ -52,7 +53,7 @@ export const officerEn = {
   transferredEarlier: (numbers: string, office: string, date: string): string =>
     `Part of your application (question No. ${numbers}) was transferred to ${office} under section 6(3) on ${date}. This letter concerns the rest.`,
   lifeOrLiberty:
-    'The request concerns the life or liberty of a person, for which section 7(1) allows 48 hours.',
+    'The request concerns the life or liberty of a person, for which the proviso to section 7(1) allows 48 hours.',
   seeExtract: 'The information sought is set out in the enclosed extract.',
   extract: 'Extract of the application, showing the information sought',
   appeal: {
@@ -67,7 +68,7 @@ export const officerEn = {
     right: (subject: string): string =>
       `Under section 19(1) of the Act, you may appeal against ${subject} within 30 days of receiving this letter. Send the appeal in writing, with copies of your application and this letter, and with any form and fee that the applicable rules prescribe, to:`,
     thirdPartyRight:
-      'Under section 11(4) of the Act, you are entitled to appeal against this decision under section 19. Section 19(2) allows 30 days from the date of this order. Send the appeal in writing, with a copy of this notice, to:',
+      'Under section 11(4) of the Act, you are entitled to appeal against this decision under section 19. Against a decision to disclose, section 19(2) allows 30 days from the date of this order. Send the appeal in writing, with a copy of this notice, to:',
     authority: 'The First Appellate Authority',
   },
   fee: {

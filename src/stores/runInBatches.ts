@@ -1,4 +1,4 @@
-const MIN_BATCH_SIZE = 100;
+export const MIN_BATCH_SIZE = 100;
 const MAX_BATCH_COUNT = 50;
 
 export interface Progress {
@@ -6,11 +6,13 @@ export interface Progress {
   totalCount: number;
 }
 
+export type ProgressCallback = (progress: Progress) => void;
+
 /** Yields to the event loop between batches, so that progress renders. Stops once `signal` aborts. */
 export async function runInBatches<Item>(
   items: readonly Item[],
   runBatch: (batch: Item[]) => unknown,
-  onProgress: (progress: Progress) => void,
+  onProgress?: ProgressCallback,
   signal?: AbortSignal,
 ): Promise<void> {
   const totalCount = items.length;
@@ -20,6 +22,6 @@ export async function runInBatches<Item>(
     if (completedCount > 0) await new Promise<void>((resolve) => setTimeout(resolve, 0));
     if (signal?.aborted) return;
     await runBatch(items.slice(completedCount, completedCount + batchSize));
-    onProgress({ completedCount: Math.min(completedCount + batchSize, totalCount), totalCount });
+    onProgress?.({ completedCount: Math.min(completedCount + batchSize, totalCount), totalCount });
   }
 }

@@ -1,0 +1,5 @@
+import type { FieldValues } from 'react-hook-form';
+
+export function areValuesEqual(left: FieldValues, right: FieldValues | undefined): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}

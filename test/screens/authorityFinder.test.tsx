@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { expectTexts, getFieldValue } from '../support/queries';
+import { advanceTime, enterText, press, renderApp } from '../support/renderApp';
+import { describeProblem, readDraft, renderDraft } from '../support/wizard';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const EPFO_NAME = "Employees' Provident Fund Organisation";
+
+test('a result fills step 1, shows its trap and offers its template', async () => {
+  const services = await renderApp({ path: 'draft' });
+  await describeProblem('zzzz qqqq');
+  expect(await screen.findByText('No office found for these words')).toBeOnTheScreen();
+  await describeProblem('pf ka paisa nahi aaya');
+  await press(new RegExp(EPFO_NAME));
+  expectTexts(/Name the regional office/, 'Use ready-made questions');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: EPFO_NAME,
+    level: 'central',
+    draft: { pioDesignation: 'Assistant Provident Fund Commissioner' },
+  });
+
+  await describeProblem('ration card not issued in Bihar');
+  await press(/District Supply Office/);
+  await enterText('Which village, town, district or branch?', 'Gaya');
+  const record = await readDraft(services);
+  expect(record).toMatchObject({ level: 'state', stateCode: 'BR' });
+  expect(record.authorityName).toMatch(/^District Supply Office.*, Gaya$/);
+  expect(record.draft.feeMode).toBeUndefined();
+});
+
+test('typed text is replaced only after confirmation', async () => {
+  await renderApp({ path: 'draft' });
+  await enterText('Public authority', 'PF office near the station');
+  await enterText('Name for this case (optional)', 'My savings');
+  for (const [answer, expected] of [
+    ['Keep mine', 'PF office near the station'],
+    ['Replace', EPFO_NAME],
+  ]) {
+    await describeProblem('pf withdrawal');
+    await press(new RegExp(EPFO_NAME));
+    await advanceTime(500);
+    await press(answer);
+    expect(getFieldValue('Public authority')).toBe(expected);
+  }
+  expect(getFieldValue('Name for this case (optional)')).toBe('My savings');
+});
+
+test('a short name is completed, and a subject is found by category', async () => {
+  await renderApp({ path: 'draft' });
+  await enterText('Public authority', 'bescom');
+  await press(/Bangalore Electricity/);
+  expectTexts('Karnataka');
+  await press('Browse subjects');
+  await press(/Work and pensions/);
+  await press(/PF withdrawal or transfer/);
+  expect(getFieldValue('Public authority')).toBe(EPFO_NAME);
+});
+
+test.each([
+  ['High Court, Indore', 'state', /Courts make their own/, /₹_{10}/],
+  ['Lok Sabha Secretariat', 'central', /Legislatures make their own/, /₹_{10}/],
+  ['Election Commission of India', 'central', /not on the national portal/, /₹10/],
+])('%s gets no ordinary portal', async (authorityName, level, notice, expectedFee) => {
+  await renderDraft({}, { authorityName, level, stateCode: 'MP' });
+  expectTexts(notice);
+  expect(screen.queryByText(/^Open the .* portal|^Portal text/)).toBeNull();
+  await press('Copy');
+  expect(setStringAsync.mock.lastCall[0]).toMatch(expectedFee);
+});
