@@ -44,6 +44,23 @@ it('distinguishes a deleted account from an expired token', async () => {
   expectError(await api.get(`/accounts/${EMAIL}`), 400, 'invalidRequest');
 });
 
+it('limits account checks per IP address, and not certificate verification', async () => {
+  const api = await backend.createApi();
+  const url = `/accounts/${(await api.signIn()).userId}`;
+  const responses = await sendConcurrently(600, () => api.get(url));
+  expect(responses.filter(({ statusCode }) => statusCode !== 200)).toEqual([]);
+
+  const limitedResponse = await api.get(url);
+  expectError(limitedResponse, 429, 'rateLimited');
+  expect(limitedResponse.headers['retry-after']).toMatch(/^\d+$/);
+  const otherAddressResponse = await api.server.inject({ url, remoteAddress: '192.0.2.2' });
+  expect(otherAddressResponse.json()).toEqual({ exists: true });
+
+  const verificationResponse = await api.get('/certificates/0000-0000-0000');
+  expectError(verificationResponse, 404, 'notFound');
+  expect(verificationResponse.headers).not.toHaveProperty('x-ratelimit-limit');
+});
+
 it('answers writes that race the deletion with 200 or 401 and keeps none', async () => {
   const user = await backend.createUser();
   const responses = await sendConcurrently(30, (index) =>

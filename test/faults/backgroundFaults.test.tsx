@@ -203,6 +203,7 @@ describe('account deletion', () => {
 
   test.each([
     ['an unavailable server', [503]],
+    ['the rate limit', createErrorReply('rateLimited', { 'retry-after': '60' })()],
     ['a captive portal', [200, '<html>Sign in to Wi-Fi</html>']],
     ['a proxy with an empty response', [200, '']],
     ['a server without the status route', createErrorReply('notFound')()],
