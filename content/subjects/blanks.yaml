@@ -127,7 +127,7 @@ ppoNumber:
   label:
     en: Pension payment order (PPO) number
     hi: पेंशन भुगतान आदेश (PPO) संख्या
-  example: PPO/2026/5521
+  example: "215522600124"
 serviceNumber:
   type: identifier
   label:
@@ -324,9 +324,23 @@ officeName:
     hi: मंडल कार्यालय, झाँसी
 branchName:
   type: text
-  label:
-    en: Branch
+  adjacentNoun:
+    en: branch
     hi: शाखा
+  label:
+    en: Bank and branch
+    hi: बैंक और शाखा
+  example:
+    en: Canara Bank, Bareilly
+    hi: केनरा बैंक, बरेली
+postOfficeName:
+  type: text
+  adjacentNoun:
+    en: post office
+    hi: डाकघर
+  label:
+    en: Post office
+    hi: डाकघर
   example:
     en: Civil Lines, Bareilly
     hi: सिविल लाइंस, बरेली
@@ -356,12 +370,18 @@ schoolName:
     hi: आदर्श विद्यालय, रामपुर
 className:
   type: text
+  adjacentNoun:
+    en: class
+    hi: कक्षा
   label:
     en: Class
     hi: कक्षा
   example: "1"
 policeStation:
   type: text
+  adjacentNoun:
+    en: police station
+    hi: थाना
   label:
     en: Police station
     hi: थाना
@@ -378,6 +398,9 @@ village:
     hi: रामपुर, तहसील सदर
 panchayatName:
   type: text
+  adjacentNoun:
+    en: gram panchayat
+    hi: ग्राम पंचायत
   label:
     en: Gram panchayat
     hi: ग्राम पंचायत
@@ -542,3 +565,49 @@ pensionAccountNumber:
     en: UAN or PPO number
     hi: UAN या PPO संख्या
   example: "100234567891"
+propertyId:
+  type: identifier
+  label:
+    en: Property ID
+    hi: संपत्ति संख्या
+  example: W12-004821
+registryName:
+  type: text
+  label:
+    en: Registration office
+    hi: पंजीयन कार्यालय
+  example:
+    en: Sub-Registrar's Office, Jhansi
+    hi: उप-पंजीयक कार्यालय, झाँसी
+supplierName:
+  type: text
+  label:
+    en: Electricity company
+    hi: बिजली कंपनी
+  example:
+    en: Tata Power
+    hi: टाटा पावर
+insurerName:
+  type: text
+  label:
+    en: Insurance company
+    hi: बीमा कंपनी
+  example:
+    en: New India Assurance
+    hi: न्यू इंडिया एश्योरेंस
+operatorName:
+  type: text
+  label:
+    en: Telecom operator
+    hi: दूरसंचार कंपनी
+  example:
+    en: BSNL
+    hi: बीएसएनएल
+institutionName:
+  type: text
+  label:
+    en: University or college
+    hi: विश्वविद्यालय या कॉलेज
+  example:
+    en: Adarsh College, Rampur
+    hi: आदर्श कॉलेज, रामपुर

@@ -11,6 +11,8 @@ import { context, createEditedContext } from '../support';
 
 const { templates, jurisdictions } = compileDrafting(context);
 
+const REPEATED_WORD_PATTERN = /(?<![\p{L}\p{M}])([\p{L}\p{M}]+) \1(?![\p{L}\p{M}])/iu;
+
 function fillWithExamples(template, language, blanks = template.blanks) {
   return fillTemplate(
     template,
@@ -33,12 +35,30 @@ it.each(templates)('$subjectId fills cleanly and fits every limit', (template) =
       ...questions,
       ...fillWithExamples(template, language, requiredBlanks),
     ]) {
-      expect(question).not.toMatch(/[{}[\]]|\(\)| {2}| [,.।]|\bwhy\b|क्यों/i);
+      expect(question).not.toMatch(/[{}[\]]|\(\)|\) \(| {2}| [,.।]|\bwhy\b|क्यों/i);
+      expect(question).not.toMatch(REPEATED_WORD_PATTERN);
       expect(question.length).toBeLessThanOrEqual(MAX_QUESTION_LENGTH / 2);
     }
   }
   const englishText = fillWithExamples(template, 'en').join('\n');
   expect(preparePortalText(englishText, jurisdictions[0].portalLimits).problems).toEqual([]);
+});
+
+it.each(LANGUAGES)('prints an adjacent noun once in %s, whether or not it is typed', (language) => {
+  const uses = templates.flatMap((template) =>
+    template.blanks
+      .filter(({ adjacentNoun }) => adjacentNoun)
+      .map((blank) => ({ template, blank })),
+  );
+  expect(uses.length).toBeGreaterThan(0);
+  for (const { template, blank } of uses) {
+    const noun = blank.adjacentNoun[language];
+    const fillBlank = (value) => fillTemplate(template, language, { [blank.id]: value }).join('\n');
+    const expected = fillBlank('Sadar');
+    expect(expected).toMatch(new RegExp(`${noun} Sadar|Sadar ${noun}`));
+    expect(fillBlank(`Sadar ${noun.toUpperCase()}`)).toBe(expected);
+    expect(fillBlank(`${noun} Sadar`)).toBe(expected);
+  }
 });
 
 it.each(LANGUAGES)('has no %s question that draws a wording hint, filled or not', (language) => {

@@ -8,9 +8,10 @@ trap:
   hi: वितरण कंपनी निजी हो, जैसे दिल्ली और मुंबई के बड़े हिस्से में, तो राज्य विद्युत नियामक आयोग से
     पूछें।
 questions:
-  - en: A copy of the meter reading record for consumer number {consumerNumber} from {startDate} to
-      {endDate}.
-    hi: उपभोक्ता संख्या {consumerNumber} के {startDate} से {endDate} तक के मीटर रीडिंग रिकॉर्ड की प्रति।
+  - en: A copy of the meter reading record for consumer number {consumerNumber} (supplier
+      {supplierName}) from {startDate} to {endDate}.
+    hi: उपभोक्ता संख्या {consumerNumber} (वितरण कंपनी {supplierName}) के {startDate} से {endDate} तक के
+      मीटर रीडिंग रिकॉर्ड की प्रति।
   - en: A copy of the billing ledger of this connection for that period, showing how each bill was
       calculated.
     hi: उक्त अवधि की इस कनेक्शन की बिल बही की प्रति, जिसमें बिलों की गणना दर्ज हो।

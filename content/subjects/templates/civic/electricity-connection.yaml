@@ -9,9 +9,9 @@ trap:
     से पूछें।
 questions:
   - en: A copy of the feasibility report on my application of {applicationDate} (number
-      {applicationNumber}) for a connection at {address}.
-    hi: "{address} पर कनेक्शन के लिए {applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) की
-      व्यवहार्यता रिपोर्ट की प्रति।"
+      {applicationNumber}) for a connection at {address} (supplier {supplierName}).
+    hi: "{address} पर कनेक्शन (वितरण कंपनी {supplierName}) के लिए {applicationDate} के मेरे आवेदन
+      (संख्या {applicationNumber}) की व्यवहार्यता रिपोर्ट की प्रति।"
   - en: A copy of the estimate and demand note prepared on this application.
     hi: इस आवेदन पर तैयार प्राक्कलन और माँग-पत्र की प्रति।
   - en: The position of this application in the priority register, and the serial number of the last

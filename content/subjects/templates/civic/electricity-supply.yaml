@@ -8,9 +8,10 @@ trap:
   hi: निजी वितरण कंपनी के लिए राज्य विद्युत नियामक आयोग से पूछें। खुले या गिरे तार की सूचना तुरंत
     हेल्पलाइन पर दें।
 questions:
-  - en: A copy of the interruption log of the feeder that serves {locality} from {startDate} to
-      {endDate}.
-    hi: "{locality} को बिजली देने वाले फ़ीडर के {startDate} से {endDate} तक के कटौती लॉग की प्रति।"
+  - en: A copy of the interruption log of the feeder that serves {locality} (supplier {supplierName})
+      from {startDate} to {endDate}.
+    hi: "{locality} को बिजली देने वाले फ़ीडर (वितरण कंपनी {supplierName}) के {startDate} से {endDate} तक
+      के कटौती लॉग की प्रति।"
   - en: A copy of the fault and repair record of the transformer and lines in this locality for that
       period.
     hi: उक्त अवधि में इस क्षेत्र के ट्रांसफ़ार्मर और लाइनों की खराबी और मरम्मत के रिकॉर्ड की प्रति।

@@ -7,9 +7,9 @@ trap:
   hi: हर संस्थान अलग प्राधिकरण है। विद्यार्थियों की फ़ाइलें यूजीसी के पास नहीं होतीं।
 questions:
   - en: A copy of the notings on my application of {applicationDate} about {matter}, enrolment number
-      {rollNumber}.
-    hi: नामांकन संख्या {rollNumber} से {matter} के बारे में {applicationDate} के मेरे आवेदन पर
-      टिप्पणियों की प्रति।
+      {rollNumber} (institution {institutionName}).
+    hi: नामांकन संख्या {rollNumber} (संस्थान {institutionName}) के अंतर्गत {matter} के बारे में
+      {applicationDate} के मेरे आवेदन पर टिप्पणियों की प्रति।
   - en: A copy of my marks record, evaluated script or admission list entry to which this application
       relates.
     hi: इस आवेदन से संबंधित मेरे अंकों के रिकॉर्ड, जाँची हुई उत्तर पुस्तिका या प्रवेश सूची की प्रविष्टि

@@ -2,9 +2,6 @@ title:
   en: Government school
   hi: सरकारी स्कूल
 authorityIds: [education-office]
-pioDesignation:
-  en: Block Education Officer
-  hi: खंड शिक्षा अधिकारी
 trap:
   en: Kendriya and Navodaya schools are central authorities.
   hi: केंद्रीय विद्यालय और नवोदय विद्यालय केंद्रीय प्राधिकरण हैं।

@@ -9,9 +9,9 @@ trap:
     केंद्रीय प्राधिकरण हैं।
 questions:
   - en: A copy of the notings on my application of {applicationDate} about {matter}, enrolment number
-      {rollNumber}.
-    hi: नामांकन संख्या {rollNumber} से {matter} के बारे में {applicationDate} के मेरे आवेदन पर
-      टिप्पणियों की प्रति।
+      {rollNumber} (institution {institutionName}).
+    hi: नामांकन संख्या {rollNumber} (संस्थान {institutionName}) के अंतर्गत {matter} के बारे में
+      {applicationDate} के मेरे आवेदन पर टिप्पणियों की प्रति।
   - en: A copy of my entries in the enrolment and tabulation registers.
     hi: नामांकन रजिस्टर और अंक सारणी रजिस्टर में मेरी प्रविष्टियों की प्रति।
   - en: A copy of the issue, dispatch or payment entry made on this application.

@@ -14,7 +14,7 @@ questions:
       {registrationNumber}) और जाँच रिपोर्टों की प्रमाणित प्रति।"
   - en: A copy of the doctors' duty roster and attendance record for that period in the unit that I
       visited.
-    hi: जिस इकाई में मुझे दिखाना था, उसके डॉक्टरों के उक्त अवधि के ड्यूटी रोस्टर और उपस्थिति रिकॉर्ड की
+    hi: जिस इकाई में मेरा उपचार हुआ, उसके डॉक्टरों के उक्त अवधि के ड्यूटी रोस्टर और उपस्थिति रिकॉर्ड की
       प्रति।
   - en: A copy of the stock register entries for the medicines prescribed to me in that period.
     hi: उक्त अवधि में मुझे लिखी गई दवाओं की स्टॉक रजिस्टर प्रविष्टियों की प्रति।

@@ -10,8 +10,8 @@ trap:
 questions:
   - en: A copy of the registration certificate and declared completion date of {projectName} by
       {companyName} (registration number {registrationNumber}).
-    hi: "{companyName} की परियोजना {projectName} (पंजीकरण संख्या {registrationNumber}) के पंजीकरण प्रमाण
-      पत्र और घोषित पूर्णता तिथि की प्रति।"
+    hi: "{companyName} की परियोजना {projectName} (पंजीकरण संख्या {registrationNumber}) के पंजीकरण
+      प्रमाणपत्र और घोषित पूर्णता तिथि की प्रति।"
   - en: Copies of the last four quarterly progress reports filed for this project.
     hi: इस परियोजना के लिए दाखिल पिछली चार तिमाही प्रगति रिपोर्टों की प्रतियाँ।
   - en: Copies of the applications and orders extending this project's registration.

@@ -7,8 +7,8 @@ trap:
     request.
   hi: बैनामे की प्रमाणित नकल आम तौर पर रजिस्ट्रीकरण अधिनियम की प्रक्रिया से मिलती है, आरटीआई से नहीं।
 questions:
-  - en: A copy of the index entry for document {documentNumber}, presented at {officeName}.
-    hi: "{officeName} में प्रस्तुत दस्तावेज़ {documentNumber} की अनुक्रमणिका प्रविष्टि की प्रति।"
+  - en: A copy of the index entry for document {documentNumber}, presented at {registryName}.
+    hi: "{registryName} में प्रस्तुत दस्तावेज़ {documentNumber} की अनुक्रमणिका प्रविष्टि की प्रति।"
   - en: A copy of any order refusing to register this document or keeping it pending.
     hi: इस दस्तावेज़ का पंजीकरण अस्वीकार करने या लंबित रखने के आदेश की प्रति।
   - en: A copy of the sheet on which the value, stamp duty and fee for this document were assessed.

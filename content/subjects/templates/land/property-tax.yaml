@@ -10,10 +10,10 @@ trap:
   en: A neighbour’s tax ledger may be refused as personal information.
   hi: पड़ोसी की कर बही व्यक्तिगत सूचना मानकर रोकी जा सकती है।
 questions:
-  - en: A copy of the assessment sheet of my property at {address} (property ID {registrationNumber})
-      for {financialYear}.
-    hi: "{address} स्थित मेरी संपत्ति (संपत्ति संख्या {registrationNumber}) के वर्ष {financialYear} के
-      कर निर्धारण पत्रक की प्रति।"
+  - en: A copy of the assessment sheet of my property at {address} (property ID {propertyId}) for
+      {financialYear}.
+    hi: "{address} स्थित मेरी संपत्ति (संपत्ति संख्या {propertyId}) के वर्ष {financialYear} के कर
+      निर्धारण पत्रक की प्रति।"
   - en: A copy of the resolution or notification that sets the rate applied in this assessment.
     hi: इस निर्धारण में लगाई गई दर तय करने वाले प्रस्ताव या अधिसूचना की प्रति।
   - en: A copy of the demand and payment ledger of this property for that year and the two years before

@@ -9,9 +9,9 @@ trap:
     का विवरण तृतीय पक्ष की सूचना है।
 questions:
   - en: A copy of the log of the transaction of {transactionDate} (reference {transactionNumber}) on my
-      account {bankAccountNumber}.
-    hi: मेरे खाते {bankAccountNumber} में {transactionDate} के लेन-देन (संदर्भ संख्या
-      {transactionNumber}) के लॉग की प्रति।
+      account {bankAccountNumber} at the {branchName} branch.
+    hi: "{branchName} शाखा के मेरे खाते {bankAccountNumber} में {transactionDate} के लेन-देन (संदर्भ
+      संख्या {transactionNumber}) के लॉग की प्रति।"
   - en: A copy of the ATM cash or payment system reconciliation record that covers this transaction.
     hi: इस लेन-देन से संबंधित एटीएम नकदी या भुगतान प्रणाली के मिलान रिकॉर्ड की प्रति।
   - en: A copy of the inquiry report and decision on my complaint about this transaction (number

@@ -7,9 +7,9 @@ trap:
   hi: आवेदन बीमा कंपनी को भेजें, उसके टीपीए को नहीं। निजी बीमा कंपनी के लिए इरडा से पूछें।
 questions:
   - en: A copy of the notings on my claim of {claimDate} (number {claimNumber}) under policy
-      {policyNumber}.
-    hi: पॉलिसी {policyNumber} में {claimDate} के मेरे दावे (संख्या {claimNumber}) पर टिप्पणियों की
-      प्रति।
+      {policyNumber} (insurer {insurerName}).
+    hi: पॉलिसी {policyNumber} (बीमा कंपनी {insurerName}) में {claimDate} के मेरे दावे (संख्या
+      {claimNumber}) पर टिप्पणियों की प्रति।
   - en: A copy of the surveyor's or investigator's report on this claim.
     hi: इस दावे पर सर्वेयर या जाँचकर्ता की रिपोर्ट की प्रति।
   - en: A copy of the settlement sheet or repudiation record for this claim, with the policy clause

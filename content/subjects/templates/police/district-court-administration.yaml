@@ -8,10 +8,10 @@ trap:
   hi: यहाँ राज्य के नहीं, उच्च न्यायालय के अपने आरटीआई शुल्क, प्रपत्र और पोर्टल लागू होते हैं। मुकदमे
     के कागज़ न्यायालय के नकल नियमों से मिलते हैं।
 questions:
-  - en: A copy of the register entry of my application of {applicationDate} (number {applicationNumber})
-      (case {caseNumber}).
-    hi: "{applicationDate} के मेरे आवेदन (संख्या {applicationNumber}) (प्रकरण {caseNumber}) की रजिस्टर
-      प्रविष्टि की प्रति।"
+  - en: A copy of the register entry of my application (number {applicationNumber}) of {applicationDate}
+      (in case {caseNumber}).
+    hi: "{applicationDate} को (प्रकरण {caseNumber} में) दिए गए मेरे आवेदन (संख्या {applicationNumber})
+      की रजिस्टर प्रविष्टि की प्रति।"
   - en: A copy of any objection or administrative order recorded on this application.
     hi: इस आवेदन पर दर्ज आपत्ति या प्रशासनिक आदेश की प्रति।
   - en: The recorded dates on which the file for this application was called from and sent by the record

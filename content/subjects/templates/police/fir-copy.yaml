@@ -2,9 +2,6 @@ title:
   en: Copy of an FIR
   hi: एफ़आईआर की प्रति
 authorityIds: [police]
-pioDesignation:
-  en: Station House Officer
-  hi: थाना प्रभारी
 trap:
   en: The informant is entitled to a free copy without an RTI request. FIRs in sensitive cases are
     withheld. Delhi Police is a central authority.

@@ -11,8 +11,9 @@ questions:
   - en: A copy of the photograph or video on which challan {challanNumber} was issued to my vehicle
       {vehicleNumber}.
     hi: उस फ़ोटो या वीडियो की प्रति जिसके आधार पर मेरे वाहन {vehicleNumber} का चालान {challanNumber} हुआ।
-  - en: A copy of the calibration certificate, valid on that date, of the device used for this challan.
-    hi: इस चालान में उपयोग हुए उपकरण के उस तारीख को वैध कैलिब्रेशन प्रमाणपत्र की प्रति।
+  - en: A copy of the calibration certificate, valid on the date of this challan, of the device used for
+      it.
+    hi: इस चालान में उपयोग हुए उपकरण के, चालान की तारीख को वैध, कैलिब्रेशन प्रमाणपत्र की प्रति।
   - en: A copy of the notification that sets the speed limit or restriction at the location of this
       challan.
     hi: इस चालान के स्थान पर गति सीमा या प्रतिबंध तय करने वाली अधिसूचना की प्रति।

@@ -6,9 +6,9 @@ trap:
   en: If the account holder has died, enclose proof that you are the nominee or heir.
   hi: खाताधारक की मृत्यु हो चुकी हो तो नामांकित व्यक्ति या वारिस होने का प्रमाण लगाएँ।
 questions:
-  - en: A certified copy of the ledger of account or certificate {accountNumber} at the {branchName}
+  - en: A certified copy of the ledger of account or certificate {accountNumber} at the {postOfficeName}
       post office from {startDate} to {endDate}.
-    hi: "{branchName} डाकघर के खाते या बचत पत्र {accountNumber} की {startDate} से {endDate} तक की
+    hi: "{postOfficeName} डाकघर के खाते या बचत पत्र {accountNumber} की {startDate} से {endDate} तक की
       खाता-बही की प्रमाणित प्रति।"
   - en: Copies of the withdrawal, closure or claim forms received for this account in that period, with
       the notings.

@@ -9,9 +9,9 @@ trap:
     अनुमति नगर निकाय देता है।"
 questions:
   - en: A copy of the action taken record on my complaint of {complaintDate} (docket {complaintNumber})
-      about the connection or site at {address}.
-    hi: "{address} के कनेक्शन या स्थल के बारे में {complaintDate} की मेरी शिकायत (डॉकेट
-      {complaintNumber}) पर हुई कार्रवाई के रिकॉर्ड की प्रति।"
+      about the connection or site at {address} (operator {operatorName}).
+    hi: "{address} के कनेक्शन या स्थल (ऑपरेटर {operatorName}) के बारे में {complaintDate} की मेरी शिकायत
+      (डॉकेट {complaintNumber}) पर हुई कार्रवाई के रिकॉर्ड की प्रति।"
   - en: A copy of the fault log, billing record or radiation test report examined for this complaint.
     hi: इस शिकायत के लिए देखे गए खराबी के लॉग, बिल के रिकॉर्ड या विकिरण जाँच रिपोर्ट की प्रति।
   - en: A copy of the operator's or field unit's reply, and of the note closing this complaint.

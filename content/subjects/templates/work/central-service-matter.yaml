@@ -9,10 +9,10 @@ trap:
   hi: आपकी फ़ाइल आपके अपने कार्यालय में होती है। कार्मिक और प्रशिक्षण विभाग के पास केवल सामान्य नियम
     होते हैं।
 questions:
-  - en: A copy of the notings and orders on my representation of {applicationDate} about {matter}
-      (employee number {employeeNumber}).
-    hi: "{matter} के बारे में {applicationDate} के मेरे अभ्यावेदन (कर्मचारी संख्या {employeeNumber}) पर
-      टिप्पणियों और आदेशों की प्रति।"
+  - en: A copy of the notings and orders on my representation of {applicationDate} (sent to
+      {officeName}) about {matter} (employee number {employeeNumber}).
+    hi: "{matter} के बारे में ({officeName} को भेजे गए) {applicationDate} के मेरे अभ्यावेदन (कर्मचारी
+      संख्या {employeeNumber}) पर टिप्पणियों और आदेशों की प्रति।"
   - en: A copy of the part that concerns me in the minutes of the last promotion or screening committee
       that considered my case.
     hi: मेरे मामले पर विचार करने वाली पिछली पदोन्नति या स्क्रीनिंग समिति के कार्यवृत्त के मुझसे संबंधित

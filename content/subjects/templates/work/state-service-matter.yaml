@@ -9,10 +9,10 @@ trap:
   hi: उस कार्यालय को लिखें जहाँ आपकी सेवा पुस्तिका रहती है। सहकर्मी की गोपनीय रिपोर्ट या अनुशासनिक
     फ़ाइल आम तौर पर नहीं मिलती।
 questions:
-  - en: A copy of the notings and orders on my representation of {applicationDate} about {matter}
-      (employee number {employeeNumber}).
-    hi: "{matter} के बारे में {applicationDate} के मेरे अभ्यावेदन (कर्मचारी संख्या {employeeNumber}) पर
-      टिप्पणियों और आदेशों की प्रति।"
+  - en: A copy of the notings and orders on my representation of {applicationDate} (sent to
+      {officeName}) about {matter} (employee number {employeeNumber}).
+    hi: "{matter} के बारे में ({officeName} को भेजे गए) {applicationDate} के मेरे अभ्यावेदन (कर्मचारी
+      संख्या {employeeNumber}) पर टिप्पणियों और आदेशों की प्रति।"
   - en: A certified copy of my service book and my latest pay fixation order.
     hi: मेरी सेवा पुस्तिका और मेरे नवीनतम वेतन निर्धारण आदेश की प्रमाणित प्रति।
   - en: A copy of the seniority list of my cadre in force on {applicationDate}.

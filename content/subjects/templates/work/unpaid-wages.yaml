@@ -8,10 +8,10 @@ trap:
   hi: निजी नियोक्ता का लोक सूचना अधिकारी नहीं होता, इसलिए पहले श्रम कार्यालय में शिकायत करें। रेलवे,
     खदानें, बैंक और बंदरगाह केंद्रीय श्रम आयुक्त के अधीन हैं।
 questions:
-  - en: A copy of the order sheet on my complaint or benefit claim of {complaintDate} (number
-      {complaintNumber}) (employer {employerName}).
-    hi: "{complaintDate} की मेरी शिकायत या हितलाभ दावे (संख्या {complaintNumber}) (नियोक्ता
-      {employerName}) की आदेश पत्रिका की प्रति।"
+  - en: A copy of the order sheet on my complaint (against {employerName}) or benefit claim of
+      {complaintDate} (number {complaintNumber}).
+    hi: "{complaintDate} की मेरी शिकायत ({employerName} के विरुद्ध) या हितलाभ दावे (संख्या
+      {complaintNumber}) की आदेश पत्रिका की प्रति।"
   - en: Copies of the notices issued in this matter and of the replies received.
     hi: इस मामले में जारी नोटिसों और प्राप्त उत्तरों की प्रतियाँ।
   - en: A copy of the inspection or verification report, and of any payment order, in this matter.

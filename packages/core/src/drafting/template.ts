@@ -19,6 +19,8 @@ export interface Blank {
   maxFutureDayCount?: number;
   /** For the last date of a period: the blank that holds its first date. */
   startBlankId?: string;
+  /** The noun that every question has beside this blank, such as "police station". */
+  adjacentNoun?: Localized;
 }
 
 export interface Template {
@@ -38,9 +40,19 @@ export interface UnfilledBlank extends TextRange {
 /** A blank inside its parenthesis (groups 1 to 3), or a bare blank (group 4). */
 export const BLANK_PATTERN = /( \([^(){}]*)\{(\w+)\}([^(){}]*\))|\{(\w+)\}/g;
 
+/** Removes `noun` from the start or end of `text`, ignoring letter case, so that it prints once. */
+function removeAdjacentNoun(text: string, noun: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (lowerCaseText.startsWith(`${noun} `)) return text.slice(noun.length + 1);
+  return lowerCaseText.endsWith(` ${noun}`) ? text.slice(0, -noun.length - 1) : text;
+}
+
 /** The text for a question. It is empty for a date that cannot be read, so the blank stays unfilled. */
 export function formatBlankValue(blank: Blank, value: string, language: Language): string {
-  if (blank.type !== 'date') return value.trim().replace(/\s+/g, ' ');
+  if (blank.type !== 'date') {
+    const text = value.trim().replace(/\s+/g, ' ');
+    return blank.adjacentNoun ? removeAdjacentNoun(text, blank.adjacentNoun[language]) : text;
+  }
   const parsed = parseDate(value);
   return parsed.kind === 'date' ? formatDate(parsed.date, language) : '';
 }
