@@ -41,6 +41,11 @@ const FIRST_REQUESTS = [
     language: 'hi',
     expectedPhrases: [`, ${FORM_INPUT.officeLocation}`, '5 जनवरी 2026', 'नकद'],
   },
+  {
+    subjectId: 'state-service-matter',
+    language: 'en',
+    expectedPhrases: [FORM_INPUT.officeName, '5 January 2026', 'cash'],
+  },
   // The worst case: browsing, a choice of offices, four blanks, a location, a state and a fee mode.
   {
     subjectId: 'land-record',

@@ -127,6 +127,9 @@ central-university:
     en: Central University or Institute
     hi: केंद्रीय विश्वविद्यालय या संस्थान
   isGeneric: true
+  nameExample:
+    en: University of Delhi
+    hi: दिल्ली विश्वविद्यालय
   pioDesignation:
     en: Deputy Registrar
     hi: उप कुलसचिव

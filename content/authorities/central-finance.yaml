@@ -4,6 +4,9 @@ public-bank:
     en: Public Sector Bank
     hi: सार्वजनिक क्षेत्र का बैंक
   isGeneric: true
+  nameExample:
+    en: State Bank of India
+    hi: भारतीय स्टेट बैंक
   pioDesignation:
     en: Regional Manager
     hi: क्षेत्रीय प्रबंधक
@@ -14,6 +17,9 @@ rural-bank:
     en: Regional Rural Bank (Gramin Bank)
     hi: क्षेत्रीय ग्रामीण बैंक
   isGeneric: true
+  nameExample:
+    en: Punjab Gramin Bank
+    hi: पंजाब ग्रामीण बैंक
   replaces: [public-bank]
   aliases: gramin $bank, grameen $bank, grameena $bank, ग्रामीण बैंक
 sbi:
@@ -133,6 +139,9 @@ public-insurer:
     en: Public Sector Insurance Company
     hi: सार्वजनिक क्षेत्र की बीमा कंपनी
   isGeneric: true
+  nameExample:
+    en: National Insurance Company Limited
+    hi: नेशनल इंश्योरेंस कंपनी लिमिटेड
   pioDesignation:
     en: Regional Manager
     hi: क्षेत्रीय प्रबंधक

@@ -4,6 +4,9 @@ central-department:
     en: Central Government Department
     hi: केंद्र सरकार का विभाग
   isGeneric: true
+  nameExample:
+    en: Department of Posts
+    hi: डाक विभाग
   pioDesignation:
     en: Head of Office
     hi: कार्यालय प्रमुख

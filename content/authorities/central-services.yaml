@@ -4,6 +4,7 @@ passport-office:
     en: Regional Passport Office
     hi: क्षेत्रीय पासपोर्ट कार्यालय
   shortName: RPO
+  isGeneric: true
   pioDesignation:
     en: Deputy Passport Officer
     hi: उप पासपोर्ट अधिकारी
@@ -85,6 +86,9 @@ zonal-railway:
     hi: भारतीय रेल, ज़ोनल या मंडल कार्यालय
   shortName: DRM
   isGeneric: true
+  nameExample:
+    en: Northern Railway
+    hi: उत्तर रेलवे
   pioDesignation:
     en: Senior Divisional Commercial Manager
     hi: वरिष्ठ मंडल वाणिज्य प्रबंधक
@@ -231,6 +235,9 @@ oil-company:
     en: Oil Marketing Company (Indian Oil, Bharat Petroleum or Hindustan Petroleum)
     hi: तेल विपणन कंपनी (इंडियन ऑयल, भारत पेट्रोलियम या हिंदुस्तान पेट्रोलियम)
   isGeneric: true
+  nameExample:
+    en: Indian Oil Corporation Limited
+    hi: इंडियन ऑयल कॉर्पोरेशन लिमिटेड
   pioDesignation:
     en: Area Manager (LPG)
     hi: क्षेत्र प्रबंधक (एलपीजी)

@@ -32,6 +32,9 @@ bengaluru-corporation:
     hi: बेंगलुरु नगर निगम (पूर्व बीबीएमपी)
   shortName: BBMP
   isGeneric: true
+  nameExample:
+    en: Bengaluru South City Corporation
+    hi: बेंगलुरु दक्षिण नगर निगम
   replaces: [municipality]
   stateCode: KA
   aliases: greater bengaluru authority, बीबीएमपी

@@ -80,6 +80,9 @@ municipality:
     en: Municipal Corporation or Council
     hi: नगर निगम या नगरपालिका
   isGeneric: true
+  nameExample:
+    en: Pune Municipal Corporation
+    hi: नगर निगम, पटना
   pioDesignation:
     en: Executive Officer
     hi: अधिशासी अधिकारी
@@ -147,6 +150,9 @@ development-authority:
     en: Urban Development Authority
     hi: नगर विकास प्राधिकरण
   isGeneric: true
+  nameExample:
+    en: Lucknow Development Authority
+    hi: लखनऊ विकास प्राधिकरण
   pioDesignation:
     en: Town Planner
     hi: नगर नियोजक
@@ -158,6 +164,9 @@ housing-board:
     en: State Housing Board
     hi: राज्य आवास बोर्ड
   isGeneric: true
+  nameExample:
+    en: Rajasthan Housing Board
+    hi: राजस्थान आवासन मंडल
   pioDesignation:
     en: Estate Officer
     hi: संपदा अधिकारी
@@ -168,6 +177,9 @@ water-board:
     en: Water Supply and Sewerage Board
     hi: जल आपूर्ति एवं सीवरेज बोर्ड
   isGeneric: true
+  nameExample:
+    en: Delhi Jal Board
+    hi: दिल्ली जल बोर्ड
   pioDesignation:
     en: Executive Engineer
     hi: अधिशासी अभियंता
@@ -190,6 +202,9 @@ electricity-company:
     hi: राज्य विद्युत वितरण कंपनी
   shortName: DISCOM
   isGeneric: true
+  nameExample:
+    en: Jaipur Vidyut Vitran Nigam Limited
+    hi: जयपुर विद्युत वितरण निगम लिमिटेड
   pioDesignation:
     en: Executive Engineer
     hi: अधिशासी अभियंता
@@ -204,6 +219,9 @@ electricity-regulator:
     hi: राज्य विद्युत नियामक आयोग
   shortName: SERC
   isGeneric: true
+  nameExample:
+    en: Delhi Electricity Regulatory Commission
+    hi: दिल्ली विद्युत विनियामक आयोग
   pioDesignation:
     en: Secretary
     hi: सचिव
@@ -238,6 +256,9 @@ road-transport:
     hi: राज्य सड़क परिवहन निगम
   shortName: SRTC
   isGeneric: true
+  nameExample:
+    en: Delhi Transport Corporation
+    hi: दिल्ली परिवहन निगम
   pioDesignation:
     en: Depot Manager
     hi: डिपो प्रबंधक
@@ -395,6 +416,9 @@ school-board:
     en: State Board of Secondary Education
     hi: राज्य माध्यमिक शिक्षा बोर्ड
   isGeneric: true
+  nameExample:
+    en: Bihar School Examination Board
+    hi: बिहार विद्यालय परीक्षा समिति
   pioDesignation:
     en: Deputy Secretary (Examinations)
     hi: उप सचिव (परीक्षा)
@@ -408,6 +432,9 @@ state-university:
     en: State University
     hi: राज्य विश्वविद्यालय
   isGeneric: true
+  nameExample:
+    en: University of Lucknow
+    hi: लखनऊ विश्वविद्यालय
   pioDesignation:
     en: Deputy Registrar (Examinations)
     hi: उप कुलसचिव (परीक्षा)
@@ -421,6 +448,9 @@ higher-education:
     en: State Higher Education Department
     hi: राज्य उच्च शिक्षा विभाग
   isGeneric: true
+  nameExample:
+    en: Higher Education Department, Haryana
+    hi: उच्चतर शिक्षा विभाग, हरियाणा
   aliases: $government $college, degree $college
 technical-education:
   level: state
@@ -437,6 +467,9 @@ state-service-commission:
     hi: राज्य लोक सेवा आयोग
   shortName: PSC
   isGeneric: true
+  nameExample:
+    en: Bihar Public Service Commission
+    hi: बिहार लोक सेवा आयोग
   pioDesignation:
     en: Deputy Secretary
     hi: उप सचिव
@@ -448,6 +481,9 @@ state-selection-board:
     en: State Subordinate Services Selection Board
     hi: राज्य अधीनस्थ सेवा चयन बोर्ड
   isGeneric: true
+  nameExample:
+    en: Haryana Staff Selection Commission
+    hi: हरियाणा कर्मचारी चयन आयोग
   pioDesignation:
     en: Deputy Secretary
     hi: उप सचिव
@@ -460,6 +496,9 @@ police-recruitment-board:
     en: State Police Recruitment Board
     hi: राज्य पुलिस भर्ती बोर्ड
   isGeneric: true
+  nameExample:
+    en: West Bengal Police Recruitment Board
+    hi: पश्चिम बंगाल पुलिस भर्ती बोर्ड
   replaces: [state-service-commission]
   aliases: $police $recruitment, $police constable $recruitment, $police constable $exam, सिपाही
     भर्ती, sipahi $recruitment, upprpb, csbc
@@ -469,6 +508,9 @@ district-hospital:
     en: Government Hospital (Health Department)
     hi: सरकारी अस्पताल (स्वास्थ्य विभाग)
   isGeneric: true
+  nameExample:
+    en: District Hospital, Sitapur
+    hi: ज़िला अस्पताल, सीतापुर
   pioDesignation:
     en: Medical Superintendent
     hi: चिकित्सा अधीक्षक
@@ -477,20 +519,24 @@ district-hospital:
 health-office:
   level: state
   name:
-    en: District Health Office (Chief Medical Officer)
-    hi: ज़िला स्वास्थ्य कार्यालय (मुख्य चिकित्सा अधिकारी)
+    en: District Health Office
+    hi: ज़िला स्वास्थ्य कार्यालय
   shortName: CMO
   isGeneric: true
   pioDesignation:
     en: Chief Medical Officer
     hi: मुख्य चिकित्सा अधिकारी
-  aliases: cmho, civil surgeon, health $department, सीएमओ, स्वास्थ्य विभाग, सिविल सर्जन
+  aliases: cmho, civil surgeon, health $department, सीएमओ, स्वास्थ्य विभाग, सिविल सर्जन,
+    chief medical officer, मुख्य चिकित्सा अधिकारी
 medical-council:
   level: state
   name:
     en: State Medical Council
     hi: राज्य चिकित्सा परिषद
   isGeneric: true
+  nameExample:
+    en: Rajasthan Medical Council
+    hi: राजस्थान मेडिकल काउंसिल
   pioDesignation:
     en: Registrar
     hi: रजिस्ट्रार
@@ -501,6 +547,9 @@ state-health-agency:
     en: State Health Agency (Ayushman Bharat)
     hi: राज्य स्वास्थ्य एजेंसी (आयुष्मान भारत)
   isGeneric: true
+  nameExample:
+    en: State Health Agency, Kerala
+    hi: राज्य स्वास्थ्य एजेंसी, केरल
 food-safety:
   level: state
   name:
@@ -508,6 +557,9 @@ food-safety:
     hi: राज्य खाद्य सुरक्षा एवं औषधि प्रशासन
   shortName: FDA
   isGeneric: true
+  nameExample:
+    en: Food and Drug Administration, Maharashtra
+    hi: खाद्य एवं औषधि प्रशासन, महाराष्ट्र
   pioDesignation:
     en: Designated Officer
     hi: अभिहित अधिकारी
@@ -540,6 +592,9 @@ rera:
     hi: राज्य भू-संपदा विनियामक प्राधिकरण
   shortName: RERA
   isGeneric: true
+  nameExample:
+    en: Real Estate Regulatory Authority, Bihar
+    hi: भू-संपदा विनियामक प्राधिकरण, बिहार
   pioDesignation:
     en: Secretary
     hi: सचिव
@@ -561,6 +616,9 @@ pollution-board:
     hi: राज्य प्रदूषण नियंत्रण बोर्ड
   shortName: SPCB
   isGeneric: true
+  nameExample:
+    en: Punjab Pollution Control Board
+    hi: पंजाब प्रदूषण नियंत्रण बोर्ड
   pioDesignation:
     en: Regional Officer
     hi: क्षेत्रीय अधिकारी
@@ -620,6 +678,9 @@ waqf-board:
     en: State Waqf Board
     hi: राज्य वक्फ बोर्ड
   isGeneric: true
+  nameExample:
+    en: Delhi Waqf Board
+    hi: दिल्ली वक्फ बोर्ड
   terms:
     defining: waqf, wakf, वक्फ
 charity-commissioner:
@@ -628,6 +689,9 @@ charity-commissioner:
     en: Charity Commissioner or Registrar of Societies
     hi: चैरिटी आयुक्त या सोसाइटी रजिस्ट्रार
   isGeneric: true
+  nameExample:
+    en: Charity Commissioner, Maharashtra
+    hi: चैरिटी आयुक्त, महाराष्ट्र
   terms:
     defining: ngo, charitable trust, charity commissioner, एनजीओ
 industries-centre:
@@ -676,6 +740,9 @@ state-department:
     en: State Government Department
     hi: राज्य सरकार का विभाग
   isGeneric: true
+  nameExample:
+    en: Education Department, Bihar
+    hi: शिक्षा विभाग, बिहार
   pioDesignation:
     en: Head of Office
     hi: कार्यालय प्रमुख

@@ -15,6 +15,7 @@ const STATE = jurisdictions.find(({ code }) => code === 'BR');
 
 export const FORM_INPUT = {
   date: '5-1-2026',
+  officeName: 'Gaya Nagar Nigam',
   officeLocation: 'Gaya',
   officeAddress: 'Collectorate Road, 823001',
   applicantName: 'Asha Verma',
@@ -45,6 +46,9 @@ export async function draftFirstRequest(page, { language, subjectId, problem = u
   const { blanks } = templates.find((template) => template.subjectId === subjectId);
   const [{ authority }, ...alternatives] = listSubjectAuthorities(subject, authorities);
   const isState = authority.level === 'state';
+  const officeEntry = authority.nameExample
+    ? [drafting.officeName.label, FORM_INPUT.officeName]
+    : [drafting.location.label, FORM_INPUT.officeLocation];
 
   await press(page, LANGUAGE_NAMES[language], 'radio');
   await press(page, settings.onboarding.acknowledge, 'checkbox');
@@ -67,7 +71,7 @@ export async function draftFirstRequest(page, { language, subjectId, problem = u
       isOptional ? drafting.blanks.optional.replace('{{label}}', label[language]) : label[language],
       type === 'date' ? FORM_INPUT.date : example[language],
     ]),
-    ...(authority.isGeneric ? [[drafting.location.label, FORM_INPUT.officeLocation]] : []),
+    ...(authority.isGeneric ? [officeEntry] : []),
     [wizard.authority.address, FORM_INPUT.officeAddress],
   ]);
   if (isState) await press(page, STATE.name[language], 'radio');

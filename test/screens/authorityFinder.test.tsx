@@ -31,6 +31,53 @@ test('a result fills step 1, shows its trap and offers its template', async () =
   expect(record.draft.feeMode).toBeUndefined();
 });
 
+test('a description stops Next until the office is named, and its subject is kept', async () => {
+  const services = await renderApp({ path: 'draft' });
+  await describeProblem('potholes');
+  await press(/Municipal Corporation or Council/);
+  expect(getFieldValue('Public authority')).toBe('');
+  await press('Next');
+  expectTexts('Step 1 of 4', /Which Municipal Corporation or Council\? Type its name/);
+  await enterText('Public authority', 'pune mun');
+  await press(/^Pune Municipal Corporation/);
+  await press('Next');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: 'Pune Municipal Corporation',
+    title: expect.stringMatching(/^Road/),
+    stateCode: 'MH',
+    draft: { step: 2, pioDesignation: 'Executive Engineer' },
+  });
+});
+
+test('a generic office stops Next until it has a location', async () => {
+  const services = await renderApp({ path: 'draft' });
+  await describeProblem('driving licence not received');
+  await press(/Regional Transport Office/);
+  expect(getFieldValue('Public authority')).toBe('Regional Transport Office');
+  await press('Next');
+  expectTexts(/^Say where the office is/);
+  await enterText('Which village, town, district or branch?', 'Gaya');
+  await press('Next');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: 'Regional Transport Office, Gaya',
+    draft: { step: 2 },
+  });
+});
+
+test('choosing Delhi for a police office addresses the central Delhi Police', async () => {
+  const services = await renderApp({ path: 'draft' });
+  await describeProblem('police not giving FIR copy');
+  await press(/District Police Office/);
+  await enterText('Which village, town, district or branch?', 'Rohini');
+  await press(/^State or union territory/);
+  await press('Delhi', 'radio');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: 'Delhi Police, Rohini',
+    level: 'central',
+    draft: { pioDesignation: 'Additional Deputy Commissioner of Police' },
+  });
+});
+
 test('typed text is replaced only after confirmation', async () => {
   await renderApp({ path: 'draft' });
   await enterText('Public authority', 'PF office near the station');

@@ -14,7 +14,7 @@ test('a used template is no longer offered while the office lacks its location',
   await press(/District Supply Office/);
   await press('Use ready-made questions');
   await press('Use these questions');
-  expectTexts(/Now say where the office is/, 'Which village, town, district or branch?');
+  expectTexts(/Now say which office it is/, 'Which village, town, district or branch?');
   expect(screen.queryByText('Use ready-made questions')).toBeNull();
 });
 
@@ -23,7 +23,7 @@ test('the form asks only for the office details that are missing, and leads to s
   await describeProblem('ration card not issued in Bihar');
   await press(/District Supply Office/);
   await press('Use ready-made questions');
-  await screen.findByText('Where is the office?');
+  await screen.findByText('Which office is it?');
   const sheet = within(screen.getByLabelText('Ration card'));
   expect(sheet.queryByText('State or union territory')).toBeNull();
   await act(async () => {
@@ -35,6 +35,20 @@ test('the form asks only for the office details that are missing, and leads to s
     authorityName: expect.stringMatching(/, Gaya$/),
     stateCode: 'BR',
     draft: { step: 2, officeAddress: 'Court Road' },
+  });
+});
+
+test('the form asks for the name of an office that the finder only describes', async () => {
+  const services = await renderApp({ path: 'draft' });
+  await describeProblem('government bank loan rejected');
+  await press(/Public Sector Bank/);
+  await press('Use ready-made questions');
+  await screen.findByText('Which office is it?');
+  await enterText('Name of the office', 'Canara Bank');
+  await press('Use these questions');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: 'Canara Bank',
+    draft: { step: 2 },
   });
 });
 

@@ -4,6 +4,7 @@ import {
   type AuthoritySuggestion,
   listSubjectAuthorities,
 } from '@arzi/core/drafting/authorityFinder';
+import { formatAuthorityName, splitAuthorityName } from '@arzi/core/drafting/authorityName';
 import type { Subject } from '@arzi/core/drafting/subject';
 import type { Language } from '@arzi/core/language';
 import { type ReactElement, type RefObject, useRef, useState } from 'react';
@@ -33,6 +34,11 @@ interface AuthorityFinderProps {
   letterLanguage: Language;
   scrollRef: RefObject<ScrollView | null>;
   onTemplateUsed: () => void;
+}
+
+function formatSuggestedText(value = ''): string {
+  const { text, description } = splitAuthorityName(value);
+  return description ?? text;
 }
 
 /** Fills step 1 from a described problem, a subject or an earlier case. */
@@ -83,7 +89,7 @@ export function AuthorityFinder({
     requestAutofill({
       level,
       stateCode,
-      authorityName: authority.name[letterLanguage],
+      authorityName: formatAuthorityName(authority, letterLanguage),
       pioDesignation: pioDesignation[letterLanguage],
       title: subject.title[letterLanguage],
     });
@@ -131,7 +137,10 @@ export function AuthorityFinder({
           title={t('overwrite.title')}
           message={conflict.fields
             .map((field) =>
-              t('overwrite.change', { typed: getValues(field), suggested: conflict.values[field] }),
+              t('overwrite.change', {
+                typed: getValues(field),
+                suggested: formatSuggestedText(conflict.values[field]),
+              }),
             )
             .join('\n')}
           cancelLabel={t('keepMine')}

@@ -1,24 +1,30 @@
-import { type Authority, parseAuthorityName } from '@arzi/core/drafting/authority';
+import { type Authority, isInstanceOf } from '@arzi/core/drafting/authority';
+import {
+  formatAuthorityName,
+  parseAuthorityName,
+  splitAuthorityName,
+} from '@arzi/core/drafting/authorityName';
 import { suggestAuthorities } from '@arzi/core/drafting/suggestAuthorities';
 import type { Language } from '@arzi/core/language';
 import { type ReactElement, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { LabeledField } from '@/components/ui/LabeledField';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useDraftSession } from '@/hooks/drafting/draftSession';
 import { useAuthorityAutofill } from '@/hooks/drafting/useAuthorityAutofill';
+import { useCentralReplacement } from '@/hooks/drafting/useCentralReplacement';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { loadAuthorities } from '@/services/content/drafting';
 
 import { OfficeLocationField } from './OfficeLocationField';
+import { OfficeNameField } from './OfficeNameField';
 
 /** As many as fit between the field and the keyboard. */
 const MAX_COMPLETION_COUNT = 3;
@@ -33,40 +39,41 @@ export function AuthorityNameField({
   letterLanguage,
   error,
 }: AuthorityNameFieldProps): ReactElement {
-  const { t } = useTranslation('wizard');
+  const { t } = useTranslation(['wizard', 'drafting']);
   const language = useLanguage();
-  const { control } = useFormContext<DraftValues>();
-  const { value: name, onChange: setName } = useController({
-    control,
-    name: 'authorityName',
-  }).field;
+  const { control, getValues } = useFormContext<DraftValues>();
+  const name = useWatch({ control, name: 'authorityName' });
   const authorities = useLazyValue(loadAuthorities).value ?? [];
-  const finderTrap = useStore(useDraftSession(), (state) => state.suggestion?.trap);
+  const suggestion = useStore(useDraftSession(), (state) => state.suggestion);
   const fillAuthority = useAuthorityAutofill();
   const [typedName, setTypedName] = useState<string>();
-  const trap = parseAuthorityName(authorities, name)?.authority.trap;
+  const listedAuthority = parseAuthorityName(authorities, name)?.authority;
+  const trap = listedAuthority?.trap;
+  const { isLocationMissing } = splitAuthorityName(name);
   const completions =
     name === typedName ? suggestAuthorities(authorities, name, MAX_COMPLETION_COUNT) : [];
+  useCentralReplacement(authorities);
 
-  function selectAuthority({ level, stateCode, ...authority }: Authority): void {
-    const authorityName = authority.name[letterLanguage];
-    const pioDesignation = authority.pioDesignation?.[letterLanguage];
+  function selectAuthority(authority: Authority): void {
+    const { title, pioDesignation } = getValues();
+    // Naming the office that the finder described keeps the subject's title and designation.
+    const details = isInstanceOf(authority, suggestion?.authority.id)
+      ? { title, pioDesignation }
+      : { pioDesignation: authority.pioDesignation?.[letterLanguage] };
+    const { level, stateCode } = authority;
+    const authorityName = formatAuthorityName(authority, letterLanguage);
     setTypedName(undefined);
-    fillAuthority({ authorityName, pioDesignation, level, stateCode }, ['authorityName']);
+    fillAuthority({ ...details, authorityName, level, stateCode }, ['authorityName']);
   }
 
   return (
     <>
-      <LabeledField
+      <OfficeNameField
         label={t('authority.name')}
         placeholder={t('authority.namePlaceholder')}
-        error={error}
-        autoCapitalize="words"
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          setTypedName(text);
-        }}
+        error={isLocationMissing ? undefined : error}
+        authority={listedAuthority}
+        onChangeText={setTypedName}
         onSubmitEditing={() => setTypedName(undefined)}
       />
       {completions.length > 0 && (
@@ -84,8 +91,8 @@ export function AuthorityNameField({
           ))}
         </RowGroup>
       )}
-      <OfficeLocationField />
-      {trap && trap !== finderTrap && <InlineNotice tone="amber" message={trap[language]} />}
+      <OfficeLocationField error={error && t('drafting:location.required')} />
+      {trap && trap !== suggestion?.trap && <InlineNotice tone="amber" message={trap[language]} />}
     </>
   );
 }

@@ -1,17 +1,26 @@
+import { splitAuthorityName } from '@arzi/core/drafting/authorityName';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { LabeledField } from '@/components/ui/LabeledField';
 import { StateField } from '@/components/wizard/StateField';
+import { useDraftSession } from '@/hooks/drafting/draftSession';
 import type { ChainProps } from '@/hooks/useFieldChain';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 
 import { OfficeLocationField } from './OfficeLocationField';
+import { OfficeNameField } from './OfficeNameField';
 
-export const OFFICE_FIELD_NAMES = ['officeLocation', 'officeAddress', 'stateCode'] as const;
+export const OFFICE_FIELD_NAMES = [
+  'authorityName',
+  'officeLocation',
+  'officeAddress',
+  'stateCode',
+] as const;
 
 export type OfficeFieldName = (typeof OFFICE_FIELD_NAMES)[number];
 
@@ -24,14 +33,23 @@ interface OfficeFieldsProps {
 export function OfficeFields({ names, getChainProps }: OfficeFieldsProps): ReactElement {
   const { t } = useTranslation(['drafting', 'wizard']);
   const { control, setValue } = useFormContext<DraftValues>();
-  const [authorityName, officeAddress, stateCode] = useWatch({
+  const [authorityName, officeAddress, level, stateCode] = useWatch({
     control,
-    name: ['authorityName', 'officeAddress', 'stateCode'],
+    name: ['authorityName', 'officeAddress', 'level', 'stateCode'],
   });
+  const authority = useStore(useDraftSession(), (state) => state.suggestion?.authority);
   return (
     <>
       <GroupHeading title={t('template.office')} />
-      <AppText color="onSurfaceVariant">{authorityName}</AppText>
+      {names.includes('authorityName') ? (
+        <OfficeNameField
+          {...getChainProps('authorityName')}
+          label={t('officeName.label')}
+          authority={authority}
+        />
+      ) : (
+        <AppText color="onSurfaceVariant">{splitAuthorityName(authorityName).text}</AppText>
+      )}
       {names.includes('officeLocation') && (
         <OfficeLocationField {...getChainProps('officeLocation')} />
       )}
@@ -45,7 +63,7 @@ export function OfficeFields({ names, getChainProps }: OfficeFieldsProps): React
           onChangeText={(text) => setValue('officeAddress', text)}
         />
       )}
-      {names.includes('stateCode') && (
+      {names.includes('stateCode') && level === 'state' && (
         <StateField
           {...getChainProps('stateCode')}
           value={stateCode}

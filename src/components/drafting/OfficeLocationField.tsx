@@ -1,4 +1,4 @@
-import { parseAuthorityName } from '@arzi/core/drafting/authority';
+import { formatAuthorityName, parseAuthorityName } from '@arzi/core/drafting/authorityName';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,22 +9,24 @@ import { useLazyValue } from '@/hooks/useLazyValue';
 import type { DraftValues } from '@/hooks/wizard/draftValues';
 import { loadAuthorities } from '@/services/content/drafting';
 
-/** Extends the name of a generic authority. Renders nothing for any other name. */
-export function OfficeLocationField(chainProps: Partial<ChainProps>): ReactElement | null {
+/** Extends the name of a generic authority. Renders nothing for a description or another name. */
+export function OfficeLocationField(
+  fieldProps: Partial<ChainProps> & { error?: string },
+): ReactElement | null {
   const { t } = useTranslation('drafting');
   const { control, setValue } = useFormContext<DraftValues>();
   const authorities = useLazyValue(loadAuthorities).value ?? [];
   const listed = parseAuthorityName(authorities, useWatch({ control, name: 'authorityName' }));
-  if (!listed?.authority.isGeneric) return null;
+  if (!listed?.authority.isGeneric || listed.authority.nameExample) return null;
   return (
     <LabeledField
-      {...chainProps}
+      {...fieldProps}
       label={t('location.label')}
       hint={t('location.hint')}
       autoCapitalize="words"
       value={listed.location}
       onChangeText={(location) =>
-        setValue('authorityName', location ? `${listed.baseName}, ${location}` : listed.baseName)
+        setValue('authorityName', formatAuthorityName(listed.authority, listed.language, location))
       }
     />
   );

@@ -1,4 +1,5 @@
 import type { AuthoritySuggestion } from '@arzi/core/drafting/authorityFinder';
+import { splitAuthorityName } from '@arzi/core/drafting/authorityName';
 import type { Language } from '@arzi/core/language';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -18,7 +19,7 @@ import { TemplateSheet } from './TemplateSheet';
 interface SubjectCardProps {
   suggestion: AuthoritySuggestion;
   letterLanguage: Language;
-  /** Not called while the office still lacks its location or state. */
+  /** Not called while the office still lacks its name, location or state. */
   onTemplateUsed: () => void;
 }
 
@@ -37,12 +38,14 @@ export function SubjectCard({
   // Set while the sheet is open, and not updated, so that a field stays once it has a value.
   const [sheetFields, setSheetFields] = useState<OfficeFieldName[]>();
   const [usedSuggestion, setUsedSuggestion] = useState<AuthoritySuggestion>();
-  const { subject, authority, trap } = suggestion;
+  const { subject, trap } = suggestion;
 
   function listEmptyFields(): OfficeFieldName[] {
     const { authorityName, officeAddress, level, stateCode } = getValues();
+    const { text, isLocationMissing } = splitAuthorityName(authorityName);
     const isEmpty = {
-      officeLocation: authority.isGeneric && authorityName === authority.name[letterLanguage],
+      authorityName: text.trim() === '',
+      officeLocation: isLocationMissing,
       officeAddress: officeAddress.trim() === '',
       stateCode: level === 'state' && !stateCode,
     };

@@ -37,7 +37,8 @@ export function validateQuestion({ id: questionId, text }: Question): DraftFault
 export function validateDraft(record: DraftFields): DraftFault[] {
   const faults: DraftFault[] = [];
   const questions = getQuestions(record);
-  if (!record.authorityName.trim()) faults.push({ step: 1, code: 'authorityRequired' });
+  if (!record.authorityName.trim() || listUnfilledLabels(record.authorityName).length > 0)
+    faults.push({ step: 1, code: 'authorityRequired' });
   if (questions.length === 0) faults.push({ step: 2, code: 'questionRequired' });
   if (questions.length > MAX_QUESTION_COUNT) {
     const limit = MAX_QUESTION_COUNT;

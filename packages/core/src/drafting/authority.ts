@@ -8,6 +8,8 @@ export interface Authority {
   shortName?: string;
   /** The name is a kind of office, so the user must add which one: its district, city or branch. */
   isGeneric?: boolean;
+  /** Set when `name` is only a description, which the user must replace with a name like this one. */
+  nameExample?: Localized;
   /** The officer who is usually the PIO. Titles vary, so it is only a suggestion. */
   pioDesignation?: Localized;
   /** A user-facing warning that applies whatever the subject. */
@@ -25,24 +27,4 @@ export interface Authority {
 /** True when `authority` is the one with `authorityId`, or replaces it. */
 export function isInstanceOf(authority: Authority, authorityId: string | undefined): boolean {
   return [authority.id, ...(authority.replaces ?? [])].some((id) => id === authorityId);
-}
-
-interface ParsedAuthorityName {
-  authority: Authority;
-  baseName: string;
-  location: string;
-}
-
-/** Reads `text` as a listed name in any language, optionally followed by ", " and a location. */
-export function parseAuthorityName(
-  authorities: readonly Authority[],
-  text: string,
-): ParsedAuthorityName | undefined {
-  for (const authority of authorities) {
-    const baseName = Object.values(authority.name).find((name) =>
-      `${text}, `.startsWith(`${name}, `),
-    );
-    if (baseName) return { authority, baseName, location: text.slice(`${baseName}, `.length) };
-  }
-  return undefined;
 }
