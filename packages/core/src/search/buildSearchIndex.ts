@@ -1,6 +1,5 @@
 import MiniSearch from 'minisearch';
 
-import type { Localized } from '../language';
 import { type ConceptTable, createConceptMatcher } from './concepts';
 import { type IndexedArticle, MINISEARCH_OPTIONS, type SearchIndex } from './searchIndex';
 import { findSectionReferences } from './sectionReference';
@@ -15,7 +14,7 @@ export type SearchDocument = IndexedArticle &
 /** The ways people name one idea. Hindi phrases may be in either script. */
 export interface ConceptDefinition {
   id: string;
-  phrases: Localized<string[]>;
+  phrases: { en: string[]; hi: string[] };
   broaderIds: string[];
 }
 

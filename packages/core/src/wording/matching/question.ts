@@ -1,14 +1,15 @@
 import { UNFILLED_BLANK_PATTERN } from '../../drafting/unfilledLabels';
-import type { Language, Localized } from '../../language';
 import { isDevanagari, normalizeText, type TextRange } from '../../search/text';
 import { getDevanagariKey, getEnglishKey, getRomanKey } from './wordKeys';
 
-export type QuestionLanguage = Language | 'hi-Latn';
+/** The languages that have wording rules, whichever languages the app offers. */
+export type RuleLanguage = 'en' | 'hi';
+export type QuestionLanguage = RuleLanguage | 'hi-Latn';
 
 export interface Token extends TextRange {
   text: string;
   /** The token's lookup key in each language's vocabularies; `#` for a number. */
-  keys: Localized;
+  keys: Record<RuleLanguage, string>;
   sentenceIndex: number;
   clauseIndex: number;
 }
@@ -39,7 +40,7 @@ function detectLanguage(words: string[]): QuestionLanguage {
   return romanCount > englishCount ? 'hi-Latn' : 'en';
 }
 
-function getKeys(word: string, hasHindi: boolean): Localized {
+function getKeys(word: string, hasHindi: boolean): Token['keys'] {
   if (NUMBER.test(word)) return { en: '#', hi: '#' };
   if (isDevanagari(word)) return { en: '', hi: getDevanagariKey(word) };
   // In plain English, "sale" and "to" must not match साले and तो.

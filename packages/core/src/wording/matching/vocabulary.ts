@@ -1,8 +1,7 @@
-import type { Language } from '../../language';
 import { transliterateWord } from '../../search/phoneticKey';
 import { isDevanagari, normalizeText } from '../../search/text';
 import { type Match, matchAny, Pattern } from './pattern';
-import type { Token } from './question';
+import type { RuleLanguage, Token } from './question';
 import { getDevanagariKey, getEnglishKey, getRomanKey } from './wordKeys';
 
 interface PhraseWord {
@@ -20,13 +19,13 @@ function getHindiKeys(word: string): string[] {
   return [getDevanagariKey(word), ...spellings.map(getRomanKey)];
 }
 
-const KEY_GETTERS: Record<Language, (word: string) => string[]> = {
+const KEY_GETTERS: Record<RuleLanguage, (word: string) => string[]> = {
   en: (word) => [getEnglishKey(word)],
   hi: getHindiKeys,
 };
 
 /** Indexes the phrases of `source` by the keys of their first word. */
-function indexPhrases(source: string, language: Language): Map<string, Phrase[]> {
+function indexPhrases(source: string, language: RuleLanguage): Map<string, Phrase[]> {
   const index = new Map<string, Phrase[]>();
   for (const entry of normalizeText(source).replace(/\|\s+/g, '|').split(',')) {
     const phrase = (entry.match(/\S+/g) ?? []).map((word) => ({
@@ -42,7 +41,7 @@ function matchPhrase(
   phrase: Phrase,
   tokens: Token[],
   first: number,
-  language: Language,
+  language: RuleLanguage,
 ): Match | null {
   let next = first;
   for (const { keys, isOptional } of phrase) {
@@ -58,7 +57,7 @@ function matchPhrase(
   return { first, last: next - 1 };
 }
 
-function matchVocabulary(source: string, language: Language): Pattern {
+function matchVocabulary(source: string, language: RuleLanguage): Pattern {
   let index: Map<string, Phrase[]> | undefined;
   return new Pattern(({ tokens }) => {
     const matches: Match[] = [];
