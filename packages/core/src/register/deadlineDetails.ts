@@ -4,6 +4,8 @@ import { getWholeTransfers } from '../cases/caseFacts';
 import { type CaseRecord, caseSchema } from '../cases/caseSchema';
 import { type CaseEvent, caseEventSchema } from '../cases/eventSchema';
 import { findFirstEvent, findLastEvent, getTimeline } from '../cases/timeline';
+import { overrideDeadline } from '../cases/updateCase';
+import { COMPUTED_DEADLINE_KINDS } from '../deadlines/deadlineKinds';
 import { DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } from './fields';
 
 const MAX_EVENT_COUNT = 500;
@@ -21,12 +23,15 @@ const EVENT_DETAIL_KEYS = [
 
 /** An event whose id is its type completes the event of a date column. The others have no column. */
 const deadlineDetailsSchema = z.partial(
-  z.extend(z.pick(caseSchema, { stateCode: true, deadlineOverrides: true }), {
-    events: z.array(caseEventSchema).check(z.maxLength(MAX_EVENT_COUNT)),
-  }),
+  z.extend(
+    z.pick(caseSchema, { stateCode: true, deadlineOverrides: true, overrideBaseDates: true }),
+    {
+      events: z.array(caseEventSchema).check(z.maxLength(MAX_EVENT_COUNT)),
+    },
+  ),
 );
 
-type DeadlineDetails = z.infer<typeof deadlineDetailsSchema>;
+export type DeadlineDetails = z.infer<typeof deadlineDetailsSchema>;
 
 /** The event whose date the column of `field` holds. */
 export function findColumnEvent(record: CaseRecord, field: DateField): CaseEvent | undefined {
@@ -54,10 +59,13 @@ export function formatDeadlineDetails(record: CaseRecord): string | undefined {
       ...Object.fromEntries(entries),
     };
   });
-  const { stateCode, deadlineOverrides } = record;
-  const entries = Object.entries({ stateCode, deadlineOverrides, events }).filter(
-    ([, value = '']) => Object.keys(value).length > 0,
-  );
+  const { stateCode, deadlineOverrides, overrideBaseDates } = record;
+  const entries = Object.entries({
+    stateCode,
+    deadlineOverrides,
+    overrideBaseDates,
+    events,
+  }).filter(([, value = '']) => Object.keys(value).length > 0);
   return entries.length > 0 ? JSON.stringify(Object.fromEntries(entries)) : undefined;
 }
 
@@ -69,19 +77,31 @@ export function parseDeadlineDetails(text: string): DeadlineDetails | undefined 
   }
 }
 
-/** A date that was edited or cleared in the spreadsheet discards the details of its event. */
+/** A date that was edited in the spreadsheet discards the details of its event. */
+export function applyEventDetails(columnEvent: CaseEvent, { events }: DeadlineDetails): CaseEvent {
+  const details = events?.find(
+    ({ id, type, date }) => id === type && type === columnEvent.type && date === columnEvent.date,
+  );
+  return details ? caseEventSchema.parse({ ...columnEvent, ...details }) : columnEvent;
+}
+
+/** Without a base date, an override would outlast every later event. */
+function addMissingBaseDates(record: CaseRecord): CaseRecord {
+  return COMPUTED_DEADLINE_KINDS.reduce((updated, kind) => {
+    const date = record.deadlineOverrides[kind];
+    const hasBaseDate = record.overrideBaseDates?.[kind] !== undefined;
+    return date && !hasBaseDate ? overrideDeadline(updated, kind, date) : updated;
+  }, record);
+}
+
+/** Adds the fields of `details`, and its events that have no column. */
 export function applyDeadlineDetails(
   record: CaseRecord,
   { events = [], ...fields }: DeadlineDetails,
 ): CaseRecord {
   const eventsById = new Map(record.events.map((event) => [event.id, event]));
   for (const event of events) {
-    const columnEvent = eventsById.get(event.id);
-    if (event.id !== event.type) {
-      if (!columnEvent) eventsById.set(event.id, event);
-    } else if (columnEvent?.date === event.date) {
-      eventsById.set(event.id, caseEventSchema.parse({ ...columnEvent, ...event }));
-    }
+    if (event.id !== event.type && !eventsById.has(event.id)) eventsById.set(event.id, event);
   }
-  return { ...record, ...fields, events: [...eventsById.values()] };
+  return addMissingBaseDates({ ...record, ...fields, events: [...eventsById.values()] });
 }

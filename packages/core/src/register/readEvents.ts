@@ -4,6 +4,7 @@ import { findFirstEvent, getTimeline } from '../cases/timeline';
 import { closeCase, saveEvent } from '../cases/updateCase';
 import { type EventFaultCode, validateEvent } from '../cases/validateEvent';
 import type { CalendarDate, LocalDateTime } from '../dates/calendarDate';
+import { applyEventDetails, type DeadlineDetails } from './deadlineDetails';
 import type { RowFault } from './faults';
 import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } from './fields';
 import { parseChoice } from './parseChoice';
@@ -65,6 +66,7 @@ export function mergeRefusal(
 export function readEvents(
   blankRecord: CaseRecord,
   values: RowValues,
+  details: DeadlineDetails,
   now: LocalDateTime,
 ): CaseRecord | DateFault {
   let record = blankRecord;
@@ -80,7 +82,10 @@ export function readEvents(
     }
     // An incoming case starts with its receipt.
     const isReceipt = field === 'filedOn' && record.direction === 'incoming';
-    const event = buildEvent(record, isReceipt ? 'receivedOn' : field, parsed.date, values);
+    const event = applyEventDetails(
+      buildEvent(record, isReceipt ? 'receivedOn' : field, parsed.date, values),
+      details,
+    );
     // The reference number is that of the office which holds the request.
     if (
       record.events.length === 0 ||

@@ -105,7 +105,7 @@ export function readRow(
   }
   const details = values.deadlineDetails ? parseDeadlineDetails(values.deadlineDetails) : {};
   if (!details) return { rowNumber, code: 'invalidDetails', field: 'deadlineDetails', value: '' };
-  const datedRecord = readEvents(blankRecord, values, options.now);
+  const datedRecord = readEvents(blankRecord, values, details, options.now);
   if ('code' in datedRecord) return { rowNumber, ...datedRecord };
   const record = applyDeadlineDetails(datedRecord, details);
   const notes = collectNotes(record, cells, columns, values);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { EVENT_RULES } from '../../src/cases/eventRules';
 import { caseEventSchema } from '../../src/cases/eventSchema';
 import { getTimeline } from '../../src/cases/timeline';
-import { saveEvent } from '../../src/cases/updateCase';
+import { overrideDeadline, saveEvent } from '../../src/cases/updateCase';
 import { validateEvent } from '../../src/cases/validateEvent';
 import { addCalendarDays } from '../../src/dates/calendarDate';
 import { getNextStep } from '../../src/deadlines/nextStep';
@@ -97,6 +97,36 @@ test('an edited date replaces its exported details, and edited details are repor
   const [editedCase] = importCases(text.replace(',"2026-04-13",', ',"10/04/2026",'));
   expect(getDeadlineDates(editedCase).reply).toBe('2026-05-14');
   expect(planFile(text.replace('{', '')).faults).toMatchObject([{ code: 'invalidDetails' }]);
+});
+
+describe('an edited deadline on another phone', () => {
+  const editedCase = overrideDeadline(buildCase([['filed', '04-01']]), 'firstAppeal', '2026-06-20');
+  const reply = { id: 'reply', type: 'replied', date: '2026-04-10' };
+
+  test('stays superseded by a reply that came before the export', () => {
+    const [record] = importCases(exportText(saveEvent(editedCase, reply)));
+    expect(getDeadlineDates(record).firstAppeal).toBe('2026-05-10');
+  });
+
+  test.each([
+    ['with', editedCase],
+    ['without', { ...editedCase, overrideBaseDates: undefined }],
+  ])('holds until a reply is recorded, in an export %s its base date', (_label, exportedCase) => {
+    const [record] = importCases(exportText(exportedCase));
+    expect(getDeadlineDates(record).firstAppeal).toBe('2026-06-20');
+    expect(getDeadlineDates(saveEvent(record, reply)).firstAppeal).toBe('2026-05-10');
+  });
+});
+
+test('imports an exported fee that was paid before its notice was delivered', () => {
+  const record = buildCase([
+    ['filed', '04-01'],
+    ['feeDemanded', '04-15', { letterDate: '2026-04-11' }],
+    ['feePaid', '04-13'],
+  ]);
+  expect(importCases(exportText(record)).map(getDeadlineDates)).toMatchObject([
+    { reply: '2026-05-03' },
+  ]);
 });
 
 test("reads the fee notices, flags and hearings of a user's own sheet", () => {
