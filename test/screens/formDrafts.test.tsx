@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildIncomingCase, OFFICE_RECORD } from '../fixtures/officerData';
 import { buildCaseWithReminders } from '../fixtures/reminderCases';
 import { buildCase } from '../fixtures/storedData';
 import { launchDevice } from '../support/backupDevice';
@@ -18,10 +19,10 @@ const CASE_PATH = `case/${RECORD.id}`;
 const OFFICE_LABEL = 'Name of the new office';
 const RESTORED_TEXT = /not saved yet/;
 
-async function relaunchApp(services, path) {
+async function relaunchApp(services, path, now = '2026-04-20T10:00') {
   await changeAppState('background');
   screen.unmount();
-  await renderApp({ services, path, now: '2026-04-20T10:00' });
+  await renderApp({ services, path, now });
 }
 
 async function openTransferEditor() {
@@ -64,6 +65,28 @@ test('discarding restored or typed values removes the draft', async () => {
   await press('Go back');
   await press('Discard');
   expect(readStoredRecord(services, 'formDrafts').drafts).toEqual([]);
+});
+
+test("the draft of another transfer does not replace a letter's values", async () => {
+  const record = buildIncomingCase();
+  const services = await renderApp({
+    path: `case/${record.id}`,
+    now: '2026-07-03T10:00',
+    profile: { role: 'authority' },
+    cases: [record],
+    records: { office: OFFICE_RECORD },
+  });
+  await openTransferEditor();
+  await enterText(OFFICE_LABEL, 'Town Cou');
+  await relaunchApp(services, `officer-letter/${record.id}/transfer`, '2026-07-03T11:00');
+  await enterText('Authority that holds the records', 'Northern Railway');
+  await press('Preview letter');
+  await press(/^Sent it/);
+  await press('Save');
+  expect(readStoredRecord(services, `case:${record.id}`).events.at(-1)).toMatchObject({
+    type: 'transferred',
+    officeName: 'Northern Railway',
+  });
 });
 
 test('deleting a case removes its form drafts', async () => {

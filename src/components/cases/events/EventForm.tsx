@@ -62,6 +62,8 @@ export function EventForm({
   const findFaults = (values: EventFormValues): EventFault[] =>
     validateEvent(record, applyEventForm(record, event, values), getNow());
   const defaultValues = toEventFormValues(event);
+  // Values prefilled from a letter extend `formName`, so that another form's draft cannot replace them.
+  const prefilledValues = Object.values({ ...defaultValues, date: '' }).filter(Boolean);
   const form = useEditorForm<EventFormValues>({
     defaultValues,
     validate: (values) =>
@@ -71,7 +73,7 @@ export function EventForm({
         return [hasField ? fault.field : 'date', describeFault(fault)];
       }),
     draft: {
-      formName: `event:${isNew ? type : event.id}`,
+      formName: ['event', ...(isNew ? [type, ...prefilledValues] : [event.id])].join(':'),
       caseId: record.id,
       createdId: isNew ? event.id : undefined,
       isSaved: ({ createdId, values }) =>
