@@ -4,6 +4,7 @@ import { MAX_NOTE_LENGTH } from '../cases/limits';
 import { findFirstEvent } from '../cases/timeline';
 import type { ColumnTarget } from './fields';
 import { parseChoice } from './parseChoice';
+import { parseDate } from './parseDate';
 import type { RowValues } from './readEvents';
 import type { Column } from './readTable';
 
@@ -22,6 +23,8 @@ function isValueStored(record: CaseRecord, target: ColumnTarget, value = ''): bo
       return reply !== undefined && parseChoice(target, value) !== undefined;
     case 'hearingOn':
       return findFirstEvent(record, 'hearingScheduled') !== undefined;
+    case 'feePaidOn':
+      return findFirstEvent(record, 'feePaid') !== undefined || parseDate(value).kind === 'blank';
     case 'clauses':
       return reply?.refusalGrounds?.join(', ') === value;
     case 'transferredTo':

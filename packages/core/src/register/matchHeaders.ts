@@ -9,12 +9,14 @@ const NUMBER = 'no|number|num|id|संख्या|सं|क्रमांक
 const REPLY =
   'reply|replied|response|responded|answer|answered|disposal|disposed|supplied|furnished|provided|जवाब|उत्तर|निस्तारण|निपटान|निराकरण|देने';
 const APPEAL = 'appeal|appealed|fa|faa|अपील';
-const SECOND_APPEAL = 'second appeal|2 nd appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
+const SECOND_APPEAL = '(?:second|2 nd|ii|iind) appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
 const ORDER = 'order|decision|decided|disposal|reply|आदेश|निर्णय|फैसला|फैसले';
 const REFUSAL = 'rejection|rejected|refusal|refused|denial|अस्वीकृति|अस्वीकृत|अस्वीकार|खारिज';
 const TRANSFER = 'transfer|transferred|अंतरण|अंतरित|हस्तांतरण';
 const FEE = 'fee|fees|charges|शुल्क';
 const PAYMENT = 'paid|payment|deposit|deposited|भुगतान|जमा';
+const RECEIPT = 'received|receipt|प्राप्ति|प्राप्त|मिलने';
+const INFORMATION = 'information|info|documents|copies|सूचना';
 const APPLICANT = 'applicant|applicants|requester|client|आवेदक|आवेदनकर्ता|प्रार्थी';
 const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
 
@@ -27,10 +29,34 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['lifeOrLiberty', '^life (?:or |and )?liberty$|^जीवन (?:या|और|एवं) स्वतंत्रता$'],
   ['viaApio', '^(?:received |filed )?(?:through|via) (?:an )?apio$'],
   ['thirdParty', '^third party$|^(?:तीसरा|तृतीय) पक्ष$'],
-  ['remarks', 'due|deadline|last date|expected|days|reminder|नियत|अंतिम|देय|सीमा'],
+  ['replyOn', `^अंतिम (?:${REPLY})(?: की)? (?:${DATE})$`],
+  // A planned date, read as an event, would end the deadline that it names.
+  ['remarks', 'due|deadline|last date|expected|days|reminder|follow ?up|नियत|अंतिम|देय|सीमा'],
+  [
+    'remarks',
+    'target|tentative|probable|prescribed|stipulated|to be|by which|by date|on or before|निर्धारित|संभावित|अपेक्षित',
+    `${DATE}|by$`,
+  ],
+  // These steps share a word with an event, but neither stop nor restart a clock.
+  [
+    'remarks',
+    'interim|third party|compliance|(?:from|to)(?: the)?(?: concerned)? (?:section|branch|dealing hand)|अंतरिम|(?:तीसरे|तृतीय) पक्ष|अनुपालन|शाखा (?:से|को)',
+    DATE,
+  ],
+  [
+    'remarks',
+    TRANSFER,
+    `part|partial|from|(?:${RECEIPT}) (?:on|by)(?: way of)? transfer|आंशिक|से`,
+    DATE,
+  ],
+  ['remarks', `${APPEAL}|${SECOND_APPEAL}`, 'notice|नोटिस'],
+  ['feeDemandedOn', FEE, `(?:notice|demand|intimation) (?:for|to) (?:pay|${PAYMENT})`, DATE],
   ['feePaidOn', 'further|additional|addl|copying|अतिरिक्त', FEE, PAYMENT, DATE],
-  ['feePaidOn', `^(?:date of )?(?:${FEE})`, PAYMENT, DATE],
+  ['remarks', `(?:${REQUEST}|initial) (?:${FEE})`, `${PAYMENT}|${RECEIPT}`],
+  ['feePaidOn', FEE, PAYMENT, DATE],
   ['feeDemandedOn', FEE, 'notice|demand|demanded|intimation|intimated|माँग', DATE],
+  ['feePaidOn', `(?:${FEE}) (?:received|प्राप्ति|प्राप्त)|receipt of (?:[^ ]+ )?(?:${FEE})`, DATE],
+  ['feePaidOn', `^(?:date of )?(?:payment|paid|भुगतान)(?: की)?(?: (?:${DATE}))?$`, DATE],
   [
     'hearingOn',
     `^(?:next )?hearing(?: date| on)?$|^date of (?:next )?hearing$|^(?:अगली )?सुनवाई(?: की)?(?: (?:${DATE}))?$`,
@@ -40,17 +66,25 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
     'hearing|fee|fees|ipo|postal|tracking|address|phone|mobile|email|birth|सुनवाई|शुल्क|पता|फोन|मोबाइल',
   ],
   ['secondOrderOn', SECOND_APPEAL, ORDER, DATE],
+  [
+    'complaintOn',
+    '(?:cic|sic) complaint|complaint (?:to|in|with)(?: the)? (?:cic|sic|commission)',
+    DATE,
+  ],
   ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|appeal$|अपील$`],
   ['firstOrderOn', APPEAL, ORDER, DATE],
   ['firstAppealOn', APPEAL, `${DATE}|filed|^first appeal$|^प्रथम अपील$`],
   ['remarks', `${APPEAL}|appellate|अपीलीय`],
+  ['remarks', 'complaint|शिकायत', DATE],
   ['clauses', REFUSAL, 'reason|reasons|ground|grounds|कारण|आधार'],
   ['transferredOn', TRANSFER, DATE],
   ['transferredTo', TRANSFER, 'to|को|किसे'],
   ['replyOn', REPLY, DATE],
   ['refusedOn', REFUSAL, DATE],
   ['replyOn', '^replied$|^reply (?:received|sent)$'],
-  ['receivedOn', 'received|receipt|delivered|delivery|प्राप्ति|प्राप्त|मिलने', `${DATE}|^received$`],
+  ['replyOn', `^(?:${INFORMATION}) (?:${RECEIPT}|sent|d[ie]spatched|भेजने)(?: की)? (?:${DATE})$`],
+  ['replyOn', `^date of (?:receipt|sending|d[ie]spatch) of (?:${INFORMATION})$`],
+  ['receivedOn', `${RECEIPT}|delivered|delivery`, `${DATE}|^received$`],
   [
     'filedOn',
     'filed|filing|submitted|submission|applied|दाखिल|जमा|दायर',

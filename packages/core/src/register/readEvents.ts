@@ -10,7 +10,7 @@ import { type ColumnTarget, DATE_FIELD_EVENTS, DATE_FIELDS, type DateField } fro
 import { parseChoice } from './parseChoice';
 import { findCitation, parseClauses } from './parseClauses';
 import { parseDate } from './parseDate';
-import { parseDisposal } from './parseDisposal';
+import { parseDisposal, toReplyOutcome } from './parseDisposal';
 
 /** The cells of one row that have a value, by the target of their column. */
 export type RowValues = Partial<Record<ColumnTarget, string>>;
@@ -34,19 +34,23 @@ function buildEvent(
 ): CaseEvent {
   const type = DATE_FIELD_EVENTS[field];
   const commonFields = { id: type, date };
-  if (type === 'transferred') return { ...commonFields, type, officeName: values.transferredTo };
-  if (type !== 'replied') return { ...commonFields, type };
+  if (type !== 'transferred' && type !== 'replied') return { ...commonFields, type };
   const decision = [values.outcome, values.status].find(parseDisposal);
   const disposal = parseDisposal(decision);
+  if (type === 'transferred') {
+    const isPartial = disposal === 'partlyTransferred' || undefined;
+    return { ...commonFields, type, officeName: values.transferredTo, isPartial };
+  }
+  if (disposal === 'interim') return { id: 'interimReplied', type: 'interimReplied', date };
   // An officer's register has one date of disposal, whether by reply or by transfer.
-  const isTransfer = disposal === 'transferred';
+  const isTransfer = disposal === 'transferred' || disposal === 'partlyTransferred';
   if (isTransfer && record.direction === 'incoming' && !findFirstEvent(record, 'transferred')) {
     return buildEvent(record, 'transferredOn', date, values);
   }
   const isRefusal = disposal === 'refused' || disposal === 'partlySupplied';
   const clauses = values.clauses ?? (isRefusal ? findCitation(decision) : undefined);
   const refusalGrounds = clauses ? parseClauses(clauses) : undefined;
-  return { ...commonFields, type, outcome: isTransfer ? undefined : disposal, refusalGrounds };
+  return { ...commonFields, type, outcome: toReplyOutcome(disposal), refusalGrounds };
 }
 
 /** Reads a refusal from its own date column or, if they cite a section, from `remarks`. */
@@ -75,6 +79,8 @@ export function readEvents(
     if (!value) continue;
     const parsed = parseDate(value);
     if (parsed.kind === 'blank') continue;
+    // Without a notice, a payment is that of the application fee, and becomes a note.
+    if (field === 'feePaidOn' && !findFirstEvent(record, 'feeDemanded')) continue;
     // A hearing affects no other deadline, so one that cannot be recorded becomes a note.
     if (parsed.kind !== 'date') {
       if (field === 'hearingOn') continue;

@@ -62,9 +62,47 @@ test.each([
     'remarks',
     'Reply due date|Last date for appeal|Fee paid on|Appeal no.|First appellate authority|Postal order no.|Order date|टिप्पणी',
   ],
+  [
+    'replyOn',
+    'Final reply date|अंतिम उत्तर की तिथि|Information received on|Date of receipt of information|Information sent on|सूचना प्राप्ति दिनांक|सूचना भेजने की तिथि',
+  ],
+  ['receivedOn', 'Date of receipt of information request|सूचना आवेदन प्राप्ति दिनांक'],
+  ['secondAppealOn', 'Date of IInd appeal|II appeal date|Date of second appeal / complaint'],
+  ['complaintOn', 'Date of CIC complaint|Complaint to the SIC on'],
+  [
+    'feeDemandedOn',
+    'Date of intimation to deposit additional fee|Date of receipt of fee notice|RTI fee demand date',
+  ],
+  ['transferredOn', 'Date of transfer to other authority|Date of transfer under section 6(3)'],
+  [
+    'remarks',
+    'Target date of reply|Date by which reply is to be sent|Appeal to be filed by|Prescribed date of disposal|निस्तारण की निर्धारित तिथि|उत्तर की अंतिम तिथि|Follow-up sent on',
+  ],
+  [
+    'remarks',
+    'Date of interim reply|अंतरिम उत्तर की तिथि|Date of third party reply|Date of reply from concerned section|Date of CIC notice|Date of compliance of FAA order|Complaint filed on',
+  ],
+  [
+    'remarks',
+    'Date of receipt on transfer|Date of transfer from other authority|Date of partial transfer|Date of transfer to section',
+  ],
   ['ignored', 'S. No.|Sl No|क्र. सं.|Next deadline'],
 ])('maps headers to %s', (target, headers) => {
   expect(headers.split('|').filter((header) => matchHeaders([header])[0] !== target)).toEqual([]);
+});
+
+test.each([
+  [
+    'feePaidOn',
+    'Additional RTI fee paid on|Date of payment of fee|Date fee paid|Payment date|Date of receipt of additional fee|Fee received on|अतिरिक्त शुल्क प्राप्ति दिनांक|भुगतान की तिथि',
+  ],
+  [
+    'remarks',
+    'Application fee paid on|Date of receipt of application with fee|Date of payment of RTI fee|आवेदन शुल्क जमा करने की तिथि',
+  ],
+])('beside a column of fee notices, maps headers to %s', (target, headers) => {
+  const getTarget = (header) => matchHeaders([header, 'Fee notice date'])[0];
+  expect(headers.split('|').filter((header) => getTarget(header) !== target)).toEqual([]);
 });
 
 test('the more specific of two headers takes the target, in either order', () => {

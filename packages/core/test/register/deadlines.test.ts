@@ -162,12 +162,36 @@ test.each([
   ['Points 1-2 supplied, 3 denied', 'partlySupplied'],
   ['Partly rejected', 'partlySupplied'],
   ['धारा 6(3) में अंतरित', 'transferred'],
-  ['Partly transferred', undefined],
+  ['Partly transferred', 'partlyTransferred'],
+  ['Interim reply given', 'interim'],
+  ['Interim reply sent, final reply pending', 'interim'],
+  ['Interim reply, then final information supplied', 'supplied'],
   ['Not supplied', undefined],
   ['To be provided', undefined],
   ['सूचना उपलब्ध नहीं', undefined],
 ])('the decision "%s" is %s', (text, expected) => {
   expect(parseDisposal(text)).toBe(expected);
+});
+
+test.each([
+  ['Date of reply,Status', '20/4/26,Interim reply given'],
+  ['Date of disposal,Decision', '4/4/26,Partly transferred'],
+  ['Date of transfer,Status', '4/4/26,आंशिक अंतरित'],
+  ['Date of interim reply,Date of final reply', '20/4/26,'],
+  ['Target date of disposal,Date of disposal', '28/4/26,'],
+  ['Date of receipt on transfer', '1/4/26'],
+  ['Fee notice date,Date of payment of fee', ',30/3/26'],
+])("an officer's reply stays due under the headers %s", (headers, cells) => {
+  const records = importCases(`Applicant,Date of receipt,${headers}\nRavi,1/4/26,${cells}`, {
+    direction: 'incoming',
+  });
+  expect(records.map(getDeadlineDates)).toMatchObject([{ reply: '2026-05-01' }]);
+  expect(records[0].notes).toHaveLength(1);
+});
+
+test('the date on which information arrived starts the appeal window', () => {
+  const [record] = importCases('Subject,Date filed,Information received on\nRoad,1/4/26,20/4/26');
+  expect(getDeadlineDates(record)).toEqual({ firstAppeal: '2026-05-20' });
 });
 
 test("an officer's decisions count in the return as written", () => {
