@@ -78,6 +78,16 @@ function findDisposal(record: CaseRecord): { name: Disposal; date: CalendarDate 
   return undefined;
 }
 
+/** A payment without `amountInr` takes that of the demand directly before it. */
+function listPayments(record: CaseRecord): EventOf<'feePaid'>[] {
+  return filterEvents(record, 'feeDemanded', 'feePaid').flatMap((event, index, feeEvents) => {
+    if (event.type !== 'feePaid') return [];
+    const previous = feeEvents[index - 1];
+    const demandedInr = previous?.type === 'feeDemanded' ? previous.amountInr : undefined;
+    return { ...event, amountInr: event.amountInr ?? demandedInr };
+  });
+}
+
 function countGrounds(refusedCases: CaseRecord[]): Figure[] {
   const groundsByCase = refusedCases.map(listCitedGrounds);
   const grounds = groundsByCase.flat();
@@ -137,10 +147,10 @@ export function calculateSection25Figures(
     return [{ name, value: outcomes.length }, ...outcomeFigures.filter(({ value }) => value > 0)];
   }
 
-  const feePaise = listEvents('feePaid').reduce(
-    (sum, { amountInr = 0 }) => sum + Math.round(amountInr * 100),
-    0,
-  );
+  const feePaise = requests
+    .flatMap(({ record }) => listPayments(record))
+    .filter(({ date }) => date >= start && date <= end)
+    .reduce((sum, { amountInr = 0 }) => sum + Math.round(amountInr * 100), 0);
   const groups: FigureGroup[] = [
     {
       name: 'requests',

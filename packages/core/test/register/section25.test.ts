@@ -125,3 +125,20 @@ test.each([
     ),
   ).toEqual(expected);
 });
+
+test.each([
+  [[{}], 90],
+  [[{ amountInr: 40 }], 40],
+  [[{}, {}], 90],
+])('payments %j of a demand for 90 rupees count as %d', (payments, value) => {
+  const record = buildRequest(
+    '04-01',
+    ['feeDemanded', '04-10', { amountInr: 90 }],
+    ...payments.map((fields) => ['feePaid', '04-20', fields]),
+  );
+  const groups = calculateSection25Figures([record], APRIL_TO_JUNE);
+  expect(groups.flatMap(({ figures }) => figures)).toContainEqual({
+    name: 'furtherFeesInr',
+    value,
+  });
+});
