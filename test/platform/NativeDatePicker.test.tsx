@@ -1,9 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
+import { TOUCH_TARGET } from '@/constants/theme';
 import { createI18n } from '@/i18n/i18n';
 import * as en from '@/i18n/locales/en';
 
@@ -14,6 +16,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const isIos = Platform.OS === 'ios';
+const INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
 
 function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -23,7 +26,15 @@ async function openPicker(mode, value) {
   const onChange = jest.fn();
   render(
     <I18nextProvider i18n={createI18n('en', en)}>
-      <NativeDatePicker mode={mode} label="Filed on" value={value} onChange={onChange} />
+      <SafeAreaInsetsContext value={INSETS}>
+        <NativeDatePicker
+          mode={mode}
+          label="Filed on"
+          value={value}
+          valueText={value}
+          onChange={onChange}
+        />
+      </SafeAreaInsetsContext>
     </I18nextProvider>,
   );
   await pressButton('Filed on');
@@ -61,3 +72,49 @@ test('dismissing the picker changes nothing', async () => {
   expect(onChange).not.toHaveBeenCalled();
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
+
+test('the field is a button that speaks its label and value', async () => {
+  await openPicker('date', '2026-02-10');
+  const field = screen.getByRole('button', { name: 'Filed on' });
+  expect(field).toHaveAccessibilityValue({ text: '2026-02-10' });
+  expect(field).toHaveStyle({ minHeight: TOUCH_TARGET });
+});
+
+if (isIos) {
+  describe('the sheet', () => {
+    function listAncestorStyles(element) {
+      return element
+        ? [StyleSheet.flatten(element.props.style) ?? {}, ...listAncestorStyles(element.parent)]
+        : [];
+    }
+
+    test('has a heading and full-size buttons, inside the safe area', async () => {
+      await openPicker('date', '2026-02-10');
+      const heading = screen.getByRole('heading', { name: 'Filed on' });
+      for (const name of ['Close', 'Done']) {
+        const { minHeight, minWidth } = StyleSheet.flatten(
+          screen.getByRole('button', { name }).props.style,
+        );
+        expect(Math.min(minHeight, minWidth)).toBeGreaterThanOrEqual(TOUCH_TARGET);
+      }
+      const sheetStyle = listAncestorStyles(heading).find((style) => 'maxHeight' in style);
+      expect(sheetStyle.marginTop).toBeGreaterThan(INSETS.top);
+      expect(sheetStyle.paddingBottom).toBeGreaterThan(INSETS.bottom);
+    });
+
+    test('limits the picker to its width and scrolls it, with Done outside the scroll view', async () => {
+      const { pickerProps } = await openPicker('date', '2026-02-10');
+      expect(pickerProps.style).toMatchObject({ maxWidth: '100%' });
+      const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+      expect(scrollView.UNSAFE_queryAllByType(DateTimePicker)).toHaveLength(1);
+      expect(scrollView.queryByRole('button', { name: 'Done' })).toBeNull();
+    });
+
+    test('closes on the VoiceOver escape gesture without calling onChange', async () => {
+      const { onChange } = await openPicker('date', '2026-02-10');
+      await act(async () => fireEvent(screen.getByRole('heading'), 'accessibilityEscape'));
+      expect(screen.queryByRole('heading')).toBeNull();
+      expect(onChange).not.toHaveBeenCalled();
+    });
+  });
+}

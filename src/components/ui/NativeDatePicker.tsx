@@ -64,7 +64,8 @@ export function NativeDatePicker({
             locale={`${language}-IN`}
             themeVariant={scheme}
             accentColor={colors.primary}
-            style={{ alignSelf: 'center' }}
+            // The picker sets its own width, which can exceed that of the sheet's content.
+            style={{ alignSelf: 'center', maxWidth: '100%' }}
           />
         </BottomSheet>
       )}

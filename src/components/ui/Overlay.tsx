@@ -14,7 +14,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal layer over a scrim. A tap on the scrim and Android's back button both close it. */
+/** A modal layer over a scrim. A tap on it, Android's back button and VoiceOver's escape close it. */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const isConcealed = useContext(CoverContext) !== null;
@@ -33,6 +33,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
           behavior="padding"
           // Forms a stacking context, so that the Pressable stays above this view's background.
           collapsable={false}
+          onAccessibilityEscape={onClose}
           style={{ flex: 1, justifyContent: placement, backgroundColor: colors.scrim }}
         >
           {children}
