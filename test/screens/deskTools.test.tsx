@@ -143,6 +143,8 @@ describe('closing several cases', () => {
     await press('Yes, close');
     expect(await screen.findByText(/^3 of 3 could not be closed/)).toBeOnTheScreen();
     expect(CASES.map(({ id }) => readStoredRecord(services, `case:${id}`))).toEqual(CASES);
+    await press('Close');
+    expect(screen.queryByText(/^3 of 3 could not be closed/)).toBeNull();
     await press('Close 3 cases');
     await press('Yes, close');
     expect(listClosedIds(services)).toHaveLength(3);

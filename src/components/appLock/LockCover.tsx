@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -25,34 +25,39 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactElement 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isAuthenticating, lastResult } = useAppStore(createAppLockStore, (state) => state);
+  const hasFailed = lastResult === 'failed';
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={{
-        flexGrow: 1,
+    <View
+      style={{
+        flex: 1,
+        backgroundColor: colors.background,
         gap: SPACING.md,
         paddingHorizontal: SPACING.lg,
         paddingTop: insets.top + SPACING.lg,
         paddingBottom: insets.bottom + SPACING.lg,
       }}
     >
-      <Column align="center">
-        <Wordmark />
-      </Column>
-      <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
-        <IconTile icon="lock-closed-outline" size={88} round />
-        {isLocked && (
-          <>
-            <AppText variant="headline" role="heading" align="center">
-              {t('locked.title')}
-            </AppText>
-            <AppText color="onSurfaceMuted" align="center">
-              {t('locked.message')}
-            </AppText>
-          </>
-        )}
-      </Column>
-      {isLocked && lastResult === 'failed' && <InlineNotice tone="red" message={t('failed')} />}
+      <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, gap: SPACING.md }}>
+        <Column align="center">
+          <Wordmark />
+        </Column>
+        <Column gap="md" align="center" justify="center" style={{ flexGrow: 1 }}>
+          <IconTile icon="lock-closed-outline" size={88} round />
+          {isLocked && (
+            <>
+              <AppText variant="headline" role="heading" align="center">
+                {t('locked.title')}
+              </AppText>
+              {!hasFailed && (
+                <AppText color="onSurfaceMuted" align="center">
+                  {t('locked.message')}
+                </AppText>
+              )}
+            </>
+          )}
+        </Column>
+        {isLocked && hasFailed && <InlineNotice tone="red" message={t('failed')} />}
+      </ScrollView>
       {isLocked && (
         <Button
           label={t('locked.unlock')}
@@ -61,6 +66,6 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps): ReactElement 
           onPress={onUnlock}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }

@@ -14,14 +14,13 @@ import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { InlineNotice } from '@/components/ui/InlineNotice';
-import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useBackup } from '@/hooks/backup/useBackup';
 import { useBackupSummary } from '@/hooks/backup/useBackupSummary';
 
 import { BackupConfirmation } from './BackupConfirmation';
 import { PassphraseField } from './PassphraseField';
-import { TaskFooter } from './TaskFooter';
+import { TaskScreen } from './TaskScreen';
 
 const formSchema = z
   .object({ isEncrypted: z.boolean(), passphrase: z.string(), repetition: z.string() })
@@ -66,12 +65,12 @@ export function BackupForm(): ReactElement {
     );
   }
   return (
-    <Screen
+    <TaskScreen
       title={t('header')}
-      footer={
-        <TaskFooter progress={progress} failure={fault && t('failure', { returnObjects: true })}>
-          <Button grow icon="share-outline" label={t('submit')} onPress={() => void submitForm()} />
-        </TaskFooter>
+      progress={progress}
+      failure={fault && t('failure', { returnObjects: true })}
+      buttons={
+        <Button grow icon="share-outline" label={t('submit')} onPress={() => void submitForm()} />
       }
     >
       <HeroPanel
@@ -110,6 +109,6 @@ export function BackupForm(): ReactElement {
       ) : (
         <InlineNotice tone="amber" message={t('encrypt.warning')} />
       )}
-    </Screen>
+    </TaskScreen>
   );
 }

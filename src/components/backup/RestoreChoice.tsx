@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { HeroPanel } from '@/components/ui/HeroPanel';
-import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 
-import { TaskFooter, type TaskStatus } from './TaskFooter';
+import { TaskScreen, type TaskStatus } from './TaskScreen';
 
 const FACTS = [
   { key: 'preview', icon: 'eye-outline' },
@@ -21,13 +20,10 @@ export function RestoreChoice({
 }: TaskStatus & { onChoose: () => void }): ReactElement {
   const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   return (
-    <Screen
+    <TaskScreen
       title={t('header')}
-      footer={
-        <TaskFooter {...status}>
-          <Button grow icon="folder-open-outline" label={t('choose')} onPress={onChoose} />
-        </TaskFooter>
-      }
+      {...status}
+      buttons={<Button grow icon="folder-open-outline" label={t('choose')} onPress={onChoose} />}
     >
       <HeroPanel overline={t('overline')} headline={t('headline')} description={t('description')} />
       <RowGroup>
@@ -35,6 +31,6 @@ export function RestoreChoice({
           <FactRow key={key} icon={icon} {...t(`fact.${key}`, { returnObjects: true })} />
         ))}
       </RowGroup>
-    </Screen>
+    </TaskScreen>
   );
 }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 
 import { PassphraseField } from './PassphraseField';
-import { TaskFooter, type TaskStatus } from './TaskFooter';
+import { TaskScreen, type TaskStatus } from './TaskScreen';
 
 interface RestorePassphraseProps extends TaskStatus {
   fileName: string;
@@ -28,13 +27,15 @@ export function RestorePassphrase({
   const { control, handleSubmit } = useForm({ defaultValues: { passphrase: '' } });
   const submitForm = handleSubmit(({ passphrase }) => onSubmit(passphrase));
   return (
-    <Screen
+    <TaskScreen
       title={t('restore.header')}
-      footer={
-        <TaskFooter {...status}>
+      {...status}
+      buttons={
+        <>
+          {' '}
           <Button grow variant="outlined" label={t('restore.chooseAnother')} onPress={onChoose} />
           <Button grow label={t('restore.unlock')} onPress={() => void submitForm()} />
-        </TaskFooter>
+        </>
       }
     >
       <RowGroup>
@@ -50,6 +51,6 @@ export function RestorePassphrase({
         autoComplete="current-password"
         onSubmitEditing={() => void submitForm()}
       />
-    </Screen>
+    </TaskScreen>
   );
 }

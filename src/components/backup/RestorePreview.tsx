@@ -7,7 +7,6 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { HeroPanel } from '@/components/ui/HeroPanel';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import { useDateText } from '@/hooks/useDateText';
 import { useAppRuntime } from '@/hooks/useStores';
@@ -15,7 +14,7 @@ import type { ValidatedBackup } from '@/stores/backup/validateBackup';
 import { createCaseStore } from '@/stores/caseStore';
 
 import { ConflictList } from './ConflictList';
-import { TaskFooter, type TaskStatus } from './TaskFooter';
+import { TaskScreen, type TaskStatus } from './TaskScreen';
 
 const OUTCOME_ROWS = [
   { outcome: 'absent', icon: 'add-circle-outline', tone: 'green' },
@@ -44,17 +43,16 @@ export function RestorePreview({
     (value) => value === 'useBackup',
   ).length;
   return (
-    <Screen
+    <TaskScreen
       title={t('restore.header')}
-      footer={
-        <TaskFooter {...status}>
-          <Button
-            grow
-            icon="download-outline"
-            label={t('preview.submit')}
-            onPress={() => (replacementCount > 0 ? setIsConfirming(true) : onRestore(resolutions))}
-          />
-        </TaskFooter>
+      {...status}
+      buttons={
+        <Button
+          grow
+          icon="download-outline"
+          label={t('preview.submit')}
+          onPress={() => (replacementCount > 0 ? setIsConfirming(true) : onRestore(resolutions))}
+        />
       }
     >
       <HeroPanel
@@ -100,6 +98,6 @@ export function RestorePreview({
           onConfirm={() => onRestore(resolutions)}
         />
       )}
-    </Screen>
+    </TaskScreen>
   );
 }

@@ -3,6 +3,8 @@ import { listOpenCases } from '@arzi/core/caseSearch/filterCases';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { runAfterOverlayCloses } from '@/components/ui/ActionSheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { InlineNotice } from '@/components/ui/InlineNotice';
@@ -11,6 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { useBulkClose } from '@/hooks/desk/useBulkClose';
 import type { CaseDesk } from '@/hooks/desk/useCaseDesk';
 import type { CaseSelection } from '@/hooks/desk/useCaseSelection';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -26,6 +29,8 @@ export function SelectionBar({
   const { clearance } = useTabBarLayout();
   const { isClosing, failure, closeCases } = useBulkClose(selection);
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasLargeText = useHasLargeText();
+  const [canShowSheet, setCanShowSheet] = useState(false);
   const listedRecords = listOpenCases(desk.listedRecords);
   const selectedRecords = listOpenCases(desk.records).filter(({ id }) =>
     selection.selectedIds?.has(id),
@@ -46,11 +51,16 @@ export function SelectionBar({
     return sentences.filter(Boolean).join(' ');
   }
 
+  function confirmClosing(): void {
+    void closeCases(selectedRecords.map(({ id }) => id));
+    runAfterOverlayCloses(() => setCanShowSheet(true));
+  }
+
   return (
     <Column style={{ paddingBottom: clearance, backgroundColor: colors.surface }}>
       <Divider />
       <Column gap="sm" style={{ paddingHorizontal: SPACING.lg, paddingTop: SPACING.md }}>
-        {failure && <InlineNotice tone="red" {...failure} />}
+        {failure && !hasLargeText && <InlineNotice tone="red" {...failure} />}
         <Row wrap>
           <Button
             grow
@@ -70,6 +80,12 @@ export function SelectionBar({
           />
         </Row>
       </Column>
+      {/* With large text, the notice in the bar would leave no room for the list. */}
+      {failure && hasLargeText && canShowSheet && (
+        <BottomSheet title={t('selection.title')} onClose={() => setCanShowSheet(false)}>
+          <InlineNotice tone="red" {...failure} />
+        </BottomSheet>
+      )}
       {isConfirming && (
         <ConfirmDialog
           icon="checkmark-done-outline"
@@ -77,7 +93,7 @@ export function SelectionBar({
           title={t('close.title', { count })}
           message={describeConsequences()}
           confirmLabel={t('close.confirm')}
-          onConfirm={() => void closeCases(selectedRecords.map(({ id }) => id))}
+          onConfirm={confirmClosing}
           onClose={() => setIsConfirming(false)}
         />
       )}
