@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 
 import { createDeferredReply, createErrorReply } from '../fakes/fakeApi';
 import { setOnline } from '../fakes/fakeNetInfo';
@@ -144,6 +145,7 @@ describe('requests', () => {
   test('Cancel aborts without a toast, and leaving unanswered text needs confirmation', async () => {
     const { handler, respond } = createDeferredReply();
     await runExplain({ reply: handler });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Waiting for AI…');
     await press('Cancel');
     respond(200, AI_RESPONSE);
     await screen.findByRole('button', { name: 'Explain this text' });

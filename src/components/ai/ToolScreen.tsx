@@ -1,16 +1,18 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { ActivityIndicator, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
+import { LiveText } from '@/components/ui/LiveText';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { SPACING } from '@/constants/theme';
 import type { AiRequest } from '@/hooks/ai/useAiRequest';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useTheme } from '@/hooks/useTheme';
 import { hasErrorCode } from '@/services/api/apiError';
 
 import { BlockerNotice, FailureNotice } from './RequestNotices';
@@ -28,6 +30,7 @@ interface ToolScreenProps {
 export function ToolScreen({ request, footer, children }: ToolScreenProps): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const { tool, providerName, blocker, isPending, result, error } = request;
   const scrollRef = useRef<ScrollView>(null);
   const scrolledResult = useRef(result);
@@ -45,7 +48,10 @@ export function ToolScreen({ request, footer, children }: ToolScreenProps): Reac
         label={t('common:action.cancel')}
         onPress={request.cancelRequest}
       />
-      <Button grow busy label={t('input.pending')} onPress={request.cancelRequest} />
+      <Row justify="center" style={{ flexGrow: 6, flexShrink: 1 }}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <LiveText variant="bodyStrong">{t('input.pending')}</LiveText>
+      </Row>
     </>
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyPlaceholder } from '@/components/ui/EmptyPlaceholder';
 import { InlineNotice } from '@/components/ui/InlineNotice';
+import { useAnnouncement } from '@/components/ui/LiveText';
 import { Screen } from '@/components/ui/Screen';
 import { RowGroup } from '@/components/ui/SurfaceCard';
 import type { ImportRun } from '@/hooks/register/useImportRun';
@@ -21,6 +22,7 @@ export function ImportResult({
 }): ReactElement {
   const { t } = useTranslation(['register', 'common']);
   const navigation = useAppNavigation();
+  useAnnouncement(status === 'saving' ? t('import.saving') : undefined);
   const action = {
     saving: undefined,
     failed: { label: t('common:action.retry'), onPress: onRetry },
