@@ -6,8 +6,10 @@ import { TAB_ROUTES } from '../src/navigation/routes/tabs';
 import { FAILURE_VIEWS, LOADING_VIEWS } from './accessibility/failureViews';
 import { emulateFontScale } from './accessibility/fontScale';
 import { listLayoutFaults } from './accessibility/layoutFaults';
-import { STORED_DATA, TASK_DATA } from './accessibility/storedData';
-import { TASK_VIEWS } from './accessibility/taskViews';
+import { NOTICE_VIEWS } from './accessibility/noticeViews';
+import { answerPasscodePrompt, runStep, waitForAlert } from './accessibility/steps';
+import { NOTICE_DATA, STORED_DATA, TASK_DATA } from './accessibility/storedData';
+import { AI_REQUEST_VIEWS, TASK_VIEWS } from './accessibility/taskViews';
 import { EMPTY_VIEWS, FORM_VIEWS, VIEWS } from './accessibility/views';
 import {
   createTranslator,
@@ -68,11 +70,13 @@ test('the audit reports each kind of fault', async ({ page }) => {
     <div role="button" style="height: 30px">Small</div>
     <div role="button" style="height: 44px; pointer-events: none">Unreachable</div>
     <div style="height: 8px; overflow: hidden"><div>Clipped</div></div>
+    <div style="width: 20px; overflow: hidden"><span>Inline</span></div>
     <p style="width: 20px; overflow-wrap: anywhere">Narrow</p>`);
   expect((await listFaults(page)).map((fault) => fault.split(':')[0])).toEqual([
     'color-contrast',
     'target is too small',
     'control is covered but exposed to screen readers',
+    'text overflows',
     'text overflows',
     'word is split across lines',
   ]);
@@ -118,6 +122,15 @@ for (const { language, theme, fontScale } of VARIANTS) {
       test.setTimeout(TASK_VIEWS.flat().length * TIMEOUT_PER_VIEW_MS);
       await openApp(page, { ...TASK_DATA, profile: { language, theme } });
       await visitStates(page, t, TASK_VIEWS, (name) => expectNoFaults(page, name));
+      await visitStates(page, t, AI_REQUEST_VIEWS, (name) => expectNoFaults(page, name), {
+        isLoading: true,
+      });
+    });
+
+    test('notices about stored data are accessible', async ({ page }) => {
+      test.setTimeout(NOTICE_VIEWS.length * TIMEOUT_PER_VIEW_MS);
+      await openApp(page, { ...NOTICE_DATA, profile: { language, theme } });
+      await visitStates(page, t, NOTICE_VIEWS, (name) => expectNoFaults(page, name));
     });
 
     test('failures are accessible', async ({ page }) => {
@@ -132,8 +145,14 @@ for (const { language, theme, fontScale } of VARIANTS) {
       const unlockButton = page.getByRole('button', { name: t('appLock:locked.unlock') });
       await expect(unlockButton).toBeEnabled();
       await expectNoFaults(page, 'lock screen');
-      page.once('dialog', (dialog) => dialog.accept());
-      await unlockButton.click();
+      await runStep(page, t, [
+        answerPasscodePrompt('failed'),
+        'appLock:locked.unlock',
+        waitForAlert('appLock:failed'),
+      ]);
+      await expect(unlockButton).toBeInViewport({ ratio: 0.99 });
+      await expectNoFaults(page, 'lock screen after a failure');
+      await runStep(page, t, [answerPasscodePrompt('success'), 'appLock:locked.unlock']);
       await page.getByRole('tablist').waitFor();
       await visitStates(page, t, LOADING_VIEWS, (name) => expectNoFaults(page, name), {
         isLoading: true,

@@ -1,20 +1,23 @@
+import { listOpenCases } from '@arzi/core/caseSearch/filterCases';
+
 import { API_URL } from '../support/addresses';
 import { goOffline } from '../support/app';
 import { readContent } from '../support/learning';
 import {
+  answerPasscodePrompt,
+  chooseFile,
   fillField,
+  holdRequests,
   pressControl,
   pressLastButton,
   runStep,
+  stubError,
   waitForAlert,
   waitForText,
 } from './steps';
+import { STORED_DATA } from './storedData';
 
 const PACK_ARTICLE_PATH = `article/${readContent('packs/decisions.json').articles.en[0].id}`;
-
-function holdRequests(page) {
-  return page.route(`${API_URL}/**`, () => {});
-}
 
 function refuseRequests(page) {
   return page.route(`${API_URL}/**`, (route) => route.abort('connectionrefused'));
@@ -54,9 +57,22 @@ async function failRender(page, t) {
   await restoreSplit.evaluate((restore) => restore());
 }
 
+function pressBulkClose(page, t) {
+  const count = listOpenCases(STORED_DATA.cases).length;
+  return pressControl('desk:close.action', { count })(page, t);
+}
+
 /** Each row is a link and steps. An injected failure stays in effect for the later rows. */
 export const FAILURE_VIEWS = [
   ['settings', failRender],
+  [
+    'settings',
+    [
+      answerPasscodePrompt('noPasscode'),
+      pressControl('appLock:title', { role: 'checkbox' }),
+      waitForAlert('appLock:noPasscode'),
+    ],
+  ],
   ['search', [refuseRequests, fillField('first appeal'), waitForText('liveSearch:failed')]],
   [
     'sign-in',
@@ -64,6 +80,11 @@ export const FAILURE_VIEWS = [
       fillField('asha@example.test'),
       'account:email.submit',
       waitForAlert('account:failure.unavailable'),
+    ],
+    [
+      stubError('/auth/**', 'rateLimited', 600),
+      'account:email.submit',
+      waitForAlert('account:failure.rateLimited'),
     ],
   ],
   [
@@ -85,6 +106,26 @@ export const FAILURE_VIEWS = [
     [failWrites, pressLastButton, waitForAlert('common:save.error.device')],
   ],
   [
+    'cases',
+    [
+      'desk:menu',
+      'desk:selection.start',
+      'desk:selection.all',
+      pressBulkClose,
+      'desk:close.confirm',
+      waitForAlert('common:save.error.device'),
+    ],
+    'common:action.close',
+  ],
+  [
+    'restore',
+    [
+      chooseFile('backup:restore.choose', 'test/fixtures/backups/format-1-unencrypted.arzi'),
+      'backup:preview.submit',
+      waitForAlert(),
+    ],
+  ],
+  [
     'draft/step1',
     [fillField('Jal Board', -1), waitForAlert('common:save.error.device', { isInViewport: false })],
     'common:action.goBack',
@@ -95,6 +136,15 @@ export const FAILURE_VIEWS = [
     [
       pressControl('settings:theme.system', { role: 'radio' }),
       waitForAlert('common:save.error.device'),
+    ],
+  ],
+  [
+    'register/import',
+    [
+      chooseFile('register:import.choose', 'packages/core/test/fixtures/register.csv'),
+      waitForText('register:preview.overline'),
+      pressLastButton,
+      waitForAlert('register:import.interrupted'),
     ],
   ],
   [

@@ -51,11 +51,24 @@ export function listLayoutFaults(minTargetSize) {
     });
   }
 
+  /** The box of a wrapped inline element includes the space that hangs past the end of a line. */
+  function listWordBoxes(textNode) {
+    const range = document.createRange();
+    return [...textNode.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + word.length);
+      return range.getBoundingClientRect();
+    });
+  }
+
   function auditText(element, textNodes) {
     const style = getComputedStyle(element);
     const isPreview = style.webkitLineClamp !== 'none' || style.textOverflow === 'ellipsis';
-    if (isOverflowing(element, element.getBoundingClientRect()))
-      reportFault('text overflows', element);
+    const boxes =
+      style.display === 'inline'
+        ? textNodes.flatMap(listWordBoxes)
+        : [element.getBoundingClientRect()];
+    if (boxes.some((box) => isOverflowing(element, box))) reportFault('text overflows', element);
     if (isPreview) return;
     if (element.scrollHeight - element.clientHeight > parseFloat(style.fontSize) / 2)
       reportFault('text is taller than its box', element);

@@ -1,5 +1,8 @@
 // A step is the translation key of a button, a function, or an array of steps that lead to one view.
+import { API_ERROR_STATUSES } from '@arzi/core/api/errors';
+
 import { createEmailAddress, readLatestMail } from '../support/account';
+import { API_URL } from '../support/addresses';
 import { expect } from '../support/app';
 import { pickFile } from '../support/files';
 
@@ -63,6 +66,33 @@ export function waitForAlert(key, { isInViewport = true } = {}) {
     await alert.waitFor();
     if (isInViewport) await expect(alert).toBeInViewport({ ratio: 0.5 });
   });
+}
+
+/** Answers the next request to `path` with `response`, in the form that `route.fulfill` takes. */
+export function stubResponse(path, response) {
+  return (page) =>
+    page.route(`${API_URL}${path}`, (route) => route.fulfill(response), { times: 1 });
+}
+
+export function stubError(path, code, retryAfterSeconds) {
+  return stubResponse(path, {
+    status: API_ERROR_STATUSES[code],
+    json: { code, message: 'Injected error' },
+    headers: {
+      'retry-after': String(retryAfterSeconds),
+      'access-control-expose-headers': 'retry-after',
+    },
+  });
+}
+
+/** Leaves every later request to the server unanswered. */
+export function holdRequests(page) {
+  return page.route(`${API_URL}/**`, () => {});
+}
+
+/** Makes the app lock's next prompt end with `result`, an `AuthenticationResult`. */
+export function answerPasscodePrompt(result) {
+  return (page) => void page.once('dialog', (dialog) => dialog.accept(result));
 }
 
 export async function signIn(page, t) {

@@ -3,6 +3,7 @@ import { updateOfficerForm } from '@arzi/core/letters/officer/officerForm';
 
 import { createShowcaseCases } from '../../dev/sampleCases/generateCases';
 import {
+  buildAccountRecords,
   buildAttemptedRecord,
   buildLearningRecords,
   COURSE,
@@ -60,18 +61,20 @@ const CASES_BY_ID = {
   ),
 };
 
+export const CERTIFICATE = {
+  id: 'certificate',
+  courseId: COURSE.id,
+  holderName: HOLDER_NAME,
+  issuedAt: TIMESTAMP,
+  verifyCode: '7K4M-92QD',
+  verifyUrl: 'https://arzi.example/verify/7K4M-92QD',
+};
+
 const passedCourse = {
   ...buildAttemptedRecord(8),
   isResultPending: false,
   unclaimedPass: undefined,
-  certificate: {
-    id: 'certificate',
-    courseId: COURSE.id,
-    holderName: HOLDER_NAME,
-    issuedAt: TIMESTAMP,
-    verifyCode: '7K4M-92QD',
-    verifyUrl: 'https://arzi.example/verify/7K4M-92QD',
-  },
+  certificate: CERTIFICATE,
 };
 const startedCourse = {
   ...createCourseRecord(OTHER_COURSE.id),
@@ -116,4 +119,62 @@ export const TASK_DATA = {
     }),
   ],
   records: buildLearningRecords(buildAttemptedRecord(8)),
+};
+
+function buildDraftCase(id, ...questionTexts) {
+  const questions = questionTexts.map((text, index) => ({ id: `question-${index}`, text }));
+  return buildCase({ id, draft: { step: 2, questions } });
+}
+
+/** The `openApp` options for `NOTICE_VIEWS`. No file exists for either attachment. */
+export const NOTICE_DATA = {
+  now: `${TODAY}T10:00`,
+  cases: [
+    { ...commission, id: 'appealed', events: commission.events.slice(0, 4), reminders: [] },
+    buildCase({
+      id: 'late',
+      events: [{ type: 'received', date: '2026-03-01' }],
+      reminders: [{ target: { type: 'fixed', date: TODAY }, time: '09:00', leadDays: 0 }],
+    }),
+    buildCase({
+      id: 'edited',
+      letterEdits: { request: { text: 'Provide the work order.', language: 'en', sourceText: '' } },
+      attachments: ['photo', 'pdf'].map((kind) => ({
+        id: kind,
+        kind,
+        name: `Reply ${kind}`,
+        byteCount: 2048,
+        createdAt: TIMESTAMP,
+      })),
+    }),
+    buildCase({ id: 'finder', draft: { step: 1 } }),
+    buildDraftCase(
+      'hints',
+      'Why was my pension stopped?',
+      'Provide the file of Aadhaar 2345 6789 0124.',
+    ),
+    buildDraftCase('long', ...Array(7).fill('Provide the road repair bills. '.repeat(15))),
+    buildCase({
+      id: 'fee',
+      events: [
+        { type: 'received', date: '2026-07-01' },
+        { type: 'feeDemanded', date: '2026-07-05', amountInr: 20, pageCount: 10 },
+      ],
+    }),
+    buildCase({
+      id: 'waiver',
+      direction: 'incoming',
+      events: [{ type: 'received', date: '2026-07-01' }],
+      draft: { bpl: true },
+    }),
+    {
+      ...updateOfficerForm(buildIncomingCase(), 'feeNotice', { pageCount: '10', feePerPage: '5' }),
+      id: 'incoming',
+      events: [{ id: 'receipt', type: 'received', date: '2026-07-01' }],
+    },
+  ],
+  records: {
+    ...buildAccountRecords({ userId: 'user', email: 'asha@example.test' }),
+    'case:damaged': '{',
+  },
 };

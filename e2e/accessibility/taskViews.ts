@@ -7,11 +7,14 @@ import {
   chooseFile,
   fillField,
   pressControl,
+  holdRequests,
   pressLastButton,
   signIn,
+  stubError,
   waitForAlert,
   waitForText,
 } from './steps';
+import { holdStorage, releaseStorage } from './storageGate';
 
 const REGISTER_WITH_FAULTS = buildFile(
   'RTI register 2026.csv',
@@ -48,9 +51,11 @@ export const TASK_VIEWS = [
     'backup',
     [
       pressControl('backup:encrypt.label', { role: 'checkbox' }),
+      holdStorage,
       'backup:submit',
-      waitForText('backup:confirm.headline'),
+      waitForText('backup:phase.writing'),
     ],
+    [releaseStorage, waitForText('backup:confirm.headline')],
   ],
   [
     'restore',
@@ -65,7 +70,8 @@ export const TASK_VIEWS = [
       pressControl('backup:conflict.useBackup.label', { role: 'radio' }),
       pressLastButton,
     ],
-    ['backup:replace.confirm', waitForText('backup:result.title')],
+    [holdStorage, 'backup:replace.confirm', waitForText('backup:phase.restoring')],
+    [releaseStorage, waitForText('backup:result.title')],
   ],
   [
     'register/import',
@@ -79,7 +85,8 @@ export const TASK_VIEWS = [
     ],
     pressControl('register:preview.tab.faults', { role: 'radio' }),
     pressControl('register:preview.tab.columns', { role: 'radio' }),
-    [pressLastButton, waitForText('register:import.openDesk')],
+    [holdStorage, pressLastButton, waitForText('register:import.saving')],
+    [releaseStorage, waitForText('register:import.openDesk')],
   ],
   ['packs', ['packs:download', waitForText('common:action.delete')], 'common:action.delete'],
   ['search', [fillField('first appeal'), waitForText('liveSearch:notReviewed')]],
@@ -111,6 +118,11 @@ export const TASK_VIEWS = [
     ],
     'ai:questions.use',
     ['common:action.close', 'ai:report.open'],
+    [
+      stubError('/ai/report', 'rateLimited', 3600),
+      'ai:report.submit',
+      waitForAlert('ai:report.rateLimited'),
+    ],
   ],
   [
     'ai/photo',
@@ -121,7 +133,26 @@ export const TASK_VIEWS = [
       waitForText('ai:result.label'),
     ],
     'ai:note.save',
+    [pressLastButton, waitForText('ai:note.saved')],
   ],
-  ['ai/voice', ['ai:consent.allow', 'ai:tool.voice.start', waitForText('ai:tool.voice.stop')]],
+  [
+    'ai/voice',
+    ['ai:consent.allow', 'ai:tool.voice.start', waitForText('ai:tool.voice.stop')],
+    ['ai:tool.voice.stop', waitForText('ai:tool.voice.recorded')],
+  ],
   ['settings', waitForText('account:signOut.caption'), 'account:deletion.title'],
+];
+
+/** Needs the session and the consent that `TASK_VIEWS` leave. Its last view shows a skeleton. */
+export const AI_REQUEST_VIEWS = [
+  [
+    'ai/explain',
+    [
+      stubError('/ai/explain', 'quotaExceeded', 7200),
+      fillField('The information is exempt under section 8(1)(j).'),
+      'ai:tool.explain.submit',
+      waitForAlert('ai:failure.quotaExceeded.title'),
+    ],
+    [holdRequests, 'ai:tool.explain.submit', waitForText('ai:input.pending')],
+  ],
 ];
