@@ -327,6 +327,7 @@ branchName:
   adjacentNoun:
     en: branch
     hi: शाखा
+  nounSynonyms: br, shakha, ब्रांच
   label:
     en: Bank and branch
     hi: बैंक और शाखा
@@ -338,6 +339,7 @@ postOfficeName:
   adjacentNoun:
     en: post office
     hi: डाकघर
+  nounSynonyms: po, p.o., gpo, g.p.o., dakghar, dak ghar, डाक घर, उपडाकघर, डाकखाना, पोस्ट ऑफिस
   label:
     en: Post office
     hi: डाकघर
@@ -373,6 +375,7 @@ className:
   adjacentNoun:
     en: class
     hi: कक्षा
+  nounSynonyms: std, standard, grade, क्लास
   label:
     en: Class
     hi: कक्षा
@@ -382,6 +385,7 @@ policeStation:
   adjacentNoun:
     en: police station
     hi: थाना
+  nounSynonyms: ps, p.s., thana, थाने, पुलिस स्टेशन
   label:
     en: Police station
     hi: थाना
@@ -401,6 +405,7 @@ panchayatName:
   adjacentNoun:
     en: gram panchayat
     hi: ग्राम पंचायत
+  nounSynonyms: panchayat, gp, g.p., पंचायत, ग्रामपंचायत
   label:
     en: Gram panchayat
     hi: ग्राम पंचायत

@@ -55,6 +55,7 @@ export const blanksSchema = z.record(
     maxFutureDayCount: z.int().positive().optional(),
     startBlankId: z.string().optional(),
     adjacentNoun: localizedTextSchema.optional(),
+    nounSynonyms: commaListSchema.optional(),
     label: localizedTextSchema,
     example: localizedTextSchema.or(z.string().transform((text) => mapLanguages(() => text))),
   }),

@@ -1,6 +1,10 @@
 import { MAX_QUESTION_LENGTH } from '@arzi/core/cases/limits';
 import { preparePortalText } from '@arzi/core/drafting/portalText';
-import { fillTemplate, findUnfilledBlanks } from '@arzi/core/drafting/template';
+import {
+  fillTemplate,
+  findUnfilledBlanks,
+  replaceUnfilledBlank,
+} from '@arzi/core/drafting/template';
 import { countWords } from '@arzi/core/jurisdictions/wordLimit';
 import { LANGUAGES } from '@arzi/core/language';
 import { checkWording } from '@arzi/core/wording/checkWording';
@@ -44,20 +48,35 @@ it.each(templates)('$subjectId fills cleanly and fits every limit', (template) =
   expect(preparePortalText(englishText, jurisdictions[0].portalLimits).problems).toEqual([]);
 });
 
-it.each(LANGUAGES)('prints an adjacent noun once in %s, whether or not it is typed', (language) => {
-  const uses = templates.flatMap((template) =>
-    template.blanks
-      .filter(({ adjacentNoun }) => adjacentNoun)
-      .map((blank) => ({ template, blank })),
+it.each([
+  ['policeStation', 'Sadar', true],
+  ['policeStation', 'Thanagazi', true],
+  ['policeStation', 'Sadar Police Station, Gaya', false],
+  ['policeStation', 'P.S. Sadar', false],
+  ['policeStation', 'सदर पुलिस थाना', false],
+  ['branchName', 'Canara Bank, Bareilly', true],
+  ['branchName', 'SBI main branch, Gaya', false],
+  ['postOfficeName', 'Head Post Office, Gaya', false],
+  ['postOfficeName', 'पोस्ट ऑफ़िस रामपुर', false],
+  ['panchayatName', 'रामपुर पंचायत', false],
+  ['className', '5th class', false],
+])('fills %s with "%s" unchanged (adjacent noun kept: %s)', (blankId, value, isNounKept) => {
+  const matchingTemplates = templates.filter(({ blanks }) =>
+    blanks.some(({ id }) => id === blankId),
   );
-  expect(uses.length).toBeGreaterThan(0);
-  for (const { template, blank } of uses) {
-    const noun = blank.adjacentNoun[language];
-    const fillBlank = (value) => fillTemplate(template, language, { [blank.id]: value }).join('\n');
-    const expected = fillBlank('Sadar');
-    expect(expected).toMatch(new RegExp(`${noun} Sadar|Sadar ${noun}`));
-    expect(fillBlank(`Sadar ${noun.toUpperCase()}`)).toBe(expected);
-    expect(fillBlank(`${noun} Sadar`)).toBe(expected);
+  expect(matchingTemplates.length).toBeGreaterThan(0);
+  for (const template of matchingTemplates) {
+    const blank = template.blanks.find(({ id }) => id === blankId);
+    for (const language of LANGUAGES) {
+      const noun = blank.adjacentNoun[language];
+      const text = fillTemplate(template, language, { [blankId]: value }).join('\n');
+      expect(text).toContain(value);
+      expect(text.includes(`${noun} ${value}`) || text.includes(`${value} ${noun}`)).toBe(
+        isNounKept,
+      );
+      const unfilledText = fillTemplate(template, language).join('\n');
+      expect(replaceUnfilledBlank(unfilledText, blank.label[language], blank, value)).toBe(text);
+    }
   }
 });
 

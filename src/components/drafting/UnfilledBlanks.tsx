@@ -38,7 +38,7 @@ export function UnfilledBlanks({
   function substituteBlank(text: string, label: string): string {
     const blank = findBlankByLabel(templates ?? [], label);
     const value = session.getState().blankValues[blank.id] ?? '';
-    return replaceUnfilledBlank(text, label, formatBlankValue(blank, value, letterLanguage));
+    return replaceUnfilledBlank(text, label, blank, formatBlankValue(blank, value, letterLanguage));
   }
 
   function applyValues(): void {

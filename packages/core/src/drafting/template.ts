@@ -1,7 +1,7 @@
 import { formatDate } from '../dates/formatDate';
 import { type Language, type Localized, mapLanguages } from '../language';
 import { parseDate } from '../register/parseDate';
-import type { TextRange } from '../search/text';
+import { type TextRange, tokenizeText } from '../search/text';
 import { UNFILLED_BLANK_PATTERN } from './unfilledLabels';
 
 /** `date` is read by `parseDate`. `identifier` is a reference number: no autocorrection. */
@@ -21,6 +21,8 @@ export interface Blank {
   startBlankId?: string;
   /** The noun that every question has beside this blank, such as "police station". */
   adjacentNoun?: Localized;
+  /** Other ways to type `adjacentNoun`, in any language. */
+  nounSynonyms?: string[];
 }
 
 export interface Template {
@@ -40,19 +42,23 @@ export interface UnfilledBlank extends TextRange {
 /** A blank inside its parenthesis (groups 1 to 3), or a bare blank (group 4). */
 export const BLANK_PATTERN = /( \([^(){}]*)\{(\w+)\}([^(){}]*\))|\{(\w+)\}/g;
 
-/** Removes `noun` from the start or end of `text`, ignoring letter case, so that it prints once. */
-function removeAdjacentNoun(text: string, noun: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (lowerCaseText.startsWith(`${noun} `)) return text.slice(noun.length + 1);
-  return lowerCaseText.endsWith(` ${noun}`) ? text.slice(0, -noun.length - 1) : text;
+function containsPhrase(text: string, phrase: string): boolean {
+  return ` ${tokenizeText(text).join(' ')} `.includes(` ${tokenizeText(phrase).join(' ')} `);
+}
+
+/** Removes the noun beside `marker` in `text` if `value` has it or a synonym, so that it prints once. */
+function removeAdjacentNoun(text: string, marker: string, blank: Blank, value = ''): string {
+  const nouns = Object.values(blank.adjacentNoun ?? {});
+  const spellings = [...nouns, ...(blank.nounSynonyms ?? [])];
+  if (!spellings.some((noun) => containsPhrase(value, noun))) return text;
+  return nouns
+    .flatMap((noun) => [`${noun} ${marker}`, `${marker} ${noun}`])
+    .reduce((result, phrase) => result.replaceAll(phrase, marker), text);
 }
 
 /** The text for a question. It is empty for a date that cannot be read, so the blank stays unfilled. */
 export function formatBlankValue(blank: Blank, value: string, language: Language): string {
-  if (blank.type !== 'date') {
-    const text = value.trim().replace(/\s+/g, ' ');
-    return blank.adjacentNoun ? removeAdjacentNoun(text, blank.adjacentNoun[language]) : text;
-  }
+  if (blank.type !== 'date') return value.trim().replace(/\s+/g, ' ');
   const parsed = parseDate(value);
   return parsed.kind === 'date' ? formatDate(parsed.date, language) : '';
 }
@@ -77,7 +83,12 @@ export function fillTemplate(
     return optionalId ? '' : `[[${blank.label[language]}]]`;
   }
   return template.questions.map((question) =>
-    question[language].replace(BLANK_PATTERN, substituteBlank),
+    template.blanks
+      .reduce(
+        (text, blank) => removeAdjacentNoun(text, `{${blank.id}}`, blank, values[blank.id]),
+        question[language],
+      )
+      .replace(BLANK_PATTERN, substituteBlank),
   );
 }
 
@@ -91,8 +102,17 @@ export function findUnfilledBlanks(text: string): UnfilledBlank[] {
 }
 
 /** Fills every occurrence of the unfilled blank `label`. An empty `value` changes nothing. */
-export function replaceUnfilledBlank(text: string, label: string, value: string): string {
-  return text.replaceAll(`[[${label}]]`, (marker) => value.trim() || marker);
+export function replaceUnfilledBlank(
+  text: string,
+  label: string,
+  blank: Blank,
+  value: string,
+): string {
+  const marker = `[[${label}]]`;
+  return removeAdjacentNoun(text, marker, blank, value).replaceAll(
+    marker,
+    () => value.trim() || marker,
+  );
 }
 
 /** The blank that has `label` in any language, or a text blank for a label that the user wrote. */

@@ -3,9 +3,12 @@ import { describe, expect, it } from 'vitest';
 
 import {
   fillTemplate,
+  findBlankByLabel,
   findUnfilledBlanks,
   replaceUnfilledBlank,
 } from '../../src/drafting/template';
+
+const TEXT_BLANK = findBlankByLabel([], 'Date');
 
 const TEMPLATE = {
   subjectId: 'claim',
@@ -43,7 +46,7 @@ describe('fillTemplate', () => {
         expect(fillTemplate(TEMPLATE, 'en', { date: '1-5-2026', number })).toEqual([
           `My claim of 1 May 2026 (number ${number}).`,
         ]);
-        expect(replaceUnfilledBlank('[[A (B)]], [[A (B)]]', 'A (B)', number)).toBe(
+        expect(replaceUnfilledBlank('[[A (B)]], [[A (B)]]', 'A (B)', TEXT_BLANK, number)).toBe(
           `${number}, ${number}`,
         );
       }),
@@ -71,6 +74,6 @@ describe('unfilled blanks', () => {
   });
 
   it('keeps the blank when the value is empty', () => {
-    expect(replaceUnfilledBlank('Of [[Date]]', 'Date', ' ')).toBe('Of [[Date]]');
+    expect(replaceUnfilledBlank('Of [[Date]]', 'Date', TEXT_BLANK, ' ')).toBe('Of [[Date]]');
   });
 });
