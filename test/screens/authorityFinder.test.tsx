@@ -7,6 +7,7 @@ import { describeProblem, readDraft, renderDraft } from '../support/wizard';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
+const DESIGNATION_LABEL = 'Officer’s designation (optional)';
 const EPFO_NAME = "Employees' Provident Fund Organisation";
 
 test('a result fills step 1, shows its trap and offers its template', async () => {
@@ -76,6 +77,36 @@ test('choosing Delhi for a police office addresses the central Delhi Police', as
     level: 'central',
     draft: { pioDesignation: 'Additional Deputy Commissioner of Police' },
   });
+  await press('State', 'radio');
+  expect(await readDraft(services)).toMatchObject({
+    authorityName: 'District Police Office, Rohini',
+    title: expect.stringContaining('FIR'),
+    level: 'state',
+    draft: { pioDesignation: 'Deputy Superintendent of Police' },
+  });
+});
+
+test('choosing Delhi keeps a typed designation', async () => {
+  await renderApp({ path: 'draft' });
+  await describeProblem('police not giving FIR copy');
+  await press(/District Police Office/);
+  await enterText(DESIGNATION_LABEL, 'DCP Rohini');
+  await press(/^State or union territory/);
+  await press('Delhi', 'radio');
+  expect(getFieldValue('Public authority')).toBe('Delhi Police');
+  expect(getFieldValue(DESIGNATION_LABEL)).toBe('DCP Rohini');
+});
+
+test('a typed title outlasts naming the described office and choosing another', async () => {
+  await renderApp({ path: 'draft' });
+  await describeProblem('potholes');
+  await press(/Municipal Corporation or Council/);
+  await enterText('Name for this case (optional)', 'My lane');
+  await enterText('Public authority', 'pune mun');
+  await press(/^Pune Municipal Corporation/);
+  await describeProblem('pf withdrawal');
+  await press(new RegExp(EPFO_NAME));
+  expect(getFieldValue('Name for this case (optional)')).toBe('My lane');
 });
 
 test('typed text is replaced only after confirmation', async () => {

@@ -41,10 +41,11 @@ export function AuthorityNameField({
 }: AuthorityNameFieldProps): ReactElement {
   const { t } = useTranslation(['wizard', 'drafting']);
   const language = useLanguage();
-  const { control, getValues } = useFormContext<DraftValues>();
+  const { control } = useFormContext<DraftValues>();
   const name = useWatch({ control, name: 'authorityName' });
   const authorities = useLazyValue(loadAuthorities).value ?? [];
-  const suggestion = useStore(useDraftSession(), (state) => state.suggestion);
+  const session = useDraftSession();
+  const suggestion = useStore(session, (state) => state.suggestion);
   const fillAuthority = useAuthorityAutofill();
   const [typedName, setTypedName] = useState<string>();
   const listedAuthority = parseAuthorityName(authorities, name)?.authority;
@@ -55,10 +56,9 @@ export function AuthorityNameField({
   useCentralReplacement(authorities);
 
   function selectAuthority(authority: Authority): void {
-    const { title, pioDesignation } = getValues();
     // Naming the office that the finder described keeps the subject's title and designation.
     const details = isInstanceOf(authority, suggestion?.authority.id)
-      ? { title, pioDesignation }
+      ? session.getState().autofilledTexts
       : { pioDesignation: authority.pioDesignation?.[letterLanguage] };
     const { level, stateCode } = authority;
     const authorityName = formatAuthorityName(authority, letterLanguage);

@@ -11,6 +11,8 @@ interface DraftSession {
   suggestion?: AuthoritySuggestion;
   /** The texts that the app filled in, which it may replace without asking. */
   autofilledTexts: Partial<Record<AuthorityTextField, string>>;
+  /** The state office that `useCentralReplacement` last changed to `centralName`. */
+  replacedOffice?: { centralName: string; authorityName: string; pioDesignation?: string };
   /** By blank id, so that closing a form of blanks loses nothing. */
   blankValues: BlankValues;
   dismissedHintKeys: string[];
