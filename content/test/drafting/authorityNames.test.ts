@@ -1,3 +1,4 @@
+import { createCase } from '@arzi/core/cases/createCase';
 import { validateDraft } from '@arzi/core/cases/validateText';
 import {
   findCentralReplacement,
@@ -5,6 +6,9 @@ import {
   parseAuthorityName,
 } from '@arzi/core/drafting/authorityName';
 import { LANGUAGES } from '@arzi/core/language';
+import { BLANK } from '@arzi/core/letters/letter';
+import { LETTER_DEFINITIONS } from '@arzi/core/letters/letterDefinitions';
+import { renderLetterText } from '@arzi/core/letters/renderText';
 import { describe, expect, it } from 'vitest';
 
 import { compileDrafting } from '../../build/drafting/buildDrafting';
@@ -54,6 +58,29 @@ describe.each(LANGUAGES)('in %s', (language) => {
       for (const location of ['', 'Gaya']) {
         const name = formatAuthorityName(authority, language, location);
         expect(parseAuthorityName(authorities, name)).toEqual({ authority, language, location });
+      }
+    }
+  });
+
+  it('prints the missing part as BLANK in the letters of a draft that was marked as filed', () => {
+    const letterContext = {
+      now: { date: '2026-04-19', time: '10:00' },
+      fees: { applicationFeeInr: 10, firstAppealFeeInr: 0, payee: null },
+    };
+    for (const authority of genericAuthorities) {
+      const record = createCase({
+        id: 'case-1',
+        createdAt: '2026-01-01T06:00:00.000Z',
+        language,
+        authorityName: formatAuthorityName(authority, language),
+        events: [{ id: 'event-1', type: 'filed', date: '2026-01-05' }],
+      });
+      const name = authority.name[language];
+      const expected = authority.nameExample ? `${BLANK} (${name})` : `${name}, ${BLANK}`;
+      for (const kind of ['request', 'firstAppeal', 'secondAppeal', 'complaint']) {
+        const text = renderLetterText(LETTER_DEFINITIONS[kind].build(record, letterContext));
+        expect(text).toContain(expected);
+        expect(text).not.toContain('[[');
       }
     }
   });

@@ -36,7 +36,7 @@ interface AuthorityFinderProps {
   onTemplateUsed: () => void;
 }
 
-function formatSuggestedText(value = ''): string {
+function formatConflictText(value = ''): string {
   const { text, description } = splitAuthorityName(value);
   return description ?? text;
 }
@@ -138,8 +138,8 @@ export function AuthorityFinder({
           message={conflict.fields
             .map((field) =>
               t('overwrite.change', {
-                typed: getValues(field),
-                suggested: formatSuggestedText(conflict.values[field]),
+                typed: formatConflictText(getValues(field)),
+                suggested: formatConflictText(conflict.values[field]),
               }),
             )
             .join('\n')}

@@ -13,7 +13,7 @@ interface OfficeNameFieldProps extends Omit<LabeledFieldProps, 'value'> {
   authority: Authority | undefined;
 }
 
-/** Edits `authorityName`, hiding its unfilled blank. */
+/** Edits `authorityName`, hiding its blank. */
 export function OfficeNameField({
   authority,
   error,

@@ -1,4 +1,5 @@
 import { listUnfilledLabels } from '../drafting/unfilledLabels';
+import { BLANK } from '../letters/letter';
 import { getQuestions } from './caseFacts';
 import type { CaseRecord, Draft, DraftStep, Question } from './caseSchema';
 import {
@@ -37,7 +38,7 @@ export function validateQuestion({ id: questionId, text }: Question): DraftFault
 export function validateDraft(record: DraftFields): DraftFault[] {
   const faults: DraftFault[] = [];
   const questions = getQuestions(record);
-  if (!record.authorityName.trim() || listUnfilledLabels(record.authorityName).length > 0)
+  if (!record.authorityName.trim() || record.authorityName.includes(BLANK))
     faults.push({ step: 1, code: 'authorityRequired' });
   if (questions.length === 0) faults.push({ step: 2, code: 'questionRequired' });
   if (questions.length > MAX_QUESTION_COUNT) {

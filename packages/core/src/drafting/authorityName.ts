@@ -1,9 +1,10 @@
 import { type Language, LANGUAGES } from '../language';
+import { BLANK } from '../letters/letter';
 import type { Authority } from './authority';
 
-// The missing part of a name is an unfilled blank, which `validateDraft` reports.
-const LOCATION_BLANK_SUFFIX = ', [[…]]';
-const DESCRIPTION_BLANK_PATTERN = /^\[\[([^[\]]+)\]\]$/;
+// The missing part of a name is `BLANK`, so screens and letters can show the stored name unchanged.
+const LOCATION_BLANK_SUFFIX = `, ${BLANK}`;
+const DESCRIPTION_BLANK_PATTERN = new RegExp(`^${BLANK} \\((.+)\\)$`);
 
 interface AuthorityNameParts {
   /** The name without its blank. Empty while there is a `description`. */
@@ -19,7 +20,7 @@ interface ParsedAuthorityName {
   location: string;
 }
 
-/** The name to store. Without `location`, a generic authority's name has an unfilled blank. */
+/** The name to store. Without `location`, a generic authority's name contains `BLANK`. */
 export function formatAuthorityName(
   authority: Authority,
   language: Language,
@@ -27,7 +28,7 @@ export function formatAuthorityName(
 ): string {
   const name = authority.name[language];
   if (location.trim()) return `${name}, ${location}`;
-  if (authority.nameExample) return `[[${name}]]`;
+  if (authority.nameExample) return `${BLANK} (${name})`;
   return authority.isGeneric ? name + LOCATION_BLANK_SUFFIX : name;
 }
 
