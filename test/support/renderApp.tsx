@@ -8,6 +8,14 @@ import { writeStoredData } from '../fixtures/storedData';
 
 const FRAME_MS = 16;
 
+/** A string outside `Text` is an error on a phone, but the browser and the test renderer accept it. */
+function expectNoRawText(nodes = [screen.toJSON()].flat(), parentType = 'root') {
+  for (const node of nodes) {
+    if (typeof node === 'string') throw new Error(`Text "${node}" is a child of ${parentType}`);
+    if (node?.children && node.type !== 'Text') expectNoRawText(node.children, node.type);
+  }
+}
+
 /**
  * Renders the whole app at a link's `path`, with the clock set to the local time `now`. Passing the
  * `services` of an earlier render relaunches the app on the data that it stored.
@@ -27,6 +35,7 @@ export async function renderApp({
   render(<App services={services} />);
   await screen.findAllByRole('button');
   await advanceFrame();
+  expectNoRawText();
   return services;
 }
 
@@ -38,6 +47,7 @@ export function advanceFrame() {
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+  expectNoRawText();
 }
 
 export async function enterText(label, text) {

@@ -32,7 +32,6 @@ export function RestorePassphrase({
       {...status}
       buttons={
         <>
-          {' '}
           <Button grow variant="outlined" label={t('restore.chooseAnother')} onPress={onChoose} />
           <Button grow label={t('restore.unlock')} onPress={() => void submitForm()} />
         </>
