@@ -68,9 +68,12 @@ export function DeadlineEditor({ caseId, deadline, onClose }: DeadlineEditorProp
     >
       <DateField
         label={t('editor.date')}
-        hint={t(working.pause ? 'editor.pausedHint' : 'editor.hint', {
-          date: formatDate(working.computedDate, language),
-        })}
+        hint={t(
+          working.pause?.remainingDayCount === undefined ? 'editor.hint' : 'editor.pausedHint',
+          {
+            date: formatDate(working.computedDate, language),
+          },
+        )}
         error={error}
         value={date}
         onChange={(nextDate) => {

@@ -71,7 +71,8 @@ export function useWorkingText(deadline: Deadline): WorkingText {
         section: steps[0]?.section,
       }),
     deadline.isEstimate && !deadline.isProjection && t('note.estimate'),
-    pause && t('note.paused', { count: pause.remainingDayCount, section: FEE_PAUSE_SECTION }),
+    pause?.remainingDayCount !== undefined &&
+      t('note.paused', { count: pause.remainingDayCount, section: FEE_PAUSE_SECTION }),
     earlierReadingDate && t('note.earlierReading', { date: formatMediumDate(earlierReadingDate) }),
     laterReadingDate &&
       !deadline.isEdited &&

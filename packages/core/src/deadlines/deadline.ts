@@ -20,7 +20,12 @@ export interface Working {
   /** `start.date` plus every step, regardless of an override or a running pause. */
   computedDate: CalendarDate;
   /** Present while a timely fee demand is unpaid. */
-  pause?: { demand: EventOf<'feeDemanded'>; since: CalendarDate; remainingDayCount: number };
+  pause?: {
+    demand: EventOf<'feeDemanded'>;
+    since: CalendarDate;
+    /** Absent if only an override makes the demand timely, since payment does not move that date. */
+    remainingDayCount?: number;
+  };
   /** The reply date if the APIO's days do not extend 48 hours or 40 days. */
   earlierReadingDate?: CalendarDate;
   /** The second-appeal date if it runs from day 45 of an undecided first appeal. */

@@ -1,7 +1,7 @@
 import { findFiling, getWholeTransfers } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { EventOf } from '../cases/eventSchema';
-import { filterEvents, getDispatchDate } from '../cases/timeline';
+import { filterEvents, findLastEvent, getDispatchDate } from '../cases/timeline';
 import {
   addCalendarDays,
   compareDates,
@@ -17,6 +17,7 @@ import {
   type WorkingStep,
 } from './deadline';
 import { FEE_PAUSE_SECTION, PERIODS, type PeriodKind } from './periods';
+import { hasPassed } from './timeLeft';
 
 /** The order within one date. A receipt dated with a transfer is taken as the new office's. */
 const CLOCK_EVENT_TYPES = ['filed', 'transferred', 'received', 'feeDemanded', 'feePaid'] as const;
@@ -75,7 +76,13 @@ function runReplyClock(record: CaseRecord, filing: ReplyClock['start']): ReplyCl
   let lateDemands: FeeDemand[] = [];
   const isTimely = (event: ClockEvent): boolean =>
     clock.unpaidDemands.length > 0 ||
-    getDispatchDate(event) <= addSteps(clock.start.date, clock.steps);
+    !hasPassed(
+      {
+        date: addSteps(clock.start.date, clock.steps),
+        time: record.lifeOrLiberty ? clock.start.time : undefined,
+      },
+      { date: getDispatchDate(event), time: ('time' in event && event.time) || '00:00' },
+    );
 
   for (const event of getClockEvents(record, filing)) {
     switch (event.type) {
@@ -104,6 +111,19 @@ function runReplyClock(record: CaseRecord, filing: ReplyClock['start']): ReplyCl
   return clock;
 }
 
+/** The first unpaid demand dispatched after `computedDate` and on or before `editedDate`. */
+function findDemandInExtension(
+  record: CaseRecord,
+  computedDate: CalendarDate,
+  editedDate: CalendarDate,
+): FeeDemand | undefined {
+  const paymentDate = findLastEvent(record, 'feePaid')?.date ?? '';
+  return filterEvents(record, 'feeDemanded').find((demand) => {
+    const dispatchDate = getDispatchDate(demand);
+    return dispatchDate > computedDate && dispatchDate <= editedDate && dispatchDate > paymentDate;
+  });
+}
+
 /** The reply deadline, whether or not it is still open. Undefined before filing. */
 export function calculateReplyDeadline(record: CaseRecord): Deadline | undefined {
   const filing = findFiling(record);
@@ -122,10 +142,14 @@ export function calculateReplyDeadline(record: CaseRecord): Deadline | undefined
   const demand = clock.unpaidDemands.find(
     (unpaid) => !editedDate || getDispatchDate(unpaid) <= editedDate,
   );
+  const extensionDemand =
+    editedDate && findDemandInExtension(record, working.computedDate, editedDate);
   if (demand) {
     const since = getPauseStart(clock, demand);
     const remainingDayCount = countDaysBetween(since, working.computedDate);
     working.pause = { demand, since, remainingDayCount };
+  } else if (extensionDemand) {
+    working.pause = { demand: extensionDemand, since: getDispatchDate(extensionDemand) };
   } else if (
     getReplyPeriod(record) !== 'reply' &&
     clock.steps.some(({ kind }) => kind === 'apio')

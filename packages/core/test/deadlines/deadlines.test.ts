@@ -9,7 +9,13 @@ import {
   sortByNextDeadline,
 } from '../../src/deadlines/openDeadlines';
 import { calculateReplyDeadline } from '../../src/deadlines/replyDeadline';
-import { buildCase, createEvent, createNow, getDeadlineDates } from '../cases/caseFixtures';
+import {
+  buildCase,
+  createEvent,
+  createNow,
+  describeNextStep,
+  getDeadlineDates,
+} from '../cases/caseFixtures';
 
 const FILED = ['filed', '03-01'];
 const APPEALED = [FILED, ['firstAppealFiled', '04-10']];
@@ -240,3 +246,31 @@ test.each([
   const record = buildCase([['received', '07-01'], ...events], { direction: 'incoming' });
   expect(calculatePossiblePenalty(record, createNow('12-31'))?.amountInr).toBe(expected);
 });
+
+test('an unpaid demand between the computed and the edited reply date starts the appeal window', () => {
+  const edited = overrideDeadline(buildCase([FILED]), 'reply', '2026-04-15');
+  const demanded = saveEvent(edited, createEvent('feeDemanded', '04-05'));
+  expect(getDeadlineDates(demanded)).toEqual({ reply: '2026-04-15', firstAppeal: '2026-05-05' });
+  expect(describeNextStep(demanded, '04-08')).toBe('payFee 2026-05-05');
+  expect(calculateReplyDeadline(demanded).working.pause.remainingDayCount).toBeUndefined();
+
+  const paid = saveEvent(demanded, createEvent('feePaid', '04-08'));
+  expect(describeNextStep(paid, '04-08')).toBe('awaitReply 2026-04-15');
+  const demandedLate = saveEvent(edited, createEvent('feeDemanded', '04-16'));
+  expect(describeNextStep(demandedLate, '04-17')).toBe('appealLateFee 2026-05-15');
+});
+
+test.each([
+  ['10:00', '2026-03-05'],
+  ['10:01', '2026-03-03'],
+  [undefined, '2026-03-05'],
+])(
+  '48 hours that end at 10:00, with a transfer at %s on that date, end on %s',
+  (time, expected) => {
+    const events = [
+      ['filed', '03-01', { time: '10:00' }],
+      ['transferred', '03-03', { time }],
+    ];
+    expect(getDeadlineDates(buildCase(events, { lifeOrLiberty: true })).reply).toBe(expected);
+  },
+);
