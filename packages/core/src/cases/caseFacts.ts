@@ -111,6 +111,16 @@ export function getQuestions(record: { draft: { questions: Question[] } }): Numb
   return getRequestQuestions(record).filter((question) => !question.isInOtherPart);
 }
 
+/**
+ * Whether the applicant's review of the only reply marks a question as not answered. With several
+ * replies the outcomes may describe an earlier one, so they are ignored.
+ */
+export function isReplyDisputed(record: CaseRecord): boolean {
+  const outcomes = record.direction === 'outgoing' && record.questionOutcomes;
+  if (!outcomes || filterEvents(record, 'replied').length !== 1) return false;
+  return getQuestions(record).some(({ id }) => (outcomes[id]?.status ?? 'answered') !== 'answered');
+}
+
 /** The office that holds the request after any transfers, with the number that it assigned. */
 export function getCurrentOffice(record: CaseRecord): Office {
   const transfer = record.direction === 'outgoing' ? getWholeTransfers(record).at(-1) : undefined;

@@ -1,4 +1,4 @@
-import { getJurisdictionCode } from '../cases/caseFacts';
+import { getJurisdictionCode, isReplyDisputed } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { findFirstEvent, findLastEvent } from '../cases/timeline';
 import { addCalendarDays, type CalendarDate, type LocalDateTime } from '../dates/calendarDate';
@@ -26,7 +26,8 @@ export function calculateFirstAppealDeadline(
   if (decision) {
     return {
       ...createDeadline(record, 'firstAppeal', createStart(decision), steps),
-      isOptional: findLastEvent(record, 'replied')?.outcome === 'supplied',
+      isOptional:
+        findLastEvent(record, 'replied')?.outcome === 'supplied' && !isReplyDisputed(record),
     };
   }
   if (!hasDate(replyDeadline)) return undefined;

@@ -7,7 +7,7 @@ import type { LocalDateTime } from '../dates/calendarDate';
 import { getEarliestSecondAppealDate, isSecondAppealPremature } from './appealDeadlines';
 import type { NextStepFacts, NextStepKind } from './nextStepActions';
 import { findCurrentDeadline } from './openDeadlines';
-import { findCommissionOrder, isCompliedWith } from './orderDates';
+import { findCommissionOrder, findUnmetOrder, isCompliedWith } from './orderDates';
 import { getLateFeeDemands } from './replyDeadline';
 import { hasPassed } from './timeLeft';
 
@@ -76,9 +76,10 @@ function getFirstAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFac
 function getSecondAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
   if (!findCommissionOrder(record)) return { kind: 'awaitCommission' };
   const deadline = findCurrentDeadline(record, 'compliance', now);
-  if (!deadline) return { kind: 'closeCase' };
+  if (!deadline && !findUnmetOrder(record)) return { kind: 'closeCase' };
   const lastEvent = findLastEvent(record, 'secondAppealDecided', 'nonComplianceReported');
   if (lastEvent?.type === 'nonComplianceReported') return { kind: 'awaitCommission' };
+  if (!deadline) return { kind: 'checkCompliance' };
   return {
     kind: hasPassed(deadline, now) ? 'enforceCommissionOrder' : 'awaitCompliance',
     deadline,

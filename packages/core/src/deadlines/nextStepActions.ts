@@ -42,6 +42,7 @@ export const NEXT_STEP_ACTIONS = {
   reviewOrder: [writeLetter('secondAppeal'), addEvent('closed')],
   refileSecondAppeal: [writeLetter('secondAppeal'), addEvent('secondAppealFiled')],
   fileLateSecondAppeal: [writeLetter('secondAppeal'), writeLetter('complaint')],
+  checkCompliance: [addEvent('replied'), writeLetter('nonCompliance'), addEvent('closed')],
   enforceCommissionOrder: [writeLetter('nonCompliance'), addEvent('replied')],
   // The officer
   recordReceipt: [addEvent('received')],

@@ -1,20 +1,34 @@
-import { getStatus } from '../cases/caseFacts';
+import { getStatus, isReplyDisputed } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { EventOf } from '../cases/eventSchema';
-import { filterEvents, findLastEvent, getDispatchDate } from '../cases/timeline';
+import { filterEvents, findFirstEvent, findLastEvent, getDispatchDate } from '../cases/timeline';
 import { createDeadline, createStart, type DatedDeadline } from './deadline';
 
 export type Order = EventOf<'firstAppealDecided' | 'secondAppealDecided'>;
 
+/** The dismissal of a complaint does not replace the first-appeal order. */
 export function findLatestOrder(record: CaseRecord): Order | undefined {
-  return findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
+  const order = findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
+  if (order?.outcome !== 'dismissed') return order;
+  const secondAppeal = findFirstEvent(record, 'secondAppealFiled');
+  if (secondAppeal && secondAppeal.date <= order.date) return order;
+  return findFirstEvent(record, 'firstAppealDecided') ?? order;
 }
 
 /** An order is complied with by a reply, on or after its date, that withholds nothing. */
 export function isCompliedWith(record: CaseRecord, order: Order): boolean {
+  if (isReplyDisputed(record)) return false;
   return filterEvents(record, 'replied').some(
     ({ date, outcome = 'supplied' }) => date >= getDispatchDate(order) && outcome === 'supplied',
   );
+}
+
+/** The latest order, if it granted something that no complete reply has delivered since. */
+export function findUnmetOrder(record: CaseRecord): Order | undefined {
+  const order = findLatestOrder(record);
+  if (!order || isCompliedWith(record, order)) return undefined;
+  const isGranted = order.outcome ? order.outcome !== 'dismissed' : Boolean(order.complianceDate);
+  return isGranted ? order : undefined;
 }
 
 /** Hearings after the latest order, and that order's compliance date until it is met. */

@@ -5,6 +5,7 @@ import { findLastEvent } from '../cases/timeline';
 import { validateApplicant } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
+import { findUnmetOrder } from '../deadlines/orderDates';
 import { listFeeArguments } from './appealArguments';
 import type { ApplicantFault } from './appealFaults';
 import { COMPLAINT_GROUNDS, type ComplaintGround } from './appealGrounds';
@@ -28,7 +29,6 @@ import { COMMON_WORDING, createApplicantSignature, createSubject } from './commo
 import type { Letter, LetterOutline } from './letter';
 import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
-import { findUnmetOrder } from './nonComplianceLetter';
 import { getParticulars } from './particulars';
 import { getFactsBeforeFiling, type RequestFacts } from './requestFacts';
 import { isRefusal, selectGrounds } from './selectGrounds';

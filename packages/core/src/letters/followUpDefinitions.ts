@@ -5,6 +5,7 @@ import { findFirstEvent } from '../cases/timeline';
 import { validateRequestExport } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { isFirstAppealPremature } from '../deadlines/appealDeadlines';
+import { findUnmetOrder } from '../deadlines/orderDates';
 import {
   buildComplaintLetter,
   findComplaintFiling,
@@ -20,7 +21,6 @@ import { updateLetterForm, type FollowUpKind } from './letterForms';
 import {
   buildNonComplianceLetter,
   findNonComplianceReport,
-  findUnmetOrder,
   outlineNonCompliance,
   validateNonComplianceExport,
 } from './nonComplianceLetter';

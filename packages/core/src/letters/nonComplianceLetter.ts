@@ -4,7 +4,7 @@ import { findLastEvent, getDispatchDate } from '../cases/timeline';
 import { validateApplicant } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
-import { findLatestOrder, isCompliedWith, type Order } from '../deadlines/orderDates';
+import { findUnmetOrder } from '../deadlines/orderDates';
 import type { ApplicantFault } from './appealFaults';
 import { APPEAL_WORDING, createQuestionSection, describeReference } from './appealParts';
 import { createLetter, createParagraph, createSection, fillBlank, toLines } from './blocks';
@@ -16,14 +16,6 @@ import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { getParticulars } from './particulars';
 import { getFactsBeforeFiling, type RequestFacts } from './requestFacts';
-
-/** The latest order, if it granted something that no complete reply has delivered since. */
-export function findUnmetOrder(record: CaseRecord): Order | undefined {
-  const order = findLatestOrder(record);
-  if (!order || isCompliedWith(record, order)) return undefined;
-  const isGranted = order.outcome ? order.outcome !== 'dismissed' : Boolean(order.complianceDate);
-  return isGranted ? order : undefined;
-}
 
 /** The letter sent about the latest order. */
 export function findNonComplianceReport(record: CaseRecord): CaseEvent | undefined {

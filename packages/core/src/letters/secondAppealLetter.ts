@@ -4,6 +4,7 @@ import { findFirstEvent, findLastEvent } from '../cases/timeline';
 import { countDaysBetween } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
 import { calculateSecondAppealDeadline } from '../deadlines/appealDeadlines';
+import { findUnmetOrder } from '../deadlines/orderDates';
 import type { Localized } from '../language';
 import { listArguments } from './appealArguments';
 import {
@@ -34,7 +35,6 @@ import type { SecondAppealForm } from './formSchemas';
 import type { Letter, LetterBlock, LetterOutline, Optional } from './letter';
 import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
-import { findUnmetOrder } from './nonComplianceLetter';
 import { getParticulars } from './particulars';
 import { getEventValues } from './requestHistory';
 import { getSecondAppealFacts } from './secondAppealForm';

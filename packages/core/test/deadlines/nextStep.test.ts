@@ -88,3 +88,35 @@ test.each([
   const { actions } = getNextStep(record, createNow('08-05'));
   expect(actions.map((action) => action.letterKind ?? action.eventType)).toEqual(expected);
 });
+
+const ALLOWED = ['secondAppealDecided', '09-01', { outcome: 'allowed' }];
+
+test.each([
+  ['checkCompliance', [ALLOWED]],
+  ['awaitCommission', [ALLOWED, ['nonComplianceReported', '10-01']]],
+  ['closeCase', [ALLOWED, ['replied', '10-01', { outcome: 'supplied' }]]],
+  ['closeCase', [['secondAppealDecided', '09-01', { outcome: 'dismissed' }]]],
+])('a Commission order without a compliance date gives %s (%#)', (expected, events) => {
+  expect(describeNextStep(buildCase([...AT_COMMISSION, ...events]), '10-20')).toBe(expected);
+});
+
+const ORDER = ['firstAppealDecided', '04-10', { outcome: 'allowed', complianceDate: '2026-04-25' }];
+const SUPPLIED = ['replied', '04-20', { outcome: 'supplied' }];
+
+test.each([
+  ['fileLateFirstAppeal 2026-05-20', [['filed', '04-01'], SUPPLIED]],
+  ['appealNonCompliance 2026-07-09', [...APPEALED, ORDER, SUPPLIED]],
+  ['closeCase', [...APPEALED, ['replied', '03-01', { outcome: 'refused' }], ORDER, SUPPLIED]],
+])('a question marked incomplete gives %s', (expected, events) => {
+  const record = buildCase(events, { questionOutcomes: { question: { status: 'incomplete' } } });
+  expect(describeNextStep(record, '05-25')).toBe(expected);
+});
+
+test.each([
+  ['complaintFiled', 'appealNonCompliance 2026-07-09'],
+  ['secondAppealFiled', 'closeCase'],
+])('after an unmet first-appeal order, a dismissal that follows %s gives %s', (type, expected) => {
+  const dismissal = ['secondAppealDecided', '05-20', { outcome: 'dismissed' }];
+  const record = buildCase([...APPEALED, ORDER, [type, '04-30'], dismissal]);
+  expect(describeNextStep(record, '05-25')).toBe(expected);
+});
