@@ -1,7 +1,9 @@
 import { getCurrentOffice } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { REQUEST_EVENT_TYPES } from '../cases/eventRules';
-import { filterEvents } from '../cases/timeline';
+import { filterEvents, findLastEvent } from '../cases/timeline';
+import { formatDate } from '../dates/formatDate';
+import { addSteps, createStep } from '../deadlines/deadline';
 import { listArguments } from './appealArguments';
 import {
   APPEAL_WORDING,
@@ -18,7 +20,7 @@ import { COMMON_WORDING, createApplicantSignature, createSubject } from './commo
 import type { FeeText } from './feePayment';
 import { getFirstAppealFacts } from './firstAppealForm';
 import type { FirstAppealForm } from './formSchemas';
-import type { Letter, LetterOutline } from './letter';
+import type { Letter, LetterOutline, Optional } from './letter';
 import type { LetterContext } from './letterContext';
 import { getLetterForm } from './letterForms';
 import { describeRequestHistory } from './requestHistory';
@@ -35,6 +37,20 @@ function createAppeal(
 
 function describeFee(appeal: Appeal, { fees }: LetterContext): FeeText {
   return describeAppealFee(appeal, { amountInr: fees.firstAppealFeeInr, payee: fees.payee });
+}
+
+/** Within 30 days of the latest reply or fee demand, lateness is admitted only in the alternative. */
+function describeLaterWindow({ record, date, delay, form }: Appeal): Optional<string> {
+  const decision = findLastEvent(record, 'replied', 'feeDemanded');
+  if (!delay || !decision) return undefined;
+  const endDate = addSteps(decision.date, [createStep('firstAppeal')]);
+  return (
+    date <= endDate &&
+    APPEAL_WORDING[form.language].laterWindow(
+      formatDate(decision.date, form.language),
+      formatDate(endDate, form.language),
+    )
+  );
 }
 
 export function outlineFirstAppeal(
@@ -90,7 +106,10 @@ export function buildFirstAppealLetter(currentRecord: CaseRecord, context: Lette
     ...createSection(wording.factsHeading, outline.facts),
     ...createQuestionSection(wording.questionsHeading, record, language),
     ...createSection(wording.groundsHeading, listArguments(appeal)),
-    ...createSection(wording.delayHeading, listDelayStatements(appeal)),
+    ...createSection(wording.delayHeading, [
+      describeLaterWindow(appeal),
+      ...listDelayStatements(appeal),
+    ]),
     ...createSection(wording.reliefHeading, outline.relief),
     createParagraph(describeFee(appeal, context).sentence),
     createParagraph(wording.verification),

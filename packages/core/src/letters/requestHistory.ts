@@ -4,7 +4,7 @@ import { REQUEST_EVENT_TYPES, type RequestEventType } from '../cases/eventRules'
 import type { CaseEvent, EventOf } from '../cases/eventSchema';
 import { listCitedGrounds } from '../cases/questionOutcomes';
 import { isRefusalClause } from '../cases/refusalGrounds';
-import { filterEvents, findLastEvent } from '../cases/timeline';
+import { filterEvents } from '../cases/timeline';
 import type { DateWithOptionalTime } from '../dates/calendarDate';
 import { formatDate, formatTime } from '../dates/formatDate';
 import type { Language, Localized } from '../language';
@@ -40,6 +40,20 @@ export function getEventValues(
   };
 }
 
+/** A clause recorded only against a question belongs to the last reply that withheld anything. */
+function listCitedClauses(record: CaseRecord, reply: EventOf<'replied'>): string[] {
+  const replies = filterEvents(record, 'replied');
+  const reviewedReply = replies.findLast(({ outcome }) => outcome !== 'supplied') ?? replies.at(-1);
+  return listCitedGrounds(record)
+    .filter(isRefusalClause)
+    .filter((clause) => {
+      const citingReplies = replies.filter(({ refusalGrounds }) =>
+        refusalGrounds?.includes(clause),
+      );
+      return citingReplies.length > 0 ? citingReplies.includes(reply) : reply === reviewedReply;
+    });
+}
+
 export function describeRequestEvent(
   record: CaseRecord,
   event: EventOf<RequestEventType>,
@@ -48,10 +62,7 @@ export function describeRequestEvent(
   const { events, replyOutcomes, citedClauses } = WORDING[language];
   const key = isPartialTransfer(event) ? 'partlyTransferred' : event.type;
   const outcome = event.type === 'replied' && event.outcome && replyOutcomes[event.outcome];
-  const clauses =
-    event === findLastEvent(record, 'replied')
-      ? listCitedGrounds(record).filter(isRefusalClause)
-      : [];
+  const clauses = event.type === 'replied' ? listCitedClauses(record, event) : [];
   return joinSentences(
     events[key](getEventValues(record, event, language)),
     outcome,

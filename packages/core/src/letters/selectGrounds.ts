@@ -1,6 +1,7 @@
 import type { QuestionOutcome } from '../cases/caseSchema';
 import { listReviewedQuestions } from '../cases/questionOutcomes';
 import { REFUSAL_GROUNDS } from '../cases/refusalGrounds';
+import { filterEvents } from '../cases/timeline';
 import { APPEAL_GROUNDS, type AppealGround } from './appealGrounds';
 import type { AppealForm } from './formSchemas';
 import type { RequestFacts } from './requestFacts';
@@ -20,11 +21,17 @@ export function isRefusal(ground: AppealGround): boolean {
   return ['refused', ...REFUSAL_GROUNDS].includes(ground);
 }
 
-/** The grounds against a question that has no outcome of its own. */
-function getReplyGrounds({ reply }: RequestFacts): AppealGround[] {
+/**
+ * The grounds against a question that has no outcome of its own. Those of an earlier reply apply
+ * until a reply supplies everything.
+ */
+function getReplyGrounds({ record, reply }: RequestFacts): AppealGround[] {
   if (!reply) return [];
-  if (reply.refusalGrounds?.length) return reply.refusalGrounds;
-  return [reply.outcome === 'refused' || reply.outcome === 'returned' ? 'refused' : 'incomplete'];
+  const replies = reply.outcome === 'supplied' ? [reply] : filterEvents(record, 'replied');
+  const citedGrounds = replies.flatMap(({ refusalGrounds = [] }) => refusalGrounds);
+  if (reply.refusalGrounds?.length) return citedGrounds;
+  const isRefused = reply.outcome === 'refused' || reply.outcome === 'returned';
+  return [...citedGrounds, isRefused ? 'refused' : 'incomplete'];
 }
 
 function getOutcomeGrounds(outcome: QuestionOutcome): AppealGround[] {

@@ -196,3 +196,47 @@ test("the Hindi appeal has no English and does not mark the writer's gender", ()
   expect(text).toContain('धारा 19(1) के अंतर्गत प्रथम अपील');
   expect(text).not.toMatch(/[a-z]|(ता|ती|रहा|रही) हूँ|भवदीय/i);
 });
+
+test.each([
+  ['partlySupplied', ['8(1)(d)', 'incomplete']],
+  ['supplied', ['incomplete']],
+])('a clause stays with the reply that cited it when the next is %s', (outcome, expected) => {
+  const record = buildCase([
+    FILED,
+    ['replied', '03-20', { outcome: 'refused', refusalGrounds: ['8(1)(d)'] }],
+    ['replied', '03-28', { outcome }],
+  ]);
+  const grounds = selectGrounds(getFirstAppealFacts(record, createNow('04-02')), {});
+  expect(grounds.map(({ ground }) => ground)).toEqual(expected);
+  expect(renderAppeal(record, '04-02').match(/.*The refusal cites.*/g)).toEqual([
+    expect.stringContaining('On 20 March 2026'),
+  ]);
+});
+
+test('a clause recorded against a question is not attributed to a later full reply', () => {
+  const record = buildCase(
+    [
+      FILED,
+      ['replied', '03-20', { outcome: 'refused' }],
+      ['replied', '03-28', { outcome: 'supplied' }],
+    ],
+    { questionOutcomes: { question: { status: 'refused', grounds: ['8(1)(j)'] } } },
+  );
+  expect(renderAppeal(record, '04-02').match(/.*The refusal cites.*/g)).toEqual([
+    expect.stringContaining('On 20 March 2026'),
+  ]);
+});
+
+test.each(['replied', 'feeDemanded'])(
+  'within 30 days of a later %s event, lateness is admitted only in the alternative',
+  (type) => {
+    const record = buildCase([FILED, ['replied', '03-20'], [type, '05-10']]);
+    expect(renderAppeal(record, '06-09')).toMatch(
+      /received on 10 May 2026, the 30 days run until 9 June 2026, and this appeal is in time.*\n2\. The period for this appeal ended on 19 April 2026/,
+    );
+    expect(
+      renderAppeal(updateLetterForm(record, 'firstAppeal', { language: 'hi' }), '06-09'),
+    ).toContain('दिनांक 10 मई 2026 को प्राप्त पत्र से गिनने पर 30 दिन की अवधि दिनांक 9 जून 2026 तक है');
+    expect(renderAppeal(record, '06-10')).not.toContain('this appeal is in time');
+  },
+);

@@ -22,6 +22,8 @@ export const firstAppealEn = {
   lifeOrLiberty:
     'The information concerns the life or liberty of a person, for which the proviso to section 7(1) allows only 48 hours. I request that this appeal be decided urgently.',
   delayHeading: 'Condonation of delay:',
+  laterWindow: (receiptDate: string, endDate: string): string =>
+    `Counted from the letter that I received on ${receiptDate}, the 30 days run until ${endDate}, and this appeal is in time. If they are counted from an earlier day, I submit as follows.`,
   delay: (dueDate: string, dayCount: number): string =>
     `The period for this appeal ended on ${dueDate}, and the appeal is ${dayCount} ${dayCount === 1 ? 'day' : 'days'} late.`,
   delayReason: (reason: string): string =>
