@@ -1,7 +1,7 @@
 import type { CaseRecord } from '../cases/caseSchema';
 import { compareDateTimes, type LocalDateTime, type TimeOfDay } from '../dates/calendarDate';
 import type { DeadlineKind } from '../deadlines/deadlineKinds';
-import { findCurrentDeadline } from '../deadlines/openDeadlines';
+import { getCurrentDeadlines } from '../deadlines/openDeadlines';
 import type { LeadDays } from './reminderSchema';
 import { getReminderState } from './reminderState';
 
@@ -50,17 +50,22 @@ export function getNotificationOwnerId(notificationId: string): string {
 function planCaseNotifications(record: CaseRecord, now: LocalDateTime): CaseNotification[] {
   const notifications = new Map<string, CaseNotification>();
   for (const reminder of record.reminders) {
-    const { status, firesAt, dueAt } = getReminderState(record, reminder, now);
-    if (status !== 'upcoming') continue;
     const { target, leadDays } = reminder;
     const deadlineKind = target.type === 'deadline' ? target.kind : undefined;
-    const deadlineTime = deadlineKind && findCurrentDeadline(record, deadlineKind, now)?.time;
-    const id = createNotificationId(record.id, firesAt);
-    const items = [
-      ...(notifications.get(id)?.items ?? []),
-      { reminderId: reminder.id, deadlineKind, dueAt, deadlineTime, leadDays },
-    ].sort((left, right) => left.leadDays - right.leadDays);
-    notifications.set(id, { type: 'case', id, caseId: record.id, firesAt, items });
+    // Every hearing is planned now, because the app may not be opened between two of them.
+    const deadlines = deadlineKind
+      ? getCurrentDeadlines(record, now).filter(({ kind }) => kind === deadlineKind)
+      : [undefined];
+    for (const deadline of deadlines) {
+      const { status, firesAt, dueAt } = getReminderState(record, reminder, now, deadline);
+      if (status !== 'upcoming') continue;
+      const id = createNotificationId(record.id, firesAt);
+      const items = [
+        ...(notifications.get(id)?.items ?? []),
+        { reminderId: reminder.id, deadlineKind, dueAt, deadlineTime: deadline?.time, leadDays },
+      ].sort((left, right) => left.leadDays - right.leadDays);
+      notifications.set(id, { type: 'case', id, caseId: record.id, firesAt, items });
+    }
   }
   return [...notifications.values()];
 }

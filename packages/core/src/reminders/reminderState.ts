@@ -34,14 +34,16 @@ function getFiringDate(dueDate: CalendarDate, leadDays: LeadDays): CalendarDate 
   return (firingDateCache[leadDays][dueDate] ??= addCalendarDays(dueDate, -leadDays));
 }
 
+/** `deadline` selects one of several deadlines of the reminder's kind; the default is the earliest. */
 export function getReminderState(
   record: CaseRecord,
   reminder: Omit<Reminder, 'id'>,
   now: LocalDateTime,
+  deadline?: Deadline,
 ): ReminderState {
   const { target, time, leadDays, doneForDate } = reminder;
   const due: Pick<Deadline, 'date' | 'time'> | undefined =
-    target.type === 'fixed' ? target : findCurrentDeadline(record, target.kind, now);
+    target.type === 'fixed' ? target : (deadline ?? findCurrentDeadline(record, target.kind, now));
   if (!due || getStatus(record) === 'closed') return { status: 'ended' };
   if (!due.date) return { status: 'paused' };
 

@@ -187,3 +187,22 @@ test.each([
     ]);
   },
 );
+
+test("a hearing's reminder plans a notification for every hearing", () => {
+  const record = buildCase(
+    [
+      ['complaintFiled', '04-12'],
+      ['hearingScheduled', '05-01', { time: '11:00' }],
+      ['hearingScheduled', '06-20', { time: '15:00' }],
+    ],
+    { reminders: [createReminder(7, { type: 'deadline', kind: 'hearing' })] },
+  );
+  const now = createNow('04-20');
+  const notifications = planNotifications([record], now);
+  expect(notifications).toMatchObject([
+    { firesAt: createNow('04-24', '09:00'), items: [{ deadlineTime: '11:00' }] },
+    { firesAt: createNow('06-13', '09:00'), items: [{ deadlineTime: '15:00' }] },
+  ]);
+  const doneRecord = setReminderDone(record, 'deadline-7', true, now);
+  expect(planNotifications([doneRecord], now)).toEqual(notifications.slice(1));
+});
