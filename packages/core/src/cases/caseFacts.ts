@@ -2,7 +2,13 @@ import type { CalendarDate } from '../dates/calendarDate';
 import type { CaseRecord, Question } from './caseSchema';
 import type { CaseEvent, EventOf } from './eventSchema';
 import { memoizeByCase } from './memoizeByCase';
-import { filterEvents, findFirstEvent, getTimeline } from './timeline';
+import {
+  filterEvents,
+  findFirstEvent,
+  findLastEvent,
+  getDispatchDate,
+  getTimeline,
+} from './timeline';
 
 export const CASE_STATUSES = [
   'draft',
@@ -65,9 +71,30 @@ function isSecondAppealFiled(record: CaseRecord): boolean {
   return filedOn === returnedOn ? filings.length > returns.length : filedOn > returnedOn;
 }
 
+/** The registry's return of the latest second appeal. */
+export function findSecondAppealReturn(record: CaseRecord): CaseEvent | undefined {
+  const event = findLastEvent(record, 'secondAppealFiled', 'secondAppealReturned');
+  return event?.type === 'secondAppealReturned' ? event : undefined;
+}
+
+/** The Commission's order on the second appeal. An earlier order decided a complaint. */
+export function findCommissionOrder(record: CaseRecord): CaseEvent | undefined {
+  const event = findLastEvent(record, 'secondAppealFiled', 'secondAppealDecided');
+  return event?.type === 'secondAppealDecided' ? event : undefined;
+}
+
+/** A first-appeal order made after the Commission's is a new decision, appealable under s.19(3). */
+function isDecidedOnRemand(record: CaseRecord): boolean {
+  const commissionOrder = findCommissionOrder(record);
+  const order = findFirstEvent(record, 'firstAppealDecided');
+  return Boolean(
+    commissionOrder && order && getDispatchDate(order) > getDispatchDate(commissionOrder),
+  );
+}
+
 function deriveStatus(record: CaseRecord, dates: Omit<CaseFacts, 'status'>): CaseStatus {
   if (findFirstEvent(record, 'closed')) return 'closed';
-  if (isSecondAppealFiled(record)) return 'secondAppeal';
+  if (isSecondAppealFiled(record) && !isDecidedOnRemand(record)) return 'secondAppeal';
   if (dates.appealFiledOn) return 'firstAppeal';
   if (dates.replyOn) return 'replied';
   return dates.filedOn ? 'filed' : 'draft';

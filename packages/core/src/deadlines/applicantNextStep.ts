@@ -1,4 +1,4 @@
-import { getStatus } from '../cases/caseFacts';
+import { findCommissionOrder, findSecondAppealReturn, getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { ReplyOutcome } from '../cases/eventSchema';
 import { findFirstEvent, findLastEvent } from '../cases/timeline';
@@ -7,7 +7,7 @@ import type { LocalDateTime } from '../dates/calendarDate';
 import { getEarliestSecondAppealDate, isSecondAppealPremature } from './appealDeadlines';
 import type { NextStepFacts, NextStepKind } from './nextStepActions';
 import { findCurrentDeadline } from './openDeadlines';
-import { findCommissionOrder, findUnmetOrder, isCompliedWith } from './orderDates';
+import { findUnmetOrder, isCompliedWith } from './orderDates';
 import { getLateFeeDemands } from './replyDeadline';
 import { hasPassed } from './timeLeft';
 
@@ -56,7 +56,7 @@ function getFirstAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFac
     const kind = hasPassed(decision, now) ? 'awaitSecondAppealWindow' : 'awaitDecision';
     return { kind, deadline: decision, availableFrom: getEarliestSecondAppealDate(record) };
   }
-  const isReturned = findFirstEvent(record, 'secondAppealReturned') !== undefined;
+  const isReturned = findSecondAppealReturn(record) !== undefined;
   if (order?.outcome === 'allowed' && isCompliedWith(record, order) && !isReturned) {
     return { kind: 'closeCase' };
   }

@@ -1,4 +1,4 @@
-import { getStatus } from '../cases/caseFacts';
+import { findCommissionOrder, getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import { filterEvents, findLastEvent } from '../cases/timeline';
 import type { LocalDateTime } from '../dates/calendarDate';
@@ -6,7 +6,6 @@ import type { Deadline } from './deadline';
 import type { NextStepFacts } from './nextStepActions';
 import { calculatePossiblePenalty, findUndecidedNotice } from './officerDuties';
 import { findCurrentDeadline } from './openDeadlines';
-import { findCommissionOrder } from './orderDates';
 import { calculateReplyDeadline } from './replyDeadline';
 import { hasPassed } from './timeLeft';
 

@@ -54,9 +54,3 @@ export function getHearingAndComplianceDates(record: CaseRecord): DatedDeadline[
   }
   return dates;
 }
-
-/** The Commission's order on the second appeal. An earlier order decided a complaint. */
-export function findCommissionOrder(record: CaseRecord): Order | undefined {
-  const event = findLastEvent(record, 'secondAppealFiled', 'secondAppealDecided');
-  return event?.type === 'secondAppealDecided' ? event : undefined;
-}

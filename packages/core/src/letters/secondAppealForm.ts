@@ -13,7 +13,7 @@ import { validateAppellant, type ApplicantFault } from './appealFaults';
 import { getLetterForm } from './letterForms';
 import { calculateDelay, getFactsBeforeFiling, type AppealFacts } from './requestFacts';
 
-/** The filing that the Commission has not returned. */
+/** The filing that has been neither returned nor followed by an order on remand. */
 export function findSecondAppealFiling(record: CaseRecord): CaseEvent | undefined {
   const isFiled = getStatus(reopenCase(record)) === 'secondAppeal';
   return isFiled ? findLastEvent(record, 'secondAppealFiled') : undefined;

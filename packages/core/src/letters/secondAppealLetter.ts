@@ -1,6 +1,6 @@
-import { getCaseFacts, getCurrentOffice } from '../cases/caseFacts';
+import { findSecondAppealReturn, getCaseFacts, getCurrentOffice } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
-import { findFirstEvent, findLastEvent } from '../cases/timeline';
+import { findFirstEvent } from '../cases/timeline';
 import { countDaysBetween } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
 import { calculateSecondAppealDeadline } from '../deadlines/appealDeadlines';
@@ -99,7 +99,7 @@ function describeLimitation(appeal: SecondAppeal): string {
 
 function listOtherInformation(appeal: SecondAppeal): Optional<string>[] {
   const { record, form, wording } = appeal;
-  const returnedOn = findLastEvent(record, 'secondAppealReturned')?.date;
+  const returnedOn = findSecondAppealReturn(record)?.date;
   return [
     describeLimitation(appeal),
     returnedOn && wording.refiled(formatDate(returnedOn, form.language)),

@@ -156,6 +156,40 @@ test('S14: a returned second appeal reopens its limit', () => {
   expect(describeNextStep(returned, '07-28')).toBe('refileSecondAppeal 2026-08-30');
 });
 
+const REMANDED = [
+  ...APPEALED,
+  ['secondAppealFiled', '05-10'],
+  ['secondAppealReturned', '05-20'],
+  ['secondAppealFiled', '05-25'],
+  ['secondAppealDecided', '08-01', { outcome: 'partlyAllowed' }],
+];
+
+test('a first-appeal order on remand opens 90 days, until the next second appeal is filed', () => {
+  const decided = buildCase([
+    ...REMANDED,
+    ['firstAppealDecided', '09-01', { outcome: 'dismissed' }],
+  ]);
+  expect(getStatus(decided)).toBe('firstAppeal');
+  expect(describeNextStep(decided, '09-02')).toBe('reviewOrder 2026-11-30');
+
+  const filing = createEvent('secondAppealFiled', '09-20');
+  expect(validateEvent(decided, filing, createNow('09-20'))).toEqual([]);
+  const refiled = saveEvent(decided, filing);
+  expect(getNextStep(refiled, createNow('09-21')).kind).toBe('awaitCommission');
+  const decidedAgain = saveEvent(refiled, createEvent('secondAppealDecided', '12-01'));
+  expect(getStatus(decidedAgain)).toBe('secondAppeal');
+  expect(getOpenDeadlines(decidedAgain)).toEqual([]);
+});
+
+test("a first-appeal order made before the Commission's opens nothing, however late it arrives", () => {
+  const record = buildCase([
+    ...REMANDED,
+    ['firstAppealDecided', '09-01', { letterDate: '2026-07-20' }],
+  ]);
+  expect(getStatus(record)).toBe('secondAppeal');
+  expect(getOpenDeadlines(record)).toEqual([]);
+});
+
 test.each([
   ['03-06', '16:30', { unit: 'hour', count: 48, isPast: false }],
   ['03-07', '23:59', { unit: 'hour', count: 16, isPast: false }],

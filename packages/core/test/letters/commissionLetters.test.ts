@@ -44,6 +44,22 @@ function validateExport(kind, record, monthDay) {
 }
 
 describe('the second appeal', () => {
+  test('after a remand is against the new order, and is not a refiling', () => {
+    const record = buildCase([
+      ...APPEALED,
+      ['secondAppealFiled', '05-10'],
+      ['secondAppealReturned', '05-20'],
+      ['secondAppealFiled', '05-25'],
+      ['secondAppealDecided', '08-01'],
+      ['firstAppealDecided', '09-01', { outcome: 'dismissed' }],
+    ]);
+    const text = renderFollowUp('secondAppeal', record, '11-30');
+    expect(text).toContain('Order of the First Appellate Authority, received on 1 September 2026.');
+    expect(text).toContain('Copy of the order of the Commission (1 August 2026)');
+    expect(text).toContain('This appeal is within the 90 days');
+    expect(text).not.toContain('came back from the registry');
+  });
+
   test('has the eleven fields, a chronology, a verification and an index', () => {
     const text = renderFollowUp('secondAppeal', buildCase(ALLOWED), '05-20');
     expect(text.match(/^\d+(?=\. .*:$)/gm).map(Number)).toEqual([
