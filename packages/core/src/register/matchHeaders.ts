@@ -10,13 +10,17 @@ const REPLY =
   'reply|replied|response|responded|answer|answered|disposal|disposed|supplied|furnished|provided|जवाब|उत्तर|निस्तारण|निपटान|निराकरण|देने';
 const APPEAL = 'appeal|appealed|fa|faa|अपील';
 const SECOND_APPEAL = '(?:second|2 nd|ii|iind) appeal|cic|sic|commission|द्वितीय|दूसरी अपील|आयोग';
-const ORDER = 'order|decision|decided|disposal|reply|आदेश|निर्णय|फैसला|फैसले';
+const ORDER =
+  'order|decision|decided|disposal|disposed|allowed|dismissed|rejected|reply|(?:appeal|fa|faa) response|आदेश|निर्णय|फैसला|फैसले|निस्तारण|निराकरण|खारिज|अपील (?:का|के) (?:उत्तर|जवाब)';
 const REFUSAL = 'rejection|rejected|refusal|refused|denial|अस्वीकृति|अस्वीकृत|अस्वीकार|खारिज';
 const TRANSFER = 'transfer|transferred|अंतरण|अंतरित|हस्तांतरण';
 const FEE = 'fee|fees|charges|शुल्क';
 const PAYMENT = 'paid|payment|deposit|deposited|भुगतान|जमा';
 const RECEIPT = 'received|receipt|प्राप्ति|प्राप्त|मिलने';
 const INFORMATION = 'information|info|documents|copies|सूचना';
+const DISPATCH = 'sent|d[ie]spatched|भेजने|प्रेषण';
+const ACKNOWLEDGEMENT = 'acknowledge?ment|ad card|पावती';
+const UNIT = 'section|branch|division|dealing (?:hand|assistant)|deemed [cs]?pio';
 const APPLICANT = 'applicant|applicants|requester|client|आवेदक|आवेदनकर्ता|प्रार्थी';
 const REQUEST = 'application|request|rti|आवेदन|आरटीआई';
 
@@ -30,32 +34,51 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
   ['viaApio', '^(?:received |filed )?(?:through|via) (?:an )?apio$'],
   ['thirdParty', '^third party$|^(?:तीसरा|तृतीय) पक्ष$'],
   ['replyOn', `^अंतिम (?:${REPLY})(?: की)? (?:${DATE})$`],
+  ['feeDemandedOn', '^date of (?:notice|demand|intimation)', FEE, 'to be'],
   // A planned date, read as an event, would end the deadline that it names.
-  ['remarks', 'due|deadline|last date|expected|days|reminder|follow ?up|नियत|अंतिम|देय|सीमा'],
   [
     'remarks',
-    'target|tentative|probable|prescribed|stipulated|to be|by which|by date|on or before|निर्धारित|संभावित|अपेक्षित',
+    'due|deadline|last date|expected|days|reminder|follow ?up|नियत|अंतिम|देय|सीमा|स्मरण|अनुस्मारक',
+  ],
+  [
+    'remarks',
+    'target|tentative|probable|prescribed|stipulated|scheduled|proposed|extended|eligible|awaited|(?:to|can) be|by which|by date|on or before|निर्धारित|संभावित|प्रस्तावित|अपेक्षित(?! सूचना)',
     `${DATE}|by$`,
   ],
   // These steps share a word with an event, but neither stop nor restart a clock.
   [
     'remarks',
-    'interim|third party|compliance|(?:from|to)(?: the)?(?: concerned)? (?:section|branch|dealing hand)|अंतरिम|(?:तीसरे|तृतीय) पक्ष|अनुपालन|शाखा (?:से|को)',
+    `interim|third party|compliance|clarification|penalty|refund|(?:from|to)(?: the)?(?: concerned)? (?:${UNIT})|अंतरिम|(?:तीसरे|तृतीय) पक्ष|अनुपालन|स्पष्टीकरण|(?:शाखा|अनुभाग) (?:से|को)`,
     DATE,
   ],
   [
     'remarks',
-    TRANSFER,
-    `part|partial|from|(?:${RECEIPT}) (?:on|by)(?: way of)? transfer|आंशिक|से`,
+    'draft (?:reply|appeal|application)|drafted|prepared|put up|approved|प्रारूप|तैयार|अनुमोदन',
     DATE,
   ],
-  ['remarks', `${APPEAL}|${SECOND_APPEAL}`, 'notice|नोटिस'],
+  [
+    'remarks',
+    `(?:${ACKNOWLEDGEMENT}) (?:${RECEIPT}|${DISPATCH})|receipt of (?:${ACKNOWLEDGEMENT})`,
+    DATE,
+  ],
+  ['remarks', `(?:${REQUEST}|${APPEAL}) (?:forwarded|returned|withdrawn|heard)`, DATE],
+  [
+    'remarks',
+    TRANSFER,
+    `part|partial|from(?! this| our)|(?:${RECEIPT}) (?:on|by)(?: way of)? transfer|आंशिक|से`,
+    DATE,
+  ],
+  ['remarks', `${APPEAL}|${SECOND_APPEAL}`, 'notice|comments|written submissions?|नोटिस'],
   ['feeDemandedOn', FEE, `(?:notice|demand|intimation) (?:for|to) (?:pay|${PAYMENT})`, DATE],
   ['feePaidOn', 'further|additional|addl|copying|अतिरिक्त', FEE, PAYMENT, DATE],
-  ['remarks', `(?:${REQUEST}|initial) (?:${FEE})`, `${PAYMENT}|${RECEIPT}`],
+  ['remarks', `(?:${REQUEST}|initial) (?:${FEE})`, `${PAYMENT}|${RECEIPT}|${DISPATCH}|remitted`],
   ['feePaidOn', FEE, PAYMENT, DATE],
   ['feeDemandedOn', FEE, 'notice|demand|demanded|intimation|intimated|माँग', DATE],
-  ['feePaidOn', `(?:${FEE}) (?:received|प्राप्ति|प्राप्त)|receipt of (?:[^ ]+ )?(?:${FEE})`, DATE],
+  [
+    'feePaidOn',
+    `(?:${FEE}) (?:received|sent|remitted|प्राप्ति|प्राप्त|भेजने)|receipt of (?:[^ ]+ )?(?:${FEE})`,
+    DATE,
+  ],
   ['feePaidOn', `^(?:date of )?(?:payment|paid|भुगतान)(?: की)?(?: (?:${DATE}))?$`, DATE],
   [
     'hearingOn',
@@ -71,19 +94,35 @@ const KEYWORD_RULES: [ColumnTarget, ...string[]][] = [
     '(?:cic|sic) complaint|complaint (?:to|in|with)(?: the)? (?:cic|sic|commission)',
     DATE,
   ],
-  ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|appeal$|अपील$`],
+  ['secondAppealOn', SECOND_APPEAL, `${DATE}|filed|^(?:second|2 nd) appeal sent$|appeal$|अपील$`],
   ['firstOrderOn', APPEAL, ORDER, DATE],
-  ['firstAppealOn', APPEAL, `${DATE}|filed|^first appeal$|^प्रथम अपील$`],
+  [
+    'firstAppealOn',
+    APPEAL,
+    `${DATE}|filed|^(?:first |1 st )?appeal sent$|^first appeal$|^प्रथम अपील$`,
+  ],
   ['remarks', `${APPEAL}|appellate|अपीलीय`],
   ['remarks', 'complaint|शिकायत', DATE],
   ['clauses', REFUSAL, 'reason|reasons|ground|grounds|कारण|आधार'],
+  // The row's decision tells a transfer from a reply.
+  ['replyOn', `(?:${REPLY}) (?:or )?(?:${TRANSFER})|(?:${TRANSFER}) (?:or )?(?:${REPLY})`, DATE],
   ['transferredOn', TRANSFER, DATE],
   ['transferredTo', TRANSFER, 'to|को|किसे'],
+  ['filedOn', `(?:${REQUEST}) देने`, DATE],
   ['replyOn', REPLY, DATE],
   ['refusedOn', REFUSAL, DATE],
   ['replyOn', '^replied$|^reply (?:received|sent)$'],
-  ['replyOn', `^(?:${INFORMATION}) (?:${RECEIPT}|sent|d[ie]spatched|भेजने)(?: की)? (?:${DATE})$`],
-  ['replyOn', `^date of (?:receipt|sending|d[ie]spatch) of (?:${INFORMATION})$`],
+  [
+    'replyOn',
+    `^(?:date (?:of |on which )?|आवेदक को )?(?:${INFORMATION}) (?:${RECEIPT}|${DISPATCH}|given|उपलब्ध|प्रदान)(?: (?:to|the|applicant|होने|करने|कराने|की|का|${DATE}))*$`,
+    DATE,
+  ],
+  [
+    'replyOn',
+    `^date of (?:receipt|sending|d[ie]spatch) of (?:${INFORMATION})(?: to(?: the)? applicant)?$`,
+  ],
+  // Outranks the receipt by an APIO, which is empty in most rows.
+  ['receivedOn', RECEIPT, 'by(?: the)? [cs]?pio', DATE],
   ['receivedOn', `${RECEIPT}|delivered|delivery`, `${DATE}|^received$`],
   [
     'filedOn',

@@ -36,12 +36,17 @@ export function parseDisposal(text = ''): Disposal | undefined {
   const key = toComparisonKey(text);
   const isNegated = NEGATION_PATTERN.test(key);
   if (INTERIM_PATTERN.test(key) && (isNegated || !FINAL_PATTERN.test(key))) return 'interim';
-  if (outcome || isNegated) return outcome;
+  if (outcome) return outcome;
   const disposals = DISPOSAL_PATTERNS.flatMap(([disposal, pattern]) =>
     pattern.test(key) ? disposal : [],
   );
-  if (!PARTIAL_PATTERN.test(key) && disposals.length < 2) return disposals[0];
-  if (disposals.join() === 'transferred') return 'partlyTransferred';
+  const isPartial = PARTIAL_PATTERN.test(key);
+  // Beside a partial transfer, a negation refers to the reply that is still due.
+  if (isPartial && disposals.includes('transferred') && (isNegated || disposals.length === 1)) {
+    return 'partlyTransferred';
+  }
+  if (isNegated) return undefined;
+  if (!isPartial && disposals.length < 2) return disposals[0];
   const isReply = disposals.every((disposal) => disposal === 'supplied' || disposal === 'refused');
   return isReply ? 'partlySupplied' : undefined;
 }

@@ -55,9 +55,9 @@ test.each([
     'replyOn',
     'Reply received on|Date of disposal|Date information supplied|उत्तर की तिथि|जवाब मिलने की तारीख़',
   ],
-  ['firstAppealOn', 'Date of 1st appeal|First appeal|प्रथम अपील दिनांक'],
+  ['firstAppealOn', 'Date of 1st appeal|1st appeal sent|First appeal|प्रथम अपील दिनांक'],
   ['firstOrderOn', 'FAA order date|अपील के निर्णय की तिथि'],
-  ['secondAppealOn', '2nd appeal filed on|द्वितीय अपील'],
+  ['secondAppealOn', '2nd appeal filed on|2nd appeal sent|द्वितीय अपील'],
   [
     'remarks',
     'Reply due date|Last date for appeal|Fee paid on|Appeal no.|First appellate authority|Postal order no.|Order date|टिप्पणी',
@@ -86,6 +86,31 @@ test.each([
     'remarks',
     'Date of receipt on transfer|Date of transfer from other authority|Date of partial transfer|Date of transfer to section',
   ],
+  [
+    'remarks',
+    'Draft reply put up on|Reply approved on|1st appeal drafted on|उत्तर का प्रारूप तैयार करने की तिथि|Scheduled date of disposal|Appeal can be filed on|स्मरण पत्र भेजने की तारीख',
+  ],
+  [
+    'remarks',
+    'Acknowledgement received on|पावती प्राप्ति दिनांक|Clarification received on|Date of reply from deemed PIO|अनुभाग से उत्तर प्राप्ति की तिथि|Application forwarded on',
+  ],
+  [
+    'remarks',
+    'Appeal heard on|Second appeal returned on|Date of comments sent to FAA|CIC penalty date',
+  ],
+  [
+    'firstOrderOn',
+    'Appeal disposed on|Appeal rejected on|FAA response date|अपील निस्तारण दिनांक|अपील का उत्तर मिलने की तिथि',
+  ],
+  ['secondOrderOn', 'CIC disposed on|Second appeal dismissed on'],
+  [
+    'replyOn',
+    'Date information sent to applicant|Date information received|आवेदक को सूचना भेजने की तिथि|सूचना प्राप्त होने की तिथि|अपेक्षित सूचना देने की तिथि|Date of reply / transfer',
+  ],
+  ['filedOn', 'आवेदन देने की तिथि|सूचना हेतु आवेदन देने की तिथि'],
+  ['receivedOn', 'Date of delivery as per AD card|Date of receipt by APIO'],
+  ['feeDemandedOn', 'Date of intimation of fee to be paid|Demand for fee sent on'],
+  ['transferredOn', 'Date of transfer from this office'],
   ['ignored', 'S. No.|Sl No|क्र. सं.|Next deadline'],
 ])('maps headers to %s', (target, headers) => {
   expect(headers.split('|').filter((header) => matchHeaders([header])[0] !== target)).toEqual([]);
@@ -94,11 +119,11 @@ test.each([
 test.each([
   [
     'feePaidOn',
-    'Additional RTI fee paid on|Date of payment of fee|Date fee paid|Payment date|Date of receipt of additional fee|Fee received on|अतिरिक्त शुल्क प्राप्ति दिनांक|भुगतान की तिथि',
+    'Additional RTI fee paid on|Date of payment of fee|Date fee paid|Payment date|Date of receipt of additional fee|Fee received on|Fee sent on|शुल्क भेजने की तिथि|अतिरिक्त शुल्क प्राप्ति दिनांक|भुगतान की तिथि',
   ],
   [
     'remarks',
-    'Application fee paid on|Date of receipt of application with fee|Date of payment of RTI fee|आवेदन शुल्क जमा करने की तिथि',
+    'Application fee paid on|Application fee sent on|Date of refund of fee paid|Date of receipt of application with fee|Date of payment of RTI fee|आवेदन शुल्क जमा करने की तिथि',
   ],
 ])('beside a column of fee notices, maps headers to %s', (target, headers) => {
   const getTarget = (header) => matchHeaders([header, 'Fee notice date'])[0];
@@ -108,6 +133,8 @@ test.each([
 test('the more specific of two headers takes the target, in either order', () => {
   expect(matchHeaders(['Date', 'Date of filing'])).toEqual([undefined, 'filedOn']);
   expect(matchHeaders(['Date of filing', 'Date'])).toEqual(['filedOn', undefined]);
+  const receiptHeaders = ['Date of receipt by APIO', 'Date of receipt by PIO'];
+  expect(matchHeaders(receiptHeaders)).toEqual([undefined, 'receivedOn']);
 });
 
 test.each([
