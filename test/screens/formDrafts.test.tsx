@@ -89,6 +89,38 @@ test("the draft of another transfer does not replace a letter's values", async (
   });
 });
 
+test("an imported event's editor and a new event of its type keep separate drafts", async () => {
+  const transfer = { id: 'transferred', type: 'transferred', date: '2026-04-03' };
+  const record = { ...RECORD, events: [...RECORD.events, { ...transfer, officeName: 'PWD' }] };
+  const services = await renderApp({ path: CASE_PATH, cases: [record] });
+  await openTransferEditor();
+  await enterText(OFFICE_LABEL, 'Town Cou');
+  await relaunchApp(services, `${CASE_PATH}/event?eventId=transferred`);
+  expect(await screen.findByLabelText(OFFICE_LABEL)).toHaveDisplayValue('PWD');
+  await enterText(OFFICE_LABEL, 'PWD Division 2');
+  await relaunchApp(services, CASE_PATH);
+  await openTransferEditor();
+  expect(await screen.findByLabelText(OFFICE_LABEL)).toHaveDisplayValue('Town Cou');
+});
+
+test('a restored edit keeps a value that another form has changed since', async () => {
+  const receipt = { id: 'receipt', type: 'received', date: '2026-04-01' };
+  const record = { ...buildIncomingCase(), events: [receipt] };
+  const path = `case-editor?caseId=${record.id}`;
+  const services = await renderApp({ path, cases: [record] });
+  await enterText('Questions (optional)', 'Work order');
+  await relaunchApp(services, `case/${record.id}/event?eventId=receipt`);
+  await enterText(/number/i, 'RTI/42');
+  await press('Save');
+  await relaunchApp(services, path);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  await press(/^Save/);
+  expect(readStoredRecord(services, `case:${record.id}`)).toMatchObject({
+    draft: { questions: [{ text: 'Work order' }] },
+    events: [{ referenceNumber: 'RTI/42' }],
+  });
+});
+
 test('deleting a case removes its form drafts', async () => {
   const services = await interruptTransferEditor();
   await press('Case options');

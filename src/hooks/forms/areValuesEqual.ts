@@ -1,5 +1,3 @@
-import type { FieldValues } from 'react-hook-form';
-
-export function areValuesEqual(left: FieldValues, right: FieldValues | undefined): boolean {
+export function areValuesEqual(left: unknown, right: unknown): boolean {
   return JSON.stringify(left) === JSON.stringify(right);
 }

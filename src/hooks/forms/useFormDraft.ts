@@ -29,18 +29,26 @@ export function useFormDraft<Values extends FieldValues>(
   { isSaved, ...key }: DraftOptions<Values>,
 ): FormDraftState {
   const { status, value, update } = useRecord(createFormDraftStore);
+  // An imported event's id equals its type, so its editor has the `formName` of a new event.
   const matchesForm = (draft: FormDraftKey): boolean =>
-    draft.formName === key.formName && draft.caseId === key.caseId;
+    draft.formName === key.formName &&
+    draft.caseId === key.caseId &&
+    Boolean(draft.createdId) === Boolean(key.createdId);
   // A failed write is not reported here: the values stay on screen, and Save reports its own.
-  const { schedule, flush } = useAutosave((values: Values | undefined) =>
+  const { schedule, flush } = useAutosave((values: FieldValues | undefined) =>
     update((stored) => {
       const others = removeFormDrafts(stored, matchesForm);
       return values ? { drafts: [...others.drafts, { ...key, values }] } : others;
     }),
   );
-  useFormChange(form, (values) =>
-    schedule(areValuesEqual(values, form.formState.defaultValues) ? undefined : values),
-  );
+  useFormChange(form, (values) => {
+    const changedEntries = Object.entries(values).filter(
+      ([name, fieldValue]) => !areValuesEqual(fieldValue, form.formState.defaultValues?.[name]),
+    );
+    // An edit omits unchanged fields, which would revert what another form saves in the meantime.
+    const draftValues = key.createdId ? values : Object.fromEntries(changedEntries);
+    schedule(changedEntries.length > 0 ? draftValues : undefined);
+  });
 
   const [initialDraft, setInitialDraft] = useState<{ values?: Values; isSaved?: boolean }>();
   const isLoaded = ![status, useCaseLoadStatus()].includes('loading');
