@@ -50,6 +50,15 @@ describe('sign-in', () => {
     await expectText(TEST_ACCOUNT.email);
   });
 
+  test('a pasted code replaces the digits already typed', async () => {
+    const { api } = await openSettings();
+    await requestCode();
+    await enterText('6-digit code', '98');
+    await enterText('6-digit code', '98123456');
+    await expectText('Signed in');
+    expect(JSON.parse(api.history.post[1].data).code).toBe('123456');
+  });
+
   test('an invalid address or incomplete code is refused without a request', async () => {
     const { api } = await openSettings();
     await requestCode('asha@example');

@@ -52,7 +52,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   function changeCode(text: string): void {
     if (verification.isPending) return;
-    const completeCode = signInCodeSchema.safeParse(text).data;
+    // A paste is appended to the digits that the field already holds.
+    const appendedText = text.startsWith(code) ? text.slice(code.length) : text;
+    const completeCode =
+      signInCodeSchema.safeParse(appendedText).data ?? signInCodeSchema.safeParse(text).data;
     if (!completeCode && text.length > SIGN_IN_CODE_LENGTH) return;
     verification.reset();
     setCode(completeCode ?? text.trim());

@@ -1,4 +1,4 @@
-import { parseVerifyCodeOrUrl, VERIFY_CODE_LENGTH } from '@arzi/core/learning/verifyCode';
+import { extractVerifyCode, VERIFY_CODE_LENGTH } from '@arzi/core/learning/verifyCode';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export default function CertificateCheckScreen(): ReactElement {
   const form = useForm({ defaultValues: { code: '' } });
   useFormChange(form, reset);
   const checkCode = form.handleSubmit(({ code }) => {
-    const verifyCode = parseVerifyCodeOrUrl(code);
+    const verifyCode = extractVerifyCode(code);
     if (!verifyCode) {
       return form.setError('code', {
         message: t('check.malformed', { length: VERIFY_CODE_LENGTH }),

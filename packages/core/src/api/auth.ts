@@ -1,16 +1,40 @@
 import { z } from 'zod';
 
-import { toAsciiDigits } from '../digits';
+import { normalizeTypedCode, normalizeTypedText } from './typedText';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_WRONG_CODE_COUNT = 5;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+/**
+ * Removes what a keyboard inserts: spaces beside `.` and `@`, and a final full stop. Any other inner
+ * space stays invalid, because joining two words could produce another person's address.
+ */
+function normalizeEmail(text: string): string {
+  const parts = normalizeTypedText(text).split(/([.@])/);
+  return parts
+    .map((part) => part.trim())
+    .join('')
+    .replace(/[.।]$/, '');
+}
+
+/** The only number of `SIGN_IN_CODE_LENGTH` digits in `text`, such as a pasted mail, or else ''. */
+function extractSignInCode(text: string): string {
+  const numbers = normalizeTypedCode(text).match(/\d+/g) ?? [];
+  const [code = '', otherCode] = numbers.filter(({ length }) => length === SIGN_IN_CODE_LENGTH);
+  return otherCode ? '' : code;
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeEmail)
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((code) => toAsciiDigits(code.replace(/[\s-]/g, '')))
+  .overwrite(extractSignInCode)
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`));
 
 /** `POST /auth/request-code` */

@@ -13,6 +13,10 @@ const schemas = {
 
 it.each([
   ['email', ' Asha@Example.ORG\n', 'asha@example.org'],
+  ['email', 'Asha. Verma @ example. org. ', 'asha.verma@example.org'],
+  ['email', '\u200Easha१९८५@example.org\u200B।', 'asha1985@example.org'],
+  ['code', '\u200E012–345.', '012345'],
+  ['code', 'Enter this code:\n\n012345\n\nIt works once, for 10 minutes.', '012345'],
   ['code', ' 012 345 ', '012345'],
   ['code', '०१२-३४९', '012349'],
   ['name', '  आशा \n देवी ', 'आशा देवी'],
@@ -26,7 +30,10 @@ it.each([
 it.each([
   ['email', 'asha@example.org, ravi@example.org'],
   ['email', 'asha@example.org\r\nBcc: ravi@example.org'],
+  ['email', 'asha verma@example.org'],
   ['code', '12345'],
+  ['code', '1234567'],
+  ['code', '123456 or 654321'],
   ['name', '\u200B'],
   ['name', 'Asha\u202E'],
   ['name', 'Asha\0'],
