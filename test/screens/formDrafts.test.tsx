@@ -30,8 +30,8 @@ async function openTransferEditor() {
   await press(/^Transferred/);
 }
 
-async function interruptTransferEditor() {
-  const services = await renderApp({ path: CASE_PATH, cases: [RECORD] });
+async function interruptTransferEditor(records = {}) {
+  const services = await renderApp({ path: CASE_PATH, cases: [RECORD], records });
   await openTransferEditor();
   await enterText(OFFICE_LABEL, 'Town Cou');
   await relaunchApp(services, CASE_PATH);
@@ -121,8 +121,50 @@ test('a restored edit keeps a value that another form has changed since', async 
   });
 });
 
-test('deleting a case removes its form drafts', async () => {
-  const services = await interruptTransferEditor();
+test('a restored edit of one flag keeps another flag that was saved since', async () => {
+  const record = buildIncomingCase();
+  const path = `case-editor?caseId=${record.id}`;
+  const services = await renderApp({ path, cases: [record] });
+  await press('Filed via an assistant PIO (APIO)', 'checkbox');
+  await relaunchApp(services, `case/${record.id}`, '2026-07-03T10:00');
+  await press('Third party involved', 'checkbox');
+  await relaunchApp(services, path, '2026-07-03T11:00');
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  await press(/^Save/);
+  expect(readStoredRecord(services, `case:${record.id}`)).toMatchObject({
+    viaApio: true,
+    thirdParty: true,
+  });
+});
+
+test('a restored edit keeps a cleared field empty', async () => {
+  const path = `case-editor?caseId=${RECORD.id}`;
+  const services = await renderApp({ path, cases: [RECORD] });
+  await enterText('Title (optional)', '');
+  await relaunchApp(services, path);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  await press(/^Save/);
+  expect(readStoredRecord(services, `case:${RECORD.id}`).title).toBe('');
+});
+
+test('a reminder edit restored on a later day keeps the default date that it showed', async () => {
+  const path = `${CASE_PATH}?tab=reminders`;
+  const services = await renderApp({ path, cases: [buildCaseWithReminders()] });
+  await press(/3 days before/);
+  await press(/^A date that I choose/, 'radio');
+  await relaunchApp(services, path, '2026-04-21T10:00');
+  await press(/3 days before/);
+  expect(await screen.findByText(RESTORED_TEXT)).toBeOnTheScreen();
+  await press(/^Save/);
+  const { reminders } = readStoredRecord(services, `case:${RECORD.id}`);
+  expect(reminders[0].target).toEqual({ type: 'fixed', date: '2026-04-26' });
+});
+
+test('deleting a case removes its form drafts and the draft that created it', async () => {
+  const draft = { formName: 'filedCase', createdId: RECORD.id, values: { title: 'Ward 12' } };
+  const services = await interruptTransferEditor({
+    formDrafts: { schemaVersion: 1, drafts: [draft] },
+  });
   await press('Case options');
   await press('Delete case');
   await press('Delete');

@@ -12,7 +12,7 @@ export function useDeleteCase(): (caseId: string) => Promise<boolean> {
   async function deleteWithDrafts(caseId: string): Promise<void> {
     // The drafts go first: without their case, no form could remove them.
     await updateFormDrafts((stored) =>
-      removeFormDrafts(stored, (draft) => draft.caseId === caseId),
+      removeFormDrafts(stored, (draft) => (draft.caseId ?? draft.createdId) === caseId),
     );
     await deleteCase(caseId);
   }

@@ -7,7 +7,7 @@ import { useFormChange } from '@/hooks/useFormChange';
 import { useRecord } from '@/hooks/useRecord';
 import { createFormDraftStore, type FormDraftKey, removeFormDrafts } from '@/stores/formDraftStore';
 
-import { areValuesEqual } from './areValuesEqual';
+import { applyChangedValues, getChangedValues } from './changedValues';
 
 export interface DraftOptions<Values> extends FormDraftKey {
   /**
@@ -15,6 +15,8 @@ export interface DraftOptions<Values> extends FormDraftKey {
    * a write fails, before its removal.
    */
   isSaved: (draft: FormDraftKey & { values: Values }) => boolean;
+  /** Fields that an edit's draft holds even if unchanged, because their default depends on today. */
+  retainedFields?: readonly string[];
 }
 
 interface FormDraftState {
@@ -26,7 +28,7 @@ interface FormDraftState {
 /** Stores the form's values as they change, and restores them after the process was killed. */
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  { isSaved, ...key }: DraftOptions<Values>,
+  { isSaved, retainedFields = [], ...key }: DraftOptions<Values>,
 ): FormDraftState {
   const { status, value, update } = useRecord(createFormDraftStore);
   // An imported event's id equals its type, so its editor has the `formName` of a new event.
@@ -42,19 +44,21 @@ export function useFormDraft<Values extends FieldValues>(
     }),
   );
   useFormChange(form, (values) => {
-    const changedEntries = Object.entries(values).filter(
-      ([name, fieldValue]) => !areValuesEqual(fieldValue, form.formState.defaultValues?.[name]),
-    );
+    const changedValues = getChangedValues(values, form.formState.defaultValues);
+    const retainedValues = Object.fromEntries(retainedFields.map((name) => [name, values[name]]));
     // An edit omits unchanged fields, which would revert what another form saves in the meantime.
-    const draftValues = key.createdId ? values : Object.fromEntries(changedEntries);
-    schedule(changedEntries.length > 0 ? draftValues : undefined);
+    const draftValues = key.createdId ? values : { ...retainedValues, ...changedValues };
+    schedule(Object.keys(changedValues).length > 0 ? draftValues : undefined);
   });
 
   const [initialDraft, setInitialDraft] = useState<{ values?: Values; isSaved?: boolean }>();
   const isLoaded = ![status, useCaseLoadStatus()].includes('loading');
   if (!initialDraft && isLoaded) {
     const stored = value.drafts.find(matchesForm);
-    const draft = stored && { ...stored, values: { ...form.getValues(), ...stored.values } };
+    const draft = stored && {
+      ...stored,
+      values: applyChangedValues(form.getValues(), stored.values),
+    };
     setInitialDraft(draft && isSaved(draft) ? { isSaved: true } : { values: draft?.values });
   }
   const applyInitialDraft = useEffectEvent(() => {

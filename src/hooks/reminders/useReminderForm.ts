@@ -73,6 +73,7 @@ export function useReminderForm(
       formName: existing ? `reminder:${id}` : 'reminder',
       caseId: record.id,
       createdId: existing ? undefined : id,
+      retainedFields: ['date'],
       isSaved: ({ createdId, values }) =>
         existing
           ? areValuesEqual(toReminderValues(record, buildReminder(values), getNow()), defaultValues)
