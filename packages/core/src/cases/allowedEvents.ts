@@ -5,6 +5,7 @@ import { getStatus, getWholeTransfers } from './caseFacts';
 import type { CaseRecord } from './caseSchema';
 import { EVENT_RULES, EVENT_TYPES } from './eventRules';
 import type { EventType } from './eventSchema';
+import { findDuplicate } from './findDuplicate';
 import { filterEvents, findFirstEvent } from './timeline';
 
 function isEventAllowed(record: CaseRecord, type: EventType, now: LocalDateTime): boolean {
@@ -23,6 +24,8 @@ function isEventAllowed(record: CaseRecord, type: EventType, now: LocalDateTime)
       );
     case 'firstAppealFiled':
       return !isFirstAppealPremature(record, now);
+    case 'firstAppealDecided':
+      return !findDuplicate(record, { id: '', type, date: now.date });
     case 'secondAppealFiled':
       return getStatus(record) !== 'secondAppeal';
     case 'secondAppealReturned':

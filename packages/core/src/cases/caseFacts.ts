@@ -83,12 +83,16 @@ export function findCommissionOrder(record: CaseRecord): CaseEvent | undefined {
   return event?.type === 'secondAppealDecided' ? event : undefined;
 }
 
-/** A first-appeal order made after the Commission's is a new decision, appealable under s.19(3). */
-function isDecidedOnRemand(record: CaseRecord): boolean {
-  const commissionOrder = findCommissionOrder(record);
-  const order = findFirstEvent(record, 'firstAppealDecided');
-  return Boolean(
-    commissionOrder && order && getDispatchDate(order) > getDispatchDate(commissionOrder),
+/**
+ * A first-appeal order made after any Commission order on the latest second appeal is a new
+ * decision, appealable under s.19(3).
+ */
+export function isDecidedOnRemand(record: CaseRecord): boolean {
+  const filing = findLastEvent(record, 'secondAppealFiled');
+  const order = findLastEvent(record, 'firstAppealDecided');
+  if (!filing || !order) return false;
+  return filterEvents(record, 'secondAppealDecided').some(
+    (remand) => remand.date >= filing.date && getDispatchDate(remand) < getDispatchDate(order),
   );
 }
 

@@ -45,7 +45,8 @@ export const EVENT_RULES: Record<EventType, EventRule> = {
     prerequisites: ['firstAppealFiled', 'secondAppealFiled', 'complaintFiled'],
     isRepeatable: true,
   },
-  firstAppealDecided: { prerequisites: ['firstAppealFiled'] },
+  // Repeats only on remand: two of them need a `secondAppealDecided` between them.
+  firstAppealDecided: { prerequisites: ['firstAppealFiled'], isRepeatable: true },
   secondAppealFiled: { prerequisites: ['firstAppealFiled'], isRepeatable: true },
   secondAppealReturned: { prerequisites: ['secondAppealFiled'], isRepeatable: true },
   secondAppealDecided: {

@@ -5,7 +5,8 @@ import { findFiling } from './caseFacts';
 import type { CaseRecord } from './caseSchema';
 import { EVENT_RULES } from './eventRules';
 import { caseEventSchema, type CaseEvent, type EventType } from './eventSchema';
-import { filterEvents, findFirstEvent, getDispatchDate } from './timeline';
+import { findDuplicate } from './findDuplicate';
+import { findFirstEvent, getDispatchDate } from './timeline';
 import { removeEvent, saveEvent } from './updateCase';
 
 const ACT_COMMENCEMENT_DATE = '2005-10-12';
@@ -80,9 +81,9 @@ function findPredecessor(record: CaseRecord, type: EventType): CaseEvent | undef
 }
 
 function findSequenceFault(record: CaseRecord, event: CaseEvent): FaultDetails | undefined {
-  const { prerequisites, isRepeatable } = EVENT_RULES[event.type];
-  const duplicate = filterEvents(record, event.type).find(({ id }) => id !== event.id);
-  if (duplicate && !isRepeatable) return { code: 'duplicate', otherDate: duplicate.date };
+  const { prerequisites } = EVENT_RULES[event.type];
+  const duplicate = findDuplicate(record, event);
+  if (duplicate) return { code: 'duplicate', otherDate: duplicate.date };
 
   const predecessor = findPredecessor(record, event.type);
   if (prerequisites && !predecessor) {

@@ -52,7 +52,7 @@ export function getLatestDecisionDate(decisionDeadline: DatedDeadline): Calendar
 
 export function calculateSecondAppealDeadline(record: CaseRecord): DatedDeadline | undefined {
   const steps = [createStep('secondAppeal')];
-  const order = findFirstEvent(record, 'firstAppealDecided');
+  const order = findLastEvent(record, 'firstAppealDecided');
   if (order) return createDeadline(record, 'secondAppeal', createStart(order), steps);
 
   const decision = calculateDecisionDeadline(record);

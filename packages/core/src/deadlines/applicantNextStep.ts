@@ -1,7 +1,7 @@
 import { findCommissionOrder, findSecondAppealReturn, getStatus } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { ReplyOutcome } from '../cases/eventSchema';
-import { findFirstEvent, findLastEvent } from '../cases/timeline';
+import { findLastEvent } from '../cases/timeline';
 import { validateRequestExport } from '../cases/validateText';
 import type { LocalDateTime } from '../dates/calendarDate';
 import { getEarliestSecondAppealDate, isSecondAppealPremature } from './appealDeadlines';
@@ -49,7 +49,7 @@ function getRepliedStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
 }
 
 function getFirstAppealStep(record: CaseRecord, now: LocalDateTime): NextStepFacts {
-  const order = findFirstEvent(record, 'firstAppealDecided');
+  const order = findLastEvent(record, 'firstAppealDecided');
   const deadline = findCurrentDeadline(record, 'secondAppeal', now);
   if (!order && isSecondAppealPremature(record, now.date)) {
     const decision = findCurrentDeadline(record, 'firstAppealDecision', now);

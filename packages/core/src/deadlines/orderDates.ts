@@ -1,4 +1,4 @@
-import { getStatus, isReplyDisputed } from '../cases/caseFacts';
+import { getStatus, isDecidedOnRemand, isReplyDisputed } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { EventOf } from '../cases/eventSchema';
 import { filterEvents, findFirstEvent, findLastEvent, getDispatchDate } from '../cases/timeline';
@@ -6,13 +6,14 @@ import { createDeadline, createStart, type DatedDeadline } from './deadline';
 
 export type Order = EventOf<'firstAppealDecided' | 'secondAppealDecided'>;
 
-/** The dismissal of a complaint does not replace the first-appeal order. */
+/** A dismissal that decides no second appeal does not replace the first-appeal order. */
 export function findLatestOrder(record: CaseRecord): Order | undefined {
   const order = findLastEvent(record, 'firstAppealDecided', 'secondAppealDecided');
   if (order?.outcome !== 'dismissed') return order;
   const secondAppeal = findFirstEvent(record, 'secondAppealFiled');
-  if (secondAppeal && secondAppeal.date <= order.date) return order;
-  return findFirstEvent(record, 'firstAppealDecided') ?? order;
+  const isAppealed = secondAppeal && secondAppeal.date <= order.date;
+  if (isAppealed && !isDecidedOnRemand(record)) return order;
+  return findLastEvent(record, 'firstAppealDecided') ?? order;
 }
 
 /** An order is complied with by a reply, on or after its date, that withholds nothing. */

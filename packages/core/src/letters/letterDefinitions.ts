@@ -1,4 +1,4 @@
-import { getStatus, isUnfiledRequest } from '../cases/caseFacts';
+import { getStatus, isDecidedOnRemand, isUnfiledRequest } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
 import type { CaseEvent, EventType } from '../cases/eventSchema';
 import { saveEvent, updateDraft } from '../cases/updateCase';
@@ -9,6 +9,7 @@ import type { ApplicantFault } from './appealFaults';
 import { FOLLOW_UP_DEFINITIONS } from './followUpDefinitions';
 import type { Letter } from './letter';
 import type { LetterContext } from './letterContext';
+import { updateLetterForm } from './letterForms';
 import { LETTER_KINDS, type LetterKind } from './letterKinds';
 import { saveOfficerEvent } from './officer/dispatchLetter';
 import { OFFICER_DEFINITIONS } from './officer/officerDefinitions';
@@ -56,6 +57,10 @@ export function saveEventWithLetter(
 ): CaseRecord {
   if (record.direction === 'incoming') return saveOfficerEvent(record, event, context);
   const updated = saveEvent(record, event);
+  if (record.secondAppealForm && isDecidedOnRemand(updated) && !isDecidedOnRemand(record)) {
+    // These two values apply only to the appeal that the Commission has decided.
+    return updateLetterForm(updated, 'secondAppeal', { feeInstrumentNumber: '', delayReason: '' });
+  }
   const kind = LETTER_KINDS.find((candidate) => {
     const { filingEventType, isWritten } = LETTER_DEFINITIONS[candidate];
     return filingEventType === event.type && isWritten(record);

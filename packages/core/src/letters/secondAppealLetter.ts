@@ -1,6 +1,6 @@
 import { findSecondAppealReturn, getCaseFacts, getCurrentOffice } from '../cases/caseFacts';
 import type { CaseRecord } from '../cases/caseSchema';
-import { findFirstEvent } from '../cases/timeline';
+import { findFirstEvent, findLastEvent } from '../cases/timeline';
 import { countDaysBetween } from '../dates/calendarDate';
 import { formatDate } from '../dates/formatDate';
 import { calculateSecondAppealDeadline } from '../deadlines/appealDeadlines';
@@ -63,7 +63,7 @@ function describeFee(appeal: SecondAppeal): FeeText {
 }
 
 function describeOrder({ record, date, form, wording }: SecondAppeal): string {
-  const order = findFirstEvent(record, 'firstAppealDecided');
+  const order = findLastEvent(record, 'firstAppealDecided');
   if (order) return wording.order(getEventValues(record, order, form.language));
   const { appealFiledOn } = getCaseFacts(record);
   return fillBlank(
@@ -80,7 +80,7 @@ function listOrderGrounds({
   date,
   wording: { grounds },
 }: SecondAppeal): Optional<string>[] {
-  const order = findFirstEvent(record, 'firstAppealDecided');
+  const order = findLastEvent(record, 'firstAppealDecided');
   if (!order) return [grounds.undecided];
   const isOverdue = findUnmetOrder(record) === order && (order.complianceDate ?? '') < date;
   return [order.outcome !== 'allowed' && grounds.adverseOrder, isOverdue && grounds.unmetOrder];

@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { getAllowedEventTypes } from '../../src/cases/allowedEvents';
 import { getCaseFacts, getCurrentOffice, getStatus } from '../../src/cases/caseFacts';
 import { saveEvent } from '../../src/cases/updateCase';
 import { validateEvent } from '../../src/cases/validateEvent';
@@ -179,6 +180,37 @@ test('a first-appeal order on remand opens 90 days, until the next second appeal
   const decidedAgain = saveEvent(refiled, createEvent('secondAppealDecided', '12-01'));
   expect(getStatus(decidedAgain)).toBe('secondAppeal');
   expect(getOpenDeadlines(decidedAgain)).toEqual([]);
+});
+
+test('an order on remand is recorded beside the earlier order, and the 90 days run from it', () => {
+  const earlierOrder = ['firstAppealDecided', '05-04', { outcome: 'dismissed' }];
+  const now = createNow('09-02');
+  expect(getAllowedEventTypes(buildCase([...APPEALED, earlierOrder]), now)).not.toContain(
+    'firstAppealDecided',
+  );
+  const record = buildCase([...REMANDED, earlierOrder]);
+  expect(getAllowedEventTypes(record, now)).toContain('firstAppealDecided');
+  expect(validateEvent(record, createEvent('firstAppealDecided', '07-31'), now)).toMatchObject([
+    { code: 'duplicate', otherDate: '2026-05-04' },
+  ]);
+
+  const order = createEvent('firstAppealDecided', '09-01', { outcome: 'allowed' });
+  expect(validateEvent(record, order, now)).toEqual([]);
+  const decided = saveEvent(record, order);
+  expect(getAllowedEventTypes(decided, now)).not.toContain('firstAppealDecided');
+  expect(describeNextStep(decided, '09-02')).toBe('reviewOrder 2026-11-30');
+  const supplied = saveEvent(decided, createEvent('replied', '09-10', { outcome: 'supplied' }));
+  expect(describeNextStep(supplied, '09-11')).toBe('closeCase');
+});
+
+test('a later order of the Commission ends neither the 90 days nor the order on remand', () => {
+  const record = buildCase([
+    ...REMANDED,
+    ['complaintFiled', '08-10'],
+    ['firstAppealDecided', '09-01', { outcome: 'allowed', complianceDate: '2026-09-15' }],
+    ['secondAppealDecided', '09-20', { outcome: 'dismissed' }],
+  ]);
+  expect(describeNextStep(record, '09-21')).toBe('appealNonCompliance 2026-11-30');
 });
 
 test("a first-appeal order made before the Commission's opens nothing, however late it arrives", () => {

@@ -60,6 +60,33 @@ describe('the second appeal', () => {
     expect(text).not.toContain('came back from the registry');
   });
 
+  test('after a remand recounts and encloses both first-appeal orders', () => {
+    const record = buildCase([
+      ...ALLOWED,
+      ['secondAppealFiled', '05-25'],
+      ['secondAppealDecided', '08-01'],
+      ['firstAppealDecided', '09-01', { outcome: 'dismissed', referenceNumber: 'FA/9' }],
+    ]);
+    const text = renderFollowUp('secondAppeal', record, '11-30');
+    expect(text).toContain('Order No. FA/9 of the First Appellate Authority, received on 1 Sep');
+    expect(text).toContain('Set aside the order of the First Appellate Authority');
+    expect(text).toContain('This appeal is within the 90 days');
+    expect(text).toContain('order of the First Appellate Authority (4 May 2026)');
+    expect(text).toContain('order of the First Appellate Authority (1 September 2026)');
+  });
+
+  test("after a remand repeats neither the earlier appeal's postal order nor its delay reason", () => {
+    const record = updateLetterForm(
+      buildCase([...ALLOWED, ['secondAppealFiled', '08-20'], ['secondAppealDecided', '09-10']]),
+      'secondAppeal',
+      { feeInstrumentNumber: '45F 123456', delayReason: 'I was ill.', requestsPenalty: true },
+    );
+    const order = createEvent('firstAppealDecided', '10-01');
+    expect(
+      saveEventWithLetter(record, order, createContext('10-01')).secondAppealForm,
+    ).toMatchObject({ feeInstrumentNumber: '', delayReason: '', requestsPenalty: true });
+  });
+
   test('has the eleven fields, a chronology, a verification and an index', () => {
     const text = renderFollowUp('secondAppeal', buildCase(ALLOWED), '05-20');
     expect(text.match(/^\d+(?=\. .*:$)/gm).map(Number)).toEqual([
